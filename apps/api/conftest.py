@@ -1,0 +1,57 @@
+from unittest import mock
+
+import pytest
+from django.db import connection
+from django.db.backends.postgresql.operations import DatabaseOperations
+from django.test import TestCase
+from rest_framework.test import APIClient
+
+from dev.redis_keys import delete_redis_keys
+
+REFERENCE_TABLE_PREFIXES = ("catalog_", "locations_", "listings_exchangerate")
+
+
+class CommittingClient(APIClient):
+    """Runs a request's on-commit callbacks, which the test's own transaction would hold back."""
+
+    def request(self, **kwargs):
+        with TestCase.captureOnCommitCallbacks(execute=connection.in_atomic_block):
+            return super().request(**kwargs)
+
+
+@pytest.fixture(autouse=True, scope="session")
+def keep_reference_data():
+    """Exempt the tables that migrations fill from the flush that ends a transactional test."""
+    sql_flush = DatabaseOperations.sql_flush
+
+    def flush_other_tables(operations, style, tables, **options):
+        other_tables = [table for table in tables if not table.startswith(REFERENCE_TABLE_PREFIXES)]
+        return sql_flush(operations, style, other_tables, **options)
+
+    with mock.patch.object(DatabaseOperations, "sql_flush", flush_other_tables):
+        yield
+
+
+@pytest.fixture(autouse=True)
+def isolate_storage_and_redis(settings, tmp_path):
+    settings.VAR_DIRECTORY = tmp_path
+    settings.MEDIA_ROOT = tmp_path / "media"
+    yield
+    delete_redis_keys()
+
+
+@pytest.fixture
+def create_client(db):
+    """Return a function that builds an API client for a user, or for a guest without one."""
+
+    def build_client(user=None):
+        client = CommittingClient()
+        client.force_authenticate(user)
+        return client
+
+    return build_client
+
+
+@pytest.fixture
+def guest_client(db):
+    return CommittingClient()

@@ -1,0 +1,43 @@
+"""The production settings, with local defaults and a stand-in for each outside service."""
+
+from dev.environment import DEV_DIRECTORY, load_dev_environment
+
+load_dev_environment()
+
+from haulyard.settings import *
+from haulyard.settings.environment import env
+
+DEBUG = True
+ROOT_URLCONF = "dev.urls"
+INSTALLED_APPS = ["dev", *INSTALLED_APPS, "corsheaders"]
+
+# These settings accept test logins, so other machines are served only when API_HOST asks for it.
+API_HOST = env.str("API_HOST")
+API_PORT = env.int("API_PORT")
+ALLOWED_HOSTS = ["localhost", "127.0.0.1"] if API_HOST == "127.0.0.1" else ["*"]
+
+SECURE_SSL_REDIRECT = False
+SECURE_HSTS_SECONDS = 0
+SESSION_COOKIE_SECURE = False
+CSRF_COOKIE_SECURE = False
+
+# The browser preview runs on another port.
+MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]
+CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://(localhost|127\.0\.0\.1):\d+$"]
+
+# Everything that the stand-ins write. Each database has its own directory.
+VAR_DIRECTORY = DEV_DIRECTORY / "var" / DATABASES["default"]["NAME"]
+
+MEDIA_ROOT = VAR_DIRECTORY / "media"
+STORAGES = {
+    "default": {"BACKEND": "django.core.files.storage.FileSystemStorage"},
+    "staticfiles": {"BACKEND": "django.contrib.staticfiles.storage.StaticFilesStorage"},
+}
+WHITENOISE_USE_FINDERS = True
+WHITENOISE_AUTOREFRESH = True
+STATIC_ROOT = None  # type: ignore[assignment]  # Static files are served from their sources.
+
+EMAIL_BACKEND = env.str("EMAIL_BACKEND", default="django.core.mail.backends.console.EmailBackend")
+EMAIL_FILE_PATH = VAR_DIRECTORY / "mail"
+
+CELERY_BEAT_SCHEDULE_FILENAME = str(VAR_DIRECTORY / "beat-schedule")

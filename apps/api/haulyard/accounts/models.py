@@ -1,0 +1,93 @@
+from typing import Any, ClassVar
+
+from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
+from django.contrib.auth.models import PermissionsMixin
+from django.contrib.postgres.fields import ArrayField
+from django.db import models
+from django.db.models import F, Q
+from django.db.models.functions import Lower
+
+from haulyard.catalog.choices import Category
+from haulyard.core.choices import Country
+from haulyard.core.models import BaseModel
+
+
+class UserManager(BaseUserManager["User"]):
+    def create_user(self, email: str, password: str | None = None, **fields: Any) -> "User":
+        user = self.model(email=email.lower(), **fields)
+        user.set_password(password)
+        user.save()
+        return user
+
+    def create_superuser(self, email: str, password: str | None = None) -> "User":
+        return self.create_user(email, password, is_staff=True, is_superuser=True)
+
+
+class Dealer(BaseModel):
+    business_name = models.CharField(max_length=100)
+    phone = models.CharField(max_length=20)
+    categories = ArrayField(models.CharField(max_length=20, choices=Category), default=list)
+    logo_key = models.CharField(max_length=200, blank=True)
+    is_verified = models.BooleanField(default=False)
+
+    # The yard, which is the default location of the dealer's listings.
+    country = models.CharField(max_length=5, choices=Country)
+    region = models.CharField(max_length=60)
+    locality = models.CharField(max_length=80)
+    postcode = models.CharField(max_length=10, blank=True)
+    street_address = models.CharField(max_length=120, blank=True)
+    lat = models.FloatField()
+    lng = models.FloatField()
+
+    class Meta:
+        constraints = [
+            models.CheckConstraint(
+                name="dealer_position_in_range",
+                condition=Q(lat__range=(-90, 90), lng__range=(-180, 180)),
+            ),
+        ]
+
+    def __str__(self) -> str:
+        return self.business_name
+
+
+class User(BaseModel, AbstractBaseUser, PermissionsMixin):
+    email = models.EmailField(unique=True)
+    name = models.CharField(max_length=100, blank=True)
+    phone = models.CharField(max_length=20, blank=True)
+    time_zone = models.CharField(max_length=64, default="Australia/Sydney")
+    dealer = models.OneToOneField(
+        Dealer, null=True, blank=True, on_delete=models.SET_NULL, related_name="user"
+    )
+    is_active = models.BooleanField(default=True)
+    is_staff = models.BooleanField(default=False)
+
+    notify_price_drops = models.BooleanField(default=True)
+    notify_enquiries = models.BooleanField(default=True)
+    notify_dealer_responses = models.BooleanField(default=True)
+
+    objects: ClassVar[UserManager] = UserManager()
+
+    USERNAME_FIELD = "email"
+
+    class Meta:
+        constraints = [models.UniqueConstraint(Lower("email"), name="user_email_unique")]
+
+    def __str__(self) -> str:
+        return self.email
+
+
+class SellerBlock(BaseModel):
+    """Hides the seller's listings, alerts and responses from the blocker."""
+
+    blocker = models.ForeignKey(User, on_delete=models.CASCADE, related_name="seller_blocks")
+    seller = models.ForeignKey(User, on_delete=models.CASCADE, related_name="+")
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(fields=["blocker", "seller"], name="seller_block_unique"),
+            models.CheckConstraint(name="seller_block_not_self", condition=~Q(blocker=F("seller"))),
+        ]
+
+    def __str__(self) -> str:
+        return f"{self.blocker_id} blocks {self.seller_id}"

@@ -1,0 +1,28 @@
+"""Tells a user's connected devices which of their data changed, so that they fetch it again."""
+
+from collections.abc import Iterable
+from uuid import UUID
+
+from asgiref.sync import async_to_sync
+from channels.layers import DEFAULT_CHANNEL_LAYER, channel_layers
+from django.db import transaction
+
+
+def get_user_group_name(user_id: UUID) -> str:
+    return f"user.{user_id}"
+
+
+def publish_change(*, user_ids: Iterable[UUID], topic: str) -> None:
+    """Send topic after commit. A lost message is harmless: the app refetches on reconnect."""
+    group_names = {get_user_group_name(user_id) for user_id in user_ids}
+
+    async def send_to_groups() -> None:
+        channel_layer = channel_layers[DEFAULT_CHANNEL_LAYER]
+        for group_name in group_names:
+            await channel_layer.group_send(group_name, {"type": "topic.changed", "topic": topic})
+
+    def send_change() -> None:
+        async_to_sync(send_to_groups)()
+
+    if group_names:
+        transaction.on_commit(send_change, robust=True)

@@ -1,0 +1,11 @@
+import re
+import unicodedata
+
+
+def build_lookup_key(text: str) -> str:
+    """Return text as lowercase ASCII letters and digits: "T-909" and "t 909" give "t909"."""
+    return re.sub(r"[^a-z0-9]", "", unicodedata.normalize("NFKD", text).lower())
+
+
+def collapse_whitespace(text: str) -> str:
+    return " ".join(text.split())

@@ -1,0 +1,57 @@
+from rest_framework import serializers
+
+from haulyard.core.storage import build_media_url
+from haulyard.listings.choices import SellerType
+from haulyard.listings.models import Listing
+
+
+class ListingCardSerializer(serializers.ModelSerializer[Listing]):
+    """What a list shows of a listing. Callers select_related("dealer")."""
+
+    title = serializers.CharField(read_only=True)
+    seller_type = serializers.ChoiceField(SellerType.choices, read_only=True)
+    is_verified = serializers.SerializerMethodField()
+    photo_url = serializers.SerializerMethodField()
+    placeholder = serializers.CharField(source="cover_placeholder", read_only=True)
+
+    class Meta:
+        model = Listing
+        fields = [
+            "id",
+            "title",
+            "status",
+            "category",
+            "subcategory",
+            "make",
+            "model",
+            "year",
+            "condition",
+            "odometer_km",
+            "hours",
+            "axle_configuration",
+            "transmission",
+            "part_number",
+            "price",
+            "previous_price",
+            "poa",
+            "currency",
+            "includes_gst",
+            "deposit_paid",
+            "locality",
+            "region",
+            "seller_type",
+            "is_verified",
+            "photo_url",
+            "placeholder",
+            "photo_count",
+            "video_count",
+        ]
+        read_only_fields = fields
+
+    def get_is_verified(self, listing: Listing) -> bool:
+        return listing.dealer is not None and listing.dealer.is_verified
+
+    def get_photo_url(self, listing: Listing) -> str | None:
+        if not listing.cover_key:
+            return None
+        return build_media_url(listing.cover_key, self.context.get("request"))

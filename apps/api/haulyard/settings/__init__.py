@@ -1,0 +1,8 @@
+"""Production settings. Every address and secret comes from the environment."""
+
+from haulyard.settings.api import *
+from haulyard.settings.base import *
+from haulyard.settings.jobs import *
+from haulyard.settings.mail import *
+from haulyard.settings.security import *
+from haulyard.settings.storage import *

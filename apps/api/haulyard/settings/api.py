@@ -1,0 +1,48 @@
+from typing import Any
+
+from haulyard.settings.environment import env
+
+REST_FRAMEWORK: dict[str, Any] = {
+    "DEFAULT_AUTHENTICATION_CLASSES": [],
+    "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
+    "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
+    "DEFAULT_PARSER_CLASSES": ["rest_framework.parsers.JSONParser"],
+    "DEFAULT_PAGINATION_CLASS": "haulyard.core.pagination.StandardPagination",
+    "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
+    "DEFAULT_THROTTLE_CLASSES": ["haulyard.core.throttles.WriteThrottle"],
+    # A view picks its rate with `throttle_scope`; "write" applies to views that name none.
+    "DEFAULT_THROTTLE_RATES": {
+        "write": "1200/minute",
+    },
+    "EXCEPTION_HANDLER": "drf_standardized_errors.handler.exception_handler",
+    # The number of proxies that append to X-Forwarded-For. With 0 the header is ignored.
+    "NUM_PROXIES": env.int("TRUSTED_PROXY_COUNT", default=0),
+    "TEST_REQUEST_DEFAULT_FORMAT": "json",
+    "URL_FORMAT_OVERRIDE": None,
+}
+
+SPECTACULAR_SETTINGS: dict[str, Any] = {
+    "TITLE": "Haulyard API",
+    "DESCRIPTION": "Buy and sell heavy trucks, trailers and parts in Australia and New Zealand.",
+    "VERSION": "1",
+    "SERVERS": [{"url": "/api/v1"}],
+    "SCHEMA_PATH_PREFIX": "/api/v1",
+    "SCHEMA_PATH_PREFIX_TRIM": True,
+    "SERVE_URLCONF": "haulyard.urls",
+    "COMPONENT_SPLIT_REQUEST": True,
+    "POSTPROCESSING_HOOKS": [
+        "drf_spectacular.hooks.postprocess_schema_enums",
+        "haulyard.core.openapi.add_error_responses",
+    ],
+    "ENUM_NAME_OVERRIDES": {
+        "AxleConfiguration": "haulyard.catalog.choices.AxleConfiguration",
+        "Category": "haulyard.catalog.choices.Category",
+        "Condition": "haulyard.catalog.choices.Condition",
+        "Country": "haulyard.core.choices.Country",
+        "Currency": "haulyard.catalog.choices.Currency",
+        "ListingKind": "haulyard.listings.choices.ListingKind",
+        "ListingStatus": "haulyard.listings.choices.ListingStatus",
+        "SellerType": "haulyard.listings.choices.SellerType",
+        "Transmission": "haulyard.catalog.choices.Transmission",
+    },
+}

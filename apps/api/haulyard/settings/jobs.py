@@ -1,0 +1,26 @@
+from datetime import timedelta
+from typing import Any
+
+from haulyard.settings.environment import REDIS_NAMESPACE, REDIS_URL
+
+CELERY_BROKER_URL = REDIS_URL
+CELERY_BROKER_TRANSPORT_OPTIONS: dict[str, Any] = {
+    "global_keyprefix": f"{REDIS_NAMESPACE}:celery:",
+    "socket_connect_timeout": 1,
+}
+CELERY_BROKER_CONNECTION_RETRY_ON_STARTUP = True
+CELERY_BROKER_CONNECTION_MAX_RETRIES = None
+CELERY_TASK_IGNORE_RESULT = True
+# Every task is idempotent, so one whose worker died is delivered again.
+CELERY_TASK_ACKS_LATE = True
+CELERY_WORKER_PREFETCH_MULTIPLIER = 1
+
+# The listings layer queues this task by name, because it cannot import the layers above it.
+LISTING_EVENT_TASK = "haulyard.workflows.tasks.dispatch_listing_events"
+
+CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
+    task_name: {"task": task_name, "schedule": interval}
+    for task_name, interval in [
+        (LISTING_EVENT_TASK, timedelta(minutes=1)),
+    ]
+}
