@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from haulyard.notifications import views
+
+urlpatterns = [
+    path("me/notifications", views.NotificationListView.as_view()),
+    path("me/notifications/unread-count", views.UnreadNotificationCountView.as_view()),
+    path("me/notifications/mark-read", views.MarkNotificationsReadView.as_view()),
+]

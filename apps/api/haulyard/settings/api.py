@@ -42,6 +42,8 @@ SPECTACULAR_SETTINGS: dict[str, Any] = {
         "Currency": "haulyard.catalog.choices.Currency",
         "ListingKind": "haulyard.listings.choices.ListingKind",
         "ListingStatus": "haulyard.listings.choices.ListingStatus",
+        "NotificationKind": "haulyard.notifications.choices.NotificationKind",
+        "NotificationTarget": "haulyard.notifications.choices.NotificationTarget",
         "SellerType": "haulyard.listings.choices.SellerType",
         "Transmission": "haulyard.catalog.choices.Transmission",
     },
