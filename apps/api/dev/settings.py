@@ -41,3 +41,12 @@ EMAIL_BACKEND = env.str("EMAIL_BACKEND", default="django.core.mail.backends.cons
 EMAIL_FILE_PATH = VAR_DIRECTORY / "mail"
 
 CELERY_BEAT_SCHEDULE_FILENAME = str(VAR_DIRECTORY / "beat-schedule")
+
+PAYMENT_GATEWAY = env.str("PAYMENT_GATEWAY", default="dev.payments.gateway.TestCardGateway")
+PAYMENT_CURRENCIES = ["AUD", "NZD"]
+BANK_ACCOUNTS = {
+    "AUD": {"name": "Haulyard Test Account", "bsb": "000-000", "number": "1234 5678"},
+    "NZD": {"name": "Haulyard Test Account", "number": "00-0000-0000000-00"},
+}
+
+FINANCE_PARTNER_URL = f"http://127.0.0.1:{API_PORT}/dev/finance-partner"

@@ -2,7 +2,9 @@
 
 from haulyard.settings.api import *
 from haulyard.settings.base import *
+from haulyard.settings.finance import *
 from haulyard.settings.jobs import *
 from haulyard.settings.mail import *
+from haulyard.settings.payments import *
 from haulyard.settings.security import *
 from haulyard.settings.storage import *
