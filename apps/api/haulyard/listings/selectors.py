@@ -6,7 +6,7 @@ from rest_framework.exceptions import NotFound
 
 from haulyard.accounts.models import User
 from haulyard.catalog.choices import Currency
-from haulyard.listings.models import ExchangeRate, Listing
+from haulyard.listings.models import OPEN_STATUSES, ExchangeRate, Listing
 
 
 def get_public_listings() -> QuerySet[Listing]:
@@ -34,3 +34,11 @@ def get_exchange_rates() -> dict[str, Decimal]:
     """Return the value in AUD of one unit of each currency."""
     rates = ExchangeRate.objects.order_by("currency", "-quoted_on").distinct("currency")
     return {Currency.AUD: Decimal(1), **dict(rates.values_list("currency", "aud_per_unit"))}
+
+
+def is_stock_number_in_use(listing: Listing) -> bool:
+    """Return whether one of the seller's drafts or active listings has listing's stock number."""
+    open_listings = Listing.objects.filter(seller_id=listing.seller_id, status__in=OPEN_STATUSES)
+    return bool(listing.stock_number) and (
+        open_listings.filter(stock_number=listing.stock_number).exists()
+    )

@@ -1,0 +1,91 @@
+"""Creating and editing listings. Status changes are in transitions.py."""
+
+from collections.abc import Collection
+from typing import Any
+from uuid import UUID
+
+from django.db import IntegrityError, transaction
+from django.db.models import F
+from django.db.models.functions import Round
+from django.utils import timezone
+from rest_framework.exceptions import ValidationError
+
+from haulyard.accounts.models import User
+from haulyard.core.errors import ConflictError
+from haulyard.listings.changes import ListingChange, ListingChangeBuilder
+from haulyard.listings.choices import ListingEventKind, ListingStatus
+from haulyard.listings.events import announce_changes
+from haulyard.listings.models import Listing
+from haulyard.listings.selectors import get_exchange_rates, lock_own_listing
+
+SAVE_BATCH_SIZE = 500
+
+
+def save_listing_changes(changes: Collection[ListingChange]) -> None:
+    """Save changes in the transaction that locked the listings that they update."""
+    creations = [change for change in changes if change.is_new]
+    updates = [change for change in changes if not change.is_new and change.changed_fields]
+    for change in updates:
+        change.listing.updated_at = timezone.now()
+
+    Listing.objects.bulk_create([change.listing for change in creations], SAVE_BATCH_SIZE)
+    if updates:
+        # An upsert, because bulk_update builds a CASE for each column and is far slower.
+        Listing.objects.bulk_create(
+            [change.listing for change in updates],
+            SAVE_BATCH_SIZE,
+            update_conflicts=True,
+            unique_fields=["id"],
+            update_fields={"updated_at"}.union(*(change.changed_fields for change in updates)),
+        )
+    announce_changes([(change.listing, get_event_kind(change)) for change in creations + updates])
+
+
+def get_event_kind(change: ListingChange) -> ListingEventKind:
+    return ListingEventKind.PRICE_CHANGED if change.is_price_changed else ListingEventKind.UPDATED
+
+
+def save_listing_change(change: ListingChange) -> Listing:
+    try:
+        with transaction.atomic():
+            save_listing_changes([change])
+    except IntegrityError as error:
+        if "listing_stock_number_unique" not in str(error):
+            raise
+        message = f"Stock number {change.listing.stock_number} is on another of your listings"
+        raise ValidationError({"stock_number": message}) from error
+    return change.listing
+
+
+@transaction.atomic
+def create_listing(*, seller: User, listing_id: UUID, values: dict[str, Any]) -> Listing:
+    """Create a draft. A repeat with the same listing_id applies its values to that draft."""
+    # Concurrent repeats wait here, so the later one finds the earlier one's row.
+    User.objects.select_for_update(no_key=True).get(id=seller.id)
+    existing = Listing.objects.filter(id=listing_id).first()
+    if existing is None:
+        change = ListingChangeBuilder(seller).build_creation(values)
+        change.listing.id = listing_id
+        return save_listing_change(change)
+    if existing.seller_id != seller.id:
+        raise ConflictError(f"id {listing_id} is already in use.", code="id_in_use")
+    if existing.status != ListingStatus.DRAFT:
+        return existing
+    return update_listing(seller=seller, listing_id=listing_id, values=values)
+
+
+@transaction.atomic
+def update_listing(*, seller: User, listing_id: UUID, values: dict[str, Any]) -> Listing:
+    listing = lock_own_listing(seller=seller, listing_id=listing_id)
+    return save_listing_change(ListingChangeBuilder(seller).build_update(listing, values))
+
+
+def assign_listings_to_dealer(*, seller: User) -> None:
+    """Show a private seller's existing listings as the stock of their new dealer profile."""
+    seller.listings.filter(dealer=None).update(dealer=seller.dealer)
+
+
+def refresh_aud_prices(*, currency: str) -> None:
+    """Recalculate the AUD equivalents after currency's exchange rate changed."""
+    aud_per_unit = get_exchange_rates()[currency]
+    Listing.objects.filter(currency=currency).update(price_aud=Round(F("price") * aud_per_unit, 2))
