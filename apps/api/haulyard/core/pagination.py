@@ -5,6 +5,8 @@ from rest_framework import serializers
 from rest_framework.pagination import PageNumberPagination
 from rest_framework.request import Request
 
+from haulyard.core.validation import validate_input
+
 PAGE_SIZE = 20
 
 
@@ -18,7 +20,5 @@ class StandardPagination(PageNumberPagination):
 
     def get_page_number(self, request: Request, paginator: Paginator[Any]) -> int:
         """Refuse a malformed `page` with a 400 that names it, in place of DRF's bare 404."""
-        query = PageQuerySerializer(data=request.query_params)
-        query.is_valid(raise_exception=True)
-        page_number: int = query.validated_data["page"]
+        page_number: int = validate_input(PageQuerySerializer, request.query_params)["page"]
         return page_number
