@@ -36,6 +36,8 @@ def keep_reference_data():
 def isolate_storage_and_redis(settings, tmp_path):
     settings.VAR_DIRECTORY = tmp_path
     settings.MEDIA_ROOT = tmp_path / "media"
+    # Assigning this setting discards the storages that were built for the previous directory.
+    settings.STORAGES = settings.STORAGES
     yield
     delete_redis_keys()
 

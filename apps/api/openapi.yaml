@@ -5,6 +5,40 @@ info:
   description: Buy and sell heavy trucks, trailers and parts in Australia and New
     Zealand.
 paths:
+  /me/dealer/logo:
+    delete:
+      operationId: me_dealer_logo_destroy
+      tags:
+      - me
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+  /me/listings/{listing_id}/photo-order:
+    put:
+      operationId: me_listings_photo_order_update
+      description: Reorder a listing's photos. The first processed photo is the cover.
+      parameters:
+      - in: path
+        name: listing_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PhotoOrderRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
   /me/notifications:
     get:
       operationId: me_notifications_list
@@ -55,8 +89,117 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
+  /media/{media_id}:
+    get:
+      operationId: media_retrieve
+      parameters:
+      - in: path
+        name: media_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - media
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Media'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: media_partial_update
+      description: Report how the PUT ended. An item stays `pending` until the server
+        has processed it.
+      parameters:
+      - in: path
+        name: media_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - media
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedUploadReportRequest'
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Media'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: media_destroy
+      parameters:
+      - in: path
+        name: media_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - media
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+  /media/upload-url:
+    post:
+      operationId: media_upload_url_create
+      description: Start an upload. PUT the bytes to `upload_url` with `headers`,
+        then PATCH the item.
+      tags:
+      - media
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UploadUrlInputRequest'
+        required: true
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UploadUrl'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
 components:
   schemas:
+    BlankEnum:
+      enum:
+      - ''
+    FailureCodeEnum:
+      enum:
+      - upload_incomplete
+      - file_too_large
+      - unsupported_image
+      - unsupported_video
+      - damaged_file
+      - too_many_pixels
+      - video_too_long
+      - processing_error
+      type: string
+      description: |-
+        * `upload_incomplete` - The upload didn’t finish.
+        * `file_too_large` - This file is too large.
+        * `unsupported_image` - This file isn’t a JPEG, PNG or WebP photo.
+        * `unsupported_video` - This file isn’t an MP4 or MOV video we can play.
+        * `damaged_file` - This file is damaged or incomplete.
+        * `too_many_pixels` - The resolution of this file is too high.
+        * `video_too_long` - This video is longer than 60 seconds.
+        * `processing_error` - We couldn’t process this file.
     MarkNotificationsReadRequest:
       type: object
       properties:
@@ -67,6 +210,90 @@ components:
             format: uuid
           description: Omit to mark every notification as read.
           maxItems: 100
+    Media:
+      type: object
+      description: A photo or video. The URLs and dimensions are null until `upload_state`
+        is `uploaded`.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        type:
+          allOf:
+          - $ref: '#/components/schemas/MediaType'
+          readOnly: true
+        order:
+          type: integer
+          readOnly: true
+        upload_state:
+          allOf:
+          - $ref: '#/components/schemas/UploadState'
+          readOnly: true
+        url:
+          type: string
+          nullable: true
+          readOnly: true
+          description: The full-size JPEG, or the MP4 of a video.
+        card_url:
+          type: string
+          nullable: true
+          readOnly: true
+          description: Up to 800 px. A video's poster.
+        gallery_url:
+          type: string
+          nullable: true
+          readOnly: true
+          description: Up to 1280 px. A video's poster.
+        placeholder:
+          type: string
+          readOnly: true
+          nullable: true
+        width:
+          type: integer
+          readOnly: true
+          nullable: true
+        height:
+          type: integer
+          readOnly: true
+          nullable: true
+        duration_seconds:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+        failure_code:
+          readOnly: true
+          oneOf:
+          - $ref: '#/components/schemas/FailureCodeEnum'
+          - $ref: '#/components/schemas/BlankEnum'
+        failure_message:
+          type: string
+          readOnly: true
+      required:
+      - card_url
+      - duration_seconds
+      - failure_code
+      - failure_message
+      - gallery_url
+      - height
+      - id
+      - order
+      - placeholder
+      - type
+      - upload_state
+      - url
+      - width
+    MediaType:
+      enum:
+      - photo
+      - video
+      - logo
+      type: string
+      description: |-
+        * `photo` - Photo
+        * `video` - Video
+        * `logo` - Logo
     Notification:
       type: object
       properties:
@@ -167,6 +394,30 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Notification'
+    PatchedUploadReportRequest:
+      type: object
+      properties:
+        upload_state:
+          $ref: '#/components/schemas/ReportedUploadState'
+    PhotoOrderRequest:
+      type: object
+      properties:
+        photo_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 40
+      required:
+      - photo_ids
+    ReportedUploadState:
+      enum:
+      - uploaded
+      - failed
+      type: string
+      description: |-
+        * `uploaded` - Uploaded
+        * `failed` - Failed
     UnreadNotificationCount:
       type: object
       properties:
@@ -174,6 +425,65 @@ components:
           type: integer
       required:
       - unread_count
+    UploadState:
+      enum:
+      - pending
+      - uploaded
+      - failed
+      type: string
+      description: |-
+        * `pending` - Pending
+        * `uploaded` - Uploaded
+        * `failed` - Failed
+    UploadUrl:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        upload_url:
+          type: string
+          format: uri
+          nullable: true
+          description: Null if the server already has the file.
+        headers:
+          type: object
+          additionalProperties:
+            type: string
+      required:
+      - headers
+      - id
+      - upload_url
+    UploadUrlInputRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Repeat it to get a fresh URL.
+        listing_id:
+          type: string
+          format: uuid
+          nullable: true
+          description: Required, except for a logo.
+        type:
+          $ref: '#/components/schemas/MediaType'
+        content_type:
+          type: string
+          minLength: 1
+          maxLength: 100
+        size_bytes:
+          type: integer
+          minimum: 1
+        order:
+          type: integer
+          maximum: 100000
+          minimum: 0
+          description: Last by default.
+      required:
+      - content_type
+      - size_bytes
+      - type
     ErrorItem:
       type: object
       properties:

@@ -31,6 +31,7 @@ VAR_DIRECTORY = DEV_DIRECTORY / "var" / DATABASES["default"]["NAME"]
 MEDIA_ROOT = VAR_DIRECTORY / "media"
 STORAGES = {
     "default": {"BACKEND": "django.core.files.storage.FileSystemStorage"},
+    "staging": {"BACKEND": "dev.staging.LocalStagingStorage"},
     "staticfiles": {"BACKEND": "django.contrib.staticfiles.storage.StaticFilesStorage"},
 }
 WHITENOISE_USE_FINDERS = True

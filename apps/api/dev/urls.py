@@ -1,8 +1,10 @@
 from django.urls import include, path, re_path
 
+from dev.staging import receive_upload
 from dev.views import serve_media
 
 urlpatterns = [
     re_path(r"^media/(?P<key>.+)$", serve_media),
+    path("dev/uploads/<str:token>", receive_upload, name="dev-upload"),
     path("", include("haulyard.urls")),
 ]

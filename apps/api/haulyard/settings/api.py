@@ -13,6 +13,7 @@ REST_FRAMEWORK: dict[str, Any] = {
     # A view picks its rate with `throttle_scope`; "write" applies to views that name none.
     "DEFAULT_THROTTLE_RATES": {
         "write": "1200/minute",
+        "media_upload": "3000/hour",
     },
     "EXCEPTION_HANDLER": "drf_standardized_errors.handler.exception_handler",
     # The number of proxies that append to X-Forwarded-For. With 0 the header is ignored.
@@ -44,7 +45,10 @@ SPECTACULAR_SETTINGS: dict[str, Any] = {
         "ListingStatus": "haulyard.listings.choices.ListingStatus",
         "NotificationKind": "haulyard.notifications.choices.NotificationKind",
         "NotificationTarget": "haulyard.notifications.choices.NotificationTarget",
+        "MediaType": "haulyard.media.models.MediaType",
+        "ReportedUploadState": "haulyard.media.serializers.REPORTED_UPLOAD_STATES",
         "SellerType": "haulyard.listings.choices.SellerType",
         "Transmission": "haulyard.catalog.choices.Transmission",
+        "UploadState": "haulyard.media.models.UploadState",
     },
 }

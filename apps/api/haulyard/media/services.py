@@ -1,0 +1,106 @@
+"""Changes to a listing's set of photos and videos. Uploads are in `uploads.py`."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from django.db import transaction
+from rest_framework.exceptions import ValidationError
+
+from haulyard.accounts.models import User
+from haulyard.listings.choices import ListingStatus
+from haulyard.listings.models import Listing
+from haulyard.listings.selectors import lock_own_listing
+from haulyard.media.images import decode_image
+from haulyard.media.logos import refresh_logo_key
+from haulyard.media.models import Media, MediaAsset, MediaType, UploadState
+from haulyard.media.renditions import store_photo
+from haulyard.media.rules import check_capacity, check_listing_is_open, get_next_order
+from haulyard.media.selectors import get_public_media, lock_listing, lock_own_media
+from haulyard.media.summaries import refresh_listing_summary
+
+
+@transaction.atomic
+def attach_assets(*, listing: Listing, assets: Sequence[MediaAsset]) -> None:
+    """Append processed photos and videos to the listing."""
+    lock_listing(listing.id)
+    for asset in assets:
+        _append_asset(listing, asset)
+    refresh_listing_summary(listing)
+
+
+@transaction.atomic
+def copy_listing_media(*, source: Listing, target: Listing) -> None:
+    """Give `target` the processed items of `source`. They share assets, so no file is copied."""
+    lock_listing(source.id)
+    assets = [media.asset for media in get_public_media(source) if media.asset]
+    attach_assets(listing=target, assets=assets)
+
+
+def attach_downloaded_photo(*, listing_id: UUID, content: bytes, source_url: str) -> Media:
+    """Process `content` and append it, unless the listing has a photo from `source_url`.
+
+    Raises `InvalidMediaError` for unacceptable content, and an `APIException` if the listing is
+    full, sold or removed. Call it outside a transaction: see `renditions.py`.
+    """
+    asset = store_photo(decode_image(content))
+    with transaction.atomic():
+        listing = lock_listing(listing_id)
+        if existing_media := listing.media.filter(source_url=source_url).first():
+            return existing_media
+        check_listing_is_open(listing)
+        media = _append_asset(listing, asset, source_url=source_url)
+        refresh_listing_summary(listing)
+    return media
+
+
+@transaction.atomic
+def delete_media(*, user: User, media_id: UUID) -> None:
+    """Delete the row. The cleanup task deletes its files."""
+    media = lock_own_media(user=user, media_id=media_id)
+    if media.listing:
+        check_listing_is_open(media.listing)
+        _check_is_not_last_public_photo(media.listing, media)
+    media.delete()
+    if media.listing:
+        refresh_listing_summary(media.listing)
+    if media.dealer:
+        refresh_logo_key(media.dealer)
+
+
+@transaction.atomic
+def reorder_photos(*, user: User, listing_id: UUID, photo_ids: Sequence[UUID]) -> None:
+    """Set each photo's `order` to its index in `photo_ids`; photos left out follow the rest.
+
+    An unknown id keeps its index free, for a photo whose upload has not started yet.
+    """
+    listing = lock_own_listing(seller=user, listing_id=listing_id)
+    check_listing_is_open(listing)
+    photos = list(listing.media.filter(type=MediaType.PHOTO))
+    ordered_ids = [*photo_ids, *(photo.id for photo in photos if photo.id not in photo_ids)]
+    for photo in photos:
+        photo.order = ordered_ids.index(photo.id)
+    Media.objects.bulk_update(photos, ["order"])
+    refresh_listing_summary(listing)
+
+
+def _append_asset(listing: Listing, asset: MediaAsset, *, source_url: str = "") -> Media:
+    media_type = MediaType.VIDEO if asset.is_video else MediaType.PHOTO
+    check_capacity(listing, media_type)
+    return listing.media.create(
+        type=media_type,
+        order=get_next_order(listing, media_type),
+        upload_state=UploadState.UPLOADED,
+        asset=asset,
+        source_url=source_url,
+    )
+
+
+def _check_is_not_last_public_photo(listing: Listing, media: Media) -> None:
+    public_photo_ids = [
+        item.id for item in get_public_media(listing) if item.type == MediaType.PHOTO
+    ]
+    if listing.status == ListingStatus.ACTIVE and public_photo_ids == [media.id]:
+        raise ValidationError(
+            "A published listing needs at least one photo. Add another one first.",
+            code="last_photo",
+        )
