@@ -5,6 +5,68 @@ info:
   description: Buy and sell heavy trucks, trailers and parts in Australia and New
     Zealand.
 paths:
+  /localities:
+    get:
+      operationId: list_localities
+      description: Postcode and place data from GeoNames (geonames.org), CC BY 4.0,
+        modified.
+      parameters:
+      - in: query
+        name: country
+        schema:
+          enum:
+          - AU
+          - NZ
+          - other
+          type: string
+          minLength: 1
+        description: |-
+          Ranks this country first among equal matches.
+
+          * `AU` - Australia
+          * `NZ` - New Zealand
+          * `other` - Other countries
+      - in: query
+        name: lat
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        description: With `lng`, returns the nearest locality and ignores `q`.
+      - in: query
+        name: lng
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+      - name: page
+        required: false
+        in: query
+        description: A page number within the paginated result set.
+        schema:
+          type: integer
+      - in: query
+        name: q
+        schema:
+          type: string
+          default: ''
+          maxLength: 100
+        description: A postcode, town or region.
+      tags:
+      - localities
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedLocalityList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
   /me/dealer/logo:
     delete:
       operationId: me_dealer_logo_destroy
@@ -180,6 +242,16 @@ components:
     BlankEnum:
       enum:
       - ''
+    Country:
+      enum:
+      - AU
+      - NZ
+      - other
+      type: string
+      description: |-
+        * `AU` - Australia
+        * `NZ` - New Zealand
+        * `other` - Other countries
     FailureCodeEnum:
       enum:
       - upload_incomplete
@@ -200,6 +272,38 @@ components:
         * `too_many_pixels` - The resolution of this file is too high.
         * `video_too_long` - This video is longer than 60 seconds.
         * `processing_error` - We couldn’t process this file.
+    Locality:
+      type: object
+      properties:
+        place_kind:
+          $ref: '#/components/schemas/PlaceKindEnum'
+        label:
+          type: string
+          description: '"Dubbo, NSW" or "New South Wales".'
+        name:
+          type: string
+        postcode:
+          type: string
+          description: Empty for a region.
+        region:
+          type: string
+        country:
+          $ref: '#/components/schemas/Country'
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+      required:
+      - country
+      - label
+      - lat
+      - lng
+      - name
+      - place_kind
+      - postcode
+      - region
     MarkNotificationsReadRequest:
       type: object
       properties:
@@ -371,6 +475,29 @@ components:
         * `want_to_buy` - Want To Buy
         * `order` - Order
         * `stock_import` - Stock Import
+    PaginatedLocalityList:
+      type: object
+      required:
+      - count
+      - results
+      properties:
+        count:
+          type: integer
+          example: 123
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?page=4
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?page=2
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Locality'
     PaginatedNotificationList:
       type: object
       required:
@@ -410,6 +537,14 @@ components:
           maxItems: 40
       required:
       - photo_ids
+    PlaceKindEnum:
+      enum:
+      - locality
+      - region
+      type: string
+      description: |-
+        * `locality` - Locality
+        * `region` - Region
     ReportedUploadState:
       enum:
       - uploaded

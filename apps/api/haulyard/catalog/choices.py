@@ -38,3 +38,10 @@ class AxleConfiguration(models.TextChoices):
     AXLES_8X8 = "8x8", "8x8"
     AXLES_10X4 = "10x4", "10x4"
     AXLES_10X6 = "10x6", "10x6"
+
+
+class DutyClass(models.TextChoices):
+    """A heavy trailer is above 4,500 kg ATM in Australia and 3,500 kg in New Zealand."""
+
+    HEAVY = "heavy", "Heavy"
+    LIGHT = "light", "Light"

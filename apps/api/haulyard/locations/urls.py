@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from haulyard.locations.views import LocalityListView
+
+urlpatterns = [path("localities", LocalityListView.as_view(), name="locality-list")]
