@@ -1,7 +1,10 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- jest.mock factories cannot use imports */
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { notifyManager, onlineManager } from '@tanstack/react-query';
+import { act, cleanup, configure } from '@testing-library/react-native';
 import { View } from 'react-native';
 import { setUpTests as setUpReanimated } from 'react-native-reanimated';
+import type { StateCreator } from 'zustand';
 
 // Only native modules are mocked here. Tests fake HTTP and the device services, never our modules.
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -40,6 +43,16 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+// The real persister writes on a timer, which would leak one test's cache into the next.
+jest.mock('@tanstack/query-async-storage-persister', () => {
+  const { createAsyncStoragePersister } = jest.requireActual(
+    '@tanstack/query-async-storage-persister',
+  );
+  return {
+    createAsyncStoragePersister: (options: object) =>
+      createAsyncStoragePersister({ ...options, throttleTime: 0 }),
+  };
+});
 // FlashList renders nothing until it has measured itself and its items.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const measureViewport = () => ({ x: 0, y: 0, width: 390, height: 5000 });
@@ -50,12 +63,31 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
   };
 });
+// Records every store, so that each test starts from the initial state.
+const mockStoreResetters = new Set<() => void>();
+jest.mock('zustand', () => {
+  const zustand = jest.requireActual<typeof import('zustand')>('zustand');
+  const createTrackedStore = (initializer?: StateCreator<unknown>): unknown => {
+    if (!initializer) return createTrackedStore;
+    const store = zustand.create(initializer);
+    mockStoreResetters.add(() => store.setState(store.getInitialState(), true));
+    return store;
+  };
+  return { ...zustand, create: createTrackedStore };
+});
 
 setUpReanimated();
+configure({ asyncUtilTimeout: 10_000 });
+notifyManager.setNotifyFunction((notify) => act(notify));
 
 // The dropdown opens only after measuring itself.
 jest
   .mocked((View as unknown as { prototype: View }).prototype.measureInWindow)
   .mockImplementation((callback) => callback(0, 0, 390, 52));
 
-afterEach(() => AsyncStorage.clear());
+afterEach(async () => {
+  cleanup();
+  mockStoreResetters.forEach((resetStore) => resetStore());
+  onlineManager.setOnline(true);
+  await AsyncStorage.clear();
+});

@@ -1,0 +1,80 @@
+import type { ExpoConfig } from 'expo/config';
+import path from 'node:path';
+
+import type { BuildSettings } from './src/services/settings';
+
+const APP_ID = 'app.haulyard';
+const PAGE_COLOR = '#0A0E14';
+const ACCENT_COLOR = '#FF6B00';
+
+const { HAULYARD_SERVER_URL, SENTRY_DSN, GOOGLE_MAPS_ANDROID_API_KEY } = process.env;
+
+if (HAULYARD_SERVER_URL && !HAULYARD_SERVER_URL.startsWith('https://')) {
+  throw new Error(`HAULYARD_SERVER_URL must start with https://, got ${HAULYARD_SERVER_URL}`);
+}
+
+/** Absolute, because dev/app.config.ts extends this file from another directory. */
+const getAssetPath = (fileName: string) => path.join(__dirname, 'assets', fileName);
+
+const settings: BuildSettings = {
+  serverUrl: HAULYARD_SERVER_URL,
+  sentryDsn: SENTRY_DSN,
+  hasAndroidMapsKey: Boolean(GOOGLE_MAPS_ANDROID_API_KEY),
+};
+
+const config: ExpoConfig = {
+  name: 'Haulyard',
+  slug: 'haulyard',
+  version: '1.0.0',
+  scheme: APP_ID,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'dark',
+  backgroundColor: PAGE_COLOR,
+  icon: getAssetPath('icon.png'),
+  ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: getAssetPath('adaptive-icon.png'),
+      monochromeImage: getAssetPath('adaptive-icon.png'),
+      backgroundColor: ACCENT_COLOR,
+    },
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+  },
+  plugins: [
+    '@react-native-community/datetimepicker',
+    '@sentry/react-native',
+    'expo-localization',
+    'expo-video',
+    'expo-web-browser',
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'Haulyard uses the camera to take photos and videos for your listing.',
+        microphonePermission: 'Haulyard records sound with the videos you take for your listing.',
+        photosPermission: 'Haulyard adds the photos and videos you choose to your listing.',
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Haulyard uses your location to show what’s for sale near you, and to place a listing you create.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['expo-notifications', { icon: getAssetPath('notification-icon.png'), color: ACCENT_COLOR }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      { image: getAssetPath('splash-icon.png'), imageWidth: 160, backgroundColor: PAGE_COLOR },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_API_KEY }],
+  ],
+  extra: settings,
+};
+
+export default config;

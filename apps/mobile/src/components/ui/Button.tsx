@@ -1,0 +1,97 @@
+import { ActivityIndicator, StyleSheet, type ViewStyle } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+import { type ColorName, colors, radii, sizes, spacing, tones } from '../../theme/theme';
+
+type Appearance = { foreground: ColorName; surface: ViewStyle; pressed?: ViewStyle };
+
+const APPEARANCES = {
+  primary: {
+    foreground: 'onAccent',
+    surface: { backgroundColor: colors.accent },
+    pressed: { backgroundColor: colors.accentPressed },
+  },
+  secondary: {
+    foreground: 'text',
+    surface: { borderWidth: 1, borderColor: colors.inputBorder },
+    pressed: { backgroundColor: colors.cardPressed },
+  },
+  accentOutline: {
+    foreground: 'accentText',
+    surface: { borderWidth: 1, borderColor: colors.accentText },
+    pressed: { backgroundColor: tones.accent.background },
+  },
+  destructive: { foreground: 'onDestructive', surface: { backgroundColor: colors.destructive } },
+  destructiveOutline: {
+    foreground: 'error',
+    surface: { borderWidth: 1, borderColor: tones.error.border },
+    pressed: { backgroundColor: tones.error.background },
+  },
+} satisfies Record<string, Appearance>;
+
+export type ButtonProps = Omit<TouchableProps, 'children'> & {
+  label: string;
+  variant?: keyof typeof APPEARANCES;
+  icon?: IconName;
+  compact?: boolean;
+  /** Shares the width of a Row with its siblings. */
+  fill?: boolean;
+  /** Shows a spinner and ignores presses. */
+  busy?: boolean;
+};
+
+export function Button({
+  label,
+  variant = 'primary',
+  icon,
+  compact,
+  fill,
+  busy = false,
+  disabled,
+  style,
+  ...props
+}: ButtonProps) {
+  const { foreground, surface, pressed }: Appearance = APPEARANCES[variant];
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      pressedStyle={pressed}
+      style={[
+        styles.button,
+        surface,
+        compact && styles.compact,
+        fill && styles.fill,
+        disabled && styles.disabled,
+        style,
+      ]}
+      {...props}
+    >
+      {busy && <ActivityIndicator color={colors[foreground]} aria-hidden />}
+      {icon && !busy && <Icon name={icon} color={foreground} />}
+      <Text variant="bodyStrong" color={foreground} align="center" style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.control,
+  },
+  compact: { minHeight: sizes.compactControl },
+  fill: { flex: 1 },
+  disabled: { opacity: 0.45 },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,123 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
+import { type ReactElement, type ReactNode, type Ref, useMemo } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Banner } from './Banner';
+import { QueryBanner, QueryFallback, type QueryState } from './QueryView';
+import { useRefreshControl } from './useRefreshControl';
+import { flattenPages, type Page } from '../../services/query/pagination';
+import { colors, spacing } from '../../theme/theme';
+
+type ListProps<Item> = Pick<FlashListProps<Item>, 'extraData' | 'onEndReached' | 'onScroll'> & {
+  ref?: Ref<FlashListRef<Item>>;
+  renderItem: (item: Item, index: number) => ReactElement;
+  /** Scrolls with the list, and is shown in every state. */
+  header?: ReactNode;
+  skeleton?: ReactNode;
+  empty: ReactNode;
+  /** Names the content in the offline banner. */
+  subject?: string;
+  /** Extra space below the last item, for a floating button. */
+  bottomClearance?: number;
+};
+
+type QueryListProps<Item> = ListProps<Item> & {
+  query: QueryState;
+  items: readonly Item[];
+  getKey: (item: Item) => string;
+  footer?: ReactNode;
+};
+
+/** A virtualised list with pull to refresh and the loading, empty, error and offline states. */
+export function QueryList<Item>({
+  query,
+  items,
+  getKey,
+  renderItem,
+  header,
+  footer,
+  skeleton,
+  empty,
+  subject,
+  bottomClearance = 0,
+  ...props
+}: QueryListProps<Item>) {
+  const refreshControl = useRefreshControl(query.refetch);
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.lg + bottomClearance;
+  const isLoaded = query.data !== undefined;
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={getKey}
+      renderItem={({ item, index }) => <View style={styles.item}>{renderItem(item, index)}</View>}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <QueryBanner query={query} subject={subject} />
+          {header}
+          <View />
+        </View>
+      }
+      ListEmptyComponent={
+        <View style={styles.fallback}>
+          {isLoaded ? empty : <QueryFallback query={query} skeleton={skeleton} />}
+        </View>
+      }
+      ListFooterComponent={<>{footer}</>}
+      refreshControl={refreshControl}
+      // The default keeps the old first item in view, which hides an item added above it.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={{ paddingHorizontal: spacing.gutter, paddingBottom }}
+      {...props}
+    />
+  );
+}
+
+type PagedListProps<Item> = ListProps<Item> & {
+  query: UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
+};
+
+/** A QueryList over an infinite query, which loads the next page near the end. */
+export function PagedList<Item extends { id: string }>({ query, ...props }: PagedListProps<Item>) {
+  const items = useMemo(() => flattenPages(query.data), [query.data]);
+  const loadNextPage = () => void query.fetchNextPage();
+  const canLoadNextPage = query.hasNextPage && !query.isFetching && !query.isFetchNextPageError;
+
+  return (
+    <QueryList
+      query={query.isFetchNextPageError ? { ...query, error: null } : query}
+      items={items}
+      getKey={(item) => item.id}
+      onEndReached={canLoadNextPage ? loadNextPage : undefined}
+      footer={
+        query.isFetchingNextPage ? (
+          <ActivityIndicator
+            aria-label="Loading more"
+            color={colors.accent}
+            style={styles.spinner}
+          />
+        ) : (
+          query.isFetchNextPageError && (
+            <Banner
+              tone="error"
+              message="We couldn’t load more."
+              action={{ label: 'Try again', onPress: loadNextPage }}
+            />
+          )
+        )
+      }
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md },
+  item: { paddingBottom: spacing.md },
+  fallback: { minHeight: 460 },
+  spinner: { padding: spacing.lg },
+});

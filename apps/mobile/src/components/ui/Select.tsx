@@ -1,0 +1,91 @@
+import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import { Dropdown } from 'react-native-element-dropdown';
+
+import { FieldFrame, type FieldFrameProps, getControlStyle } from './FieldFrame';
+import { Icon } from './Icon';
+import { Row } from './Stack';
+import { MAX_FONT_SCALE, Text } from './Text';
+import type { Option } from './types';
+import { colors, radii, shadows, sizes, typography } from '../../theme/theme';
+
+export type SelectProps<Value extends string | number> = FieldFrameProps & {
+  options: readonly Option<Value>[];
+  value: Value | null;
+  onChange: (value: Value | null) => void;
+  placeholder?: string;
+  /** Adds a first option with this label, which sets the value to null. */
+  clearLabel?: string;
+  disabled?: boolean;
+};
+
+/** A dropdown for a short list. For a long list use Picker. */
+export function Select<Value extends string | number>({
+  options,
+  value,
+  onChange,
+  clearLabel,
+  placeholder = clearLabel ?? 'Choose',
+  disabled,
+  ...frameProps
+}: SelectProps<Value>) {
+  // Dropdown mutates its items, and treats 0 as no selection, so it gets copies with string keys.
+  const items = useMemo(
+    () =>
+      [...(clearLabel ? [{ value: null, label: clearLabel }] : []), ...options].map((option) => ({
+        ...option,
+        key: String(option.value),
+      })),
+    [clearLabel, options],
+  );
+
+  return (
+    <FieldFrame {...frameProps}>
+      <Dropdown
+        data={items}
+        labelField="label"
+        valueField="key"
+        value={value === null ? null : String(value)}
+        onChange={(item) => onChange(item.value)}
+        placeholder={placeholder}
+        disable={disabled}
+        accessibilityLabel={frameProps.label}
+        inverted={false}
+        autoScroll={false}
+        maxHeight={340}
+        activeColor={colors.cardPressed}
+        style={[getControlStyle({ error: frameProps.error, disabled }), styles.control]}
+        containerStyle={styles.menu}
+        placeholderStyle={styles.placeholder}
+        selectedTextStyle={styles.selectedText}
+        selectedTextProps={{ numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE }}
+        renderRightIcon={() => <Icon name="chevron-down" size={18} color="secondary" />}
+        renderItem={(item, isSelected) => (
+          <Row style={styles.item}>
+            <Text color={isSelected ? 'accentText' : 'text'} style={styles.itemLabel}>
+              {item.label}
+            </Text>
+            {isSelected && <Icon name="checkmark" color="accentText" />}
+          </Row>
+        )}
+      />
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  control: { flexDirection: 'column', alignItems: 'stretch' },
+  // The padding stretches the dropdown's touch area over the whole control.
+  placeholder: { ...typography.body, color: colors.placeholder, paddingVertical: 14 },
+  selectedText: { ...typography.body, color: colors.text, paddingVertical: 14 },
+  menu: {
+    overflow: 'hidden',
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.chipBorder,
+    backgroundColor: colors.card,
+    boxShadow: shadows.floating,
+  },
+  item: { minHeight: sizes.compactControl + 4, paddingHorizontal: 14 },
+  itemLabel: { flex: 1 },
+});

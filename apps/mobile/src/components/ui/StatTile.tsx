@@ -1,0 +1,41 @@
+import { StyleSheet } from 'react-native';
+
+import { Card } from './Card';
+import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Stack } from './Stack';
+import { Text } from './Text';
+import { spacing, type Tone } from '../../theme/theme';
+
+type StatTileProps = {
+  value: string;
+  label: string;
+  icon: IconName;
+  /** With a tone, the tile is wide: a tinted icon beside a large figure. */
+  tone?: Tone;
+};
+
+/** One figure and its label. Tiles share the width of their Row. */
+export function StatTile({ value, label, icon, tone }: StatTileProps) {
+  return (
+    <Card accessible aria-label={`${label}: ${value}`} style={[styles.tile, tone && styles.wide]}>
+      {tone ? (
+        <IconTile icon={icon} tone={tone} />
+      ) : (
+        <Icon name={icon} size={18} color="accentText" />
+      )}
+      <Stack gap="none" style={styles.text}>
+        <Text variant={tone ? 'heading' : 'bodyStrong'}>{value}</Text>
+        <Text variant="caption" color="secondary">
+          {label}
+        </Text>
+      </Stack>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flex: 1, alignSelf: 'stretch', gap: spacing.xs, padding: spacing.md, borderRadius: 14 },
+  wide: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flexShrink: 1 },
+});

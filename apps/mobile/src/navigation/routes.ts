@@ -1,0 +1,32 @@
+import type { DrawerScreenProps as BaseDrawerScreenProps } from '@react-navigation/drawer';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+/** The screens listed in the drawer. Register each in drawerScreens.ts. */
+export type DrawerParamList = {
+  Home: undefined;
+};
+
+/** The screens pushed above the drawer. Register each in stackScreens.ts. Params are JSON. */
+export type StackParamList = {
+  Main: NavigatorScreenParams<DrawerParamList> | undefined;
+  NotFound: undefined;
+  ListingDetail: { listingId: string };
+};
+
+export type StackScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<
+  StackParamList,
+  Name
+>;
+
+export type DrawerScreenProps<Name extends keyof DrawerParamList> = CompositeScreenProps<
+  BaseDrawerScreenProps<DrawerParamList, Name>,
+  StackScreenProps<'Main'>
+>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- merges into the library's interface
+    interface RootParamList extends StackParamList {}
+  }
+}

@@ -1,0 +1,48 @@
+import type { components, paths } from './schema';
+
+/** A named schema of the API: `Schema<'ListingCard'>`. */
+export type Schema<Name extends keyof components['schemas']> = components['schemas'][Name];
+
+export type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
+
+/** The generated paths, relative to the base path. */
+type Endpoints = {
+  [Path in keyof paths as Path extends `/api/v1${infer Rest}` ? Rest : Path]: paths[Path];
+};
+
+export type PathFor<M extends Method> = {
+  [Path in keyof Endpoints]: Endpoints[Path][M] extends { responses: unknown } ? Path : never;
+}[keyof Endpoints];
+
+type Operation<M extends Method, Path extends keyof Endpoints> = Endpoints[Path][M];
+
+export type QueryParameters<Path extends PathFor<'get'>> =
+  Operation<'get', Path> extends { parameters: { query?: infer Query } }
+    ? NonNullable<Query>
+    : never;
+
+type BodyOf<Content> = Content extends { 'application/json': infer Body } ? Body : FormData;
+
+type BodyOption<Op> = Op extends { requestBody: { content: infer Content } }
+  ? { body: BodyOf<Content> }
+  : Op extends { requestBody?: { content: infer Content } }
+    ? { body?: BodyOf<Content> }
+    : never;
+
+type ParameterOptions<Op> = Op extends { parameters: infer Parameters }
+  ? Omit<Parameters, 'header' | 'cookie'>
+  : never;
+
+export type RequestOptions<M extends Method, Path extends keyof Endpoints> = ParameterOptions<
+  Operation<M, Path>
+> &
+  BodyOption<Operation<M, Path>> & { signal?: AbortSignal };
+
+type JsonOf<Response> = Response extends { content: { 'application/json': infer Body } }
+  ? Body
+  : undefined;
+
+export type ResponseBody<M extends Method, Path extends keyof Endpoints> =
+  Operation<M, Path> extends { responses: infer Responses }
+    ? JsonOf<Responses[keyof Responses & (200 | 201 | 202 | 204)]>
+    : never;

@@ -1,0 +1,23 @@
+import { type ComponentType, createContext, use } from 'react';
+
+import type { Connectivity } from './connectivity';
+import type { LinkOpener } from './linkOpener';
+import type { LocationService } from './location';
+import type { MapProps } from './map';
+
+/** What the app needs from the device. Each entry point passes its own set to `<App>`. */
+export type DeviceServices = {
+  connectivity: Connectivity;
+  linkOpener: LinkOpener;
+  location: LocationService;
+  /** Null where no map can be shown: an Android build without a Google Maps key. */
+  MapView: ComponentType<MapProps> | null;
+};
+
+export const DeviceServicesContext = createContext<DeviceServices | null>(null);
+
+export function useDeviceServices(): DeviceServices {
+  const services = use(DeviceServicesContext);
+  if (!services) throw new Error('useDeviceServices requires a DeviceServicesContext provider');
+  return services;
+}

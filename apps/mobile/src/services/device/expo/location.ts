@@ -1,0 +1,37 @@
+import * as Location from 'expo-location';
+
+import type { LocationService } from '../location';
+
+/** `getCurrentPositionAsync` has no timeout and can wait indefinitely indoors. */
+export const POSITION_TIMEOUT_MS = 12_000;
+const MAX_POSITION_AGE_MS = 2 * 60_000;
+
+async function readPosition(): Promise<Location.LocationObject | null> {
+  const recentPosition = await Location.getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS });
+  if (recentPosition) return recentPosition;
+
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => resolve(null), POSITION_TIMEOUT_MS);
+    Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced })
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
+  });
+}
+
+export const expoLocation: LocationService = {
+  async requestPosition() {
+    const { granted } = await Location.requestForegroundPermissionsAsync();
+    if (!granted) return { status: 'denied' };
+
+    // expo-location rejects when location services are switched off.
+    const position = await readPosition().catch(() => null);
+    if (!position) return { status: 'unavailable' };
+    const { latitude, longitude } = position.coords;
+    return { status: 'granted', coordinates: { lat: latitude, lng: longitude } };
+  },
+
+  async hasPermission() {
+    const { granted } = await Location.getForegroundPermissionsAsync();
+    return granted;
+  },
+};

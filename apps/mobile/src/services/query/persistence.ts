@@ -1,0 +1,62 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { InfiniteData } from '@tanstack/react-query';
+import type {
+  PersistedClient,
+  PersistQueryClientOptions,
+} from '@tanstack/react-query-persist-client';
+import Constants from 'expo-constants';
+
+/** Keeps the stored value well under Android's 2 MB limit for one AsyncStorage entry. */
+export const MAX_RECENT_QUERY_COUNT = 30;
+
+type StoredQuery = PersistedClient['clientState']['queries'][number];
+
+function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
+  return typeof data === 'object' && data !== null && 'pageParams' in data;
+}
+
+function keepFirstPage(query: StoredQuery): StoredQuery {
+  const { data } = query.state;
+  if (!isInfiniteData(data)) return query;
+  const firstPage = { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) };
+  return { ...query, state: { ...query.state, data: firstPage } };
+}
+
+/** A failed refresh must not be restored as an error: the data from before it is still useful. */
+function clearError(query: StoredQuery): StoredQuery {
+  return {
+    ...query,
+    state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
+  };
+}
+
+export function serializeCache(client: PersistedClient): string {
+  const { queries } = client.clientState;
+  const permanentQueries = queries.filter((query) => query.meta?.persist === true);
+  const recentQueries = queries
+    .filter((query) => query.meta?.persist === 'recent')
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+    .slice(0, MAX_RECENT_QUERY_COUNT)
+    .map(keepFirstPage);
+  const storedQueries = [...permanentQueries, ...recentQueries].map(clearError);
+  return JSON.stringify({ ...client, clientState: { mutations: [], queries: storedQueries } });
+}
+
+export function createPersistOptions(): Omit<PersistQueryClientOptions, 'queryClient'> {
+  return {
+    persister: createAsyncStoragePersister({
+      storage: AsyncStorage,
+      key: 'haulyard.query-cache',
+      serialize: serializeCache,
+    }),
+    maxAge: Infinity,
+    // Another release may expect other response shapes.
+    buster: Constants.expoConfig?.version,
+    dehydrateOptions: {
+      shouldDehydrateMutation: () => false,
+      shouldDehydrateQuery: (query) =>
+        Boolean(query.meta?.persist) && query.state.data !== undefined,
+    },
+  };
+}

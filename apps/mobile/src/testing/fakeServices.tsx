@@ -1,0 +1,50 @@
+import { Pressable, View } from 'react-native';
+
+import type { DeviceServices } from '../services/device/DeviceServices';
+import type { LinkOpener } from '../services/device/linkOpener';
+import type { LocationService } from '../services/device/location';
+import type { MapProps } from '../services/device/map';
+
+export function createFakeConnectivity(isInitiallyOnline = true) {
+  const listeners = new Set<(isOnline: boolean) => void>();
+  let isOnline = isInitiallyOnline;
+  return {
+    subscribe(listener: (isOnline: boolean) => void) {
+      listeners.add(listener);
+      listener(isOnline);
+      return () => void listeners.delete(listener);
+    },
+    setOnline(nextIsOnline: boolean) {
+      isOnline = nextIsOnline;
+      listeners.forEach((listener) => listener(isOnline));
+    },
+  };
+}
+
+/** Renders each marker as a button. `fireEvent(map, 'regionChange', region)` moves the map. */
+function FakeMap({ markers }: MapProps) {
+  return (
+    <View testID="map">
+      {markers.map(({ key, label, content, onPress }) => (
+        <Pressable key={key} role="button" aria-label={label} onPress={onPress}>
+          {content}
+        </Pressable>
+      ))}
+    </View>
+  );
+}
+
+/** A device that is online and has refused location access. */
+export function createFakeServices() {
+  return {
+    connectivity: createFakeConnectivity(),
+    linkOpener: jest.mocked<LinkOpener>({ open: jest.fn().mockResolvedValue(true) }),
+    location: jest.mocked<LocationService>({
+      requestPosition: jest.fn().mockResolvedValue({ status: 'denied' }),
+      hasPermission: jest.fn().mockResolvedValue(false),
+    }),
+    MapView: FakeMap as DeviceServices['MapView'],
+  } satisfies DeviceServices;
+}
+
+export type FakeServices = ReturnType<typeof createFakeServices>;

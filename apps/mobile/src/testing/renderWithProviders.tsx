@@ -1,0 +1,70 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { act, render, userEvent } from '@testing-library/react-native';
+import { isValidElement, type ReactElement } from 'react';
+
+import { createFakeServices, type FakeServices } from './fakeServices';
+import './mockApi';
+import { AppProviders } from '../AppProviders';
+import { drawerScreens } from '../navigation/drawerScreens';
+import { RootNavigator } from '../navigation/RootNavigator';
+import type { DrawerParamList, StackParamList } from '../navigation/routes';
+import { createQueryClient } from '../services/query/queryClient';
+
+type ParamList = DrawerParamList & StackParamList;
+type Route = {
+  [Name in keyof ParamList]: { name: Name; params?: ParamList[Name] };
+}[keyof ParamList];
+
+const HostStack = createNativeStackNavigator();
+
+function createNavigationState(route: Route) {
+  return route.name in drawerScreens
+    ? { routes: [{ name: 'Main', state: { routes: [route] } }] }
+    : { routes: [{ name: 'Main' }, route] };
+}
+
+function createTestQueryClient() {
+  const queryClient = createQueryClient();
+  const { queries, mutations } = queryClient.getDefaultOptions();
+  // Retries and garbage collection would leave timers running after the test.
+  queryClient.setDefaultOptions({
+    queries: { ...queries, retry: false, gcTime: Infinity },
+    mutations: { ...mutations, gcTime: Infinity },
+  });
+  return queryClient;
+}
+
+/**
+ * Renders the whole app at a route, or one element as the only screen, with fake device services
+ * and `mockApi` as the server.
+ *
+ * @example const { user } = await renderWithProviders({ name: 'ListingDetail', params: { listingId } });
+ */
+export async function renderWithProviders(
+  subject: Route | ReactElement,
+  options: { services?: Partial<FakeServices> } = {},
+) {
+  const services = { ...createFakeServices(), ...options.services };
+  const queryClient = createTestQueryClient();
+  const isElement = isValidElement(subject);
+
+  render(
+    <AppProviders
+      services={services}
+      queryClient={queryClient}
+      initialNavigationState={isElement ? undefined : createNavigationState(subject as Route)}
+    >
+      {isElement ? (
+        <HostStack.Navigator screenOptions={{ headerShown: false }}>
+          <HostStack.Screen name="Subject">{() => subject}</HostStack.Screen>
+        </HostStack.Navigator>
+      ) : (
+        <RootNavigator />
+      )}
+    </AppProviders>,
+  );
+  // The navigation container and the persisted cache both start asynchronously.
+  await act(async () => {});
+
+  return { user: userEvent.setup(), services, queryClient };
+}
