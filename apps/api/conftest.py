@@ -7,6 +7,7 @@ from django.test import TestCase
 from rest_framework.test import APIClient
 
 from dev.redis_keys import delete_redis_keys
+from haulyard import celery_app
 
 REFERENCE_TABLE_PREFIXES = ("catalog_", "locations_", "listings_exchangerate")
 
@@ -30,6 +31,12 @@ def keep_reference_data():
 
     with mock.patch.object(DatabaseOperations, "sql_flush", flush_other_tables):
         yield
+
+
+@pytest.fixture(autouse=True, scope="session")
+def register_tasks():
+    """Import every tasks module as a worker does, so that a task queued by name runs too."""
+    celery_app.loader.import_default_modules()
 
 
 @pytest.fixture(autouse=True)

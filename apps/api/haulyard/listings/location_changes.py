@@ -106,7 +106,9 @@ class LocationResolver:
     def find_given_locality(self, given: Location, default_country: str) -> Locality:
         countries = [given.country] if given.country else [default_country, ""]
         for country in countries:
-            if locality := self.find_locality(country, given.postcode, given.locality, given.region):
+            if locality := self.find_locality(
+                country, given.postcode, given.locality, given.region
+            ):
                 return locality
         if given.lat is not None and (locality := self.find_nearest_locality(given.lat, given.lng)):
             return locality

@@ -1,3 +1,12 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from haulyard.selling import views
+
+urlpatterns = [
+    path("me/listings", views.OwnListingListView.as_view()),
+    path("me/listings/counts", views.OwnListingCountsView.as_view()),
+    path("me/listings/<uuid:listing_id>", views.OwnListingView.as_view()),
+    path("me/listings/<uuid:listing_id>/publish", views.PublishListingView.as_view()),
+    path("me/listings/<uuid:listing_id>/mark-sold", views.MarkListingSoldView.as_view()),
+    path("me/listings/<uuid:listing_id>/copy", views.CopyListingView.as_view()),
+]
