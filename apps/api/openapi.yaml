@@ -77,6 +77,176 @@ paths:
           description: No response body
         4XX:
           $ref: '#/components/responses/Error'
+  /me/listings:
+    get:
+      operationId: me_listings_list
+      parameters:
+      - name: page
+        required: false
+        in: query
+        description: A page number within the paginated result set.
+        schema:
+          type: integer
+      - in: query
+        name: q
+        schema:
+          type: string
+          default: ''
+          maxLength: 100
+      - in: query
+        name: status
+        schema:
+          enum:
+          - draft
+          - active
+          - sold
+          - removed
+          type: string
+          minLength: 1
+        description: |-
+          * `draft` - Draft
+          * `active` - Active
+          * `sold` - Sold
+          * `removed` - Removed
+      tags:
+      - me
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedOwnListingList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: me_listings_create
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ListingCreationRequest'
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OwnListingDetail'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /me/listings/{listing_id}:
+    get:
+      operationId: me_listings_retrieve
+      parameters:
+      - in: path
+        name: listing_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - me
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OwnListingDetail'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: me_listings_partial_update
+      parameters:
+      - in: path
+        name: listing_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedListingInputRequest'
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OwnListingDetail'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: me_listings_destroy
+      parameters:
+      - in: path
+        name: listing_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - me
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+  /me/listings/{listing_id}/copy:
+    post:
+      operationId: me_listings_copy_create
+      description: Duplicate a listing, or relist a sold one, as a new draft.
+      parameters:
+      - in: path
+        name: listing_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ListingCopyRequest'
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OwnListingDetail'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /me/listings/{listing_id}/mark-sold:
+    post:
+      operationId: me_listings_mark_sold_create
+      parameters:
+      - in: path
+        name: listing_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - me
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OwnListingDetail'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
   /me/listings/{listing_id}/photo-order:
     put:
       operationId: me_listings_photo_order_update
@@ -99,6 +269,48 @@ paths:
       responses:
         '204':
           description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+  /me/listings/{listing_id}/publish:
+    post:
+      operationId: me_listings_publish_create
+      parameters:
+      - in: path
+        name: listing_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - me
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OwnListingDetail'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /me/listings/counts:
+    get:
+      operationId: me_listings_counts_retrieve
+      parameters:
+      - in: query
+        name: q
+        schema:
+          type: string
+          default: ''
+          maxLength: 100
+      tags:
+      - me
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OwnListingCounts'
+          description: ''
         4XX:
           $ref: '#/components/responses/Error'
   /me/notifications:
@@ -239,9 +451,55 @@ paths:
           $ref: '#/components/responses/Error'
 components:
   schemas:
+    AxleConfiguration:
+      enum:
+      - 4x2
+      - 4x4
+      - 6x2
+      - 6x4
+      - 6x6
+      - 8x2
+      - 8x4
+      - 8x6
+      - 8x8
+      - 10x4
+      - 10x6
+      type: string
+      description: |-
+        * `4x2` - 4x2
+        * `4x4` - 4x4
+        * `6x2` - 6x2
+        * `6x4` - 6x4
+        * `6x6` - 6x6
+        * `8x2` - 8x2
+        * `8x4` - 8x4
+        * `8x6` - 8x6
+        * `8x8` - 8x8
+        * `10x4` - 10x4
+        * `10x6` - 10x6
     BlankEnum:
       enum:
       - ''
+    Category:
+      enum:
+      - trucks
+      - trailers
+      - light_commercial
+      - parts
+      type: string
+      description: |-
+        * `trucks` - Trucks
+        * `trailers` - Trailers
+        * `light_commercial` - Light Commercial
+        * `parts` - Parts
+    Condition:
+      enum:
+      - new
+      - used
+      type: string
+      description: |-
+        * `new` - New
+        * `used` - Used
     Country:
       enum:
       - AU
@@ -252,6 +510,16 @@ components:
         * `AU` - Australia
         * `NZ` - New Zealand
         * `other` - Other countries
+    Currency:
+      enum:
+      - AUD
+      - NZD
+      - USD
+      type: string
+      description: |-
+        * `AUD` - Australian dollar
+        * `NZD` - New Zealand dollar
+        * `USD` - US dollar
     FailureCodeEnum:
       enum:
       - upload_incomplete
@@ -272,6 +540,182 @@ components:
         * `too_many_pixels` - The resolution of this file is too high.
         * `video_too_long` - This video is longer than 60 seconds.
         * `processing_error` - We couldn’t process this file.
+    ListingCopyRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The id of the new draft.
+    ListingCreationRequest:
+      type: object
+      description: Every field is optional, because a draft is saved as it is typed.
+      properties:
+        id:
+          type: string
+          format: uuid
+        category:
+          $ref: '#/components/schemas/Category'
+        subcategory:
+          type: string
+          maxLength: 40
+        make:
+          type: string
+          maxLength: 60
+        model:
+          type: string
+          maxLength: 100
+        variant:
+          type: string
+          maxLength: 80
+        year:
+          type: integer
+          maximum: 32767
+          minimum: 0
+          nullable: true
+        condition:
+          $ref: '#/components/schemas/Condition'
+        description:
+          type: string
+          maxLength: 5000
+        odometer_km:
+          type: integer
+          maximum: 9999999
+          minimum: 0
+          nullable: true
+        hours:
+          type: integer
+          maximum: 999999
+          minimum: 0
+          nullable: true
+        gvm_kg:
+          type: integer
+          maximum: 999999
+          minimum: 0
+          nullable: true
+        gcm_kg:
+          type: integer
+          maximum: 999999
+          minimum: 0
+          nullable: true
+        atm_kg:
+          type: integer
+          maximum: 999999
+          minimum: 0
+          nullable: true
+        power_hp:
+          type: integer
+          maximum: 5000
+          minimum: 0
+          nullable: true
+        axle_configuration:
+          oneOf:
+          - $ref: '#/components/schemas/AxleConfiguration'
+          - $ref: '#/components/schemas/BlankEnum'
+        transmission:
+          oneOf:
+          - $ref: '#/components/schemas/Transmission'
+          - $ref: '#/components/schemas/BlankEnum'
+        vin:
+          type: string
+          maxLength: 30
+        stock_number:
+          type: string
+          maxLength: 40
+        registration_expires_on:
+          type: string
+          format: date
+          nullable: true
+        part_number:
+          type: string
+          maxLength: 60
+        fits_makes:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 60
+          maxItems: 30
+        specs:
+          type: object
+          additionalProperties:
+            type: string
+            minLength: 1
+            maxLength: 200
+        price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+          nullable: true
+        price_ex_gst:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+          description: 'In place of price: GST is added to it, and includes_gst is
+            set.'
+        poa:
+          type: boolean
+        currency:
+          $ref: '#/components/schemas/Currency'
+        includes_gst:
+          type: boolean
+        ecommerce_enabled:
+          type: boolean
+        deposit_amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+          nullable: true
+        country:
+          oneOf:
+          - $ref: '#/components/schemas/Country'
+          - $ref: '#/components/schemas/BlankEnum'
+        region:
+          type: string
+          maxLength: 60
+        locality:
+          type: string
+          maxLength: 80
+        postcode:
+          type: string
+          maxLength: 10
+        street_address:
+          type: string
+          maxLength: 120
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+    ListingKind:
+      enum:
+      - vehicle
+      - trailer
+      - part
+      type: string
+      description: |-
+        * `vehicle` - Vehicle
+        * `trailer` - Trailer
+        * `part` - Part
+    ListingStatus:
+      enum:
+      - draft
+      - active
+      - sold
+      - removed
+      type: string
+      description: |-
+        * `draft` - Draft
+        * `active` - Active
+        * `sold` - Sold
+        * `removed` - Removed
     Locality:
       type: object
       properties:
@@ -475,6 +919,565 @@ components:
         * `want_to_buy` - Want To Buy
         * `order` - Order
         * `stock_import` - Stock Import
+    OwnListing:
+      type: object
+      description: A card, with every field that the editor changes.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        title:
+          type: string
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/ListingStatus'
+          readOnly: true
+        category:
+          allOf:
+          - $ref: '#/components/schemas/Category'
+          readOnly: true
+        subcategory:
+          type: string
+          readOnly: true
+        make:
+          type: string
+          readOnly: true
+        model:
+          type: string
+          readOnly: true
+        year:
+          type: integer
+          readOnly: true
+          nullable: true
+        condition:
+          allOf:
+          - $ref: '#/components/schemas/Condition'
+          readOnly: true
+        odometer_km:
+          type: integer
+          readOnly: true
+          nullable: true
+        hours:
+          type: integer
+          readOnly: true
+          nullable: true
+        axle_configuration:
+          allOf:
+          - $ref: '#/components/schemas/AxleConfiguration'
+          readOnly: true
+        transmission:
+          allOf:
+          - $ref: '#/components/schemas/Transmission'
+          readOnly: true
+        part_number:
+          type: string
+          readOnly: true
+        price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+          readOnly: true
+          nullable: true
+        previous_price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+          readOnly: true
+          nullable: true
+        poa:
+          type: boolean
+          readOnly: true
+        currency:
+          allOf:
+          - $ref: '#/components/schemas/Currency'
+          readOnly: true
+        includes_gst:
+          type: boolean
+          readOnly: true
+        deposit_paid:
+          type: boolean
+          readOnly: true
+        locality:
+          type: string
+          readOnly: true
+        region:
+          type: string
+          readOnly: true
+        seller_type:
+          allOf:
+          - $ref: '#/components/schemas/SellerType'
+          readOnly: true
+        is_verified:
+          type: boolean
+          readOnly: true
+        photo_url:
+          type: string
+          nullable: true
+          readOnly: true
+        placeholder:
+          type: string
+          readOnly: true
+        photo_count:
+          type: integer
+          readOnly: true
+        video_count:
+          type: integer
+          readOnly: true
+        variant:
+          type: string
+          readOnly: true
+        description:
+          type: string
+          readOnly: true
+        gvm_kg:
+          type: integer
+          readOnly: true
+          nullable: true
+        gcm_kg:
+          type: integer
+          readOnly: true
+          nullable: true
+        atm_kg:
+          type: integer
+          readOnly: true
+          nullable: true
+        power_hp:
+          type: integer
+          readOnly: true
+          nullable: true
+        vin:
+          type: string
+          readOnly: true
+        stock_number:
+          type: string
+          readOnly: true
+        registration_expires_on:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+        fits_makes:
+          type: array
+          items:
+            type: string
+          readOnly: true
+        specs:
+          type: object
+          additionalProperties:
+            type: string
+          readOnly: true
+        price_ex_gst:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+          readOnly: true
+          nullable: true
+        ecommerce_enabled:
+          type: boolean
+          readOnly: true
+        deposit_amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+          readOnly: true
+          nullable: true
+        country:
+          allOf:
+          - $ref: '#/components/schemas/Country'
+          readOnly: true
+        postcode:
+          type: string
+          readOnly: true
+        street_address:
+          type: string
+          readOnly: true
+        lat:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+        lng:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+        kind:
+          allOf:
+          - $ref: '#/components/schemas/ListingKind'
+          readOnly: true
+        web_url:
+          type: string
+          readOnly: true
+        removal_reason:
+          type: string
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        updated_at:
+          type: string
+          format: date-time
+          readOnly: true
+        published_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        price_changed_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+      required:
+      - atm_kg
+      - axle_configuration
+      - category
+      - condition
+      - country
+      - created_at
+      - currency
+      - deposit_amount
+      - deposit_paid
+      - description
+      - ecommerce_enabled
+      - fits_makes
+      - gcm_kg
+      - gvm_kg
+      - hours
+      - id
+      - includes_gst
+      - is_verified
+      - kind
+      - lat
+      - lng
+      - locality
+      - make
+      - model
+      - odometer_km
+      - part_number
+      - photo_count
+      - photo_url
+      - placeholder
+      - poa
+      - postcode
+      - power_hp
+      - previous_price
+      - price
+      - price_changed_at
+      - price_ex_gst
+      - published_at
+      - region
+      - registration_expires_on
+      - removal_reason
+      - seller_type
+      - specs
+      - status
+      - stock_number
+      - street_address
+      - subcategory
+      - title
+      - transmission
+      - updated_at
+      - variant
+      - video_count
+      - vin
+      - web_url
+      - year
+    OwnListingCounts:
+      type: object
+      properties:
+        all:
+          type: integer
+        draft:
+          type: integer
+        active:
+          type: integer
+        sold:
+          type: integer
+        removed:
+          type: integer
+      required:
+      - active
+      - all
+      - draft
+      - removed
+      - sold
+    OwnListingDetail:
+      type: object
+      description: A card, with every field that the editor changes.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        title:
+          type: string
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/ListingStatus'
+          readOnly: true
+        category:
+          allOf:
+          - $ref: '#/components/schemas/Category'
+          readOnly: true
+        subcategory:
+          type: string
+          readOnly: true
+        make:
+          type: string
+          readOnly: true
+        model:
+          type: string
+          readOnly: true
+        year:
+          type: integer
+          readOnly: true
+          nullable: true
+        condition:
+          allOf:
+          - $ref: '#/components/schemas/Condition'
+          readOnly: true
+        odometer_km:
+          type: integer
+          readOnly: true
+          nullable: true
+        hours:
+          type: integer
+          readOnly: true
+          nullable: true
+        axle_configuration:
+          allOf:
+          - $ref: '#/components/schemas/AxleConfiguration'
+          readOnly: true
+        transmission:
+          allOf:
+          - $ref: '#/components/schemas/Transmission'
+          readOnly: true
+        part_number:
+          type: string
+          readOnly: true
+        price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+          readOnly: true
+          nullable: true
+        previous_price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+          readOnly: true
+          nullable: true
+        poa:
+          type: boolean
+          readOnly: true
+        currency:
+          allOf:
+          - $ref: '#/components/schemas/Currency'
+          readOnly: true
+        includes_gst:
+          type: boolean
+          readOnly: true
+        deposit_paid:
+          type: boolean
+          readOnly: true
+        locality:
+          type: string
+          readOnly: true
+        region:
+          type: string
+          readOnly: true
+        seller_type:
+          allOf:
+          - $ref: '#/components/schemas/SellerType'
+          readOnly: true
+        is_verified:
+          type: boolean
+          readOnly: true
+        photo_url:
+          type: string
+          nullable: true
+          readOnly: true
+        placeholder:
+          type: string
+          readOnly: true
+        photo_count:
+          type: integer
+          readOnly: true
+        video_count:
+          type: integer
+          readOnly: true
+        variant:
+          type: string
+          readOnly: true
+        description:
+          type: string
+          readOnly: true
+        gvm_kg:
+          type: integer
+          readOnly: true
+          nullable: true
+        gcm_kg:
+          type: integer
+          readOnly: true
+          nullable: true
+        atm_kg:
+          type: integer
+          readOnly: true
+          nullable: true
+        power_hp:
+          type: integer
+          readOnly: true
+          nullable: true
+        vin:
+          type: string
+          readOnly: true
+        stock_number:
+          type: string
+          readOnly: true
+        registration_expires_on:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+        fits_makes:
+          type: array
+          items:
+            type: string
+          readOnly: true
+        specs:
+          type: object
+          additionalProperties:
+            type: string
+          readOnly: true
+        price_ex_gst:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+          readOnly: true
+          nullable: true
+        ecommerce_enabled:
+          type: boolean
+          readOnly: true
+        deposit_amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+          readOnly: true
+          nullable: true
+        country:
+          allOf:
+          - $ref: '#/components/schemas/Country'
+          readOnly: true
+        postcode:
+          type: string
+          readOnly: true
+        street_address:
+          type: string
+          readOnly: true
+        lat:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+        lng:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+        kind:
+          allOf:
+          - $ref: '#/components/schemas/ListingKind'
+          readOnly: true
+        web_url:
+          type: string
+          readOnly: true
+        removal_reason:
+          type: string
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        updated_at:
+          type: string
+          format: date-time
+          readOnly: true
+        published_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        price_changed_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        media:
+          type: array
+          items:
+            $ref: '#/components/schemas/Media'
+          readOnly: true
+      required:
+      - atm_kg
+      - axle_configuration
+      - category
+      - condition
+      - country
+      - created_at
+      - currency
+      - deposit_amount
+      - deposit_paid
+      - description
+      - ecommerce_enabled
+      - fits_makes
+      - gcm_kg
+      - gvm_kg
+      - hours
+      - id
+      - includes_gst
+      - is_verified
+      - kind
+      - lat
+      - lng
+      - locality
+      - make
+      - media
+      - model
+      - odometer_km
+      - part_number
+      - photo_count
+      - photo_url
+      - placeholder
+      - poa
+      - postcode
+      - power_hp
+      - previous_price
+      - price
+      - price_changed_at
+      - price_ex_gst
+      - published_at
+      - region
+      - registration_expires_on
+      - removal_reason
+      - seller_type
+      - specs
+      - status
+      - stock_number
+      - street_address
+      - subcategory
+      - title
+      - transmission
+      - updated_at
+      - variant
+      - video_count
+      - vin
+      - web_url
+      - year
     PaginatedLocalityList:
       type: object
       required:
@@ -521,6 +1524,173 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Notification'
+    PaginatedOwnListingList:
+      type: object
+      required:
+      - count
+      - results
+      properties:
+        count:
+          type: integer
+          example: 123
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?page=4
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?page=2
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/OwnListing'
+    PatchedListingInputRequest:
+      type: object
+      description: Every field is optional, because a draft is saved as it is typed.
+      properties:
+        category:
+          $ref: '#/components/schemas/Category'
+        subcategory:
+          type: string
+          maxLength: 40
+        make:
+          type: string
+          maxLength: 60
+        model:
+          type: string
+          maxLength: 100
+        variant:
+          type: string
+          maxLength: 80
+        year:
+          type: integer
+          maximum: 32767
+          minimum: 0
+          nullable: true
+        condition:
+          $ref: '#/components/schemas/Condition'
+        description:
+          type: string
+          maxLength: 5000
+        odometer_km:
+          type: integer
+          maximum: 9999999
+          minimum: 0
+          nullable: true
+        hours:
+          type: integer
+          maximum: 999999
+          minimum: 0
+          nullable: true
+        gvm_kg:
+          type: integer
+          maximum: 999999
+          minimum: 0
+          nullable: true
+        gcm_kg:
+          type: integer
+          maximum: 999999
+          minimum: 0
+          nullable: true
+        atm_kg:
+          type: integer
+          maximum: 999999
+          minimum: 0
+          nullable: true
+        power_hp:
+          type: integer
+          maximum: 5000
+          minimum: 0
+          nullable: true
+        axle_configuration:
+          oneOf:
+          - $ref: '#/components/schemas/AxleConfiguration'
+          - $ref: '#/components/schemas/BlankEnum'
+        transmission:
+          oneOf:
+          - $ref: '#/components/schemas/Transmission'
+          - $ref: '#/components/schemas/BlankEnum'
+        vin:
+          type: string
+          maxLength: 30
+        stock_number:
+          type: string
+          maxLength: 40
+        registration_expires_on:
+          type: string
+          format: date
+          nullable: true
+        part_number:
+          type: string
+          maxLength: 60
+        fits_makes:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 60
+          maxItems: 30
+        specs:
+          type: object
+          additionalProperties:
+            type: string
+            minLength: 1
+            maxLength: 200
+        price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+          nullable: true
+        price_ex_gst:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+          description: 'In place of price: GST is added to it, and includes_gst is
+            set.'
+        poa:
+          type: boolean
+        currency:
+          $ref: '#/components/schemas/Currency'
+        includes_gst:
+          type: boolean
+        ecommerce_enabled:
+          type: boolean
+        deposit_amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+          nullable: true
+        country:
+          oneOf:
+          - $ref: '#/components/schemas/Country'
+          - $ref: '#/components/schemas/BlankEnum'
+        region:
+          type: string
+          maxLength: 60
+        locality:
+          type: string
+          maxLength: 80
+        postcode:
+          type: string
+          maxLength: 10
+        street_address:
+          type: string
+          maxLength: 120
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
     PatchedUploadReportRequest:
       type: object
       properties:
@@ -553,6 +1723,26 @@ components:
       description: |-
         * `uploaded` - Uploaded
         * `failed` - Failed
+    SellerType:
+      enum:
+      - dealer
+      - private
+      type: string
+      description: |-
+        * `dealer` - Dealer
+        * `private` - Private seller
+    Transmission:
+      enum:
+      - manual_synchromesh
+      - manual_constant_mesh
+      - automated_manual
+      - automatic
+      type: string
+      description: |-
+        * `manual_synchromesh` - Manual
+        * `manual_constant_mesh` - Roadranger
+        * `automated_manual` - Automated
+        * `automatic` - Automatic
     UnreadNotificationCount:
       type: object
       properties:

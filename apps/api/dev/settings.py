@@ -25,8 +25,8 @@ CSRF_COOKIE_SECURE = False
 MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]
 CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://(localhost|127\.0\.0\.1):\d+$"]
 
-# Everything that the stand-ins write. Each database has its own directory.
-VAR_DIRECTORY = DEV_DIRECTORY / "var" / DATABASES["default"]["NAME"]
+# Everything that the stand-ins write.
+VAR_DIRECTORY = DEV_DIRECTORY / "var" / env.str("VAR_DIRECTORY_NAME", default="dev")
 
 MEDIA_ROOT = VAR_DIRECTORY / "media"
 STORAGES = {

@@ -1,0 +1,17 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+export const API_PORT = Number(process.env.E2E_API_PORT ?? 8100);
+export const APP_PORT = Number(process.env.E2E_APP_PORT ?? 8181);
+export const API_ORIGIN = `http://localhost:${API_PORT}`;
+export const APP_ORIGIN = `http://localhost:${APP_PORT}`;
+
+export const REPOSITORY_ROOT = path.resolve(__dirname, '../..');
+export const MAIL_DIRECTORY = path.join(REPOSITORY_ROOT, 'apps/api/dev/var/e2e/mail');
+
+/** Returns CHROMIUM_PATH, else chromium on PATH, else undefined for Playwright's own browser. */
+export function findChromium(): string | undefined {
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const candidates = directories.map((directory) => path.join(directory, 'chromium'));
+  return process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
+}

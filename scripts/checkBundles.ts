@@ -1,0 +1,44 @@
+/** Exports the iOS and Android bundles, and fails if one holds dev code or is too large. */
+import { execFileSync } from 'node:child_process';
+import { readdirSync, readFileSync, statSync } from 'node:fs';
+import path from 'node:path';
+
+const APP_DIRECTORY = path.resolve(__dirname, '../apps/mobile');
+const PLATFORMS = ['ios', 'android'];
+const MAX_BUNDLE_BYTES = 6_000_000;
+
+function exportBundles() {
+  const platformArguments = PLATFORMS.flatMap((platform) => ['--platform', platform]);
+  execFileSync('npx', ['expo', 'export', '--source-maps', ...platformArguments], {
+    cwd: APP_DIRECTORY,
+    env: { ...process.env, EXPO_PUBLIC_API_ORIGIN: 'https://haulyard.example' },
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
+}
+
+function findBundlePath(platform: string): string {
+  const directory = path.join(APP_DIRECTORY, 'dist/_expo/static/js', platform);
+  const fileName = readdirSync(directory).find((name) => name.endsWith('.hbc'));
+  if (!fileName) throw new Error(`No Hermes bundle in ${directory}`);
+  return path.join(directory, fileName);
+}
+
+function checkBundle(platform: string) {
+  const bundlePath = findBundlePath(platform);
+  const { sources }: { sources: string[] } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
+  const appSources = sources.filter((source) => !source.includes('node_modules'));
+  const devSources = appSources.filter((source) => /\/(dev|testing)\//.test(source));
+  const byteCount = statSync(bundlePath).size;
+  console.log(`${platform}: ${byteCount} bytes, ${appSources.length} app source files`);
+
+  if (appSources.length === 0) throw new Error(`The ${platform} source map lists no app source`);
+  if (devSources.length > 0) throw new Error(`The ${platform} bundle holds ${devSources}`);
+  if (byteCount > MAX_BUNDLE_BYTES) {
+    throw new Error(
+      `The ${platform} bundle is ${byteCount} bytes; the limit is ${MAX_BUNDLE_BYTES}`,
+    );
+  }
+}
+
+exportBundles();
+PLATFORMS.forEach(checkBundle);
