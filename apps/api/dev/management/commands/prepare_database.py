@@ -1,4 +1,5 @@
 import shutil
+from pathlib import Path
 from typing import Any
 
 from django.conf import settings
@@ -7,6 +8,7 @@ from redis import Redis, RedisError
 
 from dev.databases import create_database_if_missing, drop_database
 from dev.redis_keys import delete_redis_keys
+from haulyard.listings.models import Listing
 
 
 def check_redis_connection() -> None:
@@ -24,6 +26,7 @@ class Command(BaseCommand):
         parser.add_argument(
             "--reset", action="store_true", help="First delete the database, media and Redis keys."
         )
+        parser.add_argument("--photo-directory", type=Path, help="Passed to load_demo_data.")
 
     def handle(self, *args: Any, **options: Any) -> None:
         database_name = str(settings.DATABASES["default"]["NAME"])
@@ -35,3 +38,5 @@ class Command(BaseCommand):
         create_database_if_missing(database_name)
         settings.VAR_DIRECTORY.mkdir(parents=True, exist_ok=True)
         call_command("migrate", verbosity=0)
+        if not Listing.objects.exists():
+            call_command("load_demo_data", photo_directory=options["photo_directory"])
