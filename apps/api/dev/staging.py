@@ -27,7 +27,7 @@ class LocalStagingStorage(FileSystemStorage):
             url=reverse("dev-upload", args=[token]), headers={"Content-Type": content_type}
         )
 
-    def listdir(self, path: str) -> tuple[list[str], list[str]]:  # type: ignore[override] # Keys are strings.
+    def listdir(self, path: str) -> tuple[list[str], list[str]]:
         """Like S3, list nothing under a prefix that was never written to."""
         return super().listdir(path) if self.exists(path) else ([], [])
 

@@ -7,14 +7,15 @@ from django.db import transaction
 from rest_framework.exceptions import ValidationError
 
 from haulyard.accounts.models import User
+from haulyard.listings.changes import ensure_listing_is_open
 from haulyard.listings.choices import ListingStatus
 from haulyard.listings.models import Listing
 from haulyard.listings.selectors import lock_own_listing
+from haulyard.media.capacity import check_capacity, get_next_order
 from haulyard.media.images import decode_image
 from haulyard.media.logos import refresh_logo_key
 from haulyard.media.models import Media, MediaAsset, MediaType, UploadState
 from haulyard.media.renditions import store_photo
-from haulyard.media.rules import check_capacity, check_listing_is_open, get_next_order
 from haulyard.media.selectors import get_public_media, lock_listing, lock_own_media
 from haulyard.media.summaries import refresh_listing_summary
 
@@ -47,7 +48,7 @@ def attach_downloaded_photo(*, listing_id: UUID, content: bytes, source_url: str
         listing = lock_listing(listing_id)
         if existing_media := listing.media.filter(source_url=source_url).first():
             return existing_media
-        check_listing_is_open(listing)
+        ensure_listing_is_open(listing)
         media = _append_asset(listing, asset, source_url=source_url)
         refresh_listing_summary(listing)
     return media
@@ -58,7 +59,7 @@ def delete_media(*, user: User, media_id: UUID) -> None:
     """Delete the row. The cleanup task deletes its files."""
     media = lock_own_media(user=user, media_id=media_id)
     if media.listing:
-        check_listing_is_open(media.listing)
+        ensure_listing_is_open(media.listing)
         _check_is_not_last_public_photo(media.listing, media)
     media.delete()
     if media.listing:
@@ -74,7 +75,7 @@ def reorder_photos(*, user: User, listing_id: UUID, photo_ids: Sequence[UUID]) -
     An unknown id keeps its index free, for a photo whose upload has not started yet.
     """
     listing = lock_own_listing(seller=user, listing_id=listing_id)
-    check_listing_is_open(listing)
+    ensure_listing_is_open(listing)
     photos = list(listing.media.filter(type=MediaType.PHOTO))
     ordered_ids = [*photo_ids, *(photo.id for photo in photos if photo.id not in photo_ids)]
     for photo in photos:

@@ -6,10 +6,9 @@ from typing import TypedDict
 from django.utils import timezone
 
 from haulyard.core.realtime import publish_change
+from haulyard.listings.events import OWN_LISTINGS_TOPIC
 from haulyard.listings.models import Listing
 from haulyard.media.models import Media, MediaAsset
-
-LISTINGS_TOPIC = "listings"
 
 
 class SummaryFields(TypedDict):
@@ -37,4 +36,4 @@ def refresh_listing_summary(listing: Listing) -> None:
     for name, value in fields.items():
         setattr(listing, name, value)
     listing.save(update_fields=list(fields))
-    publish_change(user_ids=[listing.seller_id], topic=LISTINGS_TOPIC)
+    publish_change(user_ids=[listing.seller_id], topic=OWN_LISTINGS_TOPIC)

@@ -10,11 +10,12 @@ from rest_framework.exceptions import NotFound, PermissionDenied
 from haulyard.accounts.models import User
 from haulyard.core.errors import ConflictError
 from haulyard.core.tasks import enqueue_on_commit
+from haulyard.listings.changes import ensure_listing_is_open
 from haulyard.listings.selectors import lock_own_listing
+from haulyard.media.capacity import check_capacity, get_next_order
 from haulyard.media.failures import FailureCode
 from haulyard.media.models import Media, MediaType, UploadState
 from haulyard.media.processing import save_failure
-from haulyard.media.rules import check_capacity, check_listing_is_open, get_next_order
 from haulyard.media.selectors import NOT_FOUND_MESSAGE, get_own_media, lock_dealer, lock_own_media
 from haulyard.media.staging import UploadTarget, generate_staging_key, get_staging_storage
 from haulyard.media.tasks import process_upload
@@ -87,7 +88,7 @@ def _get_or_build_listing_media(
     user: User, media_id: UUID, listing_id: UUID, media_type: str, order: int | None
 ) -> Media:
     listing = lock_own_listing(seller=user, listing_id=listing_id)
-    check_listing_is_open(listing)
+    ensure_listing_is_open(listing)
     if media := listing.media.filter(id=media_id, type=media_type).first():
         return media
     _check_id_is_unused(media_id)

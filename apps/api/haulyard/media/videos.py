@@ -79,7 +79,7 @@ def _copy_streams(source: InputContainer, video_stream: VideoStream, output_path
             stream.index: output.add_stream_from_template(stream) for stream in source_streams
         }
         output.streams.video[0].cctx.codec_tag = VIDEO_CODEC_TAGS[video_stream.cctx.name]
-        for packet in source.demux(source_streams):
+        for packet in source.demux(*source_streams):
             if packet.pts is None:
                 continue  # The demuxer ends each stream with an empty packet.
             if packet.is_corrupt:

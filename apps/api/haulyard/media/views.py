@@ -7,6 +7,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from haulyard.accounts.requests import get_signed_in_user
+from haulyard.core.validation import validate_input
 from haulyard.media.logos import remove_dealer_logo
 from haulyard.media.models import UploadState
 from haulyard.media.selectors import get_own_media
@@ -27,9 +28,8 @@ class UploadUrlView(APIView):
     @extend_schema(request=UploadUrlInputSerializer, responses={201: UploadUrlSerializer})
     def post(self, request: Request) -> Response:
         """Start an upload. PUT the bytes to `upload_url` with `headers`, then PATCH the item."""
-        serializer = UploadUrlInputSerializer(data=request.data)
-        serializer.is_valid(raise_exception=True)
-        upload = start_upload(user=get_signed_in_user(request), **serializer.validated_data)
+        values = validate_input(UploadUrlInputSerializer, request.data)
+        upload = start_upload(user=get_signed_in_user(request), **values)
         target = upload.target
         output = {
             "id": upload.media.id,
@@ -48,9 +48,8 @@ class MediaView(APIView):
     @extend_schema(request=UploadReportSerializer, responses=MediaSerializer)
     def patch(self, request: Request, media_id: UUID) -> Response:
         """Report how the PUT ended. An item stays `pending` until the server has processed it."""
-        serializer = UploadReportSerializer(data=request.data)
-        serializer.is_valid(raise_exception=True)
-        is_uploaded = serializer.validated_data["upload_state"] == UploadState.UPLOADED
+        values = validate_input(UploadReportSerializer, request.data)
+        is_uploaded = values["upload_state"] == UploadState.UPLOADED
         report_upload = submit_upload if is_uploaded else fail_upload
         media = report_upload(user=get_signed_in_user(request), media_id=media_id)
         return Response(MediaSerializer(media, context={"request": request}).data)
@@ -65,11 +64,8 @@ class PhotoOrderView(APIView):
     @extend_schema(request=PhotoOrderSerializer, responses={204: None})
     def put(self, request: Request, listing_id: UUID) -> Response:
         """Reorder a listing's photos. The first processed photo is the cover."""
-        serializer = PhotoOrderSerializer(data=request.data)
-        serializer.is_valid(raise_exception=True)
-        reorder_photos(
-            user=get_signed_in_user(request), listing_id=listing_id, **serializer.validated_data
-        )
+        values = validate_input(PhotoOrderSerializer, request.data)
+        reorder_photos(user=get_signed_in_user(request), listing_id=listing_id, **values)
         return Response(status=status.HTTP_204_NO_CONTENT)
 
 

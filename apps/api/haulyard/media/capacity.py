@@ -1,10 +1,9 @@
-"""Checks on a locked listing, shared by uploads and imports."""
+"""Room for one more item on a listing. The caller holds the listing's row lock."""
 
 from django.db.models import Max
 from rest_framework.exceptions import ValidationError
 
-from haulyard.core.errors import ConflictError
-from haulyard.listings.models import OPEN_STATUSES, Listing
+from haulyard.listings.models import Listing
 from haulyard.media.limits import MAX_PHOTO_COUNT, MAX_VIDEO_COUNT
 from haulyard.media.models import MediaType
 
@@ -12,14 +11,6 @@ MAX_COUNT_BY_TYPE: dict[str, int] = {
     MediaType.PHOTO: MAX_PHOTO_COUNT,
     MediaType.VIDEO: MAX_VIDEO_COUNT,
 }
-
-
-def check_listing_is_open(listing: Listing) -> None:
-    if listing.status not in OPEN_STATUSES:
-        raise ConflictError(
-            f"This listing is {listing.status}, so its photos and videos can’t be changed.",
-            code="listing_closed",
-        )
 
 
 def check_capacity(listing: Listing, media_type: str) -> None:
