@@ -1,3 +1,4 @@
+import uuid
 from typing import Any, ClassVar
 
 from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
@@ -10,6 +11,12 @@ from django.db.models.functions import Lower
 from haulyard.catalog.choices import Category
 from haulyard.core.choices import Country
 from haulyard.core.models import BaseModel
+
+
+class Role(models.TextChoices):
+    BUYER = "buyer"
+    SELLER = "seller"
+    DEALER = "dealer"
 
 
 class UserManager(BaseUserManager["User"]):
@@ -75,6 +82,37 @@ class User(BaseModel, AbstractBaseUser, PermissionsMixin):
 
     def __str__(self) -> str:
         return self.email
+
+    @property
+    def role(self) -> Role:
+        if self.dealer_id:
+            return Role.DEALER
+        return Role.SELLER if self.listings.exists() else Role.BUYER
+
+
+class DeviceSession(BaseModel):
+    """One signed-in device. Its tokens are valid only while this row exists."""
+
+    user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="device_sessions")
+    # The `jti` claims of the current refresh token and of the one that it replaced.
+    refresh_token_id = models.UUIDField(default=uuid.uuid4)
+    previous_refresh_token_id = models.UUIDField(null=True, blank=True)
+    expires_at = models.DateTimeField(db_index=True)
+
+    def __str__(self) -> str:
+        return f"Session {self.id} of {self.user_id}"
+
+
+class AuthorizationCode(BaseModel):
+    """A finished hosted sign-in that the app has yet to exchange for tokens."""
+
+    user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="authorization_codes")
+    code_hash = models.CharField(max_length=64, unique=True)
+    code_challenge = models.CharField(max_length=43)
+    expires_at = models.DateTimeField()
+
+    def __str__(self) -> str:
+        return f"Authorization code of {self.user_id}"
 
 
 class SellerBlock(BaseModel):

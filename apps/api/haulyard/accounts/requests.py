@@ -1,7 +1,7 @@
 from rest_framework.exceptions import NotAuthenticated
 from rest_framework.request import Request
 
-from haulyard.accounts.models import User
+from haulyard.accounts.models import DeviceSession, User
 
 
 def get_optional_user(request: Request) -> User | None:
@@ -13,3 +13,9 @@ def get_signed_in_user(request: Request) -> User:
     if user is None:
         raise NotAuthenticated
     return user
+
+
+def get_device_session(request: Request) -> DeviceSession:
+    if not isinstance(request.auth, DeviceSession):
+        raise NotAuthenticated
+    return request.auth

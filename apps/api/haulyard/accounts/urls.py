@@ -1,3 +1,10 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from haulyard.accounts import views
+
+urlpatterns = [
+    path("auth/exchange", views.CodeExchangeView.as_view()),
+    path("auth/refresh", views.RefreshView.as_view()),
+    path("auth/sign-out", views.SignOutView.as_view()),
+    path("me/dealer", views.DealerProfileView.as_view()),
+]
