@@ -1,0 +1,147 @@
+import pytest
+
+from haulyard.accounts.models import Dealer
+from haulyard.accounts.tests.factories import DealerUserFactory, UserFactory
+from haulyard.accounts.tests.helpers import create_authenticated_client
+from haulyard.core.tests.helpers import get_errors
+from haulyard.listings.tests.factories import ListingFactory
+
+pytestmark = pytest.mark.django_db
+
+DEALER_BODY = {
+    "business_name": "Orana Truck Sales",
+    "phone": "(02) 5550 1234",
+    "categories": ["trucks"],
+    "country": "AU",
+    "region": "NSW",
+    "locality": "Dubbo",
+    "postcode": "2830",
+    "street_address": "3 Depot Road",
+    "lat": -32.23,
+    "lng": 148.62,
+}
+
+
+def get_profile(user):
+    return create_authenticated_client(user).get("/api/v1/me").json()
+
+
+def patch_profile(user, **changes):
+    return create_authenticated_client(user).patch("/api/v1/me", changes)
+
+
+def put_dealer(user, **overrides):
+    return create_authenticated_client(user).put("/api/v1/me/dealer", DEALER_BODY | overrides)
+
+
+def test_role_is_buyer_without_listings():
+    assert get_profile(UserFactory())["role"] == "buyer"
+
+
+def test_role_is_seller_with_a_listing():
+    assert get_profile(ListingFactory(seller=UserFactory()).seller)["role"] == "seller"
+
+
+def test_role_is_dealer_with_a_dealer_profile():
+    assert get_profile(DealerUserFactory())["role"] == "dealer"
+
+
+def test_patch_changes_only_the_given_fields():
+    user = UserFactory(name="Sam Taylor")
+
+    patch_profile(user, notify_price_drops=False)
+
+    profile = get_profile(user)
+    assert (profile["name"], profile["notify_price_drops"]) == ("Sam Taylor", False)
+
+
+def test_patch_ignores_fields_that_users_cannot_set():
+    user, other_user = UserFactory(email="sam@example.com"), UserFactory()
+
+    patch_profile(user, id=str(other_user.id), email="new@example.com", is_staff=True, name="New")
+
+    user.refresh_from_db()
+    assert (user.email, user.is_staff) == ("sam@example.com", False)
+    assert get_profile(other_user)["name"] == other_user.name
+
+
+@pytest.mark.parametrize(
+    ("typed_phone", "expected_phone"),
+    [
+        ("0491 570 006", "+61491570006"),
+        ("(02) 5550 1234", "+61255501234"),
+        ("+61 (0) 491 570 006", "+61491570006"),
+        ("021 123 4567", "+64211234567"),
+        ("+1 202-555-0142", "+12025550142"),
+        ("", ""),
+    ],
+)
+def test_phone_is_stored_in_international_form(typed_phone, expected_phone):
+    assert patch_profile(UserFactory(), phone=typed_phone).json()["phone"] == expected_phone
+
+
+@pytest.mark.parametrize(
+    ("time_zone", "expected_phone"),
+    [("Australia/Sydney", "+61275551234"), ("Pacific/Auckland", "+64275551234")],
+)
+def test_time_zone_decides_a_number_valid_in_both_countries(time_zone, expected_phone):
+    response = patch_profile(UserFactory(time_zone=time_zone), phone="027 555 1234")
+
+    assert response.json()["phone"] == expected_phone
+
+
+@pytest.mark.parametrize(
+    ("field_name", "value"), [("phone", "12345"), ("time_zone", "Sydney"), ("name", "x" * 101)]
+)
+def test_patch_rejects_invalid_value(field_name, value):
+    assert list(get_errors(patch_profile(UserFactory(), **{field_name: value}))) == [field_name]
+
+
+def test_put_dealer_creates_the_profile():
+    user = UserFactory()
+
+    put_dealer(user)
+
+    dealer = get_profile(user)["dealer"]
+    assert (dealer["business_name"], dealer["phone"]) == ("Orana Truck Sales", "+61255501234")
+
+
+def test_repeated_put_dealer_updates_the_same_profile():
+    user = UserFactory()
+    put_dealer(user)
+
+    put_dealer(user, business_name="Orana Trucks")
+
+    assert Dealer.objects.get().business_name == "Orana Trucks"
+
+
+def test_new_dealer_profile_takes_over_existing_listings():
+    listing = ListingFactory(seller=UserFactory())
+
+    dealer_id = put_dealer(listing.seller).json()["id"]
+
+    listing.refresh_from_db()
+    assert str(listing.dealer_id) == dealer_id
+
+
+def test_put_dealer_cannot_change_another_dealer_or_verify_itself():
+    other_dealer = DealerUserFactory().dealer
+
+    dealer = put_dealer(UserFactory(), id=str(other_dealer.id), is_verified=True).json()
+
+    assert dealer["id"] != str(other_dealer.id)
+    assert dealer["is_verified"] is False
+
+
+def test_overseas_dealer_region_is_accepted_as_typed():
+    response = put_dealer(UserFactory(), country="other", region="Texas", phone="+1 202 555 0142")
+
+    assert response.json()["region"] == "Texas"
+
+
+@pytest.mark.parametrize(
+    ("field_name", "value"),
+    [("business_name", ""), ("phone", "123"), ("categories", []), ("region", "Otago"), ("lat", 91)],
+)
+def test_put_dealer_rejects_invalid_value(field_name, value):
+    assert list(get_errors(put_dealer(UserFactory(), **{field_name: value}))) == [field_name]
