@@ -1,23 +1,14 @@
 from unittest import mock
 
 import pytest
-from django.db import connection
 from django.db.backends.postgresql.operations import DatabaseOperations
-from django.test import TestCase
-from rest_framework.test import APIClient
 
 from dev.redis_keys import delete_redis_keys
 from haulyard import celery_app
+from haulyard.accounts.sessions import start_session
+from haulyard.core.tests.helpers import CommittingClient
 
 REFERENCE_TABLE_PREFIXES = ("catalog_", "locations_", "listings_exchangerate")
-
-
-class CommittingClient(APIClient):
-    """Runs a request's on-commit callbacks, which the test's own transaction would hold back."""
-
-    def request(self, **kwargs):
-        with TestCase.captureOnCommitCallbacks(execute=connection.in_atomic_block):
-            return super().request(**kwargs)
 
 
 @pytest.fixture(autouse=True, scope="session")
@@ -55,7 +46,7 @@ def create_client(db):
 
     def build_client(user=None):
         client = CommittingClient()
-        client.force_authenticate(user)
+        client.force_authenticate(user, token=user and start_session(user=user))
         return client
 
     return build_client

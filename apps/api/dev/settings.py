@@ -1,5 +1,7 @@
 """The production settings, with local defaults and a stand-in for each outside service."""
 
+from copy import deepcopy
+
 from dev.environment import DEV_DIRECTORY, load_dev_environment
 
 load_dev_environment()
@@ -24,6 +26,14 @@ CSRF_COOKIE_SECURE = False
 # The browser preview runs on another port.
 MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]
 CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://(localhost|127\.0\.0\.1):\d+$"]
+
+ACCESS_TOKEN_VERIFIER = "dev.fixed_tokens.verify_fixed_or_signed_token"  # noqa: S105 (an import path)
+TEMPLATES = deepcopy(TEMPLATES)
+TEMPLATES[0]["OPTIONS"]["context_processors"].append("dev.logins.list_test_accounts")
+# The browser preview returns from sign-in to its own origin.
+SIGN_IN_REDIRECT_URIS = SIGN_IN_REDIRECT_URIS + [
+    f"http://{host}:{env.int('APP_PORT', default=8081)}/" for host in ["localhost", "127.0.0.1"]
+]
 
 # Everything that the stand-ins write.
 VAR_DIRECTORY = DEV_DIRECTORY / "var" / env.str("VAR_DIRECTORY_NAME", default="dev")

@@ -2,10 +2,17 @@
 
 import os
 
+from channels.routing import ProtocolTypeRouter, URLRouter
 from django.core.asgi import get_asgi_application
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "haulyard.settings")
 # Only web processes pool connections: a prefork Celery worker rebuilds the pool for every task.
 os.environ.setdefault("DATABASE_POOL_SIZE", "10")
 
-application = get_asgi_application()
+http_application = get_asgi_application()
+
+from haulyard.accounts.routing import websocket_urlpatterns  # noqa: E402 (needs Django set up)
+
+application = ProtocolTypeRouter(
+    {"http": http_application, "websocket": URLRouter(websocket_urlpatterns)}
+)

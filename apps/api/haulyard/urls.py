@@ -23,6 +23,7 @@ api_patterns = [
 
 urlpatterns = [
     path("api/v1/", include(api_patterns)),
+    path("accounts/", include("haulyard.accounts.sign_in.urls")),
     path("admin/", admin.site.urls),
     path("", include("haulyard.website.urls")),
 ]

@@ -7,10 +7,10 @@ from rest_framework import serializers
 from haulyard.accounts.models import Dealer, Role, User
 from haulyard.catalog.choices import Category
 from haulyard.core.choices import Country
+from haulyard.core.fields import CoordinateField
 from haulyard.core.phones import PHONE_INPUT_MAX_LENGTH, normalize_phone_number
 from haulyard.core.storage import build_media_url
 from haulyard.locations.regions import find_region
-from haulyard.locations.serializers import CoordinateField
 
 DEALER_INPUT_FIELDS = [
     "business_name",

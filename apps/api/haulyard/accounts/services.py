@@ -1,4 +1,5 @@
 from typing import Any
+from uuid import uuid4
 
 from allauth.account.models import EmailAddress
 from allauth.socialaccount.models import SocialAccount
@@ -30,16 +31,13 @@ def update_profile(*, user: User, changes: dict[str, Any]) -> None:
 
 
 @transaction.atomic
-def save_dealer_profile(*, user: User, fields: dict[str, Any]) -> Dealer:
-    """Update the user's dealer profile, or create it and move their listings to it."""
-    locked_user = User.objects.select_for_update(no_key=True).get(id=user.id)
-    dealer, is_new = Dealer.objects.update_or_create(user=locked_user, defaults=fields)
-    if is_new:
-        locked_user.dealer = dealer
-        locked_user.save(update_fields=["dealer"])
-        locked_user.listings.update(dealer=dealer)
+def save_dealer_profile(*, user: User, fields: dict[str, Any]) -> None:
+    """Create or update user.dealer."""
+    # The lock makes a concurrent request find this one's dealer instead of creating another.
+    user.refresh_from_db(from_queryset=User.objects.select_for_update(no_key=True))
+    user.dealer, _ = Dealer.objects.update_or_create(id=user.dealer_id or uuid4(), defaults=fields)
+    user.save(update_fields=["dealer"])
     publish_change(user_ids=[user.id], topic=PROFILE_TOPIC)
-    return dealer
 
 
 @transaction.atomic

@@ -6,5 +6,4 @@ urlpatterns = [
     path("auth/exchange", views.CodeExchangeView.as_view()),
     path("auth/refresh", views.RefreshView.as_view()),
     path("auth/sign-out", views.SignOutView.as_view()),
-    path("me/dealer", views.DealerProfileView.as_view()),
 ]

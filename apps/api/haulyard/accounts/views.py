@@ -10,15 +10,14 @@ from haulyard.accounts.authorization_codes import exchange_authorization_code
 from haulyard.accounts.requests import get_signed_in_user
 from haulyard.accounts.serializers import (
     CodeExchangeSerializer,
-    DealerProfileInputSerializer,
-    DealerProfileSerializer,
     ProfileSerializer,
     ProfileUpdateSerializer,
     RefreshTokenSerializer,
     TokenPairSerializer,
 )
-from haulyard.accounts.services import save_dealer_profile, update_profile
+from haulyard.accounts.services import update_profile
 from haulyard.accounts.sessions import refresh_session, sign_out
+from haulyard.core.validation import validate_input
 
 
 class TokenView(APIView):
@@ -37,9 +36,7 @@ class CodeExchangeView(TokenView):
     @extend_schema(request=CodeExchangeSerializer, responses=TokenPairSerializer)
     def post(self, request: Request) -> Response:
         """Exchange the code from a hosted sign-in for a new device session's tokens."""
-        body = CodeExchangeSerializer(data=request.data)
-        body.is_valid(raise_exception=True)
-        tokens = exchange_authorization_code(**body.validated_data)
+        tokens = exchange_authorization_code(**validate_input(CodeExchangeSerializer, request.data))
         return Response(TokenPairSerializer(tokens).data)
 
 
@@ -47,18 +44,15 @@ class RefreshView(TokenView):
     @extend_schema(request=RefreshTokenSerializer, responses=TokenPairSerializer)
     def post(self, request: Request) -> Response:
         """Replace both tokens. A 401 means that the session has ended."""
-        body = RefreshTokenSerializer(data=request.data)
-        body.is_valid(raise_exception=True)
-        return Response(TokenPairSerializer(refresh_session(**body.validated_data)).data)
+        tokens = refresh_session(**validate_input(RefreshTokenSerializer, request.data))
+        return Response(TokenPairSerializer(tokens).data)
 
 
 class SignOutView(TokenView):
     @extend_schema(request=RefreshTokenSerializer, responses={204: None})
     def post(self, request: Request) -> Response:
         """End this device's session, if it has not ended already."""
-        body = RefreshTokenSerializer(data=request.data)
-        body.is_valid(raise_exception=True)
-        sign_out(**body.validated_data)
+        sign_out(**validate_input(RefreshTokenSerializer, request.data))
         return Response(status=status.HTTP_204_NO_CONTENT)
 
 
@@ -79,13 +73,3 @@ class ProfileView(APIView):
         body.is_valid(raise_exception=True)
         update_profile(user=user, changes=body.validated_data)
         return self.get(request)
-
-
-class DealerProfileView(APIView):
-    @extend_schema(request=DealerProfileInputSerializer, responses=DealerProfileSerializer)
-    def put(self, request: Request) -> Response:
-        """Create or replace the signed-in user's dealer profile."""
-        body = DealerProfileInputSerializer(data=request.data)
-        body.is_valid(raise_exception=True)
-        dealer = save_dealer_profile(user=get_signed_in_user(request), fields=body.validated_data)
-        return Response(DealerProfileSerializer(dealer, context={"request": request}).data)

@@ -1,11 +1,10 @@
 from django.db import transaction
 
 from haulyard.accounts.models import Dealer, User
+from haulyard.accounts.services import PROFILE_TOPIC
 from haulyard.core.realtime import publish_change
 from haulyard.media.models import Media, MediaAsset, MediaType, UploadState
 from haulyard.media.selectors import lock_dealer
-
-PROFILE_TOPIC = "profile"
 
 
 @transaction.atomic

@@ -1,5 +1,6 @@
 """Production settings. Every address and secret comes from the environment."""
 
+from haulyard.settings.accounts import *
 from haulyard.settings.api import *
 from haulyard.settings.base import *
 from haulyard.settings.finance import *

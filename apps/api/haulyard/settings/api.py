@@ -3,7 +3,7 @@ from typing import Any
 from haulyard.settings.environment import env
 
 REST_FRAMEWORK: dict[str, Any] = {
-    "DEFAULT_AUTHENTICATION_CLASSES": [],
+    "DEFAULT_AUTHENTICATION_CLASSES": ["haulyard.accounts.authentication.BearerAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
     "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
     "DEFAULT_PARSER_CLASSES": ["rest_framework.parsers.JSONParser"],
@@ -13,6 +13,7 @@ REST_FRAMEWORK: dict[str, Any] = {
     # A view picks its rate with `throttle_scope`; "write" applies to views that name none.
     "DEFAULT_THROTTLE_RATES": {
         "write": "1200/minute",
+        "token": "300/minute",
         "media_upload": "3000/hour",
     },
     "EXCEPTION_HANDLER": "drf_standardized_errors.handler.exception_handler",
@@ -47,6 +48,7 @@ SPECTACULAR_SETTINGS: dict[str, Any] = {
         "NotificationTarget": "haulyard.notifications.choices.NotificationTarget",
         "MediaType": "haulyard.media.models.MediaType",
         "ReportedUploadState": "haulyard.media.serializers.REPORTED_UPLOAD_STATES",
+        "Role": "haulyard.accounts.models.Role",
         "SellerType": "haulyard.listings.choices.SellerType",
         "Transmission": "haulyard.catalog.choices.Transmission",
         "UploadState": "haulyard.media.models.UploadState",

@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from haulyard.workflows.account_views import AccountView, DealerProfileView
+
+urlpatterns = [
+    path("me", AccountView.as_view()),
+    path("me/dealer", DealerProfileView.as_view()),
+]

@@ -2,6 +2,16 @@ from concurrent.futures import ThreadPoolExecutor
 from threading import Barrier
 
 from django.db import connection
+from django.test import TestCase
+from rest_framework.test import APIClient
+
+
+class CommittingClient(APIClient):
+    """Runs a request's on-commit callbacks, which the test's own transaction would hold back."""
+
+    def request(self, **kwargs):
+        with TestCase.captureOnCommitCallbacks(execute=connection.in_atomic_block):
+            return super().request(**kwargs)
 
 
 def get_errors(response):

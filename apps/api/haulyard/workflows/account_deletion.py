@@ -1,0 +1,19 @@
+from django.db import transaction
+
+from haulyard.accounts.models import User
+from haulyard.accounts.services import anonymize_user
+from haulyard.listings.choices import ListingStatus
+from haulyard.listings.transitions import remove_listings
+from haulyard.notifications.services import delete_user_notifications
+
+
+@transaction.atomic
+def delete_account(*, user: User) -> None:
+    """Delete the user's data in every feature, withdraw their listings and end their sessions."""
+    user.listings.filter(published_at=None).delete()
+    active_listings = user.listings.filter(status=ListingStatus.ACTIVE).order_by("id")
+    remove_listings(list(active_listings.select_for_update(no_key=True)))
+
+    delete_user_notifications(user=user)
+
+    anonymize_user(user=user)
