@@ -5,6 +5,72 @@ info:
   description: Buy and sell heavy trucks, trailers and parts in Australia and New
     Zealand.
 paths:
+  /auth/exchange:
+    post:
+      operationId: auth_exchange_create
+      description: Exchange the code from a hosted sign-in for a new device session's
+        tokens.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CodeExchangeRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TokenPair'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /auth/refresh:
+    post:
+      operationId: auth_refresh_create
+      description: Replace both tokens. A 401 means that the session has ended.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshTokenRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TokenPair'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /auth/sign-out:
+    post:
+      operationId: auth_sign_out_create
+      description: End this device's session, if it has not ended already.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshTokenRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
   /localities:
     get:
       operationId: list_localities
@@ -67,11 +133,87 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
+  /me:
+    get:
+      operationId: me_retrieve
+      description: Return the signed-in user's profile.
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Profile'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: me_partial_update
+      description: Change the given fields of the profile.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedProfileUpdateRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Profile'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: me_destroy
+      description: Delete the account and end all of its sessions.
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+  /me/dealer:
+    put:
+      operationId: me_dealer_update
+      description: Create or replace the dealer profile. The user's listings become
+        its stock.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DealerProfileInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DealerProfile'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
   /me/dealer/logo:
     delete:
       operationId: me_dealer_logo_destroy
       tags:
       - me
+      security:
+      - tokenAuth: []
       responses:
         '204':
           description: No response body
@@ -110,6 +252,8 @@ paths:
           * `removed` - Removed
       tags:
       - me
+      security:
+      - tokenAuth: []
       responses:
         '200':
           content:
@@ -128,6 +272,8 @@ paths:
           application/json:
             schema:
               $ref: '#/components/schemas/ListingCreationRequest'
+      security:
+      - tokenAuth: []
       responses:
         '201':
           content:
@@ -149,6 +295,8 @@ paths:
         required: true
       tags:
       - me
+      security:
+      - tokenAuth: []
       responses:
         '200':
           content:
@@ -174,6 +322,8 @@ paths:
           application/json:
             schema:
               $ref: '#/components/schemas/PatchedListingInputRequest'
+      security:
+      - tokenAuth: []
       responses:
         '200':
           content:
@@ -194,6 +344,8 @@ paths:
         required: true
       tags:
       - me
+      security:
+      - tokenAuth: []
       responses:
         '204':
           description: No response body
@@ -217,6 +369,8 @@ paths:
           application/json:
             schema:
               $ref: '#/components/schemas/ListingCopyRequest'
+      security:
+      - tokenAuth: []
       responses:
         '201':
           content:
@@ -238,6 +392,8 @@ paths:
         required: true
       tags:
       - me
+      security:
+      - tokenAuth: []
       responses:
         '200':
           content:
@@ -266,6 +422,8 @@ paths:
             schema:
               $ref: '#/components/schemas/PhotoOrderRequest'
         required: true
+      security:
+      - tokenAuth: []
       responses:
         '204':
           description: No response body
@@ -283,6 +441,8 @@ paths:
         required: true
       tags:
       - me
+      security:
+      - tokenAuth: []
       responses:
         '200':
           content:
@@ -304,6 +464,8 @@ paths:
           maxLength: 100
       tags:
       - me
+      security:
+      - tokenAuth: []
       responses:
         '200':
           content:
@@ -325,6 +487,8 @@ paths:
           type: integer
       tags:
       - me
+      security:
+      - tokenAuth: []
       responses:
         '200':
           content:
@@ -344,6 +508,8 @@ paths:
           application/json:
             schema:
               $ref: '#/components/schemas/MarkNotificationsReadRequest'
+      security:
+      - tokenAuth: []
       responses:
         '204':
           description: No response body
@@ -354,6 +520,8 @@ paths:
       operationId: me_notifications_unread_count_retrieve
       tags:
       - me
+      security:
+      - tokenAuth: []
       responses:
         '200':
           content:
@@ -375,6 +543,8 @@ paths:
         required: true
       tags:
       - media
+      security:
+      - tokenAuth: []
       responses:
         '200':
           content:
@@ -402,6 +572,8 @@ paths:
           application/json:
             schema:
               $ref: '#/components/schemas/PatchedUploadReportRequest'
+      security:
+      - tokenAuth: []
       responses:
         '200':
           content:
@@ -422,6 +594,8 @@ paths:
         required: true
       tags:
       - media
+      security:
+      - tokenAuth: []
       responses:
         '204':
           description: No response body
@@ -440,6 +614,8 @@ paths:
             schema:
               $ref: '#/components/schemas/UploadUrlInputRequest'
         required: true
+      security:
+      - tokenAuth: []
       responses:
         '201':
           content:
@@ -492,6 +668,20 @@ components:
         * `trailers` - Trailers
         * `light_commercial` - Light Commercial
         * `parts` - Parts
+    CodeExchangeRequest:
+      type: object
+      properties:
+        code:
+          type: string
+          minLength: 1
+          maxLength: 128
+        code_verifier:
+          type: string
+          minLength: 43
+          maxLength: 128
+      required:
+      - code
+      - code_verifier
     Condition:
       enum:
       - new
@@ -520,6 +710,120 @@ components:
         * `AUD` - Australian dollar
         * `NZD` - New Zealand dollar
         * `USD` - US dollar
+    DealerProfile:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        business_name:
+          type: string
+          readOnly: true
+        phone:
+          type: string
+          readOnly: true
+        categories:
+          type: array
+          items:
+            $ref: '#/components/schemas/Category'
+          readOnly: true
+        country:
+          allOf:
+          - $ref: '#/components/schemas/Country'
+          readOnly: true
+        region:
+          type: string
+          readOnly: true
+        locality:
+          type: string
+          readOnly: true
+        postcode:
+          type: string
+          readOnly: true
+        street_address:
+          type: string
+          readOnly: true
+        lat:
+          type: number
+          format: double
+          readOnly: true
+        lng:
+          type: number
+          format: double
+          readOnly: true
+        logo_url:
+          type: string
+          nullable: true
+          readOnly: true
+        is_verified:
+          type: boolean
+          readOnly: true
+      required:
+      - business_name
+      - categories
+      - country
+      - id
+      - is_verified
+      - lat
+      - lng
+      - locality
+      - logo_url
+      - phone
+      - postcode
+      - region
+      - street_address
+    DealerProfileInputRequest:
+      type: object
+      properties:
+        business_name:
+          type: string
+          minLength: 1
+          maxLength: 100
+        phone:
+          type: string
+          minLength: 1
+          maxLength: 30
+        categories:
+          type: array
+          items:
+            $ref: '#/components/schemas/Category'
+          maxItems: 4
+        country:
+          $ref: '#/components/schemas/Country'
+        region:
+          type: string
+          minLength: 1
+          maxLength: 60
+        locality:
+          type: string
+          minLength: 1
+          maxLength: 80
+        postcode:
+          type: string
+          maxLength: 10
+        street_address:
+          type: string
+          maxLength: 120
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+      required:
+      - business_name
+      - categories
+      - country
+      - lat
+      - lng
+      - locality
+      - phone
+      - region
     FailureCodeEnum:
       enum:
       - upload_incomplete
@@ -1691,6 +1995,25 @@ components:
           maximum: 180
           minimum: -180
           nullable: true
+    PatchedProfileUpdateRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 100
+        phone:
+          type: string
+          maxLength: 30
+        time_zone:
+          type: string
+          minLength: 1
+          maxLength: 64
+        notify_price_drops:
+          type: boolean
+        notify_enquiries:
+          type: boolean
+        notify_dealer_responses:
+          type: boolean
     PatchedUploadReportRequest:
       type: object
       properties:
@@ -1715,6 +2038,69 @@ components:
       description: |-
         * `locality` - Locality
         * `region` - Region
+    Profile:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        email:
+          type: string
+          format: email
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        phone:
+          type: string
+          readOnly: true
+        time_zone:
+          type: string
+          readOnly: true
+        notify_price_drops:
+          type: boolean
+          readOnly: true
+        notify_enquiries:
+          type: boolean
+          readOnly: true
+        notify_dealer_responses:
+          type: boolean
+          readOnly: true
+        role:
+          allOf:
+          - $ref: '#/components/schemas/Role'
+          readOnly: true
+        dealer:
+          allOf:
+          - $ref: '#/components/schemas/DealerProfile'
+          readOnly: true
+          nullable: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - created_at
+      - dealer
+      - email
+      - id
+      - name
+      - notify_dealer_responses
+      - notify_enquiries
+      - notify_price_drops
+      - phone
+      - role
+      - time_zone
+    RefreshTokenRequest:
+      type: object
+      properties:
+        refresh_token:
+          type: string
+          minLength: 1
+          maxLength: 1000
+      required:
+      - refresh_token
     ReportedUploadState:
       enum:
       - uploaded
@@ -1723,6 +2109,16 @@ components:
       description: |-
         * `uploaded` - Uploaded
         * `failed` - Failed
+    Role:
+      enum:
+      - buyer
+      - seller
+      - dealer
+      type: string
+      description: |-
+        * `buyer` - Buyer
+        * `seller` - Seller
+        * `dealer` - Dealer
     SellerType:
       enum:
       - dealer
@@ -1731,6 +2127,20 @@ components:
       description: |-
         * `dealer` - Dealer
         * `private` - Private seller
+    TokenPair:
+      type: object
+      properties:
+        user_id:
+          type: string
+          format: uuid
+        access_token:
+          type: string
+        refresh_token:
+          type: string
+      required:
+      - access_token
+      - refresh_token
+      - user_id
     Transmission:
       enum:
       - manual_synchromesh
@@ -1839,6 +2249,10 @@ components:
       required:
       - type
       - errors
+  securitySchemes:
+    tokenAuth:
+      type: http
+      scheme: bearer
   responses:
     Error:
       description: The request was refused.

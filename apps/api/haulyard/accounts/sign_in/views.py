@@ -32,6 +32,8 @@ class EmailView(RequestLoginCodeView):  # type: ignore[misc]  # allauth has no t
     form_class = EmailForm
 
     def form_valid(self, form: EmailForm) -> HttpResponse:
+        if self.request.user.is_authenticated:
+            logout(self.request)
         response: HttpResponse
         try:
             response = super().form_valid(form)

@@ -2,6 +2,7 @@ import logging
 from datetime import timedelta
 
 import pytest
+from django.utils import timezone
 
 from haulyard.accounts.tests.factories import UserFactory
 from haulyard.accounts.tests.helpers import create_bearer_client, create_tokens
@@ -29,7 +30,7 @@ def test_request_without_token_is_401(guest_client):
 def test_access_token_expires_after_15_minutes(time_machine):
     tokens = create_tokens(UserFactory())
 
-    time_machine.shift(timedelta(minutes=15, seconds=1))
+    time_machine.move_to(timezone.now() + timedelta(minutes=15, seconds=1))
 
     assert get_profile_status(tokens.access_token) == 401
 
@@ -44,7 +45,7 @@ def test_access_token_is_not_a_refresh_token():
 
 def test_refresh_ignores_expired_authorization_header(time_machine):
     tokens = create_tokens(UserFactory())
-    time_machine.shift(timedelta(hours=1))
+    time_machine.move_to(timezone.now() + timedelta(hours=1))
 
     response = create_bearer_client(tokens.access_token).post(
         "/api/v1/auth/refresh", {"refresh_token": tokens.refresh_token}
@@ -56,7 +57,7 @@ def test_refresh_ignores_expired_authorization_header(time_machine):
 def test_refresh_rejects_token_unused_for_90_days(time_machine):
     tokens = create_tokens(UserFactory())
 
-    time_machine.shift(timedelta(days=90, seconds=1))
+    time_machine.move_to(timezone.now() + timedelta(days=90, seconds=1))
 
     assert post_refresh(tokens.refresh_token).status_code == 401
 

@@ -8,6 +8,7 @@ import pytest
 from allauth.socialaccount.providers.google.views import GoogleOAuth2Adapter
 from allauth.socialaccount.providers.oauth2.client import OAuth2Client
 from django.core import mail
+from django.utils import timezone
 
 from haulyard.accounts.models import AuthorizationCode, User
 from haulyard.accounts.tasks import delete_expired_sign_in_data
@@ -60,7 +61,10 @@ def sign_in_with_google(client, **claims):
 
 def exchange_redirect(client, redirect):
     """Return the user that the redirect's code signs in."""
-    body = {"code": parse_qs(urlsplit(redirect.url).query)["code"][0], "code_verifier": CODE_VERIFIER}
+    body = {
+        "code": parse_qs(urlsplit(redirect.url).query)["code"][0],
+        "code_verifier": CODE_VERIFIER,
+    }
     tokens = client.post("/api/v1/auth/exchange", body, content_type="application/json").json()
     return User.objects.get(id=tokens["user_id"])
 
@@ -190,7 +194,7 @@ def test_cleanup_deletes_only_addresses_never_confirmed(client, time_machine):
     UserFactory(email="created-by-staff@example.com")
     request_code(client, "mistyped@example.com")
     sign_in_by_email(client, "pat@example.com")
-    time_machine.shift(timedelta(days=2))
+    time_machine.move_to(timezone.now() + timedelta(days=2))
 
     delete_expired_sign_in_data()
 
