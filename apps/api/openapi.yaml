@@ -71,6 +71,36 @@ paths:
           description: No response body
         4XX:
           $ref: '#/components/responses/Error'
+  /listings/{listing_id}/enquiries:
+    post:
+      operationId: listings_enquiries_create
+      parameters:
+      - in: path
+        name: listing_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - listings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EnquiryInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      - {}
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EnquiryInput'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
   /localities:
     get:
       operationId: list_localities
@@ -217,6 +247,91 @@ paths:
       responses:
         '204':
           description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+  /me/enquiries:
+    get:
+      operationId: me_enquiries_list
+      parameters:
+      - in: query
+        name: listing_id
+        schema:
+          type: string
+          format: uuid
+      - name: page
+        required: false
+        in: query
+        description: A page number within the paginated result set.
+        schema:
+          type: integer
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedEnquiryList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /me/enquiries/by-listing:
+    get:
+      operationId: me_enquiries_by_listing_list
+      parameters:
+      - name: page
+        required: false
+        in: query
+        description: A page number within the paginated result set.
+        schema:
+          type: integer
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedEnquiryGroupList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /me/enquiries/mark-read:
+    post:
+      operationId: me_enquiries_mark_read_create
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReadEnquiriesRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+  /me/enquiries/unread-count:
+    get:
+      operationId: me_enquiries_unread_count_retrieve
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnreadEnquiryCount'
+          description: ''
         4XX:
           $ref: '#/components/responses/Error'
   /me/listings:
@@ -824,6 +939,107 @@ components:
       - locality
       - phone
       - region
+    Enquiry:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        listing_id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        contact:
+          type: string
+          readOnly: true
+        message:
+          type: string
+          readOnly: true
+        read:
+          type: boolean
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - contact
+      - created_at
+      - id
+      - listing_id
+      - message
+      - name
+      - read
+    EnquiryGroup:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The listing's id.
+        listing:
+          $ref: '#/components/schemas/ListingCard'
+        latest_enquiry:
+          $ref: '#/components/schemas/Enquiry'
+        enquiry_count:
+          type: integer
+        unread_count:
+          type: integer
+      required:
+      - enquiry_count
+      - id
+      - latest_enquiry
+      - listing
+      - unread_count
+    EnquiryInput:
+      type: object
+      description: A national phone number is read in the country that the `country`
+        context names.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 100
+        contact:
+          type: string
+          maxLength: 254
+        message:
+          type: string
+          maxLength: 2000
+      required:
+      - contact
+      - message
+      - name
+    EnquiryInputRequest:
+      type: object
+      description: A national phone number is read in the country that the `country`
+        context names.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+        contact:
+          type: string
+          minLength: 1
+          maxLength: 254
+        message:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - contact
+      - message
+      - name
     FailureCodeEnum:
       enum:
       - upload_incomplete
@@ -844,6 +1060,141 @@ components:
         * `too_many_pixels` - The resolution of this file is too high.
         * `video_too_long` - This video is longer than 60 seconds.
         * `processing_error` - We couldn’t process this file.
+    ListingCard:
+      type: object
+      description: What a list shows of a listing. Callers select_related("dealer").
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        title:
+          type: string
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/ListingStatus'
+          readOnly: true
+        category:
+          allOf:
+          - $ref: '#/components/schemas/Category'
+          readOnly: true
+        subcategory:
+          type: string
+          readOnly: true
+        make:
+          type: string
+          readOnly: true
+        model:
+          type: string
+          readOnly: true
+        year:
+          type: integer
+          readOnly: true
+          nullable: true
+        condition:
+          allOf:
+          - $ref: '#/components/schemas/Condition'
+          readOnly: true
+        odometer_km:
+          type: integer
+          readOnly: true
+          nullable: true
+        hours:
+          type: integer
+          readOnly: true
+          nullable: true
+        axle_configuration:
+          allOf:
+          - $ref: '#/components/schemas/AxleConfiguration'
+          readOnly: true
+        transmission:
+          allOf:
+          - $ref: '#/components/schemas/Transmission'
+          readOnly: true
+        part_number:
+          type: string
+          readOnly: true
+        price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+          readOnly: true
+          nullable: true
+        previous_price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+          readOnly: true
+          nullable: true
+        poa:
+          type: boolean
+          readOnly: true
+        currency:
+          allOf:
+          - $ref: '#/components/schemas/Currency'
+          readOnly: true
+        includes_gst:
+          type: boolean
+          readOnly: true
+        deposit_paid:
+          type: boolean
+          readOnly: true
+        locality:
+          type: string
+          readOnly: true
+        region:
+          type: string
+          readOnly: true
+        seller_type:
+          allOf:
+          - $ref: '#/components/schemas/SellerType'
+          readOnly: true
+        is_verified:
+          type: boolean
+          readOnly: true
+        photo_url:
+          type: string
+          nullable: true
+          readOnly: true
+        placeholder:
+          type: string
+          readOnly: true
+        photo_count:
+          type: integer
+          readOnly: true
+        video_count:
+          type: integer
+          readOnly: true
+      required:
+      - axle_configuration
+      - category
+      - condition
+      - currency
+      - deposit_paid
+      - hours
+      - id
+      - includes_gst
+      - is_verified
+      - locality
+      - make
+      - model
+      - odometer_km
+      - part_number
+      - photo_count
+      - photo_url
+      - placeholder
+      - poa
+      - previous_price
+      - price
+      - region
+      - seller_type
+      - status
+      - subcategory
+      - title
+      - transmission
+      - video_count
+      - year
     ListingCopyRequest:
       type: object
       properties:
@@ -1782,6 +2133,52 @@ components:
       - vin
       - web_url
       - year
+    PaginatedEnquiryGroupList:
+      type: object
+      required:
+      - count
+      - results
+      properties:
+        count:
+          type: integer
+          example: 123
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?page=4
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?page=2
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/EnquiryGroup'
+    PaginatedEnquiryList:
+      type: object
+      required:
+      - count
+      - results
+      properties:
+        count:
+          type: integer
+          example: 123
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?page=4
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?page=2
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Enquiry'
     PaginatedLocalityList:
       type: object
       required:
@@ -2092,6 +2489,17 @@ components:
       - phone
       - role
       - time_zone
+    ReadEnquiriesRequest:
+      type: object
+      properties:
+        ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 200
+      required:
+      - ids
     RefreshTokenRequest:
       type: object
       properties:
@@ -2153,6 +2561,13 @@ components:
         * `manual_constant_mesh` - Roadranger
         * `automated_manual` - Automated
         * `automatic` - Automatic
+    UnreadEnquiryCount:
+      type: object
+      properties:
+        count:
+          type: integer
+      required:
+      - count
     UnreadNotificationCount:
       type: object
       properties:

@@ -23,6 +23,7 @@ CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
     for task_name, interval in [
         (LISTING_EVENT_TASK, timedelta(minutes=1)),
         ("haulyard.accounts.tasks.delete_expired_sign_in_data", timedelta(hours=1)),
+        ("haulyard.enquiries.tasks.retry_unmailed_enquiries", timedelta(minutes=2)),
         ("haulyard.media.tasks.retry_stalled_uploads", timedelta(minutes=1)),
         ("haulyard.media.tasks.delete_unused_media", timedelta(hours=1)),
     ]

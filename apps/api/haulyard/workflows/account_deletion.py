@@ -2,6 +2,7 @@ from django.db import transaction
 
 from haulyard.accounts.models import User
 from haulyard.accounts.services import anonymize_user
+from haulyard.enquiries.services import delete_user_enquiries
 from haulyard.listings.choices import ListingStatus
 from haulyard.listings.transitions import remove_listings
 from haulyard.notifications.services import delete_user_notifications
@@ -14,6 +15,7 @@ def delete_account(*, user: User) -> None:
     active_listings = user.listings.filter(status=ListingStatus.ACTIVE).order_by("id")
     remove_listings(list(active_listings.select_for_update(no_key=True)))
 
+    delete_user_enquiries(user=user)
     delete_user_notifications(user=user)
 
     anonymize_user(user=user)
