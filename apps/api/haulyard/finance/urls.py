@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from haulyard.finance.views import FinanceApplicationsView
+
+urlpatterns = [path("finance-applications", FinanceApplicationsView.as_view())]

@@ -1,0 +1,39 @@
+from django.contrib import admin
+from django.db.models import QuerySet
+from django.http import HttpRequest
+
+from haulyard.finance.models import FinanceApplication
+from haulyard.finance.services import retry_failed_applications
+
+
+@admin.register(FinanceApplication)
+class FinanceApplicationAdmin(admin.ModelAdmin[FinanceApplication]):
+    list_display = [
+        "reference",
+        "created_at",
+        "listing",
+        "amount",
+        "currency",
+        "status",
+        "attempt_count",
+        "last_error",
+    ]
+    list_filter = ["status"]
+    list_select_related = ["listing"]
+    ordering = ["-created_at"]
+    # A search term is part of the URL, which proxies log, so no personal field is searchable.
+    search_fields = ["=reference"]
+    readonly_fields = [field.name for field in FinanceApplication._meta.fields]
+    actions = ["retry_forwarding"]
+
+    def has_add_permission(self, request: HttpRequest) -> bool:
+        return False
+
+    @admin.action(
+        description="Send failed applications to the partner again", permissions=["change"]
+    )
+    def retry_forwarding(
+        self, request: HttpRequest, queryset: QuerySet[FinanceApplication]
+    ) -> None:
+        retried_count = retry_failed_applications(queryset)
+        self.message_user(request, f"Failed applications queued again: {retried_count}.")
