@@ -1,0 +1,121 @@
+"""Placing an order, which holds the listing for one buyer until the checkout expires."""
+
+from datetime import timedelta
+from decimal import Decimal
+from uuid import UUID, uuid4
+
+from django.db import transaction
+from django.http import HttpRequest
+from django.utils import timezone
+
+from haulyard.accounts.models import User
+from haulyard.core.errors import ConflictError
+from haulyard.listings.models import Listing
+from haulyard.listings.prices import format_price
+from haulyard.listings.selectors import get_listing_or_404, get_public_listings
+from haulyard.orders.announcements import ORDER_PLACED, announce_order_change
+from haulyard.orders.cancellation import fail_pending_orders
+from haulyard.orders.choices import OrderFailureReason, OrderStatus
+from haulyard.orders.gateways import CHECKOUT_DURATIONS, get_payment_gateway
+from haulyard.orders.models import Order
+from haulyard.orders.selectors import (
+    get_exclusive_order,
+    get_overdue_orders,
+    get_payable_amount,
+    get_user_order,
+    is_listing_for_sale,
+)
+
+# A hold costs nothing, so these limits keep one buyer from taking stock off the market.
+MAX_PENDING_ORDER_COUNT = 2
+COOLDOWN_PERIOD = timedelta(days=7)
+COOLDOWN_REASONS = [OrderFailureReason.EXPIRED, OrderFailureReason.CANCELLED_BY_SELLER]
+
+
+@transaction.atomic
+def place_order(
+    *,
+    buyer: User,
+    order_id: UUID | None,
+    listing_id: UUID,
+    kind: str,
+    expected_amount: Decimal,
+    request: HttpRequest,
+) -> Order:
+    """Create a pending order, or return the one that an earlier identical request created."""
+    # The buyer's lock guards MAX_PENDING_ORDER_COUNT, and the listing's lock guards the hold.
+    User.objects.select_for_update(no_key=True).get(id=buyer.id)
+    if order_id and Order.objects.filter(id=order_id).exists():
+        return get_user_order(user=buyer, order_id=order_id)
+    listing = get_listing_or_404(get_public_listings().select_for_update(no_key=True), listing_id)
+    fail_pending_orders(get_overdue_orders().filter(listing=listing), OrderFailureReason.EXPIRED)
+
+    if exclusive_order := get_exclusive_order(listing):
+        request_terms = (buyer.id, kind, expected_amount)
+        order_terms = (exclusive_order.buyer_id, exclusive_order.kind, exclusive_order.amount)
+        if exclusive_order.is_payable and order_terms == request_terms:
+            return exclusive_order
+        raise build_hold_conflict(exclusive_order, buyer)
+
+    amount = get_confirmed_amount(listing, kind, expected_amount)
+    ensure_buyer_may_hold(buyer, listing)
+
+    gateway = get_payment_gateway()
+    order = Order(
+        id=order_id or uuid4(),
+        listing=listing,
+        buyer=buyer,
+        seller_id=listing.seller_id,
+        kind=kind,
+        amount=amount,
+        currency=listing.currency,
+        listing_price=listing.price,
+        payment_method=gateway.method,
+        expires_at=timezone.now() + CHECKOUT_DURATIONS[gateway.method],
+    )
+    order.checkout_url = gateway.start_checkout(order, request)
+    order.save(force_insert=True)
+    announce_order_change(order, ORDER_PLACED)
+    return order
+
+
+def build_hold_conflict(exclusive_order: Order, buyer: User) -> ConflictError:
+    if exclusive_order.buyer_id == buyer.id:
+        return ConflictError("You already have an order for this listing.", code="own_order_exists")
+    if exclusive_order.status == OrderStatus.PAID:
+        return ConflictError("Another buyer has paid for this listing.", code="listing_locked")
+    return ConflictError("Another buyer is paying for this listing now.", code="listing_held")
+
+
+def get_confirmed_amount(listing: Listing, kind: str, expected_amount: Decimal) -> Decimal:
+    """Return the server's amount, provided that it is the one that the buyer confirmed."""
+    if not is_listing_for_sale(listing):
+        raise ConflictError("This listing is no longer for sale.", code="listing_unavailable")
+    amount = get_payable_amount(listing, kind)
+    if amount is None:
+        raise ConflictError("This listing doesn't take this payment online.", code="not_payable")
+    if amount != expected_amount:
+        raise ConflictError(
+            f"The amount is now {format_price(amount, listing.currency)}.", code="amount_changed"
+        )
+    return amount
+
+
+def ensure_buyer_may_hold(buyer: User, listing: Listing) -> None:
+    now = timezone.now()
+    if listing.seller_id == buyer.id:
+        raise ConflictError("You can't pay for your own listing.", code="own_listing")
+    if buyer.purchases.filter(
+        listing=listing, failure_reason__in=COOLDOWN_REASONS, failed_at__gt=now - COOLDOWN_PERIOD
+    ).exists():
+        raise ConflictError(
+            "Your last order for this listing lapsed or was cancelled by the seller. "
+            "You can order it again a week after that, or contact the seller now.",
+            code="cooldown",
+        )
+    pending_count = buyer.purchases.filter(status=OrderStatus.PENDING, expires_at__gt=now).count()
+    if pending_count >= MAX_PENDING_ORDER_COUNT:
+        raise ConflictError(
+            f"You have {MAX_PENDING_ORDER_COUNT} orders waiting for payment. Pay or cancel one first.",
+            code="too_many_pending",
+        )

@@ -1,0 +1,56 @@
+from decimal import Decimal
+from uuid import UUID
+
+from django.conf import settings
+from django.db.models import Q, QuerySet
+from django.utils import timezone
+from rest_framework.exceptions import NotFound
+
+from haulyard.accounts.models import User
+from haulyard.listings.choices import ListingStatus
+from haulyard.listings.models import Listing
+from haulyard.orders.choices import OrderKind, OrderStatus
+from haulyard.orders.models import EXCLUSIVE_STATUSES, Order
+
+
+def get_user_orders(user: User) -> QuerySet[Order]:
+    """Return the user's purchases and sales, newest first."""
+    return (
+        Order.objects.filter(Q(buyer=user) | Q(seller=user))
+        .select_related("listing__dealer", "buyer__dealer", "seller__dealer")
+        .order_by("-created_at", "id")
+    )
+
+
+def get_user_order(*, user: User, order_id: UUID) -> Order:
+    try:
+        return get_user_orders(user).get(id=order_id)
+    except Order.DoesNotExist:
+        raise NotFound("We couldn't find that order.") from None
+
+
+def get_overdue_orders() -> QuerySet[Order]:
+    return Order.objects.filter(status=OrderStatus.PENDING, expires_at__lte=timezone.now())
+
+
+def get_exclusive_order(listing: Listing) -> Order | None:
+    """Return the order that holds or locks the listing."""
+    return listing.orders.filter(status__in=EXCLUSIVE_STATUSES).first()
+
+
+def is_listing_for_sale(listing: Listing) -> bool:
+    return listing.status == ListingStatus.ACTIVE and listing.seller.is_active
+
+
+def get_payable_amount(listing: Listing, kind: str) -> Decimal | None:
+    """Return what an order of this kind costs, or None if the listing does not offer it."""
+    if not listing.ecommerce_enabled or listing.currency not in settings.PAYMENT_CURRENCIES:
+        return None
+    return listing.deposit_amount if kind == OrderKind.DEPOSIT else listing.price
+
+
+def lock_order(order_id: UUID) -> Order:
+    """Reload the order under its listing's row lock, which guards all of that listing's orders."""
+    listing_ids = Order.objects.filter(id=order_id).values("listing_id")
+    listing = Listing.objects.select_for_update(no_key=True).get(id__in=listing_ids)
+    return listing.orders.get(id=order_id)
