@@ -71,6 +71,29 @@ paths:
           description: No response body
         4XX:
           $ref: '#/components/responses/Error'
+  /finance-applications:
+    post:
+      operationId: finance_applications_create
+      tags:
+      - finance-applications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FinanceApplicationCreateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      - {}
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FinanceReceipt'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
   /listings/{listing_id}/enquiries:
     post:
       operationId: listings_enquiries_create
@@ -740,6 +763,112 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
+  /orders:
+    get:
+      operationId: orders_list
+      parameters:
+      - in: query
+        name: listing_id
+        schema:
+          type: string
+          format: uuid
+      - name: page
+        required: false
+        in: query
+        description: A page number within the paginated result set.
+        schema:
+          type: integer
+      - in: query
+        name: role
+        schema:
+          enum:
+          - buyer
+          - seller
+          type: string
+          minLength: 1
+        description: |-
+          * `buyer` - Buyer
+          * `seller` - Seller
+      tags:
+      - orders
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedOrderList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: orders_create
+      tags:
+      - orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OrderCreateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /orders/{order_id}:
+    get:
+      operationId: orders_retrieve
+      parameters:
+      - in: path
+        name: order_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /orders/{order_id}/cancel:
+    post:
+      operationId: orders_cancel_create
+      parameters:
+      - in: path
+        name: order_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
 components:
   schemas:
     AxleConfiguration:
@@ -771,6 +900,14 @@ components:
     BlankEnum:
       enum:
       - ''
+    BusinessType:
+      enum:
+      - sole_trader
+      - company
+      type: string
+      description: |-
+        * `sole_trader` - Sole trader
+        * `company` - Company
     Category:
       enum:
       - trucks
@@ -1060,6 +1197,87 @@ components:
         * `too_many_pixels` - The resolution of this file is too high.
         * `video_too_long` - This video is longer than 60 seconds.
         * `processing_error` - We couldn’t process this file.
+    FinanceApplicationCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        listing_id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+        phone:
+          type: string
+          minLength: 1
+          maxLength: 30
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        business_type:
+          $ref: '#/components/schemas/BusinessType'
+        business_number:
+          type: string
+          maxLength: 20
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        deposit:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        term_months:
+          type: integer
+          maximum: 84
+          minimum: 12
+        consent:
+          type: boolean
+      required:
+      - amount
+      - business_type
+      - consent
+      - deposit
+      - email
+      - listing_id
+      - name
+      - phone
+      - term_months
+    FinanceApplicationStatus:
+      enum:
+      - submitted
+      - forwarded
+      - failed
+      type: string
+      description: |-
+        * `submitted` - Submitted
+        * `forwarded` - Forwarded
+        * `failed` - Failed
+    FinanceReceipt:
+      type: object
+      description: Holds no personal field, because anyone who repeats an application's
+        id receives it.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        reference:
+          type: string
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/FinanceApplicationStatus'
+          readOnly: true
+      required:
+      - id
+      - reference
+      - status
     ListingCard:
       type: object
       description: What a list shows of a listing. Callers select_related("dealer").
@@ -1574,6 +1792,190 @@ components:
         * `want_to_buy` - Want To Buy
         * `order` - Order
         * `stock_import` - Stock Import
+    Order:
+      type: object
+      description: An order as the signed-in buyer or seller sees it.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        listing:
+          allOf:
+          - $ref: '#/components/schemas/ListingCard'
+          readOnly: true
+        role:
+          allOf:
+          - $ref: '#/components/schemas/OrderRole'
+          readOnly: true
+        kind:
+          allOf:
+          - $ref: '#/components/schemas/OrderKind'
+          readOnly: true
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+          readOnly: true
+        currency:
+          allOf:
+          - $ref: '#/components/schemas/Currency'
+          readOnly: true
+        listing_price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/OrderStatus'
+          readOnly: true
+          default: pending
+        failure_reason:
+          readOnly: true
+          oneOf:
+          - $ref: '#/components/schemas/OrderFailureReason'
+          - $ref: '#/components/schemas/BlankEnum'
+        is_refund_due:
+          type: boolean
+          readOnly: true
+        payment_method:
+          allOf:
+          - $ref: '#/components/schemas/PaymentMethod'
+          readOnly: true
+        payment_ref:
+          type: string
+          readOnly: true
+          title: Reference
+        checkout_url:
+          type: string
+          nullable: true
+          readOnly: true
+        contact:
+          allOf:
+          - $ref: '#/components/schemas/OrderContact'
+          nullable: true
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        expires_at:
+          type: string
+          format: date-time
+          readOnly: true
+        paid_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        paid_out_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        refunded_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+      required:
+      - amount
+      - checkout_url
+      - contact
+      - created_at
+      - currency
+      - expires_at
+      - failure_reason
+      - id
+      - is_refund_due
+      - kind
+      - listing
+      - listing_price
+      - paid_at
+      - paid_out_at
+      - payment_method
+      - payment_ref
+      - refunded_at
+      - role
+      - status
+    OrderContact:
+      type: object
+      properties:
+        name:
+          type: string
+        phone:
+          type: string
+        email:
+          type: string
+          format: email
+      required:
+      - email
+      - name
+      - phone
+    OrderCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        listing_id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/OrderKind'
+        expected_amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+          description: The amount that the buyer confirmed. It only detects a price
+            change.
+      required:
+      - expected_amount
+      - kind
+      - listing_id
+    OrderFailureReason:
+      enum:
+      - declined
+      - expired
+      - cancelled_by_buyer
+      - cancelled_by_seller
+      - listing_unavailable
+      type: string
+      description: |-
+        * `declined` - Declined
+        * `expired` - Expired
+        * `cancelled_by_buyer` - Cancelled By Buyer
+        * `cancelled_by_seller` - Cancelled By Seller
+        * `listing_unavailable` - Listing Unavailable
+    OrderKind:
+      enum:
+      - deposit
+      - full
+      type: string
+      description: |-
+        * `deposit` - Deposit
+        * `full` - Full payment
+    OrderRole:
+      enum:
+      - buyer
+      - seller
+      type: string
+      description: |-
+        * `buyer` - Buyer
+        * `seller` - Seller
+    OrderStatus:
+      enum:
+      - pending
+      - paid
+      - failed
+      - refunded
+      type: string
+      description: |-
+        * `pending` - Pending
+        * `paid` - Paid
+        * `failed` - Failed
+        * `refunded` - Refunded
     OwnListing:
       type: object
       description: A card, with every field that the editor changes.
@@ -2225,6 +2627,29 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Notification'
+    PaginatedOrderList:
+      type: object
+      required:
+      - count
+      - results
+      properties:
+        count:
+          type: integer
+          example: 123
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?page=4
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?page=2
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Order'
     PaginatedOwnListingList:
       type: object
       required:
@@ -2416,6 +2841,14 @@ components:
       properties:
         upload_state:
           $ref: '#/components/schemas/ReportedUploadState'
+    PaymentMethod:
+      enum:
+      - card
+      - bank_transfer
+      type: string
+      description: |-
+        * `card` - Card
+        * `bank_transfer` - Bank Transfer
     PhotoOrderRequest:
       type: object
       properties:

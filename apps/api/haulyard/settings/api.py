@@ -13,6 +13,8 @@ REST_FRAMEWORK: dict[str, Any] = {
     # A view picks its rate with `throttle_scope`; "write" applies to views that name none.
     "DEFAULT_THROTTLE_RATES": {
         "write": "1200/minute",
+        "finance_application": "20/hour",
+        "order": "60/hour",
         "token": "300/minute",
         "enquiry": "30/hour",
         "media_upload": "3000/hour",
@@ -39,10 +41,12 @@ SPECTACULAR_SETTINGS: dict[str, Any] = {
     ],
     "ENUM_NAME_OVERRIDES": {
         "AxleConfiguration": "haulyard.catalog.choices.AxleConfiguration",
+        "BusinessType": "haulyard.finance.models.BusinessType",
         "Category": "haulyard.catalog.choices.Category",
         "Condition": "haulyard.catalog.choices.Condition",
         "Country": "haulyard.core.choices.Country",
         "Currency": "haulyard.catalog.choices.Currency",
+        "FinanceApplicationStatus": "haulyard.finance.models.FinanceApplicationStatus",
         "ListingKind": "haulyard.listings.choices.ListingKind",
         "ListingStatus": "haulyard.listings.choices.ListingStatus",
         "NotificationKind": "haulyard.notifications.choices.NotificationKind",
@@ -50,6 +54,11 @@ SPECTACULAR_SETTINGS: dict[str, Any] = {
         "MediaType": "haulyard.media.models.MediaType",
         "ReportedUploadState": "haulyard.media.serializers.REPORTED_UPLOAD_STATES",
         "Role": "haulyard.accounts.models.Role",
+        "OrderFailureReason": "haulyard.orders.choices.OrderFailureReason",
+        "OrderKind": "haulyard.orders.choices.OrderKind",
+        "OrderRole": "haulyard.orders.choices.OrderRole",
+        "OrderStatus": "haulyard.orders.choices.OrderStatus",
+        "PaymentMethod": "haulyard.orders.choices.PaymentMethod",
         "SellerType": "haulyard.listings.choices.SellerType",
         "Transmission": "haulyard.catalog.choices.Transmission",
         "UploadState": "haulyard.media.models.UploadState",

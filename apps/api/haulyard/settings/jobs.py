@@ -26,5 +26,8 @@ CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
         ("haulyard.enquiries.tasks.retry_unmailed_enquiries", timedelta(minutes=2)),
         ("haulyard.media.tasks.retry_stalled_uploads", timedelta(minutes=1)),
         ("haulyard.media.tasks.delete_unused_media", timedelta(hours=1)),
+        ("haulyard.finance.tasks.retry_confirmation_mails", timedelta(minutes=15)),
+        ("haulyard.finance.tasks.retry_due_applications", timedelta(minutes=1)),
+        ("haulyard.orders.tasks.expire_overdue_orders", timedelta(minutes=1)),
     ]
 }

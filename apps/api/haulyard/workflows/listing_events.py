@@ -8,6 +8,7 @@ from django.db import transaction
 
 from haulyard.listings.choices import ListingEventKind
 from haulyard.listings.models import ListingEvent
+from haulyard.orders.cancellation import cancel_unavailable_listing_orders
 
 BATCH_SIZE = 500
 
@@ -17,8 +18,8 @@ HANDLERS: dict[ListingEventKind, list[Callable[[set[UUID]], None]]] = {
     ListingEventKind.PUBLISHED: [],
     ListingEventKind.PRICE_CHANGED: [],
     ListingEventKind.UPDATED: [],
-    ListingEventKind.SOLD: [],
-    ListingEventKind.REMOVED: [],
+    ListingEventKind.SOLD: [cancel_unavailable_listing_orders],
+    ListingEventKind.REMOVED: [cancel_unavailable_listing_orders],
 }
 
 
