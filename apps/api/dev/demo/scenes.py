@@ -9,10 +9,10 @@ from PIL import Image, ImageOps
 from dev.demo.svg import ART_DIRECTORY, rasterize_svg
 
 BACKDROP_DIRECTORY = Path(__file__).parent / "backdrops"
-IMAGE_SIZE_PX = (1440, 960)
-FRONT_CROP_BOX_PX = (450, 215, 1440, 875)
-REAR_CROP_BOX_PX = (15, 235, 975, 875)
-PART_CROP_BOX_PX = (180, 180, 1260, 900)
+# Within the gallery rendition's size, which saves a resampling pass per image.
+IMAGE_SIZE_PX = (1260, 840)
+FRONT_CROP_BOX_PX = (390, 185, 1260, 765)
+PART_CROP_BOX_PX = (150, 150, 1110, 790)
 
 OUTDOOR_BACKDROPS = ("sunset", "highway", "paddock", "dusk", "yard", "outback", "ranges")
 INDOOR_BACKDROPS = ("workshop", "studio")
@@ -62,9 +62,4 @@ def crop_views(image: Image.Image, *, is_part: bool) -> list[Image.Image]:
     if is_part:
         close_view = image.crop(PART_CROP_BOX_PX)
         return [close_view, ImageOps.mirror(close_view), image]
-    return [
-        image,
-        ImageOps.mirror(image),
-        image.crop(FRONT_CROP_BOX_PX),
-        image.crop(REAR_CROP_BOX_PX),
-    ]
+    return [image, ImageOps.mirror(image), image.crop(FRONT_CROP_BOX_PX)]

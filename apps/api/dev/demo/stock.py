@@ -15,7 +15,7 @@ from haulyard.catalog.choices import Category, Condition
 from haulyard.listings.choices import ListingStatus
 from haulyard.listings.models import Listing
 
-RANDOM_SEED = 1
+RANDOM_SEED = 97
 # A unit of this year is new. It is fixed so that prices and kilometres never vary between loads.
 CURRENT_MODEL_YEAR = 2026
 NZ_PROBABILITY = 0.25

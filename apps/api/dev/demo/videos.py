@@ -5,7 +5,7 @@ from PIL import Image
 
 FRAME_SIZE_PX = (720, 480)
 FRAME_RATE = 24
-DURATION_SECONDS = 4
+DURATION_SECONDS = 3
 # The frame shows this fraction of the image's width.
 VISIBLE_FRACTION = 0.75
 
