@@ -29,7 +29,7 @@ def test_video_is_playable_h264():
     asset = store_pan_video(render_scene(Scene("tipper", "Red", "sunset")))
 
     with default_storage.open(asset.video_key) as file, av.open(file, "r") as container:
-        assert container.streams.video[0].codec.name == "h264"
+        assert container.streams.video[0].cctx.codec.name == "h264"
         assert len(list(container.decode(video=0))) == FRAME_RATE * DURATION_SECONDS
 
 
