@@ -1,5 +1,4 @@
-module.exports = {
-  preset: 'jest-expo',
+const sharedConfig = {
   roots: ['<rootDir>/apps/mobile'],
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
@@ -13,6 +12,19 @@ module.exports = {
     '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@sentry/react-native|@shopify/flash-list|standard-navigation))',
   ],
   clearMocks: true,
+};
+
+module.exports = {
+  projects: [
+    { ...sharedConfig, displayName: 'ios', preset: 'jest-expo' },
+    // Only components can differ by platform.
+    {
+      ...sharedConfig,
+      displayName: 'android',
+      preset: 'jest-expo/android',
+      testMatch: ['**/*.test.tsx'],
+    },
+  ],
   // The first render in a file loads React Native's modules, which takes seconds on a cold cache.
   testTimeout: 60_000,
 };

@@ -7,7 +7,9 @@ const APP_ID = 'app.haulyard';
 const PAGE_COLOR = '#0A0E14';
 const ACCENT_COLOR = '#FF6B00';
 
-const { HAULYARD_SERVER_URL, SENTRY_DSN, GOOGLE_MAPS_ANDROID_API_KEY } = process.env;
+const HAULYARD_SERVER_URL = process.env.HAULYARD_SERVER_URL;
+const SENTRY_DSN = process.env.SENTRY_DSN;
+const GOOGLE_MAPS_ANDROID_API_KEY = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
 
 if (HAULYARD_SERVER_URL && !HAULYARD_SERVER_URL.startsWith('https://')) {
   throw new Error(`HAULYARD_SERVER_URL must start with https://, got ${HAULYARD_SERVER_URL}`);

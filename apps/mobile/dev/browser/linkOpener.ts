@@ -1,9 +1,13 @@
 import type { LinkOpener } from '../../src/services/device/linkOpener';
 
-/** Opens a new tab. An end-to-end test replaces `window.open` to read the URL. */
+type RecordingWindow = Window & { openedUrls?: string[] };
+
+/** Records each URL in `window.openedUrls` for end-to-end tests, which must not leave the page. */
 export const browserLinkOpener: LinkOpener = {
   async open(url) {
-    window.open(url, '_blank', 'noopener');
+    const recordingWindow: RecordingWindow = window;
+    recordingWindow.openedUrls = [...(recordingWindow.openedUrls ?? []), url];
+    if (!navigator.webdriver) window.open(url, '_blank', 'noopener');
     return true;
   },
 };

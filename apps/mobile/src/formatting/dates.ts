@@ -1,4 +1,5 @@
-import { formatCount, LOCALE } from './numbers';
+import { LOCALE } from './locale';
+import { formatCount } from './numbers';
 
 /** An ISO 8601 string, epoch milliseconds or a Date. */
 type DateInput = string | number | Date;

@@ -1,4 +1,4 @@
-export const LOCALE = 'en-AU';
+import { LOCALE } from './locale';
 
 const numberFormat = new Intl.NumberFormat(LOCALE);
 const SUFFIX_EXPONENTS: Record<string, number> = { k: 3, m: 6 };

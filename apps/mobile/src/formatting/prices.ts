@@ -1,16 +1,11 @@
-import { getLocales } from 'expo-localization';
-
-import { formatNumber, LOCALE } from './numbers';
+import { getHomeCurrency, LOCALE } from './locale';
+import { formatNumber } from './numbers';
 
 const FOREIGN_SYMBOLS: Record<string, string> = { AUD: 'A$', NZD: 'NZ$', USD: 'US$' };
 const centsFormat = new Intl.NumberFormat(LOCALE, {
   minimumFractionDigits: 2,
   maximumFractionDigits: 2,
 });
-
-export function getHomeCurrency(): 'AUD' | 'NZD' {
-  return getLocales()[0]?.regionCode === 'NZ' ? 'NZD' : 'AUD';
-}
 
 /** "$" for the user's own currency; otherwise "A$", "NZ$" or "US$". */
 export function getCurrencySymbol(currency: string): string {

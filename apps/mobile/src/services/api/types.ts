@@ -5,16 +5,11 @@ export type Schema<Name extends keyof components['schemas']> = components['schem
 
 export type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
 
-/** The generated paths, relative to the base path. */
-type Endpoints = {
-  [Path in keyof paths as Path extends `/api/v1${infer Rest}` ? Rest : Path]: paths[Path];
-};
-
 export type PathFor<M extends Method> = {
-  [Path in keyof Endpoints]: Endpoints[Path][M] extends { responses: unknown } ? Path : never;
-}[keyof Endpoints];
+  [Path in keyof paths]: paths[Path][M] extends { responses: unknown } ? Path : never;
+}[keyof paths];
 
-type Operation<M extends Method, Path extends keyof Endpoints> = Endpoints[Path][M];
+type Operation<M extends Method, Path extends keyof paths> = paths[Path][M];
 
 export type QueryParameters<Path extends PathFor<'get'>> =
   Operation<'get', Path> extends { parameters: { query?: infer Query } }
@@ -33,7 +28,7 @@ type ParameterOptions<Op> = Op extends { parameters: infer Parameters }
   ? Omit<Parameters, 'header' | 'cookie'>
   : never;
 
-export type RequestOptions<M extends Method, Path extends keyof Endpoints> = ParameterOptions<
+export type RequestOptions<M extends Method, Path extends keyof paths> = ParameterOptions<
   Operation<M, Path>
 > &
   BodyOption<Operation<M, Path>> & { signal?: AbortSignal };
@@ -42,7 +37,7 @@ type JsonOf<Response> = Response extends { content: { 'application/json': infer 
   ? Body
   : undefined;
 
-export type ResponseBody<M extends Method, Path extends keyof Endpoints> =
+export type ResponseBody<M extends Method, Path extends keyof paths> =
   Operation<M, Path> extends { responses: infer Responses }
     ? JsonOf<Responses[keyof Responses & (200 | 201 | 202 | 204)]>
     : never;

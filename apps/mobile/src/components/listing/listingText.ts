@@ -1,0 +1,93 @@
+import { formatCount, formatDistance, formatKilometres } from '../../formatting/numbers';
+import { formatListingPrice } from '../../formatting/prices';
+import { joinDetails } from '../../formatting/text';
+import type { Schema } from '../../services/api/types';
+
+export type ListingCardData = Pick<
+  Schema<'OwnListing'>,
+  | 'id'
+  | 'title'
+  | 'status'
+  | 'category'
+  | 'subcategory'
+  | 'make'
+  | 'model'
+  | 'year'
+  | 'condition'
+  | 'odometer_km'
+  | 'hours'
+  | 'axle_configuration'
+  | 'transmission'
+  | 'part_number'
+  | 'price'
+  | 'previous_price'
+  | 'poa'
+  | 'currency'
+  | 'includes_gst'
+  | 'deposit_paid'
+  | 'locality'
+  | 'region'
+  | 'seller_type'
+  | 'is_verified'
+  | 'photo_url'
+  | 'placeholder'
+  | 'photo_count'
+  | 'video_count'
+> & { distance_km?: number | null };
+
+export const CONDITION_LABELS: Record<ListingCardData['condition'], string> = {
+  new: 'New',
+  used: 'Used',
+};
+
+export const SELLER_TYPE_LABELS: Record<ListingCardData['seller_type'], string> = {
+  dealer: 'Dealer',
+  private: 'Private seller',
+};
+
+export const TRANSMISSION_LABELS: Record<Exclude<ListingCardData['transmission'], ''>, string> = {
+  manual_synchromesh: 'Manual',
+  manual_constant_mesh: 'Roadranger',
+  automated_manual: 'Automated',
+  automatic: 'Automatic',
+};
+
+/** "6x4" as "6×4". */
+export function formatAxleConfiguration(axleConfiguration: string): string {
+  return axleConfiguration.replace('x', '×');
+}
+
+function describeUsage({ odometer_km, hours }: ListingCardData): string | null {
+  if (odometer_km) return formatKilometres(odometer_km);
+  return hours ? formatCount(hours, 'hour') : null;
+}
+
+/** "Used · 612,400 km · 6×4 · Manual". */
+export function describeSpecifications(listing: ListingCardData): string {
+  return joinDetails([
+    CONDITION_LABELS[listing.condition],
+    listing.part_number && `Part no. ${listing.part_number}`,
+    describeUsage(listing),
+    formatAxleConfiguration(listing.axle_configuration),
+    listing.transmission && TRANSMISSION_LABELS[listing.transmission],
+  ]);
+}
+
+type LocatedListing = Pick<ListingCardData, 'locality' | 'region' | 'distance_km'>;
+
+/** "Dubbo, NSW · 12 km". */
+export function describeLocation({ locality, region, distance_km }: LocatedListing): string {
+  const placeNames = [...new Set([locality, region])].filter(Boolean);
+  return joinDetails([placeNames.join(', '), distance_km != null && formatDistance(distance_km)]);
+}
+
+/** A card's accessible name. */
+export function describeListing(listing: ListingCardData): string {
+  const parts = [
+    listing.title,
+    formatListingPrice(listing),
+    describeSpecifications(listing),
+    describeLocation(listing),
+  ];
+  return parts.join(', ');
+}

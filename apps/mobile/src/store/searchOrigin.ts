@@ -1,0 +1,28 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+import type { Coordinates } from '../services/device/location';
+
+/** The point that distances are measured from. */
+export type SearchOrigin = Coordinates & {
+  /** "Dubbo, NSW". */
+  label: string;
+  source: 'device' | 'typed';
+};
+
+const useSearchOriginStore = create<{ origin: SearchOrigin | null }>()(
+  persist(() => ({ origin: null as SearchOrigin | null }), {
+    name: 'haulyard.search-origin',
+    storage: createJSONStorage(() => AsyncStorage),
+  }),
+);
+
+/** Null until the user has shared their position or typed a place. */
+export function useSearchOrigin(): SearchOrigin | null {
+  return useSearchOriginStore((state) => state.origin);
+}
+
+export function setSearchOrigin(origin: SearchOrigin | null): void {
+  useSearchOriginStore.setState({ origin });
+}
