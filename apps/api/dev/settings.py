@@ -53,6 +53,8 @@ EMAIL_FILE_PATH = VAR_DIRECTORY / "mail"
 
 CELERY_BEAT_SCHEDULE_FILENAME = str(VAR_DIRECTORY / "beat-schedule")
 
+PUSH_BACKEND = "dev.push.FilePushBackend"
+
 PAYMENT_GATEWAY = env.str("PAYMENT_GATEWAY", default="dev.payments.gateway.TestCardGateway")
 PAYMENT_CURRENCIES = ["AUD", "NZD"]
 BANK_ACCOUNTS = {

@@ -1,9 +1,9 @@
 from django.db import models
 from django.db.models import Q
 
-from haulyard.accounts.models import User
+from haulyard.accounts.models import DeviceSession, User
 from haulyard.core.models import BaseModel
-from haulyard.notifications.choices import NotificationKind, NotificationTarget
+from haulyard.notifications.choices import NotificationKind, NotificationTarget, PushPlatform
 
 TITLE_MAX_LENGTH = 120
 BODY_MAX_LENGTH = 600
@@ -44,3 +44,16 @@ class Notification(BaseModel):
 
     def __str__(self) -> str:
         return self.title
+
+
+class PushToken(models.Model):
+    """A device's APNs or FCM token. Signing out deletes the session, and so the token."""
+
+    session = models.OneToOneField(
+        DeviceSession, on_delete=models.CASCADE, related_name="push_token"
+    )
+    token = models.CharField(max_length=512, unique=True)
+    platform = models.CharField(max_length=10, choices=PushPlatform)
+
+    def __str__(self) -> str:
+        return f"{self.platform} token of session {self.session_id}"

@@ -2,6 +2,7 @@ from typing import Any
 
 from rest_framework import serializers
 
+from haulyard.notifications.choices import PushPlatform
 from haulyard.notifications.models import Notification
 
 
@@ -32,3 +33,9 @@ class MarkNotificationsReadSerializer(serializers.Serializer[Any]):
         required=False,
         help_text="Omit to mark every notification as read.",
     )
+
+
+class PushTokenSerializer(serializers.Serializer[Any]):
+    # ASCII only, so that the longest token fits in the unique index.
+    token = serializers.RegexField(r"^[!-~]+$", max_length=512)
+    platform = serializers.ChoiceField(PushPlatform.choices)

@@ -1,19 +1,18 @@
 from collections.abc import Sequence
-from datetime import timedelta
 from uuid import UUID
 
-from django.db.models import QuerySet
-from django.utils import timezone
+from django.db import transaction
 from django.utils.text import Truncator
 
-from haulyard.accounts.models import User
+from haulyard.accounts.models import DeviceSession, User
 from haulyard.core.realtime import publish_change
+from haulyard.core.tasks import enqueue_on_commit
 from haulyard.core.text import collapse_whitespace
 from haulyard.notifications.choices import NotificationKind, NotificationTarget
-from haulyard.notifications.models import BODY_MAX_LENGTH, TITLE_MAX_LENGTH, Notification
+from haulyard.notifications.models import BODY_MAX_LENGTH, TITLE_MAX_LENGTH, Notification, PushToken
+from haulyard.notifications.tasks import send_pending_pushes
 
 LIVE_TOPIC = "notifications"
-RETENTION_PERIOD = timedelta(days=90)
 INSERT_BATCH_SIZE = 1000
 
 # The User field that switches a kind off. Other kinds are always sent.
@@ -73,19 +72,25 @@ def notify_users(notifications: Sequence[Notification]) -> None:
     publish_change(
         user_ids=[notification.user_id for notification in enabled_notifications], topic=LIVE_TOPIC
     )
+    enqueue_on_commit(send_pending_pushes)
 
 
 def mark_notifications_read(*, user: User, notification_ids: Sequence[UUID] | None) -> None:
     """Mark the given notifications as read, or all of the user's if notification_ids is None."""
-    notifications: QuerySet[Notification] = user.notifications.filter(is_read=False)
+    notifications = user.notifications.filter(is_read=False)
     if notification_ids is not None:
         notifications = notifications.filter(id__in=notification_ids)
     if notifications.update(is_read=True):
         publish_change(user_ids=[user.id], topic=LIVE_TOPIC)
 
 
-def delete_expired_notifications() -> None:
-    Notification.objects.filter(created_at__lt=timezone.now() - RETENTION_PERIOD).delete()
+@transaction.atomic
+def register_push_token(*, session: DeviceSession, token: str, platform: str) -> None:
+    """Make token the session's only one, taking it from any earlier session on that device."""
+    PushToken.objects.filter(session=session).exclude(token=token).delete()
+    PushToken.objects.update_or_create(
+        token=token, defaults={"session": session, "platform": platform}
+    )
 
 
 def delete_user_notifications(*, user: User) -> None:

@@ -6,14 +6,16 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from haulyard.accounts.requests import get_signed_in_user
+from haulyard.accounts.requests import get_device_session, get_signed_in_user
+from haulyard.core.validation import validate_input
 from haulyard.notifications.models import Notification
 from haulyard.notifications.serializers import (
     MarkNotificationsReadSerializer,
     NotificationSerializer,
+    PushTokenSerializer,
     UnreadNotificationCountSerializer,
 )
-from haulyard.notifications.services import mark_notifications_read
+from haulyard.notifications.services import mark_notifications_read, register_push_token
 
 
 class NotificationListView(ListAPIView[Notification]):
@@ -34,9 +36,16 @@ class UnreadNotificationCountView(APIView):
 class MarkNotificationsReadView(APIView):
     @extend_schema(request=MarkNotificationsReadSerializer, responses={204: None})
     def post(self, request: Request) -> Response:
-        serializer = MarkNotificationsReadSerializer(data=request.data)
-        serializer.is_valid(raise_exception=True)
+        values = validate_input(MarkNotificationsReadSerializer, request.data)
         mark_notifications_read(
-            user=get_signed_in_user(request), notification_ids=serializer.validated_data.get("ids")
+            user=get_signed_in_user(request), notification_ids=values.get("ids")
         )
+        return Response(status=status.HTTP_204_NO_CONTENT)
+
+
+class PushTokenView(APIView):
+    @extend_schema(request=PushTokenSerializer, responses={204: None})
+    def put(self, request: Request) -> Response:
+        values = validate_input(PushTokenSerializer, request.data)
+        register_push_token(session=get_device_session(request), **values)
         return Response(status=status.HTTP_204_NO_CONTENT)

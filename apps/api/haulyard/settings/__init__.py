@@ -7,5 +7,6 @@ from haulyard.settings.finance import *
 from haulyard.settings.jobs import *
 from haulyard.settings.mail import *
 from haulyard.settings.payments import *
+from haulyard.settings.push import *
 from haulyard.settings.security import *
 from haulyard.settings.storage import *

@@ -52,6 +52,7 @@ SPECTACULAR_SETTINGS: dict[str, Any] = {
         "NotificationKind": "haulyard.notifications.choices.NotificationKind",
         "NotificationTarget": "haulyard.notifications.choices.NotificationTarget",
         "MediaType": "haulyard.media.models.MediaType",
+        "PushPlatform": "haulyard.notifications.choices.PushPlatform",
         "ReportedUploadState": "haulyard.media.serializers.REPORTED_UPLOAD_STATES",
         "Role": "haulyard.accounts.models.Role",
         "OrderFailureReason": "haulyard.orders.choices.OrderFailureReason",
@@ -62,5 +63,6 @@ SPECTACULAR_SETTINGS: dict[str, Any] = {
         "SellerType": "haulyard.listings.choices.SellerType",
         "Transmission": "haulyard.catalog.choices.Transmission",
         "UploadState": "haulyard.media.models.UploadState",
+        "WantToBuyStatus": "haulyard.want_to_buy.models.WantToBuyStatus",
     },
 }

@@ -5,7 +5,8 @@ from django.utils import timezone
 
 from haulyard.accounts.tests.factories import UserFactory
 from haulyard.notifications.models import BODY_MAX_LENGTH, Notification
-from haulyard.notifications.services import delete_expired_notifications, notify_users
+from haulyard.notifications.retention import delete_expired_notifications
+from haulyard.notifications.services import notify_users
 from haulyard.notifications.tests.factories import NotificationFactory
 
 pytestmark = pytest.mark.django_db
