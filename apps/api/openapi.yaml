@@ -669,6 +669,114 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
+  /me/push-token:
+    put:
+      operationId: me_push_token_update
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PushTokenRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+  /me/want-to-buy:
+    get:
+      operationId: me_want_to_buy_list
+      parameters:
+      - name: page
+        required: false
+        in: query
+        description: A page number within the paginated result set.
+        schema:
+          type: integer
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedWantToBuyList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: me_want_to_buy_create
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WantToBuyCreateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WantToBuyDetail'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /me/want-to-buy/{request_id}:
+    get:
+      operationId: me_want_to_buy_retrieve
+      parameters:
+      - in: path
+        name: request_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WantToBuyDetail'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /me/want-to-buy/{request_id}/close:
+    post:
+      operationId: me_want_to_buy_close_create
+      parameters:
+      - in: path
+        name: request_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WantToBuyDetail'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
   /media/{media_id}:
     get:
       operationId: media_retrieve
@@ -866,6 +974,133 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Order'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /want-to-buy:
+    get:
+      operationId: want_to_buy_list
+      parameters:
+      - name: page
+        required: false
+        in: query
+        description: A page number within the paginated result set.
+        schema:
+          type: integer
+      tags:
+      - want-to-buy
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedFeedRequestList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /want-to-buy/{request_id}:
+    get:
+      operationId: want_to_buy_retrieve
+      parameters:
+      - in: path
+        name: request_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - want-to-buy
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FeedRequest'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /want-to-buy/{request_id}/listings:
+    get:
+      operationId: want_to_buy_listings_list
+      description: The dealer's active listings, with the best fit for the request
+        first.
+      parameters:
+      - name: page
+        required: false
+        in: query
+        description: A page number within the paginated result set.
+        schema:
+          type: integer
+      - in: query
+        name: q
+        schema:
+          type: string
+          default: ''
+          maxLength: 100
+      - in: path
+        name: request_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - want-to-buy
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedRankedListingList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /want-to-buy/{request_id}/responses:
+    post:
+      operationId: want_to_buy_responses_create
+      parameters:
+      - in: path
+        name: request_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - want-to-buy
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DealerResponseCreateRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DealerResponse'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /want-to-buy/unanswered-count:
+    get:
+      operationId: want_to_buy_unanswered_count_retrieve
+      tags:
+      - want-to-buy
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnansweredCount'
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
@@ -1076,6 +1311,49 @@ components:
       - locality
       - phone
       - region
+    DealerResponse:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        dealer:
+          allOf:
+          - $ref: '#/components/schemas/RespondingDealer'
+          readOnly: true
+        listing:
+          allOf:
+          - $ref: '#/components/schemas/ListingCard'
+          readOnly: true
+          nullable: true
+        note:
+          type: string
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - created_at
+      - dealer
+      - id
+      - listing
+      - note
+    DealerResponseCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        listing_id:
+          type: string
+          format: uuid
+          nullable: true
+        note:
+          type: string
+          default: ''
+          maxLength: 1000
     Enquiry:
       type: object
       properties:
@@ -1197,6 +1475,92 @@ components:
         * `too_many_pixels` - The resolution of this file is too high.
         * `video_too_long` - This video is longer than 60 seconds.
         * `processing_error` - We couldn’t process this file.
+    FeedRequest:
+      type: object
+      description: What both sides see of a request. It holds nothing that identifies
+        the buyer.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        title:
+          type: string
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/WantToBuyStatus'
+          readOnly: true
+        category:
+          allOf:
+          - $ref: '#/components/schemas/Category'
+          readOnly: true
+        subcategory:
+          type: string
+          readOnly: true
+        make:
+          type: string
+          readOnly: true
+        model:
+          type: string
+          readOnly: true
+        year_from:
+          type: integer
+          readOnly: true
+          nullable: true
+        year_to:
+          type: integer
+          readOnly: true
+          nullable: true
+        max_price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+          readOnly: true
+          nullable: true
+        currency:
+          allOf:
+          - $ref: '#/components/schemas/Currency'
+          readOnly: true
+        country:
+          allOf:
+          - $ref: '#/components/schemas/Country'
+          readOnly: true
+        region:
+          type: string
+          readOnly: true
+        notes:
+          type: string
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        expires_at:
+          type: string
+          format: date-time
+          readOnly: true
+        has_responded:
+          type: boolean
+          readOnly: true
+      required:
+      - category
+      - country
+      - created_at
+      - currency
+      - expires_at
+      - has_responded
+      - id
+      - make
+      - max_price
+      - model
+      - notes
+      - region
+      - status
+      - subcategory
+      - title
+      - year_from
+      - year_to
     FinanceApplicationCreateRequest:
       type: object
       properties:
@@ -2581,6 +2945,29 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Enquiry'
+    PaginatedFeedRequestList:
+      type: object
+      required:
+      - count
+      - results
+      properties:
+        count:
+          type: integer
+          example: 123
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?page=4
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?page=2
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/FeedRequest'
     PaginatedLocalityList:
       type: object
       required:
@@ -2673,6 +3060,52 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/OwnListing'
+    PaginatedRankedListingList:
+      type: object
+      required:
+      - count
+      - results
+      properties:
+        count:
+          type: integer
+          example: 123
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?page=4
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?page=2
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/RankedListing'
+    PaginatedWantToBuyList:
+      type: object
+      required:
+      - count
+      - results
+      properties:
+        count:
+          type: integer
+          example: 123
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?page=4
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?page=2
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/WantToBuy'
     PatchedListingInputRequest:
       type: object
       description: Every field is optional, because a draft is saved as it is typed.
@@ -2922,6 +3355,172 @@ components:
       - phone
       - role
       - time_zone
+    PushPlatform:
+      enum:
+      - ios
+      - android
+      type: string
+      description: |-
+        * `ios` - Ios
+        * `android` - Android
+    PushTokenRequest:
+      type: object
+      properties:
+        token:
+          type: string
+          minLength: 1
+          maxLength: 512
+          pattern: ^[!-~]+$
+        platform:
+          $ref: '#/components/schemas/PushPlatform'
+      required:
+      - platform
+      - token
+    RankedListing:
+      type: object
+      description: What a list shows of a listing. Callers select_related("dealer").
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        title:
+          type: string
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/ListingStatus'
+          readOnly: true
+        category:
+          allOf:
+          - $ref: '#/components/schemas/Category'
+          readOnly: true
+        subcategory:
+          type: string
+          readOnly: true
+        make:
+          type: string
+          readOnly: true
+        model:
+          type: string
+          readOnly: true
+        year:
+          type: integer
+          readOnly: true
+          nullable: true
+        condition:
+          allOf:
+          - $ref: '#/components/schemas/Condition'
+          readOnly: true
+        odometer_km:
+          type: integer
+          readOnly: true
+          nullable: true
+        hours:
+          type: integer
+          readOnly: true
+          nullable: true
+        axle_configuration:
+          allOf:
+          - $ref: '#/components/schemas/AxleConfiguration'
+          readOnly: true
+        transmission:
+          allOf:
+          - $ref: '#/components/schemas/Transmission'
+          readOnly: true
+        part_number:
+          type: string
+          readOnly: true
+        price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+          readOnly: true
+          nullable: true
+        previous_price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+          readOnly: true
+          nullable: true
+        poa:
+          type: boolean
+          readOnly: true
+        currency:
+          allOf:
+          - $ref: '#/components/schemas/Currency'
+          readOnly: true
+        includes_gst:
+          type: boolean
+          readOnly: true
+        deposit_paid:
+          type: boolean
+          readOnly: true
+        locality:
+          type: string
+          readOnly: true
+        region:
+          type: string
+          readOnly: true
+        seller_type:
+          allOf:
+          - $ref: '#/components/schemas/SellerType'
+          readOnly: true
+        is_verified:
+          type: boolean
+          readOnly: true
+        photo_url:
+          type: string
+          nullable: true
+          readOnly: true
+        placeholder:
+          type: string
+          readOnly: true
+        photo_count:
+          type: integer
+          readOnly: true
+        video_count:
+          type: integer
+          readOnly: true
+        is_match:
+          type: boolean
+          readOnly: true
+          description: Meets every criterion.
+        is_offered:
+          type: boolean
+          readOnly: true
+          description: Already sent to the buyer.
+      required:
+      - axle_configuration
+      - category
+      - condition
+      - currency
+      - deposit_paid
+      - hours
+      - id
+      - includes_gst
+      - is_match
+      - is_offered
+      - is_verified
+      - locality
+      - make
+      - model
+      - odometer_km
+      - part_number
+      - photo_count
+      - photo_url
+      - placeholder
+      - poa
+      - previous_price
+      - price
+      - region
+      - seller_type
+      - status
+      - subcategory
+      - title
+      - transmission
+      - video_count
+      - year
     ReadEnquiriesRequest:
       type: object
       properties:
@@ -2950,6 +3549,35 @@ components:
       description: |-
         * `uploaded` - Uploaded
         * `failed` - Failed
+    RespondingDealer:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        business_name:
+          type: string
+          readOnly: true
+        phone:
+          type: string
+          readOnly: true
+        locality:
+          type: string
+          readOnly: true
+        region:
+          type: string
+          readOnly: true
+        is_verified:
+          type: boolean
+          readOnly: true
+      required:
+      - business_name
+      - id
+      - is_verified
+      - locality
+      - phone
+      - region
     Role:
       enum:
       - buyer
@@ -2994,6 +3622,13 @@ components:
         * `manual_constant_mesh` - Roadranger
         * `automated_manual` - Automated
         * `automatic` - Automatic
+    UnansweredCount:
+      type: object
+      properties:
+        unanswered_count:
+          type: integer
+      required:
+      - unanswered_count
     UnreadEnquiryCount:
       type: object
       properties:
@@ -3067,6 +3702,238 @@ components:
       - content_type
       - size_bytes
       - type
+    WantToBuy:
+      type: object
+      description: What both sides see of a request. It holds nothing that identifies
+        the buyer.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        title:
+          type: string
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/WantToBuyStatus'
+          readOnly: true
+        category:
+          allOf:
+          - $ref: '#/components/schemas/Category'
+          readOnly: true
+        subcategory:
+          type: string
+          readOnly: true
+        make:
+          type: string
+          readOnly: true
+        model:
+          type: string
+          readOnly: true
+        year_from:
+          type: integer
+          readOnly: true
+          nullable: true
+        year_to:
+          type: integer
+          readOnly: true
+          nullable: true
+        max_price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+          readOnly: true
+          nullable: true
+        currency:
+          allOf:
+          - $ref: '#/components/schemas/Currency'
+          readOnly: true
+        country:
+          allOf:
+          - $ref: '#/components/schemas/Country'
+          readOnly: true
+        region:
+          type: string
+          readOnly: true
+        notes:
+          type: string
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        expires_at:
+          type: string
+          format: date-time
+          readOnly: true
+        response_count:
+          type: integer
+          readOnly: true
+      required:
+      - category
+      - country
+      - created_at
+      - currency
+      - expires_at
+      - id
+      - make
+      - max_price
+      - model
+      - notes
+      - region
+      - response_count
+      - status
+      - subcategory
+      - title
+      - year_from
+      - year_to
+    WantToBuyCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        category:
+          $ref: '#/components/schemas/Category'
+        subcategory:
+          type: string
+          maxLength: 40
+        make:
+          type: string
+          maxLength: 60
+        model:
+          type: string
+          maxLength: 100
+        year_from:
+          type: integer
+          maximum: 2100
+          minimum: 1900
+          nullable: true
+        year_to:
+          type: integer
+          maximum: 2100
+          minimum: 1900
+          nullable: true
+        max_price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+          nullable: true
+        currency:
+          $ref: '#/components/schemas/Currency'
+        country:
+          $ref: '#/components/schemas/Country'
+        region:
+          type: string
+          maxLength: 60
+        notes:
+          type: string
+          maxLength: 1000
+      required:
+      - category
+    WantToBuyDetail:
+      type: object
+      description: What both sides see of a request. It holds nothing that identifies
+        the buyer.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        title:
+          type: string
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/WantToBuyStatus'
+          readOnly: true
+        category:
+          allOf:
+          - $ref: '#/components/schemas/Category'
+          readOnly: true
+        subcategory:
+          type: string
+          readOnly: true
+        make:
+          type: string
+          readOnly: true
+        model:
+          type: string
+          readOnly: true
+        year_from:
+          type: integer
+          readOnly: true
+          nullable: true
+        year_to:
+          type: integer
+          readOnly: true
+          nullable: true
+        max_price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+          readOnly: true
+          nullable: true
+        currency:
+          allOf:
+          - $ref: '#/components/schemas/Currency'
+          readOnly: true
+        country:
+          allOf:
+          - $ref: '#/components/schemas/Country'
+          readOnly: true
+        region:
+          type: string
+          readOnly: true
+        notes:
+          type: string
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        expires_at:
+          type: string
+          format: date-time
+          readOnly: true
+        response_count:
+          type: integer
+          readOnly: true
+        responses:
+          type: array
+          items:
+            $ref: '#/components/schemas/DealerResponse'
+          readOnly: true
+      required:
+      - category
+      - country
+      - created_at
+      - currency
+      - expires_at
+      - id
+      - make
+      - max_price
+      - model
+      - notes
+      - region
+      - response_count
+      - responses
+      - status
+      - subcategory
+      - title
+      - year_from
+      - year_to
+    WantToBuyStatus:
+      enum:
+      - open
+      - closed
+      - expired
+      type: string
+      description: |-
+        * `open` - Open
+        * `closed` - Closed
+        * `expired` - Expired
     ErrorItem:
       type: object
       properties:

@@ -6,6 +6,7 @@ from haulyard.enquiries.services import delete_user_enquiries
 from haulyard.listings.choices import ListingStatus
 from haulyard.listings.transitions import remove_listings
 from haulyard.notifications.services import delete_user_notifications
+from haulyard.want_to_buy.services import delete_user_requests
 
 
 @transaction.atomic
@@ -16,6 +17,7 @@ def delete_account(*, user: User) -> None:
     remove_listings(list(active_listings.select_for_update(no_key=True)))
 
     delete_user_enquiries(user=user)
+    delete_user_requests(user=user)
     delete_user_notifications(user=user)
 
     anonymize_user(user=user)
