@@ -12,10 +12,8 @@ from haulyard.listings.choices import ListingStatus
 from haulyard.listings.models import Listing
 from haulyard.listings.selectors import lock_own_listing
 from haulyard.media.capacity import check_capacity, get_next_order
-from haulyard.media.images import decode_image
 from haulyard.media.logos import refresh_logo_key
 from haulyard.media.models import Media, MediaAsset, MediaType, UploadState
-from haulyard.media.renditions import store_photo
 from haulyard.media.selectors import get_public_media, lock_listing, lock_own_media
 from haulyard.media.summaries import refresh_listing_summary
 
@@ -37,20 +35,18 @@ def copy_listing_media(*, source: Listing, target: Listing) -> None:
     attach_assets(listing=target, assets=assets)
 
 
-def attach_downloaded_photo(*, listing_id: UUID, content: bytes, source_url: str) -> Media:
-    """Process `content` and append it, unless the listing has a photo from `source_url`.
+@transaction.atomic
+def attach_downloaded_photo(*, listing_id: UUID, asset: MediaAsset, source_url: str) -> Media:
+    """Append `asset`, unless the listing already has a photo from `source_url`.
 
-    Raises `InvalidMediaError` for unacceptable content, and an `APIException` if the listing is
-    full, sold or removed. Call it outside a transaction: see `renditions.py`.
+    Raises an `APIException` if the listing is full, sold or removed.
     """
-    asset = store_photo(decode_image(content))
-    with transaction.atomic():
-        listing = lock_listing(listing_id)
-        if existing_media := listing.media.filter(source_url=source_url).first():
-            return existing_media
-        ensure_listing_is_open(listing)
-        media = _append_asset(listing, asset, source_url=source_url)
-        refresh_listing_summary(listing)
+    listing = lock_listing(listing_id)
+    if existing_media := listing.media.filter(source_url=source_url).first():
+        return existing_media
+    ensure_listing_is_open(listing)
+    media = _append_asset(listing, asset, source_url=source_url)
+    refresh_listing_summary(listing)
     return media
 
 

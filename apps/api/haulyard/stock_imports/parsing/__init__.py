@@ -1,0 +1,1 @@
+"""Turns the text cells of a row into listing values."""

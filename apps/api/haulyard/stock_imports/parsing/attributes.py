@@ -1,0 +1,196 @@
+"""Reads the condition, sale status, driveline, description, specifications and photo links."""
+
+import re
+from functools import lru_cache
+
+from haulyard.catalog.choices import AxleConfiguration, Category, Condition, Transmission
+from haulyard.catalog.selectors import find_make, split_title
+from haulyard.catalog.snapshot import Catalog, get_catalog
+from haulyard.core.text import build_lookup_key
+from haulyard.media.models import MAX_SOURCE_URL_LENGTH
+from haulyard.stock_imports.parsing.cells import Row
+from haulyard.stock_imports.parsing.phrases import list_phrase_keys
+from haulyard.stock_imports.questions import Option, Question
+from haulyard.stock_imports.reading.fields import ImportField
+from haulyard.stock_imports.reading.headers import get_specification_name
+from haulyard.stock_imports.reading.text import clean_text, fold_text, is_placeholder, split_words
+from haulyard.stock_imports.reading.vocabulary import (
+    BOOLEANS,
+    CONDITION_DETAILS,
+    CONDITIONS,
+    FOR_SALE,
+    NO,
+    NOT_FOR_SALE,
+    SALE_STATUSES,
+    SOLD,
+)
+
+_AXLE_CONFIGURATION = re.compile(r"(?<![\d.])(\d{1,2}) ?[x×*] ?(\d)(?![\d.])")
+_LIST_SEPARATOR = re.compile(r"[,;|/\n&]| and ")
+# A comma or semicolon ends a URL only before another URL: image servers use both in paths.
+_URL = re.compile(r"https?://(?:(?![,;]\s*https?://)[^\s|\"<>])+", re.IGNORECASE)
+_TRANSMISSION_BY_KEY = {
+    build_lookup_key(name): choice.value
+    for choice in Transmission
+    for name in (choice.value, choice.label)
+} | {
+    "auto": Transmission.AUTOMATIC.value,
+    "at": Transmission.AUTOMATIC.value,
+    "mt": Transmission.MANUAL_SYNCHROMESH.value,
+    "synchro": Transmission.MANUAL_SYNCHROMESH.value,
+}
+
+
+def read_condition(row: Row) -> None:
+    cell = row.cells.get(ImportField.CONDITION)
+    if cell is None or not cell.text:
+        return
+    key = build_lookup_key(cell.text)
+    if key in CONDITION_DETAILS:
+        row.values["condition"] = Condition.USED.value
+        row.specs["Condition detail"] = CONDITION_DETAILS[key]
+        return
+    first_word = "".join(split_words(cell.text)[:1])
+    condition = CONDITIONS.get(key) or (first_word if first_word == Condition.USED else None)
+    row.values["condition"] = str(
+        condition
+        or row.questionnaire.ask(
+            Question(
+                key=f"condition:{key}",
+                prompt=f"Is {cell.header} {cell.quoted_text} new or used?",
+                options=tuple(Option(*choice) for choice in Condition.choices),
+                default=Condition.USED.value,
+            )
+        )
+    )
+
+
+def read_sale_status(row: Row) -> None:
+    if split_words(row.source.heading)[:1] == [SOLD]:
+        row.sale_status = SOLD
+    cell = row.cells.get(ImportField.STATUS)
+    if cell is None or not cell.text:
+        return
+    key = build_lookup_key(cell.text)
+    if build_lookup_key(cell.header) == SOLD and key not in SALE_STATUSES:
+        # The column holds a tick, a "Y" or the date of the sale.
+        row.sale_status = FOR_SALE if BOOLEANS.get(key) == NO else SOLD
+        return
+    question = Question(
+        key=f"status:{key}",
+        prompt=f"What should happen to stock with {cell.header} {cell.quoted_text}?",
+        options=(
+            Option(FOR_SALE, "List it for sale"),
+            Option(SOLD, "Treat it as sold"),
+            Option(NOT_FOR_SALE, "Leave it out"),
+        ),
+        default=SOLD if split_words(cell.text)[:1] == [SOLD] else FOR_SALE,
+    )
+    row.sale_status = SALE_STATUSES.get(key) or row.questionnaire.ask(question) or FOR_SALE
+
+
+def find_axle_configuration(text: str) -> str:
+    match = _AXLE_CONFIGURATION.search(fold_text(text))
+    configuration = f"{match[1]}x{match[2]}" if match else ""
+    if configuration in AxleConfiguration.values:
+        return configuration
+    return _find_synonym_value(text, "axle_configurations")
+
+
+def read_axle_configuration(row: Row) -> None:
+    cell = row.cells.get(ImportField.AXLE_CONFIGURATION)
+    if cell is None or cell.text == row.get_value("axle_configuration"):
+        return
+    # On a trailer, "6x4" is a size in feet.
+    is_trailer = row.get_value("category") == Category.TRAILERS
+    configuration = "" if is_trailer else find_axle_configuration(cell.text)
+    if configuration or not cell.text:
+        row.values["axle_configuration"] = configuration
+    else:
+        row.specs["Axles"] = cell.text
+
+
+def read_transmission(row: Row) -> None:
+    cell = row.cells.get(ImportField.TRANSMISSION)
+    if cell is None:
+        return
+    transmission = _TRANSMISSION_BY_KEY.get(build_lookup_key(cell.text), "")
+    if transmission or not cell.text:
+        row.values["transmission"] = transmission
+        return
+    # "18 speed Roadranger" says more than its type, so the text is kept too.
+    row.specs["Gearbox"] = cell.text
+    named_types = (_TRANSMISSION_BY_KEY.get(key, "") for key in list_phrase_keys(cell.text))
+    named_type = next(filter(None, named_types), "")
+    # "18 speed" suggests a Roadranger only when nothing else names the type.
+    brand_type = _find_synonym_value(re.sub(r"(?i)\d+\W*speed", "", cell.text), "transmissions")
+    if transmission := (
+        brand_type
+        or (named_type if named_type != Transmission.MANUAL_SYNCHROMESH else "")
+        or _find_synonym_value(cell.text, "transmissions")
+        or named_type
+    ):
+        row.values["transmission"] = transmission
+
+
+def _find_synonym_value(text: str, attribute_name: str) -> str:
+    """Return the one value of a catalog synonym's attribute that a phrase of `text` stands for."""
+    return next(
+        filter(
+            None, map(_index_synonyms(get_catalog(), attribute_name).get, list_phrase_keys(text))
+        ),
+        "",
+    )
+
+
+@lru_cache(maxsize=4)
+def _index_synonyms(catalog: Catalog, attribute_name: str) -> dict[str, str]:
+    return {
+        build_lookup_key(phrase): values[0]
+        for synonym in catalog.synonyms
+        if len(values := getattr(synonym, attribute_name)) == 1
+        for phrase in synonym.phrases
+    }
+
+
+def is_same_text(stored_text: str, cell_text: str) -> bool:
+    """Return whether a cell holding `stored_text` would be read as `cell_text`."""
+    cleaned_text = clean_text(stored_text)
+    return cell_text == ("" if is_placeholder(cleaned_text) else cleaned_text)
+
+
+def read_description(row: Row) -> None:
+    cell = row.cells.get(ImportField.DESCRIPTION)
+    if cell and not is_same_text(row.get_value("description"), cell.text):
+        row.values["description"] = cell.text
+
+
+def read_fits_makes(row: Row) -> None:
+    cell = row.cells.get(ImportField.FITS_MAKES)
+    if cell is None or is_same_text(", ".join(row.get_value("fits_makes", [])), cell.text):
+        return
+    names = [name.strip() for name in _LIST_SEPARATOR.split(cell.text) if name.strip()]
+    # "Kenworth T909" fits a Kenworth; the whole text is kept for the model.
+    makes = [make if find_make(make := split_title(name).make) else name for name in names]
+    if any(not find_make(name) and name != make for name, make in zip(names, makes, strict=True)):
+        row.specs["Fits"] = cell.text
+        makes = [make for make in makes if find_make(make)]
+    row.values["fits_makes"] = list(dict.fromkeys(makes))
+
+
+def read_specifications(row: Row) -> None:
+    current_specs = row.get_value("specs", {})
+    for cell in row.multi_cells.get(ImportField.SPECIFICATION, []):
+        name = get_specification_name(cell.header)
+        is_superseded = not cell.text and name in row.specs
+        if not is_superseded and not is_same_text(current_specs.get(name, ""), cell.text):
+            row.specs[name] = cell.text
+
+
+def read_photo_urls(row: Row) -> None:
+    for cell in row.multi_cells.get(ImportField.PHOTOS, []):
+        # JSON arrays escape each slash.
+        for match in _URL.findall(cell.text.replace("\\/", "/")):
+            url = match.rstrip(",;']")
+            if len(url) <= MAX_SOURCE_URL_LENGTH and url not in row.photo_urls:
+                row.photo_urls.append(url)

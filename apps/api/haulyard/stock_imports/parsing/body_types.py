@@ -1,0 +1,170 @@
+"""Reads the category and subcategory from trade words, helped by the make and model."""
+
+from collections.abc import Collection
+from functools import lru_cache
+
+from haulyard.catalog.choices import Category
+from haulyard.catalog.models import Subcategory
+from haulyard.catalog.selectors import (
+    find_make,
+    find_model,
+    find_subcategories,
+    get_subcategory,
+    list_subcategories,
+)
+from haulyard.catalog.snapshot import Catalog, get_catalog
+from haulyard.core.text import build_lookup_key
+from haulyard.stock_imports.parsing.cells import Row
+from haulyard.stock_imports.parsing.names import is_part_row
+from haulyard.stock_imports.parsing.phrases import list_phrase_keys
+from haulyard.stock_imports.questions import Option, Question
+from haulyard.stock_imports.reading.fields import ImportField
+from haulyard.stock_imports.reading.vocabulary import CATEGORIES
+
+# Dealers leave these off: a HiLux "tray" is a tray ute, and a Drake "float" a float trailer.
+_IMPLIED_NOUNS = ("", "truck", "trailer", "ute", "van")
+_MOTORISED_CATEGORIES = (Category.TRUCKS, Category.LIGHT_COMMERCIAL)
+
+
+def read_body_type(row: Row) -> None:
+    texts = [cell.text for cell in row.multi_cells.get(ImportField.BODY, []) if cell.text]
+    if row.listing and not texts:
+        return
+    body_texts = [text for text in texts if build_lookup_key(text) not in CATEGORIES]
+    stated_categories = _find_stated_categories(row, texts)
+    if row.listing and not body_texts and row.listing.category in stated_categories:
+        return
+
+    # The most specific column is usually the last: "Category", then "Type".
+    hints = [*reversed(body_texts), *_list_other_hints(row)]
+    allowed_categories = stated_categories or Category.values
+    likely_categories = _narrow_categories(row, allowed_categories)
+    for hint in hints:
+        # A word of a title or heading counts only if it suits the make and model.
+        categories = allowed_categories if hint in body_texts else likely_categories
+        if candidates := _find_candidates(hint, categories):
+            _choose_subcategory(row, hint, candidates)
+            return
+
+    row.values["category"] = likely_categories[0]
+    if body_texts or len(likely_categories) > 1:
+        _ask_for_body_type(row, body_texts, likely_categories)
+    elif row.listing:
+        row.values["subcategory"] = ""
+
+
+def _find_stated_categories(row: Row, texts: list[str]) -> list[str]:
+    for text in texts:
+        if category := CATEGORIES.get(build_lookup_key(text)):
+            return [category]
+    return [Category.PARTS] if is_part_row(row) else []
+
+
+def _list_other_hints(row: Row) -> list[str]:
+    name = row.get_text(ImportField.TITLE) or f"{row.get_value('model')} {row.get_value('variant')}"
+    return [row.source.heading, name, row.source.sheet_name]
+
+
+def _find_candidates(text: str, categories: Collection[str]) -> list[Subcategory]:
+    """Return the subcategories of the longest phrase in `text` that names any in `categories`."""
+    for subcategories in _list_phrase_matches(get_catalog(), text):
+        if candidates := [item for item in subcategories if item.category in categories]:
+            return candidates
+    return []
+
+
+@lru_cache(maxsize=4096)
+def _list_phrase_matches(catalog: Catalog, text: str) -> list[list[Subcategory]]:
+    keys = dict.fromkeys([build_lookup_key(text), *list_phrase_keys(text)])
+    # Sizes such as "6x4" name a box trailer only on their own.
+    matches = (_match_phrase(catalog, key) for key in keys if key.isalpha() or len(keys) <= 6)
+    return [subcategories for subcategories in matches if subcategories]
+
+
+@lru_cache(maxsize=16384)
+def _match_phrase(catalog: Catalog, key: str) -> list[Subcategory]:
+    """`catalog` is the cache key that drops these results after staff edit it."""
+    if not key or key in CATEGORIES:
+        return []
+    return list(dict.fromkeys(item for n in _IMPLIED_NOUNS for item in find_subcategories(key + n)))
+
+
+def _narrow_categories(row: Row, categories: Collection[str]) -> list[str]:
+    """Apply each piece of evidence, strongest first, unless it rules out every category."""
+    make_name = row.get_value("make")
+    model, make = find_model(make_name, row.get_value("model")), find_make(make_name)
+    context_keys = list_phrase_keys(f"{row.source.sheet_name} {row.source.heading}")
+    evidence: list[Collection[str]] = [
+        model.categories if model else [],
+        [row.listing.category] if row.listing else [],
+        [CATEGORIES[key] for key in context_keys if key in CATEGORIES],
+        make.categories if make else [],
+        _MOTORISED_CATEGORIES if row.get_value("odometer_km", None) else [],
+        [category for category in Category.values if category != Category.PARTS],
+    ]
+    remaining = [category for category in Category.values if category in categories]
+    for possible_categories in evidence:
+        remaining = [item for item in remaining if item in possible_categories] or remaining
+    return remaining
+
+
+def _choose_subcategory(row: Row, text: str, candidates: list[Subcategory]) -> None:
+    categories = _narrow_categories(row, {item.category for item in candidates})
+    candidates = [item for item in candidates if item.category in categories]
+    keys = list_phrase_keys(text)
+    named = [
+        item
+        for item in candidates
+        if build_lookup_key(item.slug) in keys or build_lookup_key(item.label) in keys
+    ]
+    current = [item for item in candidates if row.listing and item.slug == row.listing.subcategory]
+    is_decided = len(candidates) == 1 or (len(categories) == 1 and named) or current
+    chosen = (named if len(named) == 1 else []) or current or named or candidates
+    slug: str | None = chosen[0].slug
+    if not is_decided:
+        make = row.get_value("make")
+        slug = row.questionnaire.ask(
+            Question(
+                key=f"body:{build_lookup_key(make)}:{build_lookup_key(text)}",
+                prompt=f"Which body type is the {make} “{text}”?",
+                options=tuple(map(_build_option, candidates)),
+                default=named[0].slug if named else None,
+            )
+        )
+    row.values.update(category=chosen[0].category, subcategory="")
+    _apply_answer(row, slug)
+
+
+def _ask_for_body_type(row: Row, body_texts: list[str], categories: list[str]) -> None:
+    if body_texts:
+        subcategories = (item for category in categories for item in list_subcategories(category))
+        question = Question(
+            key=f"body:{'+'.join(categories)}:{build_lookup_key(body_texts[-1])}",
+            prompt=f"Which body type or group is “{body_texts[-1][:60]}”?",
+            options=tuple(map(_build_option, subcategories)),
+        )
+        if row.listing and row.listing.category != row.values["category"]:
+            row.values["subcategory"] = ""
+    else:
+        name = f"{row.get_value('make')} {row.get_value('model')}".strip()
+        if not name:
+            return
+        question = Question(
+            key=f"category:{build_lookup_key(name)}",
+            prompt=f"Where should buyers find the {name[:60]}?",
+            options=tuple(Option(*choice) for choice in Category.choices),
+            default=categories[0],
+        )
+    _apply_answer(row, row.questionnaire.ask(question))
+
+
+def _apply_answer(row: Row, answer: str | None) -> None:
+    """`answer` is a category or the slug of a subcategory."""
+    if answer in Category.values:
+        row.values["category"] = answer
+    elif answer and (subcategory := get_subcategory(answer)):
+        row.values.update(category=subcategory.category, subcategory=subcategory.slug)
+
+
+def _build_option(subcategory: Subcategory) -> Option:
+    return Option(subcategory.slug, f"{subcategory.label} ({Category(subcategory.category).label})")

@@ -1,0 +1,142 @@
+"""Reads make, model and variant from their own columns or from one title column."""
+
+import re
+import textwrap
+from functools import lru_cache
+
+from django.utils import timezone
+
+from haulyard.catalog.choices import Category
+from haulyard.catalog.selectors import (
+    TitleParts,
+    find_make,
+    find_model,
+    find_subcategories,
+    split_model,
+    split_title,
+)
+from haulyard.catalog.snapshot import Catalog, get_catalog
+from haulyard.core.text import build_lookup_key, collapse_whitespace
+from haulyard.stock_imports.parsing.attributes import is_same_text
+from haulyard.stock_imports.parsing.cells import Row
+from haulyard.stock_imports.reading.fields import ImportField
+from haulyard.stock_imports.reading.vocabulary import CATEGORIES
+
+# A title often runs on into sales copy, which the variant has no room for.
+MAX_TITLE_VARIANT_LENGTH = 60
+MAX_MODEL_PREFIX_WORD_COUNT = 3
+# Shorter model names, such as "FM" and "300", are used by several makes and for other things.
+MIN_DISTINCTIVE_MODEL_LENGTH = 4
+
+_NAME_FIELDS = {
+    ImportField.MAKE: "make",
+    ImportField.MODEL: "model",
+    ImportField.VARIANT: "variant",
+}
+_LEADING_CONDITION = re.compile(r"(?:brand )?(new|used)\b(?! holland)\W*", re.IGNORECASE)
+_TITLE_YEAR = re.compile(
+    r"(?<![\w$/.-])\(?(?:\d{1,2}/)?(19[5-9]\d|20\d\d)\)?(?![\w/.]| ?(?:kg|km|l|litre|hrs?)\b)[,-]?",
+    re.IGNORECASE,
+)
+
+
+def is_part_row(row: Row) -> bool:
+    """A part is named whole: "X15 turbo" is not the model X15 with the variant "turbo"."""
+    part_fields = (ImportField.PART_NAME, ImportField.PART_NUMBER, ImportField.FITS_MAKES)
+    groups = [cell.text for cell in row.multi_cells.get(ImportField.BODY, [])]
+    return any(row.get_text(field) for field in part_fields) or any(
+        _is_parts_group(get_catalog(), text) for text in [*groups, row.source.sheet_name] if text
+    )
+
+
+@lru_cache(maxsize=1024)
+def _is_parts_group(catalog: Catalog, text: str) -> bool:
+    """`catalog` is the cache key that drops these results after staff edit it."""
+    categories = {subcategory.category for subcategory in find_subcategories(text)}
+    return CATEGORIES.get(build_lookup_key(text)) == Category.PARTS or categories == {
+        Category.PARTS
+    }
+
+
+def read_names(row: Row) -> None:
+    names = {
+        name: row.get_text(field) for field, name in _NAME_FIELDS.items() if field in row.cells
+    }
+    title = collapse_whitespace(row.get_text(ImportField.TITLE))
+    if part_name := row.get_text(ImportField.PART_NAME):
+        names["model"] = part_name
+    elif title and not names.get("model"):
+        names = _read_title(row, title, names)
+    if row.listing and all(is_same_text(getattr(row.listing, n), t) for n, t in names.items()):
+        return
+    if names.get("model") and not is_part_row(row):
+        parts = _split_model(names.get("make", row.get_value("make")), names["model"])
+        names.update(make=parts.make, model=parts.model)
+        if parts.variant and parts.variant not in names.get("variant", ""):
+            names["variant"] = f"{parts.variant} {names.get('variant', '')}".strip()
+    elif make := find_make(names.get("make", "")):
+        names["make"] = make.name
+    row.values.update(names)
+
+
+def _read_title(row: Row, title: str, names: dict[str, str]) -> dict[str, str]:
+    """Return `names` completed from `title`, and put its year and condition in the row."""
+    if is_part_row(row):
+        return names | {"model": title}
+    if match := _LEADING_CONDITION.match(title):
+        row.values["condition"] = match[1].lower()
+        title = title[match.end() :]
+    if (match := _TITLE_YEAR.search(title)) and int(match[1]) <= timezone.now().year + 1:
+        row.values["year"] = int(match[1])
+        title = f"{title[: match.start()].strip()} {title[match.end() :].strip()}".strip(" -")
+
+    parts = split_title(title)
+    make = names.get("make", "")
+    if find_make(parts.make) or build_lookup_key(parts.make) == build_lookup_key(make):
+        parts = _split_model(parts.make, f"{parts.model} {parts.variant}")
+    elif make or _find_distinctive_model(title):
+        parts = _split_model(make, title)
+    variant = textwrap.shorten(parts.variant, MAX_TITLE_VARIANT_LENGTH, placeholder="")
+    return {
+        "make": parts.make,
+        "model": parts.model,
+        "variant": names.get("variant") or variant.rstrip(" ,-"),
+    }
+
+
+def _split_model(make: str, text: str) -> TitleParts:
+    """Extend `split_model` to a missing make, and to a family or make before the model."""
+    if not make and (parts := _find_distinctive_model(text)):
+        return parts
+    words = text.split()
+    for word_count in range(min(MAX_MODEL_PREFIX_WORD_COUNT, len(words) - 1), 0, -1):
+        parts = split_model(make, " ".join(words[word_count:]))
+        if _is_model_prefix(" ".join(words[:word_count]), parts):
+            return parts
+    return split_model(make, text)
+
+
+def _is_model_prefix(prefix: str, parts: TitleParts) -> bool:
+    """Return whether `prefix` only repeats the model's make or family, as "500 Series" does."""
+    model = find_model(parts.make, parts.model)
+    if model is None:
+        return False
+    names = [model.make.name, *model.make.aliases, model.family, *model.family_aliases]
+    keys = {build_lookup_key(name).removesuffix("series") for name in names if name}
+    return build_lookup_key(prefix).removesuffix("series") in keys
+
+
+def _find_distinctive_model(text: str) -> TitleParts | None:
+    """Split "T909 day cab" by a first word that only one make uses as a model."""
+    first_word = "".join(text.split()[:1])
+    makes = _index_makes_by_model(get_catalog()).get(build_lookup_key(first_word), [])
+    return split_model(makes[0], text) if len(makes) == 1 else None
+
+
+@lru_cache(maxsize=1)
+def _index_makes_by_model(catalog: Catalog) -> dict[str, list[str]]:
+    makes_by_model: dict[str, list[str]] = {}
+    for make_name, model_key in catalog.models_by_key:
+        if len(model_key) >= MIN_DISTINCTIVE_MODEL_LENGTH and not model_key.isdigit():
+            makes_by_model.setdefault(model_key, []).append(make_name)
+    return makes_by_model

@@ -1,0 +1,1 @@
+"""Turns an uploaded file into a table of text cells and decides what each column holds."""

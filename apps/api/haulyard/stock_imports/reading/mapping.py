@@ -1,0 +1,207 @@
+"""Decides which field each column of a table fills."""
+
+from collections import defaultdict
+from dataclasses import dataclass
+from itertools import combinations, islice, permutations
+
+from haulyard.catalog.selectors import find_make, split_title
+from haulyard.core.text import build_lookup_key
+from haulyard.stock_imports.questions import Option, Question, Questionnaire
+from haulyard.stock_imports.reading.fields import MULTI_COLUMN_FIELDS, ImportField, get_base_field
+from haulyard.stock_imports.reading.headers import match_header
+from haulyard.stock_imports.reading.tables import Table
+from haulyard.stock_imports.reading.text import is_placeholder
+from haulyard.stock_imports.reading.vocabulary import BOOLEANS, CONDITION_DETAILS, CONDITIONS
+
+SAMPLE_SIZE = 200
+MAX_EXAMPLE_LENGTH = 60
+
+_NAMING_FIELDS = {ImportField.TITLE, ImportField.MODEL, ImportField.PART_NAME}
+_CONDITION_KEYS = CONDITIONS.keys() | CONDITION_DETAILS.keys()
+
+
+@dataclass
+class Column:
+    index: int
+    header: str
+    field: ImportField
+    samples: list[str]
+    # Among columns of one field, a higher priority wins.
+    priority: int
+
+    @property
+    def example(self) -> str:
+        return self.samples[0][:MAX_EXAMPLE_LENGTH] if self.samples else ""
+
+
+FALLBACK_PRIORITY, PRIMARY_PRIORITY, DEALER_PRIORITY = range(3)
+
+
+def build_correction_key(header: str) -> str:
+    return header.casefold()
+
+
+def map_columns(
+    table: Table, *, corrections: dict[str, str], questionnaire: Questionnaire
+) -> list[Column]:
+    """`corrections` holds the dealer's own choice of field by `build_correction_key`."""
+    columns = [_suggest_column(table, index) for index in range(len(table.headers))]
+    _use_description_as_name(columns)
+    for column in columns:
+        if corrected_field := corrections.get(build_correction_key(column.header)):
+            column.field, column.priority = ImportField(corrected_field), DEALER_PRIORITY
+
+    columns_by_field = defaultdict(list)
+    for column in columns:
+        if column.field not in MULTI_COLUMN_FIELDS:
+            columns_by_field[get_base_field(column.field)].append(column)
+    for field, candidates in columns_by_field.items():
+        if len(candidates) > 1:
+            _choose_between_columns(table, field, candidates, questionnaire)
+    if table.has_ex_gst_note:
+        _confirm_gst_note(columns, questionnaire)
+    return columns
+
+
+def _suggest_column(table: Table, index: int) -> Column:
+    header = table.headers[index]
+    cells = (row.cells[index] for row in table.rows)
+    samples = list(
+        islice((cell for cell in cells if cell and not is_placeholder(cell)), SAMPLE_SIZE)
+    )
+    match = match_header(header)
+    field = _check_against_samples(match.field if match else ImportField.IGNORED, samples)
+    is_primary = match is not None and not match.is_fallback
+    return Column(
+        index, header, field, samples, PRIMARY_PRIORITY if is_primary else FALLBACK_PRIORITY
+    )
+
+
+def _check_against_samples(field: ImportField, samples: list[str]) -> ImportField:
+    """Correct `field` where a vague name, such as "Type" or "GST", holds something else."""
+    if not samples:
+        return field
+    keys = {build_lookup_key(sample) for sample in samples}
+    is_boolean = keys <= BOOLEANS.keys()
+    match field:
+        case ImportField.BODY | ImportField.STATUS if keys <= _CONDITION_KEYS and not is_boolean:
+            return ImportField.CONDITION
+        case ImportField.PHOTOS if not any("://" in sample for sample in samples):
+            return ImportField.IGNORED
+        case ImportField.GST if not is_boolean and all(key.isdigit() for key in keys):
+            return ImportField.IGNORED
+        # "Stock" also names a quantity on hand, whose few values repeat.
+        case ImportField.STOCK_NUMBER if _is_quantity(samples):
+            return ImportField.IGNORED
+    return field
+
+
+def _is_quantity(samples: list[str]) -> bool:
+    is_small_number = all(sample.isdigit() and len(sample) <= 2 for sample in samples)
+    return is_small_number and len(set(samples)) < len(samples) * 0.8
+
+
+def _use_description_as_name(columns: list[Column]) -> None:
+    """Accounting systems put "2019 KENWORTH T909", or a part's name, under "Description"."""
+    fields = {column.field for column in columns}
+    descriptions = [column for column in columns if column.field == ImportField.DESCRIPTION]
+    if not descriptions or fields & _NAMING_FIELDS:
+        return
+    column = min(descriptions, key=lambda candidate: "desc" not in candidate.header.lower())
+    # A file of stock numbers and long descriptions only updates the descriptions.
+    is_short = all(len(sample) <= 100 for sample in column.samples)
+    if ImportField.PART_NUMBER in fields and is_short:
+        column.field = ImportField.PART_NAME
+    elif is_short and (ImportField.MAKE in fields or _mostly_name_makes(column.samples)):
+        column.field = ImportField.TITLE
+
+
+def _mostly_name_makes(samples: list[str]) -> bool:
+    make_count = sum(1 for sample in samples if find_make(split_title(sample).make))
+    return make_count > len(samples) / 2
+
+
+def _choose_between_columns(
+    table: Table, field: ImportField, candidates: list[Column], questionnaire: Questionnaire
+) -> None:
+    for column, other in permutations(candidates, 2):
+        if (
+            column.priority < other.priority
+            and other.samples
+            and _share_sheet(table, column, other)
+        ):
+            column.field = ImportField.IGNORED
+    rivals = [column for column in candidates if column.field != ImportField.IGNORED]
+    if not any(_disagree(table, *pair) for pair in combinations(rivals, 2)):
+        return
+
+    rivals = [column for column in rivals if column.samples]
+    choices = [[column] for column in rivals] + [
+        list(pair) for pair in permutations(rivals, 2) if _fills_gaps(table, *pair)
+    ]
+    options = tuple(_build_column_option(choice) for choice in choices)
+    subject = "price" if field == ImportField.PRICE else field.label.lower()
+    answer = questionnaire.ask(
+        Question(
+            key=f"column:{field}:" + "|".join(sorted(column.header for column in rivals)),
+            prompt=f"Which column is the {subject} that buyers should see?",
+            options=options,
+            is_required=True,
+        )
+    )
+    chosen_columns = dict(zip((option.value for option in options), choices, strict=True)).get(
+        answer or "", []
+    )
+    for column in candidates:
+        if column not in chosen_columns:
+            column.field = ImportField.IGNORED
+    if chosen_columns:
+        chosen_columns[0].priority += 1
+
+
+def _build_column_option(columns: list[Column]) -> Option:
+    value = "|".join(column.header for column in columns)
+    if len(columns) == 1:
+        return Option(value, f"{columns[0].header}, such as {columns[0].example}")
+    return Option(value, f"{columns[0].header}, or {columns[1].header} where that is blank")
+
+
+def _list_cell_pairs(table: Table, first: Column, second: Column) -> list[tuple[str, str]]:
+    """Return both columns' cells in the rows that have both columns, with "" for a placeholder."""
+    pairs = ((row.cells[first.index], row.cells[second.index]) for row in table.rows)
+    return [
+        ("" if is_placeholder(left) else left, "" if is_placeholder(right) else right)
+        for left, right in pairs
+        if left is not None and right is not None
+    ]
+
+
+def _share_sheet(table: Table, first: Column, second: Column) -> bool:
+    return bool(_list_cell_pairs(table, first, second))
+
+
+def _disagree(table: Table, first: Column, second: Column) -> bool:
+    return any(
+        left and right and (left != right or first.field != second.field)
+        for left, right in _list_cell_pairs(table, first, second)
+    )
+
+
+def _fills_gaps(table: Table, first: Column, second: Column) -> bool:
+    return any(right and not left for left, right in _list_cell_pairs(table, first, second))
+
+
+def _confirm_gst_note(columns: list[Column], questionnaire: Questionnaire) -> None:
+    for column in columns:
+        is_unqualified = column.priority < DEALER_PRIORITY and "gst" not in column.header.lower()
+        if column.field == ImportField.PRICE and is_unqualified:
+            question = Question(
+                key=f"gst_note:{column.header}",
+                prompt=f"A note in the file says that GST is extra. Add GST to “{column.header}”?",
+                options=(
+                    Option(ImportField.PRICE_EX_GST, "Yes, add GST"),
+                    Option(ImportField.PRICE, "No, it’s already included"),
+                ),
+                is_required=True,
+            )
+            column.field = ImportField(questionnaire.ask(question) or column.field)

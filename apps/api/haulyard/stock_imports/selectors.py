@@ -1,0 +1,37 @@
+from uuid import UUID
+
+from django.db.models import Count, Q, QuerySet
+from rest_framework.exceptions import NotFound, PermissionDenied
+
+from haulyard.accounts.models import Dealer, User
+from haulyard.stock_imports.models import PhotoState, RowAction, StockImport
+
+
+def get_dealer(seller: User) -> Dealer:
+    if seller.dealer is None:
+        raise PermissionDenied("Set up a dealer profile to import and export stock.")
+    return seller.dealer
+
+
+def get_import_or_404(imports: QuerySet[StockImport], stock_import_id: UUID) -> StockImport:
+    try:
+        return imports.get(id=stock_import_id)
+    except StockImport.DoesNotExist:
+        raise NotFound("We couldn’t find that import.") from None
+
+
+def count_rows(stock_import: StockImport) -> dict[str, int]:
+    return stock_import.rows.aggregate(
+        **{f"{action}_count": Count("id", filter=Q(action=action)) for action in RowAction.values},
+        draft_count=Count("id", filter=Q(is_draft=True)),
+        applied_count=Count("id", filter=Q(is_applied=True)),
+        total_count=Count("id"),
+    )
+
+
+def count_photos(stock_import: StockImport) -> dict[str, int]:
+    return stock_import.photos.aggregate(
+        pending_count=Count("id", filter=Q(state=PhotoState.PENDING)),
+        attached_count=Count("id", filter=Q(state=PhotoState.ATTACHED)),
+        failed_count=Count("id", filter=Q(state__in=[PhotoState.FAILED, PhotoState.REFUSED])),
+    )
