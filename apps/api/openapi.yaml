@@ -687,6 +687,305 @@ paths:
           description: No response body
         4XX:
           $ref: '#/components/responses/Error'
+  /me/stock-export:
+    get:
+      operationId: me_stock_export_retrieve
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /me/stock-import-keys:
+    get:
+      operationId: me_stock_import_keys_list
+      parameters:
+      - name: page
+        required: false
+        in: query
+        description: A page number within the paginated result set.
+        schema:
+          type: integer
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedStockImportKeyList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: me_stock_import_keys_create
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StockImportKeyRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NewStockImportKey'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /me/stock-import-keys/{key_id}:
+    delete:
+      operationId: me_stock_import_keys_destroy
+      parameters:
+      - in: path
+        name: key_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+  /me/stock-imports:
+    get:
+      operationId: me_stock_imports_list
+      parameters:
+      - name: page
+        required: false
+        in: query
+        description: A page number within the paginated result set.
+        schema:
+          type: integer
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      - stockImportKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedStockImportHeadList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: me_stock_imports_create
+      description: Read a stock file and start its preview. Poll the import while
+        it is `processing`.
+      tags:
+      - me
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/StockImportUploadRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      - stockImportKey: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StockImport'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /me/stock-imports/{stock_import_id}:
+    get:
+      operationId: me_stock_imports_retrieve
+      parameters:
+      - in: path
+        name: stock_import_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      - stockImportKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StockImport'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: me_stock_imports_partial_update
+      parameters:
+      - in: path
+        name: stock_import_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedStockImportUpdateRequest'
+      security:
+      - tokenAuth: []
+      - stockImportKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StockImport'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: me_stock_imports_destroy
+      description: Discard a preview and the cells kept for it.
+      parameters:
+      - in: path
+        name: stock_import_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      - stockImportKey: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+  /me/stock-imports/{stock_import_id}/commit:
+    post:
+      operationId: me_stock_imports_commit_create
+      description: Start saving the previewed changes. Poll the import while it is
+        `processing`.
+      parameters:
+      - in: path
+        name: stock_import_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StockImport'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /me/stock-imports/{stock_import_id}/retry-photos:
+    post:
+      operationId: me_stock_imports_retry_photos_create
+      parameters:
+      - in: path
+        name: stock_import_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StockImport'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /me/stock-imports/{stock_import_id}/rows:
+    get:
+      operationId: me_stock_imports_rows_list
+      parameters:
+      - in: query
+        name: action
+        schema:
+          enum:
+          - created
+          - updated
+          - unchanged
+          - invalid
+          - skipped
+          - missing
+          - removed
+          type: string
+          minLength: 1
+        description: |-
+          * `created` - Created
+          * `updated` - Updated
+          * `unchanged` - Unchanged
+          * `invalid` - Invalid
+          * `skipped` - Skipped
+          * `missing` - Missing
+          * `removed` - Removed
+      - name: page
+        required: false
+        in: query
+        description: A page number within the paginated result set.
+        schema:
+          type: integer
+      - in: path
+        name: stock_import_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      - stockImportKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedStockImportRowList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
   /me/want-to-buy:
     get:
       operationId: me_want_to_buy_list
@@ -1642,6 +1941,88 @@ components:
       - id
       - reference
       - status
+    ImportField:
+      enum:
+      - ignored
+      - stock_number
+      - vin
+      - title
+      - make
+      - model
+      - variant
+      - year
+      - body
+      - condition
+      - status
+      - price
+      - price_ex_gst
+      - gst
+      - poa
+      - currency
+      - odometer_km
+      - odometer_miles
+      - odometer_unit
+      - hours
+      - location
+      - postcode
+      - region
+      - country
+      - description
+      - photos
+      - gvm_kg
+      - gcm_kg
+      - atm_kg
+      - axle_configuration
+      - transmission
+      - power_hp
+      - power_kw
+      - registration_expiry
+      - part_name
+      - part_number
+      - fits_makes
+      - specification
+      - listing_id
+      type: string
+      description: |-
+        * `ignored` - Not imported
+        * `stock_number` - Stock number
+        * `vin` - VIN or chassis number
+        * `title` - Year, make and model
+        * `make` - Make
+        * `model` - Model
+        * `variant` - Variant
+        * `year` - Year
+        * `body` - Body type
+        * `condition` - New or used
+        * `status` - Sold or for sale
+        * `price` - Price, inc GST
+        * `price_ex_gst` - Price, ex GST
+        * `gst` - GST included or extra
+        * `poa` - POA, yes or no
+        * `currency` - Currency
+        * `odometer_km` - Kilometres
+        * `odometer_miles` - Miles
+        * `odometer_unit` - Odometer unit
+        * `hours` - Hours
+        * `location` - Location
+        * `postcode` - Postcode
+        * `region` - State or region
+        * `country` - Country
+        * `description` - Description
+        * `photos` - Photo links
+        * `gvm_kg` - GVM
+        * `gcm_kg` - GCM
+        * `atm_kg` - ATM
+        * `axle_configuration` - Axle configuration
+        * `transmission` - Transmission
+        * `power_hp` - Power, hp
+        * `power_kw` - Power, kW
+        * `registration_expiry` - Rego expiry
+        * `part_name` - Part name
+        * `part_number` - Part number
+        * `fits_makes` - Fits makes
+        * `specification` - Extra specification
+        * `listing_id` - Haulyard ID
     ListingCard:
       type: object
       description: What a list shows of a listing. Callers select_related("dealer").
@@ -2079,6 +2460,17 @@ components:
         * `photo` - Photo
         * `video` - Video
         * `logo` - Logo
+    NewStockImportKey:
+      type: object
+      properties:
+        key:
+          $ref: '#/components/schemas/StockImportKey'
+        secret:
+          type: string
+          description: Returned only once.
+      required:
+      - key
+      - secret
     Notification:
       type: object
       properties:
@@ -3083,6 +3475,75 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/RankedListing'
+    PaginatedStockImportHeadList:
+      type: object
+      required:
+      - count
+      - results
+      properties:
+        count:
+          type: integer
+          example: 123
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?page=4
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?page=2
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/StockImportHead'
+    PaginatedStockImportKeyList:
+      type: object
+      required:
+      - count
+      - results
+      properties:
+        count:
+          type: integer
+          example: 123
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?page=4
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?page=2
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/StockImportKey'
+    PaginatedStockImportRowList:
+      type: object
+      required:
+      - count
+      - results
+      properties:
+        count:
+          type: integer
+          example: 123
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?page=4
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?page=2
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/StockImportRow'
     PaginatedWantToBuyList:
       type: object
       required:
@@ -3268,6 +3729,105 @@ components:
         notify_enquiries:
           type: boolean
         notify_dealer_responses:
+          type: boolean
+    PatchedStockImportUpdateRequest:
+      type: object
+      properties:
+        mapping:
+          type: object
+          additionalProperties:
+            enum:
+            - ignored
+            - stock_number
+            - vin
+            - title
+            - make
+            - model
+            - variant
+            - year
+            - body
+            - condition
+            - status
+            - price
+            - price_ex_gst
+            - gst
+            - poa
+            - currency
+            - odometer_km
+            - odometer_miles
+            - odometer_unit
+            - hours
+            - location
+            - postcode
+            - region
+            - country
+            - description
+            - photos
+            - gvm_kg
+            - gcm_kg
+            - atm_kg
+            - axle_configuration
+            - transmission
+            - power_hp
+            - power_kw
+            - registration_expiry
+            - part_name
+            - part_number
+            - fits_makes
+            - specification
+            - listing_id
+            type: string
+            description: |-
+              * `ignored` - Not imported
+              * `stock_number` - Stock number
+              * `vin` - VIN or chassis number
+              * `title` - Year, make and model
+              * `make` - Make
+              * `model` - Model
+              * `variant` - Variant
+              * `year` - Year
+              * `body` - Body type
+              * `condition` - New or used
+              * `status` - Sold or for sale
+              * `price` - Price, inc GST
+              * `price_ex_gst` - Price, ex GST
+              * `gst` - GST included or extra
+              * `poa` - POA, yes or no
+              * `currency` - Currency
+              * `odometer_km` - Kilometres
+              * `odometer_miles` - Miles
+              * `odometer_unit` - Odometer unit
+              * `hours` - Hours
+              * `location` - Location
+              * `postcode` - Postcode
+              * `region` - State or region
+              * `country` - Country
+              * `description` - Description
+              * `photos` - Photo links
+              * `gvm_kg` - GVM
+              * `gcm_kg` - GCM
+              * `atm_kg` - ATM
+              * `axle_configuration` - Axle configuration
+              * `transmission` - Transmission
+              * `power_hp` - Power, hp
+              * `power_kw` - Power, kW
+              * `registration_expiry` - Rego expiry
+              * `part_name` - Part name
+              * `part_number` - Part number
+              * `fits_makes` - Fits makes
+              * `specification` - Extra specification
+              * `listing_id` - Haulyard ID
+          description: The field of each column to correct, by the column's header.
+        answers:
+          type: object
+          additionalProperties:
+            type: string
+            minLength: 1
+            maxLength: 500
+          description: The value of the chosen option, by the question's key.
+        remove_missing:
+          type: boolean
+        publish:
           type: boolean
     PatchedUploadReportRequest:
       type: object
@@ -3588,6 +4148,24 @@ components:
         * `buyer` - Buyer
         * `seller` - Seller
         * `dealer` - Dealer
+    RowAction:
+      enum:
+      - created
+      - updated
+      - unchanged
+      - invalid
+      - skipped
+      - missing
+      - removed
+      type: string
+      description: |-
+        * `created` - Created
+        * `updated` - Updated
+        * `unchanged` - Unchanged
+        * `invalid` - Invalid
+        * `skipped` - Skipped
+        * `missing` - Missing
+        * `removed` - Removed
     SellerType:
       enum:
       - dealer
@@ -3596,6 +4174,442 @@ components:
       description: |-
         * `dealer` - Dealer
         * `private` - Private seller
+    StockImport:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        file_name:
+          type: string
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/StockImportStatus'
+          readOnly: true
+        failure_message:
+          type: string
+          readOnly: true
+        row_count:
+          type: integer
+          readOnly: true
+        api_key_name:
+          type: string
+          readOnly: true
+          nullable: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        commit_requested_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        remove_missing:
+          type: boolean
+          readOnly: true
+          description: Remove the dealer's stock that the file does not mention.
+        publish:
+          type: boolean
+          readOnly: true
+          description: Publish the file's drafts once their photos have arrived.
+        omitted_row_count:
+          type: integer
+          readOnly: true
+          description: Heading and total rows.
+        summary:
+          allOf:
+          - $ref: '#/components/schemas/StockImportSummary'
+          readOnly: true
+        row_errors:
+          type: array
+          items:
+            $ref: '#/components/schemas/StockImportError'
+          readOnly: true
+        photos:
+          allOf:
+          - $ref: '#/components/schemas/StockImportPhotos'
+          readOnly: true
+        columns:
+          type: array
+          items:
+            $ref: '#/components/schemas/StockImportColumn'
+          readOnly: true
+        private_columns:
+          type: array
+          items:
+            type: string
+          readOnly: true
+        field_options:
+          type: array
+          items:
+            $ref: '#/components/schemas/StockImportOption'
+          readOnly: true
+        questions:
+          type: array
+          items:
+            $ref: '#/components/schemas/StockImportQuestion'
+          readOnly: true
+      required:
+      - api_key_name
+      - columns
+      - commit_requested_at
+      - created_at
+      - failure_message
+      - field_options
+      - file_name
+      - id
+      - omitted_row_count
+      - photos
+      - private_columns
+      - publish
+      - questions
+      - remove_missing
+      - row_count
+      - row_errors
+      - status
+      - summary
+    StockImportCellError:
+      type: object
+      properties:
+        column:
+          type: string
+        value:
+          type: string
+        message:
+          type: string
+      required:
+      - column
+      - message
+      - value
+    StockImportChange:
+      type: object
+      properties:
+        label:
+          type: string
+        before:
+          type: string
+        after:
+          type: string
+      required:
+      - after
+      - before
+      - label
+    StockImportColumn:
+      type: object
+      properties:
+        header:
+          type: string
+        field:
+          $ref: '#/components/schemas/ImportField'
+        example:
+          type: string
+      required:
+      - example
+      - field
+      - header
+    StockImportError:
+      type: object
+      properties:
+        column:
+          type: string
+        value:
+          type: string
+        message:
+          type: string
+        sheet:
+          type: string
+        row:
+          type: integer
+        identifier:
+          type: string
+      required:
+      - column
+      - identifier
+      - message
+      - row
+      - sheet
+      - value
+    StockImportHead:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        file_name:
+          type: string
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/StockImportStatus'
+          readOnly: true
+        failure_message:
+          type: string
+          readOnly: true
+        row_count:
+          type: integer
+          readOnly: true
+        api_key_name:
+          type: string
+          readOnly: true
+          nullable: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        commit_requested_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+      required:
+      - api_key_name
+      - commit_requested_at
+      - created_at
+      - failure_message
+      - file_name
+      - id
+      - row_count
+      - status
+    StockImportKey:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          maxLength: 60
+        prefix:
+          type: string
+          readOnly: true
+          description: The start of the secret, to recognise it.
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        last_used_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+      required:
+      - created_at
+      - id
+      - last_used_at
+      - name
+      - prefix
+    StockImportKeyRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+      required:
+      - name
+    StockImportOption:
+      type: object
+      properties:
+        value:
+          type: string
+        label:
+          type: string
+      required:
+      - label
+      - value
+    StockImportPhotoFailure:
+      type: object
+      properties:
+        id:
+          type: integer
+          readOnly: true
+        title:
+          type: string
+          readOnly: true
+        url:
+          type: string
+          format: uri
+          readOnly: true
+        failure_message:
+          type: string
+          readOnly: true
+      required:
+      - failure_message
+      - id
+      - title
+      - url
+    StockImportPhotos:
+      type: object
+      properties:
+        pending_count:
+          type: integer
+        attached_count:
+          type: integer
+        failed_count:
+          type: integer
+        failures:
+          type: array
+          items:
+            $ref: '#/components/schemas/StockImportPhotoFailure'
+      required:
+      - attached_count
+      - failed_count
+      - failures
+      - pending_count
+    StockImportQuestion:
+      type: object
+      properties:
+        key:
+          type: string
+        prompt:
+          type: string
+        options:
+          type: array
+          items:
+            $ref: '#/components/schemas/StockImportOption'
+        is_required:
+          type: boolean
+          description: It blocks the commit until it is answered.
+        answer:
+          type: string
+          nullable: true
+        default:
+          type: string
+          nullable: true
+          description: Assumed while answer is null.
+      required:
+      - answer
+      - default
+      - is_required
+      - key
+      - options
+      - prompt
+    StockImportRow:
+      type: object
+      properties:
+        position:
+          type: integer
+          readOnly: true
+        sheet:
+          type: string
+          readOnly: true
+        row:
+          type: integer
+          readOnly: true
+          nullable: true
+          description: As numbered in a spreadsheet.
+        action:
+          allOf:
+          - $ref: '#/components/schemas/RowAction'
+          readOnly: true
+        listing_id:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        identifier:
+          type: string
+          readOnly: true
+        title:
+          type: string
+          readOnly: true
+        note:
+          type: string
+          readOnly: true
+        changes:
+          type: array
+          items:
+            $ref: '#/components/schemas/StockImportChange'
+          readOnly: true
+        cell_errors:
+          type: array
+          items:
+            $ref: '#/components/schemas/StockImportCellError'
+          readOnly: true
+      required:
+      - action
+      - cell_errors
+      - changes
+      - identifier
+      - listing_id
+      - note
+      - position
+      - row
+      - sheet
+      - title
+    StockImportStatus:
+      enum:
+      - processing
+      - ready
+      - committed
+      - failed
+      type: string
+      description: |-
+        * `processing` - Processing
+        * `ready` - Ready
+        * `committed` - Committed
+        * `failed` - Failed
+    StockImportSummary:
+      type: object
+      properties:
+        created_count:
+          type: integer
+        updated_count:
+          type: integer
+        unchanged_count:
+          type: integer
+        invalid_count:
+          type: integer
+        skipped_count:
+          type: integer
+        missing_count:
+          type: integer
+        removed_count:
+          type: integer
+        draft_count:
+          type: integer
+          description: Rows that are drafts unless published.
+        applied_count:
+          type: integer
+          description: The commit's progress, of total_count.
+        total_count:
+          type: integer
+      required:
+      - applied_count
+      - created_count
+      - draft_count
+      - invalid_count
+      - missing_count
+      - removed_count
+      - skipped_count
+      - total_count
+      - unchanged_count
+      - updated_count
+    StockImportUploadRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+          description: CSV or XLSX.
+        remove_missing:
+          type: boolean
+          default: false
+        publish:
+          type: boolean
+          default: false
+        commit:
+          type: boolean
+          nullable: true
+          description: Commit without a review. The default is true with an API key,
+            else false.
+      required:
+      - file
     TokenPair:
       type: object
       properties:
@@ -3965,6 +4979,11 @@ components:
       - type
       - errors
   securitySchemes:
+    stockImportKey:
+      type: apiKey
+      in: header
+      name: Authorization
+      description: '`Api-Key <secret>`'
     tokenAuth:
       type: http
       scheme: bearer

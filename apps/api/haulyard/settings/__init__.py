@@ -9,4 +9,5 @@ from haulyard.settings.mail import *
 from haulyard.settings.payments import *
 from haulyard.settings.push import *
 from haulyard.settings.security import *
+from haulyard.settings.stock_imports import *
 from haulyard.settings.storage import *

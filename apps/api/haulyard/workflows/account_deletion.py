@@ -6,6 +6,7 @@ from haulyard.enquiries.services import delete_user_enquiries
 from haulyard.listings.choices import ListingStatus
 from haulyard.listings.transitions import remove_listings
 from haulyard.notifications.services import delete_user_notifications
+from haulyard.stock_imports.services import delete_user_stock_imports
 from haulyard.want_to_buy.services import delete_user_requests
 
 
@@ -19,5 +20,6 @@ def delete_account(*, user: User) -> None:
     delete_user_enquiries(user=user)
     delete_user_requests(user=user)
     delete_user_notifications(user=user)
+    delete_user_stock_imports(user=user)
 
     anonymize_user(user=user)
