@@ -116,6 +116,6 @@ def ensure_buyer_may_hold(buyer: User, listing: Listing) -> None:
     pending_count = buyer.purchases.filter(status=OrderStatus.PENDING, expires_at__gt=now).count()
     if pending_count >= MAX_PENDING_ORDER_COUNT:
         raise ConflictError(
-            f"You have {MAX_PENDING_ORDER_COUNT} orders waiting for payment. Pay or cancel one first.",
+            f"You have {MAX_PENDING_ORDER_COUNT} unpaid orders. Pay or cancel one first.",
             code="too_many_pending",
         )

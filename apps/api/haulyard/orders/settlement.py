@@ -8,6 +8,7 @@ from django.db import transaction
 from django.utils import timezone
 from rest_framework.exceptions import NotFound, PermissionDenied, ValidationError
 
+from haulyard.core.tasks import enqueue_on_commit
 from haulyard.listings.transitions import mark_listing_sold, reopen_sold_listing, set_deposit_paid
 from haulyard.orders.announcements import (
     ORDER_PAID,
@@ -16,7 +17,7 @@ from haulyard.orders.announcements import (
     announce_order_change,
 )
 from haulyard.orders.cancellation import fail_order, fail_pending_orders
-from haulyard.orders.choices import OrderFailureReason, OrderKind, OrderStatus
+from haulyard.orders.choices import OrderFailureReason, OrderKind, OrderRole, OrderStatus
 from haulyard.orders.contacts import get_contact
 from haulyard.orders.gateways import (
     InvalidConfirmationError,
@@ -31,6 +32,7 @@ from haulyard.orders.selectors import (
     is_listing_for_sale,
     lock_order,
 )
+from haulyard.orders.tasks import send_receipt
 
 logger = logging.getLogger(__name__)
 
@@ -111,6 +113,8 @@ def complete_order(order: Order) -> None:
     else:
         set_deposit_paid(order.listing, deposit_paid=True)
     announce_order_change(order, ORDER_PAID)
+    for role in OrderRole.values:
+        enqueue_on_commit(send_receipt, str(order.id), role)
 
 
 @transaction.atomic

@@ -173,3 +173,13 @@ def test_failures_log_no_personal_field(guest_client, partner, caplog):
     assert "was not forwarded" in caplog.text
     for personal_value in ["Nguyen", "491570006", "alex@example.com", "51824753556"]:
         assert personal_value not in caplog.text
+
+
+def test_deleting_account_deletes_its_applications(create_client):
+    client = create_client(UserFactory())
+    post_application(client)
+    guest_application_id = post_application(create_client()).json()["id"]
+
+    client.delete("/api/v1/me")
+
+    assert str(FinanceApplication.objects.get().id) == guest_application_id

@@ -1,6 +1,5 @@
-from django.test import Client
-
 from dev.payments.gateway import build_confirmation_request
+from haulyard.core.tests.helpers import CommittingClient
 from haulyard.orders.gateways import PaymentConfirmation
 from haulyard.orders.tests.factories import OrderFactory
 
@@ -26,7 +25,7 @@ def post_confirmation(order, *, headers=None, **fields):
     body, signed_headers = build_confirmation_request(
         PaymentConfirmation(**default_fields | fields)
     )
-    response = Client().post(
+    response = CommittingClient().post(
         "/api/v1/payment-confirmations",
         body,
         content_type="application/json",

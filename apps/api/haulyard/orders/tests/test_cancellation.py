@@ -86,3 +86,32 @@ def test_deleting_listing_keeps_paid_order(create_client):
 
     reload_order(order)
     assert (order.status, order.listing.status) == ("paid", "removed")
+
+
+@pytest.mark.parametrize("role", ["buyer", "seller"])
+def test_deleting_account_cancels_pending_order(create_client, role):
+    order = OrderFactory()
+
+    create_client(getattr(order, role)).delete("/api/v1/me")
+
+    reload_order(order)
+    assert order.status == "failed"
+
+
+@pytest.mark.parametrize("role", ["buyer", "seller"])
+def test_deleting_account_keeps_paid_order_and_contact_for_staff(create_client, role):
+    order = create_paid_order()
+    email = getattr(order, role).email
+
+    response = create_client(getattr(order, role)).delete("/api/v1/me")
+
+    reload_order(order)
+    assert (response.status_code, order.status) == (204, "paid")
+    assert email in getattr(order, f"{role}_contact")
+
+
+def test_deleted_accounts_contact_is_hidden_from_other_side(create_client):
+    order = create_paid_order()
+    create_client(order.buyer).delete("/api/v1/me")
+
+    assert create_client(order.seller).get(f"/api/v1/orders/{order.id}").json()["contact"] is None

@@ -35,9 +35,10 @@ def test_list_takes_two_queries(create_client, django_assert_num_queries):
     buyer = UserFactory()
     for _ in range(3):
         create_paid_order(buyer=buyer)
+    client = create_client(buyer)
 
     with django_assert_num_queries(2):
-        create_client(buyer).get("/api/v1/orders")
+        client.get("/api/v1/orders")
 
 
 def test_other_users_order_is_not_found(create_client):

@@ -46,6 +46,14 @@ def test_payment_notifies_both_sides():
     assert {notification.user for notification in notifications} == {order.buyer, order.seller}
 
 
+def test_each_side_is_mailed_contact_of_other(mailoutbox):
+    order = create_paid_order()
+
+    bodies_by_recipient = {message.to[0]: message.body for message in mailoutbox}
+    assert order.seller.dealer.phone in bodies_by_recipient[order.buyer.email]
+    assert order.buyer.phone in bodies_by_recipient[order.seller.email]
+
+
 def test_declined_payment_fails_order():
     order = OrderFactory()
 
