@@ -1,12 +1,18 @@
 import { BrowserMap } from './BrowserMap';
 import { browserConnectivity } from './connectivity';
+import { browserFileStorage } from './fileStorage';
+import { browserFileUploader } from './fileUploader';
 import { browserLinkOpener } from './linkOpener';
 import { browserLocation } from './location';
+import { browserMediaPicker } from './mediaPicker';
 import type { DeviceServices } from '../../src/services/device/DeviceServices';
 
 export const browserServices: DeviceServices = {
   connectivity: browserConnectivity,
+  fileStorage: browserFileStorage,
+  fileUploader: browserFileUploader,
   linkOpener: browserLinkOpener,
   location: browserLocation,
+  mediaPicker: browserMediaPicker,
   MapView: BrowserMap,
 };

@@ -1,5 +1,6 @@
 import { Pressable, View } from 'react-native';
 
+import { createFakeMediaServices } from './fakeMediaServices';
 import type { DeviceServices } from '../services/device/DeviceServices';
 import type { LinkOpener } from '../services/device/linkOpener';
 import type { LocationService } from '../services/device/location';
@@ -37,6 +38,7 @@ function FakeMap({ markers }: MapProps) {
 /** A device that is online and has refused location access. */
 export function createFakeServices() {
   return {
+    ...createFakeMediaServices(),
     connectivity: createFakeConnectivity(),
     linkOpener: jest.mocked<LinkOpener>({ open: jest.fn().mockResolvedValue(true) }),
     location: jest.mocked<LocationService>({

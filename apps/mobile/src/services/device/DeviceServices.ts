@@ -1,15 +1,21 @@
 import { type ComponentType, createContext, use } from 'react';
 
 import type { Connectivity } from './connectivity';
+import type { FileStorage } from './fileStorage';
+import type { FileUploader } from './fileUploader';
 import type { LinkOpener } from './linkOpener';
 import type { LocationService } from './location';
 import type { MapProps } from './map';
+import type { MediaPicker } from './mediaPicker';
 
 /** What the app needs from the device. Each entry point passes its own set to `<App>`. */
 export type DeviceServices = {
   connectivity: Connectivity;
+  fileStorage: FileStorage;
+  fileUploader: FileUploader;
   linkOpener: LinkOpener;
   location: LocationService;
+  mediaPicker: MediaPicker;
   /** Null where no map can be shown: an Android build without a Google Maps key. */
   MapView: ComponentType<MapProps> | null;
 };

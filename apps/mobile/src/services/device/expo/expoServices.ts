@@ -1,8 +1,11 @@
 import { Platform } from 'react-native';
 
 import { expoConnectivity } from './connectivity';
+import { expoFileStorage } from './fileStorage';
+import { expoFileUploader } from './fileUploader';
 import { expoLinkOpener } from './linkOpener';
 import { expoLocation } from './location';
+import { expoMediaPicker } from './mediaPicker';
 import { NativeMap } from './NativeMap';
 import { getBuildSettings } from '../../settings';
 import type { DeviceServices } from '../DeviceServices';
@@ -12,7 +15,10 @@ const canShowMap = Platform.OS !== 'android' || getBuildSettings().hasAndroidMap
 
 export const expoServices: DeviceServices = {
   connectivity: expoConnectivity,
+  fileStorage: expoFileStorage,
+  fileUploader: expoFileUploader,
   linkOpener: expoLinkOpener,
   location: expoLocation,
+  mediaPicker: expoMediaPicker,
   MapView: canShowMap ? NativeMap : null,
 };
