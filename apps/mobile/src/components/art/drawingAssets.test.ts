@@ -1,6 +1,6 @@
+import { getDrawingAsset } from './drawingAssets';
 import curtainsiderTrailer from '../../../assets/art/curtainsider-trailer.svg';
 import tipper from '../../../assets/art/tipper.svg';
-import { getDrawingAsset } from './drawingAssets';
 
 it("returns the subcategory's own drawing", () => {
   expect(getDrawingAsset('trucks', 'tipper')).toBe(tipper);
