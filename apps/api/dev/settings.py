@@ -44,9 +44,13 @@ STORAGES = {
     "staging": {"BACKEND": "dev.staging.LocalStagingStorage"},
     "staticfiles": {"BACKEND": "django.contrib.staticfiles.storage.StaticFilesStorage"},
 }
+REQUEST_BODY_LIMITS = {**REQUEST_BODY_LIMITS, "/dev/uploads/": 200 * 2**20}
 WHITENOISE_USE_FINDERS = True
 WHITENOISE_AUTOREFRESH = True
 STATIC_ROOT = None  # type: ignore[assignment]  # Static files are served from their sources.
+
+# Django's default logging, which is easier to read in a terminal than JSON.
+LOGGING = {}
 
 EMAIL_BACKEND = env.str("EMAIL_BACKEND", default="django.core.mail.backends.console.EmailBackend")
 EMAIL_FILE_PATH = VAR_DIRECTORY / "mail"

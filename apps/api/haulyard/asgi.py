@@ -5,11 +5,13 @@ import os
 from channels.routing import ProtocolTypeRouter, URLRouter
 from django.core.asgi import get_asgi_application
 
+from haulyard.operations.asgi import limit_request_bodies, log_requests
+
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "haulyard.settings")
 # Only web processes pool connections: a prefork Celery worker rebuilds the pool for every task.
 os.environ.setdefault("DATABASE_POOL_SIZE", "10")
 
-http_application = get_asgi_application()
+http_application = log_requests(limit_request_bodies(get_asgi_application()))
 
 from haulyard.accounts.routing import websocket_urlpatterns  # noqa: E402 (needs Django set up)
 

@@ -25,6 +25,7 @@ urlpatterns = [
     path("api/v1/", include(api_patterns)),
     path("accounts/", include("haulyard.accounts.sign_in.urls")),
     path("admin/", admin.site.urls),
+    path("", include("haulyard.operations.urls")),
     path("", include("haulyard.orders.page_urls")),
     path("", include("haulyard.website.urls")),
 ]

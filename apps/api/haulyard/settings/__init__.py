@@ -6,6 +6,7 @@ from haulyard.settings.base import *
 from haulyard.settings.finance import *
 from haulyard.settings.jobs import *
 from haulyard.settings.mail import *
+from haulyard.settings.operations import *
 from haulyard.settings.payments import *
 from haulyard.settings.push import *
 from haulyard.settings.security import *

@@ -10,6 +10,7 @@ django_stubs_ext.monkeypatch()
 
 INSTALLED_APPS = [
     "haulyard.core",
+    "haulyard.operations",
     "haulyard.catalog",
     "haulyard.locations",
     "haulyard.accounts",
@@ -51,6 +52,7 @@ INSTALLED_APPS = [
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
     "whitenoise.middleware.WhiteNoiseMiddleware",
+    "haulyard.operations.middleware.ContentSecurityPolicyMiddleware",
     "django.contrib.sessions.middleware.SessionMiddleware",
     "django.middleware.common.CommonMiddleware",
     "django.middleware.csrf.CsrfViewMiddleware",
@@ -89,6 +91,8 @@ if database_pool_size := env.int("DATABASE_POOL_SIZE", default=0):
     DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
         "min_size": min(2, database_pool_size),
         "max_size": database_pool_size,
+        # Seconds that a request waits for a connection; the app gives up after 15.
+        "timeout": 10,
     }
 
 CACHES: dict[str, dict[str, Any]] = {
