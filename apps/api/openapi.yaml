@@ -71,6 +71,95 @@ paths:
           description: No response body
         4XX:
           $ref: '#/components/responses/Error'
+  /browse:
+    get:
+      operationId: browse_listings
+      description: One level's count and its children. Without parameters, the four
+        categories.
+      parameters:
+      - in: query
+        name: category
+        schema:
+          enum:
+          - trucks
+          - trailers
+          - light_commercial
+          - parts
+          type: string
+          minLength: 1
+        description: |-
+          * `trucks` - Trucks
+          * `trailers` - Trailers
+          * `light_commercial` - Light Commercial
+          * `parts` - Parts
+      - in: query
+        name: make
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 60
+      - in: query
+        name: subcategory
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 40
+      tags:
+      - browse
+      security:
+      - tokenAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BrowsePage'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /catalog:
+    get:
+      operationId: get_catalog
+      description: The choices and limits that the app's pickers and forms use.
+      tags:
+      - catalog
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Catalog'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /dealers/{dealer_id}:
+    get:
+      operationId: get_dealer
+      description: The dealer's stock is at /listings and /parts, with `dealer_id`.
+      parameters:
+      - in: path
+        name: dealer_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dealers
+      security:
+      - tokenAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DealerPage'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
   /finance-applications:
     post:
       operationId: finance_applications_create
@@ -91,6 +180,386 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/FinanceReceipt'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /listings:
+    get:
+      operationId: search_listings
+      description: Active vehicles and trailers, 20 a page.
+      parameters:
+      - in: query
+        name: axle_configuration
+        schema:
+          type: array
+          items:
+            enum:
+            - 4x2
+            - 4x4
+            - 6x2
+            - 6x4
+            - 6x6
+            - 8x2
+            - 8x4
+            - 8x6
+            - 8x8
+            - 10x4
+            - 10x6
+            type: string
+            description: |-
+              * `4x2` - 4x2
+              * `4x4` - 4x4
+              * `6x2` - 6x2
+              * `6x4` - 6x4
+              * `6x6` - 6x6
+              * `8x2` - 8x2
+              * `8x4` - 8x4
+              * `8x6` - 8x6
+              * `8x8` - 8x8
+              * `10x4` - 10x4
+              * `10x6` - 10x6
+          maxItems: 60
+      - in: query
+        name: category
+        schema:
+          type: array
+          items:
+            enum:
+            - trucks
+            - trailers
+            - light_commercial
+            - parts
+            type: string
+            description: |-
+              * `trucks` - Trucks
+              * `trailers` - Trailers
+              * `light_commercial` - Light Commercial
+              * `parts` - Parts
+          maxItems: 60
+        description: Parts are searched only when `parts` is the one category.
+      - in: query
+        name: condition
+        schema:
+          type: array
+          items:
+            enum:
+            - new
+            - used
+            type: string
+            description: |-
+              * `new` - New
+              * `used` - Used
+          maxItems: 60
+      - in: query
+        name: country
+        schema:
+          type: array
+          items:
+            enum:
+            - AU
+            - NZ
+            - other
+            type: string
+            description: |-
+              * `AU` - Australia
+              * `NZ` - New Zealand
+              * `other` - Other countries
+          maxItems: 60
+      - in: query
+        name: dealer_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: east
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+      - in: query
+        name: fits_make
+        schema:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 170
+          maxItems: 60
+      - in: query
+        name: gvm_kg_max
+        schema:
+          type: integer
+          maximum: 99999999
+          minimum: 0
+      - in: query
+        name: gvm_kg_min
+        schema:
+          type: integer
+          maximum: 99999999
+          minimum: 0
+      - in: query
+        name: keywords
+        schema:
+          type: string
+          maxLength: 200
+        description: Words to match. Unlike `q`, never corrected or read as filters.
+      - in: query
+        name: lat
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+      - in: query
+        name: lng
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+      - in: query
+        name: make
+        schema:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 170
+          maxItems: 60
+      - in: query
+        name: make_model
+        schema:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 170
+          maxItems: 60
+        description: '`Kenworth:T909`. ORed with `make`.'
+      - in: query
+        name: model
+        schema:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 170
+          maxItems: 60
+      - in: query
+        name: north
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+      - in: query
+        name: odometer_km_max
+        schema:
+          type: integer
+          maximum: 99999999
+          minimum: 0
+      - in: query
+        name: odometer_km_min
+        schema:
+          type: integer
+          maximum: 99999999
+          minimum: 0
+      - in: query
+        name: page
+        schema:
+          type: integer
+          maximum: 100000
+          minimum: 1
+          default: 1
+      - in: query
+        name: part_number
+        schema:
+          type: string
+          maxLength: 200
+        description: Matches anywhere in the number, ignoring case and separators.
+      - in: query
+        name: power_hp_max
+        schema:
+          type: integer
+          maximum: 99999999
+          minimum: 0
+      - in: query
+        name: power_hp_min
+        schema:
+          type: integer
+          maximum: 99999999
+          minimum: 0
+      - in: query
+        name: price_currency
+        schema:
+          enum:
+          - AUD
+          - NZD
+          - USD
+          type: string
+          minLength: 1
+        description: |-
+          Of the price bounds; AUD when absent.
+
+          * `AUD` - Australian dollar
+          * `NZD` - New Zealand dollar
+          * `USD` - US dollar
+      - in: query
+        name: price_max
+        schema:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+      - in: query
+        name: price_min
+        schema:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+      - in: query
+        name: q
+        schema:
+          type: string
+          maxLength: 200
+        description: Free text, such as "2018 kenworth tipper under 150k near dubbo".
+      - in: query
+        name: radius_km
+        schema:
+          type: integer
+          maximum: 20016
+          minimum: 1
+      - in: query
+        name: region
+        schema:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 170
+          maxItems: 60
+      - in: query
+        name: seller_type
+        schema:
+          type: array
+          items:
+            enum:
+            - dealer
+            - private
+            type: string
+            description: |-
+              * `dealer` - Dealer
+              * `private` - Private seller
+          maxItems: 60
+      - in: query
+        name: sort
+        schema:
+          enum:
+          - newest
+          - price_asc
+          - price_desc
+          - distance
+          - year
+          type: string
+          minLength: 1
+        description: |-
+          By default `newest`, or `distance` when `q` names a town.
+
+          * `newest` - Newest first
+          * `price_asc` - Lowest price
+          * `price_desc` - Highest price
+          * `distance` - Nearest first
+          * `year` - Latest year
+      - in: query
+        name: south
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        description: With the other edges, a map box.
+      - in: query
+        name: subcategory
+        schema:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 170
+          maxItems: 60
+      - in: query
+        name: transmission
+        schema:
+          type: array
+          items:
+            enum:
+            - manual_synchromesh
+            - manual_constant_mesh
+            - automated_manual
+            - automatic
+            type: string
+            description: |-
+              * `manual_synchromesh` - Manual
+              * `manual_constant_mesh` - Roadranger
+              * `automated_manual` - Automated
+              * `automatic` - Automatic
+          maxItems: 60
+      - in: query
+        name: west
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        description: Above `east` across 180°.
+      - in: query
+        name: year_max
+        schema:
+          type: integer
+          maximum: 2100
+          minimum: 0
+      - in: query
+        name: year_min
+        schema:
+          type: integer
+          maximum: 2100
+          minimum: 0
+      tags:
+      - listings
+      security:
+      - tokenAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SearchPage'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /listings/{listing_id}:
+    get:
+      operationId: get_listing
+      description: An active, sold or removed listing. A draft is a 404.
+      parameters:
+      - in: path
+        name: listing_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - listings
+      security:
+      - tokenAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ListingDetail'
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
@@ -121,6 +590,714 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/EnquiryInput'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /listings/{listing_id}/price-guide:
+    get:
+      operationId: get_price_guide
+      parameters:
+      - in: path
+        name: listing_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - listings
+      security:
+      - tokenAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PriceGuideResponse'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /listings/{listing_id}/similar:
+    get:
+      operationId: list_similar_listings
+      parameters:
+      - in: path
+        name: listing_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - listings
+      security:
+      - tokenAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SimilarListings'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /listings/facets:
+    get:
+      operationId: get_listing_facets
+      description: Each count is the number of results with that value in place of
+        the facet's selection.
+      parameters:
+      - in: query
+        name: axle_configuration
+        schema:
+          type: array
+          items:
+            enum:
+            - 4x2
+            - 4x4
+            - 6x2
+            - 6x4
+            - 6x6
+            - 8x2
+            - 8x4
+            - 8x6
+            - 8x8
+            - 10x4
+            - 10x6
+            type: string
+            description: |-
+              * `4x2` - 4x2
+              * `4x4` - 4x4
+              * `6x2` - 6x2
+              * `6x4` - 6x4
+              * `6x6` - 6x6
+              * `8x2` - 8x2
+              * `8x4` - 8x4
+              * `8x6` - 8x6
+              * `8x8` - 8x8
+              * `10x4` - 10x4
+              * `10x6` - 10x6
+          maxItems: 60
+      - in: query
+        name: category
+        schema:
+          type: array
+          items:
+            enum:
+            - trucks
+            - trailers
+            - light_commercial
+            - parts
+            type: string
+            description: |-
+              * `trucks` - Trucks
+              * `trailers` - Trailers
+              * `light_commercial` - Light Commercial
+              * `parts` - Parts
+          maxItems: 60
+        description: Parts are searched only when `parts` is the one category.
+      - in: query
+        name: condition
+        schema:
+          type: array
+          items:
+            enum:
+            - new
+            - used
+            type: string
+            description: |-
+              * `new` - New
+              * `used` - Used
+          maxItems: 60
+      - in: query
+        name: country
+        schema:
+          type: array
+          items:
+            enum:
+            - AU
+            - NZ
+            - other
+            type: string
+            description: |-
+              * `AU` - Australia
+              * `NZ` - New Zealand
+              * `other` - Other countries
+          maxItems: 60
+      - in: query
+        name: dealer_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: east
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+      - in: query
+        name: fits_make
+        schema:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 170
+          maxItems: 60
+      - in: query
+        name: gvm_kg_max
+        schema:
+          type: integer
+          maximum: 99999999
+          minimum: 0
+      - in: query
+        name: gvm_kg_min
+        schema:
+          type: integer
+          maximum: 99999999
+          minimum: 0
+      - in: query
+        name: keywords
+        schema:
+          type: string
+          maxLength: 200
+        description: Words to match. Unlike `q`, never corrected or read as filters.
+      - in: query
+        name: lat
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+      - in: query
+        name: lng
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+      - in: query
+        name: make
+        schema:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 170
+          maxItems: 60
+      - in: query
+        name: make_model
+        schema:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 170
+          maxItems: 60
+        description: '`Kenworth:T909`. ORed with `make`.'
+      - in: query
+        name: model
+        schema:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 170
+          maxItems: 60
+      - in: query
+        name: north
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+      - in: query
+        name: odometer_km_max
+        schema:
+          type: integer
+          maximum: 99999999
+          minimum: 0
+      - in: query
+        name: odometer_km_min
+        schema:
+          type: integer
+          maximum: 99999999
+          minimum: 0
+      - in: query
+        name: part_number
+        schema:
+          type: string
+          maxLength: 200
+        description: Matches anywhere in the number, ignoring case and separators.
+      - in: query
+        name: power_hp_max
+        schema:
+          type: integer
+          maximum: 99999999
+          minimum: 0
+      - in: query
+        name: power_hp_min
+        schema:
+          type: integer
+          maximum: 99999999
+          minimum: 0
+      - in: query
+        name: price_currency
+        schema:
+          enum:
+          - AUD
+          - NZD
+          - USD
+          type: string
+          minLength: 1
+        description: |-
+          Of the price bounds; AUD when absent.
+
+          * `AUD` - Australian dollar
+          * `NZD` - New Zealand dollar
+          * `USD` - US dollar
+      - in: query
+        name: price_max
+        schema:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+      - in: query
+        name: price_min
+        schema:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+      - in: query
+        name: q
+        schema:
+          type: string
+          maxLength: 200
+        description: Free text, such as "2018 kenworth tipper under 150k near dubbo".
+      - in: query
+        name: radius_km
+        schema:
+          type: integer
+          maximum: 20016
+          minimum: 1
+      - in: query
+        name: region
+        schema:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 170
+          maxItems: 60
+      - in: query
+        name: seller_type
+        schema:
+          type: array
+          items:
+            enum:
+            - dealer
+            - private
+            type: string
+            description: |-
+              * `dealer` - Dealer
+              * `private` - Private seller
+          maxItems: 60
+      - in: query
+        name: south
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        description: With the other edges, a map box.
+      - in: query
+        name: subcategory
+        schema:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 170
+          maxItems: 60
+      - in: query
+        name: transmission
+        schema:
+          type: array
+          items:
+            enum:
+            - manual_synchromesh
+            - manual_constant_mesh
+            - automated_manual
+            - automatic
+            type: string
+            description: |-
+              * `manual_synchromesh` - Manual
+              * `manual_constant_mesh` - Roadranger
+              * `automated_manual` - Automated
+              * `automatic` - Automatic
+          maxItems: 60
+      - in: query
+        name: west
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        description: Above `east` across 180°.
+      - in: query
+        name: year_max
+        schema:
+          type: integer
+          maximum: 2100
+          minimum: 0
+      - in: query
+        name: year_min
+        schema:
+          type: integer
+          maximum: 2100
+          minimum: 0
+      tags:
+      - listings
+      security:
+      - tokenAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Facets'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /listings/pins:
+    get:
+      operationId: get_listing_pins
+      description: Every match, clustered for the map box if there is one, or else
+        for the matches' bounds.
+      parameters:
+      - in: query
+        name: axle_configuration
+        schema:
+          type: array
+          items:
+            enum:
+            - 4x2
+            - 4x4
+            - 6x2
+            - 6x4
+            - 6x6
+            - 8x2
+            - 8x4
+            - 8x6
+            - 8x8
+            - 10x4
+            - 10x6
+            type: string
+            description: |-
+              * `4x2` - 4x2
+              * `4x4` - 4x4
+              * `6x2` - 6x2
+              * `6x4` - 6x4
+              * `6x6` - 6x6
+              * `8x2` - 8x2
+              * `8x4` - 8x4
+              * `8x6` - 8x6
+              * `8x8` - 8x8
+              * `10x4` - 10x4
+              * `10x6` - 10x6
+          maxItems: 60
+      - in: query
+        name: category
+        schema:
+          type: array
+          items:
+            enum:
+            - trucks
+            - trailers
+            - light_commercial
+            - parts
+            type: string
+            description: |-
+              * `trucks` - Trucks
+              * `trailers` - Trailers
+              * `light_commercial` - Light Commercial
+              * `parts` - Parts
+          maxItems: 60
+        description: Parts are searched only when `parts` is the one category.
+      - in: query
+        name: condition
+        schema:
+          type: array
+          items:
+            enum:
+            - new
+            - used
+            type: string
+            description: |-
+              * `new` - New
+              * `used` - Used
+          maxItems: 60
+      - in: query
+        name: country
+        schema:
+          type: array
+          items:
+            enum:
+            - AU
+            - NZ
+            - other
+            type: string
+            description: |-
+              * `AU` - Australia
+              * `NZ` - New Zealand
+              * `other` - Other countries
+          maxItems: 60
+      - in: query
+        name: dealer_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: east
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+      - in: query
+        name: fits_make
+        schema:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 170
+          maxItems: 60
+      - in: query
+        name: gvm_kg_max
+        schema:
+          type: integer
+          maximum: 99999999
+          minimum: 0
+      - in: query
+        name: gvm_kg_min
+        schema:
+          type: integer
+          maximum: 99999999
+          minimum: 0
+      - in: query
+        name: keywords
+        schema:
+          type: string
+          maxLength: 200
+        description: Words to match. Unlike `q`, never corrected or read as filters.
+      - in: query
+        name: lat
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+      - in: query
+        name: lng
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+      - in: query
+        name: make
+        schema:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 170
+          maxItems: 60
+      - in: query
+        name: make_model
+        schema:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 170
+          maxItems: 60
+        description: '`Kenworth:T909`. ORed with `make`.'
+      - in: query
+        name: model
+        schema:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 170
+          maxItems: 60
+      - in: query
+        name: north
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+      - in: query
+        name: odometer_km_max
+        schema:
+          type: integer
+          maximum: 99999999
+          minimum: 0
+      - in: query
+        name: odometer_km_min
+        schema:
+          type: integer
+          maximum: 99999999
+          minimum: 0
+      - in: query
+        name: part_number
+        schema:
+          type: string
+          maxLength: 200
+        description: Matches anywhere in the number, ignoring case and separators.
+      - in: query
+        name: power_hp_max
+        schema:
+          type: integer
+          maximum: 99999999
+          minimum: 0
+      - in: query
+        name: power_hp_min
+        schema:
+          type: integer
+          maximum: 99999999
+          minimum: 0
+      - in: query
+        name: price_currency
+        schema:
+          enum:
+          - AUD
+          - NZD
+          - USD
+          type: string
+          minLength: 1
+        description: |-
+          Of the price bounds; AUD when absent.
+
+          * `AUD` - Australian dollar
+          * `NZD` - New Zealand dollar
+          * `USD` - US dollar
+      - in: query
+        name: price_max
+        schema:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+      - in: query
+        name: price_min
+        schema:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+      - in: query
+        name: q
+        schema:
+          type: string
+          maxLength: 200
+        description: Free text, such as "2018 kenworth tipper under 150k near dubbo".
+      - in: query
+        name: radius_km
+        schema:
+          type: integer
+          maximum: 20016
+          minimum: 1
+      - in: query
+        name: region
+        schema:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 170
+          maxItems: 60
+      - in: query
+        name: seller_type
+        schema:
+          type: array
+          items:
+            enum:
+            - dealer
+            - private
+            type: string
+            description: |-
+              * `dealer` - Dealer
+              * `private` - Private seller
+          maxItems: 60
+      - in: query
+        name: south
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        description: With the other edges, a map box.
+      - in: query
+        name: subcategory
+        schema:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 170
+          maxItems: 60
+      - in: query
+        name: transmission
+        schema:
+          type: array
+          items:
+            enum:
+            - manual_synchromesh
+            - manual_constant_mesh
+            - automated_manual
+            - automatic
+            type: string
+            description: |-
+              * `manual_synchromesh` - Manual
+              * `manual_constant_mesh` - Roadranger
+              * `automated_manual` - Automated
+              * `automatic` - Automatic
+          maxItems: 60
+      - in: query
+        name: west
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        description: Above `east` across 180°.
+      - in: query
+        name: year_max
+        schema:
+          type: integer
+          maximum: 2100
+          minimum: 0
+      - in: query
+        name: year_min
+        schema:
+          type: integer
+          maximum: 2100
+          minimum: 0
+      tags:
+      - listings
+      security:
+      - tokenAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PinMap'
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
@@ -1276,6 +2453,690 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
+  /parts:
+    get:
+      operationId: search_parts
+      description: Active parts, 20 a page. `q` also matches part numbers.
+      parameters:
+      - in: query
+        name: axle_configuration
+        schema:
+          type: array
+          items:
+            enum:
+            - 4x2
+            - 4x4
+            - 6x2
+            - 6x4
+            - 6x6
+            - 8x2
+            - 8x4
+            - 8x6
+            - 8x8
+            - 10x4
+            - 10x6
+            type: string
+            description: |-
+              * `4x2` - 4x2
+              * `4x4` - 4x4
+              * `6x2` - 6x2
+              * `6x4` - 6x4
+              * `6x6` - 6x6
+              * `8x2` - 8x2
+              * `8x4` - 8x4
+              * `8x6` - 8x6
+              * `8x8` - 8x8
+              * `10x4` - 10x4
+              * `10x6` - 10x6
+          maxItems: 60
+      - in: query
+        name: category
+        schema:
+          type: array
+          items:
+            enum:
+            - trucks
+            - trailers
+            - light_commercial
+            - parts
+            type: string
+            description: |-
+              * `trucks` - Trucks
+              * `trailers` - Trailers
+              * `light_commercial` - Light Commercial
+              * `parts` - Parts
+          maxItems: 60
+        description: Parts are searched only when `parts` is the one category.
+      - in: query
+        name: condition
+        schema:
+          type: array
+          items:
+            enum:
+            - new
+            - used
+            type: string
+            description: |-
+              * `new` - New
+              * `used` - Used
+          maxItems: 60
+      - in: query
+        name: country
+        schema:
+          type: array
+          items:
+            enum:
+            - AU
+            - NZ
+            - other
+            type: string
+            description: |-
+              * `AU` - Australia
+              * `NZ` - New Zealand
+              * `other` - Other countries
+          maxItems: 60
+      - in: query
+        name: dealer_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: east
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+      - in: query
+        name: fits_make
+        schema:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 170
+          maxItems: 60
+      - in: query
+        name: gvm_kg_max
+        schema:
+          type: integer
+          maximum: 99999999
+          minimum: 0
+      - in: query
+        name: gvm_kg_min
+        schema:
+          type: integer
+          maximum: 99999999
+          minimum: 0
+      - in: query
+        name: keywords
+        schema:
+          type: string
+          maxLength: 200
+        description: Words to match. Unlike `q`, never corrected or read as filters.
+      - in: query
+        name: lat
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+      - in: query
+        name: lng
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+      - in: query
+        name: make
+        schema:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 170
+          maxItems: 60
+      - in: query
+        name: make_model
+        schema:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 170
+          maxItems: 60
+        description: '`Kenworth:T909`. ORed with `make`.'
+      - in: query
+        name: model
+        schema:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 170
+          maxItems: 60
+      - in: query
+        name: north
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+      - in: query
+        name: odometer_km_max
+        schema:
+          type: integer
+          maximum: 99999999
+          minimum: 0
+      - in: query
+        name: odometer_km_min
+        schema:
+          type: integer
+          maximum: 99999999
+          minimum: 0
+      - in: query
+        name: page
+        schema:
+          type: integer
+          maximum: 100000
+          minimum: 1
+          default: 1
+      - in: query
+        name: part_number
+        schema:
+          type: string
+          maxLength: 200
+        description: Matches anywhere in the number, ignoring case and separators.
+      - in: query
+        name: power_hp_max
+        schema:
+          type: integer
+          maximum: 99999999
+          minimum: 0
+      - in: query
+        name: power_hp_min
+        schema:
+          type: integer
+          maximum: 99999999
+          minimum: 0
+      - in: query
+        name: price_currency
+        schema:
+          enum:
+          - AUD
+          - NZD
+          - USD
+          type: string
+          minLength: 1
+        description: |-
+          Of the price bounds; AUD when absent.
+
+          * `AUD` - Australian dollar
+          * `NZD` - New Zealand dollar
+          * `USD` - US dollar
+      - in: query
+        name: price_max
+        schema:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+      - in: query
+        name: price_min
+        schema:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+      - in: query
+        name: q
+        schema:
+          type: string
+          maxLength: 200
+        description: Free text, such as "2018 kenworth tipper under 150k near dubbo".
+      - in: query
+        name: radius_km
+        schema:
+          type: integer
+          maximum: 20016
+          minimum: 1
+      - in: query
+        name: region
+        schema:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 170
+          maxItems: 60
+      - in: query
+        name: seller_type
+        schema:
+          type: array
+          items:
+            enum:
+            - dealer
+            - private
+            type: string
+            description: |-
+              * `dealer` - Dealer
+              * `private` - Private seller
+          maxItems: 60
+      - in: query
+        name: sort
+        schema:
+          enum:
+          - newest
+          - price_asc
+          - price_desc
+          - distance
+          - year
+          type: string
+          minLength: 1
+        description: |-
+          By default `newest`, or `distance` when `q` names a town.
+
+          * `newest` - Newest first
+          * `price_asc` - Lowest price
+          * `price_desc` - Highest price
+          * `distance` - Nearest first
+          * `year` - Latest year
+      - in: query
+        name: south
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        description: With the other edges, a map box.
+      - in: query
+        name: subcategory
+        schema:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 170
+          maxItems: 60
+      - in: query
+        name: transmission
+        schema:
+          type: array
+          items:
+            enum:
+            - manual_synchromesh
+            - manual_constant_mesh
+            - automated_manual
+            - automatic
+            type: string
+            description: |-
+              * `manual_synchromesh` - Manual
+              * `manual_constant_mesh` - Roadranger
+              * `automated_manual` - Automated
+              * `automatic` - Automatic
+          maxItems: 60
+      - in: query
+        name: west
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        description: Above `east` across 180°.
+      - in: query
+        name: year_max
+        schema:
+          type: integer
+          maximum: 2100
+          minimum: 0
+      - in: query
+        name: year_min
+        schema:
+          type: integer
+          maximum: 2100
+          minimum: 0
+      tags:
+      - parts
+      security:
+      - tokenAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SearchPage'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /search/suggestions:
+    get:
+      operationId: list_search_suggestions
+      description: Completions of `q` that have stock within the other filters.
+      parameters:
+      - in: query
+        name: axle_configuration
+        schema:
+          type: array
+          items:
+            enum:
+            - 4x2
+            - 4x4
+            - 6x2
+            - 6x4
+            - 6x6
+            - 8x2
+            - 8x4
+            - 8x6
+            - 8x8
+            - 10x4
+            - 10x6
+            type: string
+            description: |-
+              * `4x2` - 4x2
+              * `4x4` - 4x4
+              * `6x2` - 6x2
+              * `6x4` - 6x4
+              * `6x6` - 6x6
+              * `8x2` - 8x2
+              * `8x4` - 8x4
+              * `8x6` - 8x6
+              * `8x8` - 8x8
+              * `10x4` - 10x4
+              * `10x6` - 10x6
+          maxItems: 60
+      - in: query
+        name: category
+        schema:
+          type: array
+          items:
+            enum:
+            - trucks
+            - trailers
+            - light_commercial
+            - parts
+            type: string
+            description: |-
+              * `trucks` - Trucks
+              * `trailers` - Trailers
+              * `light_commercial` - Light Commercial
+              * `parts` - Parts
+          maxItems: 60
+        description: Parts are searched only when `parts` is the one category.
+      - in: query
+        name: condition
+        schema:
+          type: array
+          items:
+            enum:
+            - new
+            - used
+            type: string
+            description: |-
+              * `new` - New
+              * `used` - Used
+          maxItems: 60
+      - in: query
+        name: country
+        schema:
+          type: array
+          items:
+            enum:
+            - AU
+            - NZ
+            - other
+            type: string
+            description: |-
+              * `AU` - Australia
+              * `NZ` - New Zealand
+              * `other` - Other countries
+          maxItems: 60
+      - in: query
+        name: dealer_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: east
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+      - in: query
+        name: fits_make
+        schema:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 170
+          maxItems: 60
+      - in: query
+        name: gvm_kg_max
+        schema:
+          type: integer
+          maximum: 99999999
+          minimum: 0
+      - in: query
+        name: gvm_kg_min
+        schema:
+          type: integer
+          maximum: 99999999
+          minimum: 0
+      - in: query
+        name: keywords
+        schema:
+          type: string
+          maxLength: 200
+        description: Words to match. Unlike `q`, never corrected or read as filters.
+      - in: query
+        name: lat
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+      - in: query
+        name: lng
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+      - in: query
+        name: make
+        schema:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 170
+          maxItems: 60
+      - in: query
+        name: make_model
+        schema:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 170
+          maxItems: 60
+        description: '`Kenworth:T909`. ORed with `make`.'
+      - in: query
+        name: model
+        schema:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 170
+          maxItems: 60
+      - in: query
+        name: north
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+      - in: query
+        name: odometer_km_max
+        schema:
+          type: integer
+          maximum: 99999999
+          minimum: 0
+      - in: query
+        name: odometer_km_min
+        schema:
+          type: integer
+          maximum: 99999999
+          minimum: 0
+      - in: query
+        name: part_number
+        schema:
+          type: string
+          maxLength: 200
+        description: Matches anywhere in the number, ignoring case and separators.
+      - in: query
+        name: power_hp_max
+        schema:
+          type: integer
+          maximum: 99999999
+          minimum: 0
+      - in: query
+        name: power_hp_min
+        schema:
+          type: integer
+          maximum: 99999999
+          minimum: 0
+      - in: query
+        name: price_currency
+        schema:
+          enum:
+          - AUD
+          - NZD
+          - USD
+          type: string
+          minLength: 1
+        description: |-
+          Of the price bounds; AUD when absent.
+
+          * `AUD` - Australian dollar
+          * `NZD` - New Zealand dollar
+          * `USD` - US dollar
+      - in: query
+        name: price_max
+        schema:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+      - in: query
+        name: price_min
+        schema:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+      - in: query
+        name: q
+        schema:
+          type: string
+          maxLength: 200
+        description: Free text, such as "2018 kenworth tipper under 150k near dubbo".
+      - in: query
+        name: radius_km
+        schema:
+          type: integer
+          maximum: 20016
+          minimum: 1
+      - in: query
+        name: region
+        schema:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 170
+          maxItems: 60
+      - in: query
+        name: seller_type
+        schema:
+          type: array
+          items:
+            enum:
+            - dealer
+            - private
+            type: string
+            description: |-
+              * `dealer` - Dealer
+              * `private` - Private seller
+          maxItems: 60
+      - in: query
+        name: south
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        description: With the other edges, a map box.
+      - in: query
+        name: subcategory
+        schema:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 170
+          maxItems: 60
+      - in: query
+        name: transmission
+        schema:
+          type: array
+          items:
+            enum:
+            - manual_synchromesh
+            - manual_constant_mesh
+            - automated_manual
+            - automatic
+            type: string
+            description: |-
+              * `manual_synchromesh` - Manual
+              * `manual_constant_mesh` - Roadranger
+              * `automated_manual` - Automated
+              * `automatic` - Automatic
+          maxItems: 60
+      - in: query
+        name: west
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        description: Above `east` across 180°.
+      - in: query
+        name: year_max
+        schema:
+          type: integer
+          maximum: 2100
+          minimum: 0
+      - in: query
+        name: year_min
+        schema:
+          type: integer
+          maximum: 2100
+          minimum: 0
+      tags:
+      - search
+      security:
+      - tokenAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SuggestionList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
   /want-to-buy:
     get:
       operationId: want_to_buy_list
@@ -1434,6 +3295,50 @@ components:
     BlankEnum:
       enum:
       - ''
+    Bounds:
+      type: object
+      properties:
+        south:
+          type: number
+          format: double
+        west:
+          type: number
+          format: double
+          description: Greater than `east` across the 180th meridian.
+        north:
+          type: number
+          format: double
+        east:
+          type: number
+          format: double
+      required:
+      - east
+      - north
+      - south
+      - west
+    BrowsePage:
+      type: object
+      properties:
+        count:
+          type: integer
+        level:
+          allOf:
+          - $ref: '#/components/schemas/LevelEnum'
+          description: |-
+            The filter that a child sets.
+
+            * `category` - Category
+            * `subcategory` - Subcategory
+            * `make` - Make
+            * `model` - Model
+        children:
+          type: array
+          items:
+            $ref: '#/components/schemas/ValueCount'
+      required:
+      - children
+      - count
+      - level
     BusinessType:
       enum:
       - sole_trader
@@ -1442,6 +3347,203 @@ components:
       description: |-
         * `sole_trader` - Sole trader
         * `company` - Company
+    Catalog:
+      type: object
+      properties:
+        categories:
+          type: array
+          items:
+            $ref: '#/components/schemas/CatalogCategory'
+        makes:
+          type: array
+          items:
+            $ref: '#/components/schemas/CatalogMake'
+        countries:
+          type: array
+          items:
+            $ref: '#/components/schemas/CatalogCountry'
+        conditions:
+          type: array
+          items:
+            $ref: '#/components/schemas/LabelledValue'
+        currencies:
+          type: array
+          items:
+            $ref: '#/components/schemas/LabelledValue'
+        axle_configurations:
+          type: array
+          items:
+            $ref: '#/components/schemas/LabelledValue'
+        transmissions:
+          type: array
+          items:
+            $ref: '#/components/schemas/LabelledValue'
+        seller_types:
+          type: array
+          items:
+            $ref: '#/components/schemas/LabelledValue'
+        sorts:
+          type: array
+          items:
+            $ref: '#/components/schemas/LabelledValue'
+        radius_choices_km:
+          type: array
+          items:
+            type: integer
+        payment_currencies:
+          type: array
+          items:
+            $ref: '#/components/schemas/Currency'
+        spec_suggestions:
+          type: array
+          items:
+            $ref: '#/components/schemas/SpecSuggestion'
+        limits:
+          $ref: '#/components/schemas/CatalogLimits'
+      required:
+      - axle_configurations
+      - categories
+      - conditions
+      - countries
+      - currencies
+      - limits
+      - makes
+      - payment_currencies
+      - radius_choices_km
+      - seller_types
+      - sorts
+      - spec_suggestions
+      - transmissions
+    CatalogCategory:
+      type: object
+      properties:
+        label:
+          type: string
+        slug:
+          $ref: '#/components/schemas/Category'
+        subcategories:
+          type: array
+          items:
+            $ref: '#/components/schemas/CatalogSubcategory'
+      required:
+      - label
+      - slug
+      - subcategories
+    CatalogCountry:
+      type: object
+      properties:
+        label:
+          type: string
+        value:
+          $ref: '#/components/schemas/Country'
+        regions:
+          type: array
+          items:
+            $ref: '#/components/schemas/LabelledValue'
+      required:
+      - label
+      - regions
+      - value
+    CatalogLimits:
+      type: object
+      properties:
+        max_photo_count:
+          type: integer
+        max_video_count:
+          type: integer
+        max_video_bytes:
+          type: integer
+        max_video_duration_seconds:
+          type: integer
+        max_price:
+          type: integer
+        min_deposit_fraction:
+          type: number
+          format: double
+        max_deposit_fraction:
+          type: number
+          format: double
+        min_year:
+          type: integer
+        max_spec_count:
+          type: integer
+        max_query_length:
+          type: integer
+      required:
+      - max_deposit_fraction
+      - max_photo_count
+      - max_price
+      - max_query_length
+      - max_spec_count
+      - max_video_bytes
+      - max_video_count
+      - max_video_duration_seconds
+      - min_deposit_fraction
+      - min_year
+    CatalogMake:
+      type: object
+      properties:
+        name:
+          type: string
+        aliases:
+          type: array
+          items:
+            type: string
+        categories:
+          type: array
+          items:
+            $ref: '#/components/schemas/Category'
+        models:
+          type: array
+          items:
+            $ref: '#/components/schemas/CatalogModel'
+      required:
+      - aliases
+      - categories
+      - models
+      - name
+    CatalogModel:
+      type: object
+      properties:
+        name:
+          type: string
+        family:
+          type: string
+        categories:
+          type: array
+          items:
+            $ref: '#/components/schemas/Category'
+        variants:
+          type: array
+          items:
+            type: string
+      required:
+      - categories
+      - family
+      - name
+      - variants
+    CatalogSubcategory:
+      type: object
+      properties:
+        label:
+          type: string
+        slug:
+          type: string
+        plural_label:
+          type: string
+        duty_class:
+          type: string
+          description: '`heavy` or `light` for a trailer, else empty.'
+        aliases:
+          type: array
+          items:
+            type: string
+      required:
+      - aliases
+      - duty_class
+      - label
+      - plural_label
+      - slug
     Category:
       enum:
       - trucks
@@ -1496,6 +3598,29 @@ components:
         * `AUD` - Australian dollar
         * `NZD` - New Zealand dollar
         * `USD` - US dollar
+    DealerPage:
+      type: object
+      properties:
+        dealer:
+          $ref: '#/components/schemas/PublicDealer'
+        seller_id:
+          type: string
+          format: uuid
+        stock_count:
+          type: integer
+        stock:
+          type: array
+          items:
+            $ref: '#/components/schemas/ValueCount'
+          description: Active listings by category.
+        is_blocked:
+          type: boolean
+      required:
+      - dealer
+      - is_blocked
+      - seller_id
+      - stock
+      - stock_count
     DealerProfile:
       type: object
       properties:
@@ -1754,6 +3879,40 @@ components:
       - contact
       - message
       - name
+    Facets:
+      type: object
+      properties:
+        count:
+          type: integer
+          description: The exact number of matches.
+        subcategories:
+          type: array
+          items:
+            $ref: '#/components/schemas/ValueCount'
+        makes:
+          type: array
+          items:
+            $ref: '#/components/schemas/ValueCount'
+        models:
+          type: array
+          items:
+            $ref: '#/components/schemas/ModelCount'
+          description: Of the makes in `make` and `make_model`.
+        conditions:
+          type: array
+          items:
+            $ref: '#/components/schemas/ValueCount'
+        regions:
+          type: array
+          items:
+            $ref: '#/components/schemas/ValueCount'
+      required:
+      - conditions
+      - count
+      - makes
+      - models
+      - regions
+      - subcategories
     FailureCodeEnum:
       enum:
       - upload_incomplete
@@ -2023,6 +4182,51 @@ components:
         * `fits_makes` - Fits makes
         * `specification` - Extra specification
         * `listing_id` - Haulyard ID
+    Interpretation:
+      type: object
+      properties:
+        filters:
+          allOf:
+          - $ref: '#/components/schemas/SearchFilters'
+          description: '`q` merged with the other parameters: the same search without
+            `q`.'
+        corrected_query:
+          type: string
+          nullable: true
+          description: Set if `q` had a typo.
+        place_label:
+          type: string
+          nullable: true
+          description: The town that `q` named.
+        sort:
+          $ref: '#/components/schemas/ListingSort'
+      required:
+      - corrected_query
+      - filters
+      - place_label
+      - sort
+    LabelledValue:
+      type: object
+      properties:
+        label:
+          type: string
+        value:
+          type: string
+      required:
+      - label
+      - value
+    LevelEnum:
+      enum:
+      - category
+      - subcategory
+      - make
+      - model
+      type: string
+      description: |-
+        * `category` - Category
+        * `subcategory` - Subcategory
+        * `make` - Make
+        * `model` - Model
     ListingCard:
       type: object
       description: What a list shows of a listing. Callers select_related("dealer").
@@ -2312,6 +4516,279 @@ components:
           maximum: 180
           minimum: -180
           nullable: true
+    ListingDetail:
+      type: object
+      description: Takes a listing from `get_listing_for_display`, and `viewer` in
+        the context.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        title:
+          type: string
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/ListingStatus'
+          readOnly: true
+        category:
+          allOf:
+          - $ref: '#/components/schemas/Category'
+          readOnly: true
+        subcategory:
+          type: string
+          readOnly: true
+        make:
+          type: string
+          readOnly: true
+        model:
+          type: string
+          readOnly: true
+        year:
+          type: integer
+          readOnly: true
+          nullable: true
+        condition:
+          allOf:
+          - $ref: '#/components/schemas/Condition'
+          readOnly: true
+        odometer_km:
+          type: integer
+          readOnly: true
+          nullable: true
+        hours:
+          type: integer
+          readOnly: true
+          nullable: true
+        axle_configuration:
+          allOf:
+          - $ref: '#/components/schemas/AxleConfiguration'
+          readOnly: true
+        transmission:
+          allOf:
+          - $ref: '#/components/schemas/Transmission'
+          readOnly: true
+        part_number:
+          type: string
+          readOnly: true
+        price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+          readOnly: true
+          nullable: true
+        previous_price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+          readOnly: true
+          nullable: true
+        poa:
+          type: boolean
+          readOnly: true
+        currency:
+          allOf:
+          - $ref: '#/components/schemas/Currency'
+          readOnly: true
+        includes_gst:
+          type: boolean
+          readOnly: true
+        deposit_paid:
+          type: boolean
+          readOnly: true
+        locality:
+          type: string
+          readOnly: true
+        region:
+          type: string
+          readOnly: true
+        seller_type:
+          allOf:
+          - $ref: '#/components/schemas/SellerType'
+          readOnly: true
+        is_verified:
+          type: boolean
+          readOnly: true
+        photo_url:
+          type: string
+          nullable: true
+          readOnly: true
+        placeholder:
+          type: string
+          readOnly: true
+        photo_count:
+          type: integer
+          readOnly: true
+        video_count:
+          type: integer
+          readOnly: true
+        kind:
+          allOf:
+          - $ref: '#/components/schemas/ListingKind'
+          readOnly: true
+        subcategory_label:
+          type: string
+          readOnly: true
+        variant:
+          type: string
+          readOnly: true
+        description:
+          type: string
+          readOnly: true
+        gvm_kg:
+          type: integer
+          readOnly: true
+          nullable: true
+        gcm_kg:
+          type: integer
+          readOnly: true
+          nullable: true
+        atm_kg:
+          type: integer
+          readOnly: true
+          nullable: true
+        power_hp:
+          type: integer
+          readOnly: true
+          nullable: true
+        vin:
+          type: string
+          readOnly: true
+        stock_number:
+          type: string
+          readOnly: true
+        registration_expires_on:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+        fits_makes:
+          type: array
+          items:
+            type: string
+            maxLength: 60
+          readOnly: true
+        specs:
+          type: object
+          additionalProperties:
+            type: string
+          readOnly: true
+        price_ex_gst:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+          readOnly: true
+          nullable: true
+        price_changed_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        ecommerce_enabled:
+          type: boolean
+          readOnly: true
+        deposit_amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+          readOnly: true
+          nullable: true
+        country:
+          allOf:
+          - $ref: '#/components/schemas/Country'
+          readOnly: true
+        postcode:
+          type: string
+          readOnly: true
+        street_address:
+          type: string
+          readOnly: true
+        lat:
+          type: number
+          format: double
+          readOnly: true
+        lng:
+          type: number
+          format: double
+          readOnly: true
+        published_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        updated_at:
+          type: string
+          format: date-time
+          readOnly: true
+        web_url:
+          type: string
+          readOnly: true
+        media:
+          type: array
+          items:
+            $ref: '#/components/schemas/Media'
+          readOnly: true
+        seller:
+          allOf:
+          - $ref: '#/components/schemas/PublicSeller'
+          readOnly: true
+      required:
+      - atm_kg
+      - axle_configuration
+      - category
+      - condition
+      - country
+      - currency
+      - deposit_amount
+      - deposit_paid
+      - description
+      - ecommerce_enabled
+      - fits_makes
+      - gcm_kg
+      - gvm_kg
+      - hours
+      - id
+      - includes_gst
+      - is_verified
+      - kind
+      - lat
+      - lng
+      - locality
+      - make
+      - media
+      - model
+      - odometer_km
+      - part_number
+      - photo_count
+      - photo_url
+      - placeholder
+      - poa
+      - postcode
+      - power_hp
+      - previous_price
+      - price
+      - price_changed_at
+      - price_ex_gst
+      - published_at
+      - region
+      - registration_expires_on
+      - seller
+      - seller_type
+      - specs
+      - status
+      - stock_number
+      - street_address
+      - subcategory
+      - subcategory_label
+      - title
+      - transmission
+      - updated_at
+      - variant
+      - video_count
+      - vin
+      - web_url
+      - year
     ListingKind:
       enum:
       - vehicle
@@ -2322,6 +4799,20 @@ components:
         * `vehicle` - Vehicle
         * `trailer` - Trailer
         * `part` - Part
+    ListingSort:
+      enum:
+      - newest
+      - price_asc
+      - price_desc
+      - distance
+      - year
+      type: string
+      description: |-
+        * `newest` - Newest first
+        * `price_asc` - Lowest price
+        * `price_desc` - Highest price
+        * `distance` - Nearest first
+        * `year` - Latest year
     ListingStatus:
       enum:
       - draft
@@ -2460,6 +4951,23 @@ components:
         * `photo` - Photo
         * `video` - Video
         * `logo` - Logo
+    ModelCount:
+      type: object
+      description: '`value` is a `make_model` filter value.'
+      properties:
+        label:
+          type: string
+        value:
+          type: string
+        count:
+          type: integer
+        make:
+          type: string
+      required:
+      - count
+      - label
+      - make
+      - value
     NewStockImportKey:
       type: object
       properties:
@@ -3853,6 +6361,72 @@ components:
           maxItems: 40
       required:
       - photo_ids
+    Pin:
+      type: object
+      properties:
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+        count:
+          type: integer
+        bounds:
+          allOf:
+          - $ref: '#/components/schemas/Bounds'
+          description: As filters, these select exactly the pin's listings.
+        is_one_position:
+          type: boolean
+          description: Zooming in will not split the pin.
+        listing:
+          allOf:
+          - $ref: '#/components/schemas/PinListing'
+          nullable: true
+          description: Set when `count` is 1.
+      required:
+      - bounds
+      - count
+      - is_one_position
+      - lat
+      - listing
+      - lng
+    PinListing:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+          nullable: true
+          description: Null for POA.
+        currency:
+          $ref: '#/components/schemas/Currency'
+      required:
+      - currency
+      - id
+      - price
+    PinMap:
+      type: object
+      properties:
+        count:
+          type: integer
+        bounds:
+          allOf:
+          - $ref: '#/components/schemas/Bounds'
+          nullable: true
+          description: Around every match.
+        pins:
+          type: array
+          items:
+            $ref: '#/components/schemas/Pin'
+      required:
+      - bounds
+      - count
+      - pins
     PlaceKindEnum:
       enum:
       - locality
@@ -3861,6 +6435,64 @@ components:
       description: |-
         * `locality` - Locality
         * `region` - Region
+    PriceGuide:
+      type: object
+      description: Asking prices of comparable active listings, converted to `currency`.
+      properties:
+        count:
+          type: integer
+          description: Excludes the listing itself and POA listings.
+        currency:
+          $ref: '#/components/schemas/Currency'
+        price_min:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        price_lower_quartile:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        price_median:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        price_upper_quartile:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        price_max:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        year_min:
+          type: integer
+        year_max:
+          type: integer
+        filters:
+          allOf:
+          - $ref: '#/components/schemas/SearchFilters'
+          description: The search that lists the comparables.
+      required:
+      - count
+      - currency
+      - filters
+      - price_lower_quartile
+      - price_max
+      - price_median
+      - price_min
+      - price_upper_quartile
+      - year_max
+      - year_min
+    PriceGuideResponse:
+      type: object
+      properties:
+        price_guide:
+          allOf:
+          - $ref: '#/components/schemas/PriceGuide'
+          nullable: true
+          description: Null below five comparables.
+      required:
+      - price_guide
     Profile:
       type: object
       properties:
@@ -3915,6 +6547,102 @@ components:
       - phone
       - role
       - time_zone
+    PublicDealer:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        business_name:
+          type: string
+          readOnly: true
+        is_verified:
+          type: boolean
+          readOnly: true
+        logo_url:
+          type: string
+          nullable: true
+          readOnly: true
+        phone:
+          type: string
+          readOnly: true
+        country:
+          allOf:
+          - $ref: '#/components/schemas/Country'
+          readOnly: true
+        region:
+          type: string
+          readOnly: true
+        locality:
+          type: string
+          readOnly: true
+        postcode:
+          type: string
+          readOnly: true
+        street_address:
+          type: string
+          readOnly: true
+        lat:
+          type: number
+          format: double
+          readOnly: true
+        lng:
+          type: number
+          format: double
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - business_name
+      - country
+      - created_at
+      - id
+      - is_verified
+      - lat
+      - lng
+      - locality
+      - logo_url
+      - phone
+      - postcode
+      - region
+      - street_address
+    PublicSeller:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          $ref: '#/components/schemas/SellerType'
+        name:
+          type: string
+        phone:
+          type: string
+          description: Empty if there is none, or the listing is not active.
+        dealer:
+          allOf:
+          - $ref: '#/components/schemas/PublicDealer'
+          nullable: true
+        stock_count:
+          type: integer
+          nullable: true
+          description: Null for a private seller.
+        is_viewer:
+          type: boolean
+        is_blocked:
+          type: boolean
+      required:
+      - dealer
+      - id
+      - is_blocked
+      - is_viewer
+      - name
+      - phone
+      - stock_count
+      - type
     PushPlatform:
       enum:
       - ios
@@ -4101,6 +6829,24 @@ components:
           maxLength: 1000
       required:
       - refresh_token
+    Relaxation:
+      type: object
+      description: 'A wider search. Its label reads on from its count: "12 within
+        250 km".'
+      properties:
+        label:
+          type: string
+        count:
+          type: integer
+        is_count_capped:
+          type: boolean
+        filters:
+          $ref: '#/components/schemas/SearchFilters'
+      required:
+      - count
+      - filters
+      - is_count_capped
+      - label
     ReportedUploadState:
       enum:
       - uploaded
@@ -4166,6 +6912,354 @@ components:
         * `skipped` - Skipped
         * `missing` - Missing
         * `removed` - Removed
+    SearchFilters:
+      type: object
+      description: The values of one filter are ORed, and different filters are ANDed.
+      properties:
+        keywords:
+          type: string
+          description: Words to match. Unlike `q`, never corrected or read as filters.
+          maxLength: 200
+        category:
+          type: array
+          items:
+            $ref: '#/components/schemas/Category'
+          description: Parts are searched only when `parts` is the one category.
+          maxItems: 60
+        subcategory:
+          type: array
+          items:
+            type: string
+            maxLength: 170
+          maxItems: 60
+        make:
+          type: array
+          items:
+            type: string
+            maxLength: 170
+          maxItems: 60
+        model:
+          type: array
+          items:
+            type: string
+            maxLength: 170
+          maxItems: 60
+        make_model:
+          type: array
+          items:
+            type: string
+            maxLength: 170
+          description: '`Kenworth:T909`. ORed with `make`.'
+          maxItems: 60
+        condition:
+          type: array
+          items:
+            $ref: '#/components/schemas/Condition'
+          maxItems: 60
+        country:
+          type: array
+          items:
+            $ref: '#/components/schemas/Country'
+          maxItems: 60
+        region:
+          type: array
+          items:
+            type: string
+            maxLength: 170
+          maxItems: 60
+        axle_configuration:
+          type: array
+          items:
+            $ref: '#/components/schemas/AxleConfiguration'
+          maxItems: 60
+        transmission:
+          type: array
+          items:
+            $ref: '#/components/schemas/Transmission'
+          maxItems: 60
+        seller_type:
+          type: array
+          items:
+            $ref: '#/components/schemas/SellerType'
+          maxItems: 60
+        dealer_id:
+          type: string
+          format: uuid
+        price_min:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+        price_max:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+        price_currency:
+          allOf:
+          - $ref: '#/components/schemas/Currency'
+          description: |-
+            Of the price bounds; AUD when absent.
+
+            * `AUD` - Australian dollar
+            * `NZD` - New Zealand dollar
+            * `USD` - US dollar
+        year_min:
+          type: integer
+          maximum: 2100
+          minimum: 0
+        year_max:
+          type: integer
+          maximum: 2100
+          minimum: 0
+        odometer_km_min:
+          type: integer
+          maximum: 99999999
+          minimum: 0
+        odometer_km_max:
+          type: integer
+          maximum: 99999999
+          minimum: 0
+        gvm_kg_min:
+          type: integer
+          maximum: 99999999
+          minimum: 0
+        gvm_kg_max:
+          type: integer
+          maximum: 99999999
+          minimum: 0
+        power_hp_min:
+          type: integer
+          maximum: 99999999
+          minimum: 0
+        power_hp_max:
+          type: integer
+          maximum: 99999999
+          minimum: 0
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        radius_km:
+          type: integer
+          maximum: 20016
+          minimum: 1
+        south:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          description: With the other edges, a map box.
+        west:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          description: Above `east` across 180°.
+        north:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        east:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        part_number:
+          type: string
+          description: Matches anywhere in the number, ignoring case and separators.
+          maxLength: 200
+        fits_make:
+          type: array
+          items:
+            type: string
+            maxLength: 170
+          maxItems: 60
+    SearchPage:
+      type: object
+      properties:
+        count:
+          type: integer
+        is_count_capped:
+          type: boolean
+          description: 'More than `count` match: "10,000+".'
+        next:
+          type: string
+          format: uri
+          nullable: true
+        previous:
+          type: string
+          format: uri
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SearchResult'
+        interpretation:
+          allOf:
+          - $ref: '#/components/schemas/Interpretation'
+          nullable: true
+          description: Null without `q`.
+        relaxations:
+          type: array
+          items:
+            $ref: '#/components/schemas/Relaxation'
+          description: Empty unless `count` is 0.
+      required:
+      - count
+      - interpretation
+      - is_count_capped
+      - next
+      - previous
+      - relaxations
+      - results
+    SearchResult:
+      type: object
+      description: A card, with its distance from the position in the context's `filters`.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        title:
+          type: string
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/ListingStatus'
+          readOnly: true
+        category:
+          allOf:
+          - $ref: '#/components/schemas/Category'
+          readOnly: true
+        subcategory:
+          type: string
+          readOnly: true
+        make:
+          type: string
+          readOnly: true
+        model:
+          type: string
+          readOnly: true
+        year:
+          type: integer
+          readOnly: true
+          nullable: true
+        condition:
+          allOf:
+          - $ref: '#/components/schemas/Condition'
+          readOnly: true
+        odometer_km:
+          type: integer
+          readOnly: true
+          nullable: true
+        hours:
+          type: integer
+          readOnly: true
+          nullable: true
+        axle_configuration:
+          allOf:
+          - $ref: '#/components/schemas/AxleConfiguration'
+          readOnly: true
+        transmission:
+          allOf:
+          - $ref: '#/components/schemas/Transmission'
+          readOnly: true
+        part_number:
+          type: string
+          readOnly: true
+        price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+          readOnly: true
+          nullable: true
+        previous_price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+          readOnly: true
+          nullable: true
+        poa:
+          type: boolean
+          readOnly: true
+        currency:
+          allOf:
+          - $ref: '#/components/schemas/Currency'
+          readOnly: true
+        includes_gst:
+          type: boolean
+          readOnly: true
+        deposit_paid:
+          type: boolean
+          readOnly: true
+        locality:
+          type: string
+          readOnly: true
+        region:
+          type: string
+          readOnly: true
+        seller_type:
+          allOf:
+          - $ref: '#/components/schemas/SellerType'
+          readOnly: true
+        is_verified:
+          type: boolean
+          readOnly: true
+        photo_url:
+          type: string
+          nullable: true
+          readOnly: true
+        placeholder:
+          type: string
+          readOnly: true
+        photo_count:
+          type: integer
+          readOnly: true
+        video_count:
+          type: integer
+          readOnly: true
+        distance_km:
+          type: number
+          format: double
+          nullable: true
+          readOnly: true
+          description: Null without `lat` and `lng`.
+      required:
+      - axle_configuration
+      - category
+      - condition
+      - currency
+      - deposit_paid
+      - distance_km
+      - hours
+      - id
+      - includes_gst
+      - is_verified
+      - locality
+      - make
+      - model
+      - odometer_km
+      - part_number
+      - photo_count
+      - photo_url
+      - placeholder
+      - poa
+      - previous_price
+      - price
+      - region
+      - seller_type
+      - status
+      - subcategory
+      - title
+      - transmission
+      - video_count
+      - year
     SellerType:
       enum:
       - dealer
@@ -4174,6 +7268,32 @@ components:
       description: |-
         * `dealer` - Dealer
         * `private` - Private seller
+    SimilarListings:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ListingCard'
+      required:
+      - results
+    SpecSuggestion:
+      type: object
+      properties:
+        label:
+          type: string
+        categories:
+          type: array
+          items:
+            $ref: '#/components/schemas/Category'
+        options:
+          type: array
+          items:
+            type: string
+      required:
+      - categories
+      - label
+      - options
     StockImport:
       type: object
       properties:
@@ -4610,6 +7730,28 @@ components:
             else false.
       required:
       - file
+    Suggestion:
+      type: object
+      properties:
+        label:
+          type: string
+        count:
+          type: integer
+        filters:
+          $ref: '#/components/schemas/SearchFilters'
+      required:
+      - count
+      - filters
+      - label
+    SuggestionList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Suggestion'
+      required:
+      - results
     TokenPair:
       type: object
       properties:
@@ -4716,6 +7858,19 @@ components:
       - content_type
       - size_bytes
       - type
+    ValueCount:
+      type: object
+      properties:
+        label:
+          type: string
+        value:
+          type: string
+        count:
+          type: integer
+      required:
+      - count
+      - label
+      - value
     WantToBuy:
       type: object
       description: What both sides see of a request. It holds nothing that identifies

@@ -1,3 +1,4 @@
+from django.db.models import QuerySet
 from rest_framework import serializers
 
 from haulyard.core.storage import build_media_url
@@ -55,3 +56,18 @@ class ListingCardSerializer(serializers.ModelSerializer[Listing]):
         if not listing.cover_key:
             return None
         return build_media_url(listing.cover_key, self.context.get("request"))
+
+
+def select_card_columns(listings: QuerySet[Listing]) -> QuerySet[Listing]:
+    """Loads what a card shows, plus the position, and leaves out the long text columns."""
+    stored_fields = {field.name for field in Listing._meta.fields}
+    card_columns = stored_fields.intersection(ListingCardSerializer.Meta.fields)
+    return listings.select_related("dealer").only(
+        *sorted(card_columns),
+        "variant",
+        "cover_key",
+        "cover_placeholder",
+        "lat",
+        "lng",
+        "dealer__is_verified",
+    )

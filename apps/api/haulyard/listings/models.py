@@ -1,6 +1,7 @@
 from decimal import Decimal
 
 from django.contrib.postgres.fields import ArrayField
+from django.contrib.postgres.search import SearchVectorField
 from django.db import models
 from django.db.models import F, Q
 from django.utils import timezone
@@ -11,6 +12,7 @@ from haulyard.catalog.choices import AxleConfiguration, Category, Condition, Cur
 from haulyard.core.choices import Country
 from haulyard.core.models import BaseModel
 from haulyard.listings.choices import ListingEventKind, ListingKind, ListingStatus, SellerType
+from haulyard.listings.indexes import SEARCH_INDEXES
 from haulyard.listings.prices import (
     ECOMMERCE_CURRENCIES,
     MAX_DEPOSIT_FRACTION,
@@ -92,6 +94,7 @@ class Listing(BaseModel):
     part_number_key = models.TextField(blank=True)
     fits_make_keys = ArrayField(models.TextField(), default=list, blank=True)
     price_aud = models.DecimalField(max_digits=12, decimal_places=2, null=True, blank=True)
+    search_vector = SearchVectorField(default="", editable=False)
 
     # Written by the media services, so that a card needs no second query.
     cover_key = models.CharField(max_length=200, blank=True)
@@ -102,6 +105,7 @@ class Listing(BaseModel):
     class Meta:
         indexes = [
             models.Index(name="listing_seller_created", fields=["seller", "-created_at", "id"]),
+            *SEARCH_INDEXES,
         ]
         constraints = [
             models.CheckConstraint(name="listing_price_positive", condition=Q(price__gt=0)),

@@ -13,6 +13,7 @@ from haulyard.locations.regions import REGIONS, Region, find_region
 NEAREST_SEARCH_RADII_KM = (10, 60, 400)
 MAX_SEARCH_RESULT_COUNT = 20
 _MAX_REGION_WORD_COUNT = 3
+_MAX_NAME_WORD_COUNT = 4
 
 
 @dataclass(frozen=True)
@@ -119,3 +120,42 @@ def _build_name_condition(text: str) -> Q:
             name_key = build_lookup_key("".join(words[:-word_count]))
             condition |= Q(name_key__startswith=name_key, region=region.value)
     return condition
+
+
+def match_locality_prefix(
+    words: list[str], preferred_country: str = ""
+) -> tuple[Locality | None, int]:
+    """Returns the locality that the most leading `words` name, and the number of those words.
+
+    The words are a postcode, or a town with an optional region after it.
+    """
+    word_counts = {
+        build_lookup_key("".join(words[:count])): count
+        for count in range(1, min(len(words), _MAX_NAME_WORD_COUNT) + 1)
+    }
+    is_postcode = re.fullmatch("[0-9]{4}", words[0])
+    is_named = (
+        Q(postcode=words[0], is_main=True)
+        if is_postcode
+        else Q(name_key__in=word_counts, is_suggested=True)
+    )
+
+    def count_matched_words(locality: Locality) -> int:
+        name_word_count = word_counts.get(locality.name_key, 1)
+        for count in range(_MAX_REGION_WORD_COUNT, 0, -1):
+            region_words = words[name_word_count : name_word_count + count]
+            region = find_region(" ".join(region_words))
+            if region and region.value == locality.region:
+                return name_word_count + len(region_words)
+        return name_word_count
+
+    locality = max(
+        Locality.objects.filter(is_named).order_by("country", "postcode"),
+        key=lambda item: (
+            count_matched_words(item),
+            item.country == preferred_country,
+            item.population,
+        ),
+        default=None,
+    )
+    return locality, count_matched_words(locality) if locality else 0

@@ -1,26 +1,12 @@
-import math
 from typing import Any
 
 from django.db import models
 from rest_framework import serializers
 
 from haulyard.core.choices import Country
+from haulyard.core.fields import CoordinateField
 from haulyard.locations.models import Locality
 from haulyard.locations.selectors import RegionCentre
-
-
-class CoordinateField(serializers.FloatField):
-    """Degrees between `-limit` and `limit`."""
-
-    def __init__(self, *, limit: int, **kwargs: Any) -> None:
-        super().__init__(min_value=-limit, max_value=limit, **kwargs)
-
-    def to_internal_value(self, data: Any) -> float:
-        value = super().to_internal_value(data)
-        # NaN passes both range validators.
-        if math.isnan(value):
-            self.fail("invalid")
-        return value
 
 
 def validate_complete_position(values: dict[str, Any]) -> None:

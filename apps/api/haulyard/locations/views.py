@@ -6,6 +6,7 @@ from rest_framework.permissions import AllowAny
 from rest_framework.request import Request
 from rest_framework.response import Response
 
+from haulyard.core.validation import validate_input
 from haulyard.locations.selectors import find_nearest_locality, search_places
 from haulyard.locations.serializers import LocalityQuerySerializer, LocalitySerializer
 
@@ -22,9 +23,7 @@ class LocalityListView(GenericAPIView[Any]):
     )
     def get(self, request: Request) -> Response:
         """Postcode and place data from GeoNames (geonames.org), CC BY 4.0, modified."""
-        query = LocalityQuerySerializer(data=request.query_params)
-        query.is_valid(raise_exception=True)
-        values = query.validated_data
+        values = validate_input(LocalityQuerySerializer, request.query_params)
         places: Any
         if "lat" in values:
             nearest_locality = find_nearest_locality(values["lat"], values["lng"])

@@ -65,6 +65,7 @@ SPECTACULAR_SETTINGS: dict[str, Any] = {
         "ImportField": "haulyard.stock_imports.reading.fields.ImportField",
         "RowAction": "haulyard.stock_imports.models.RowAction",
         "StockImportStatus": "haulyard.stock_imports.models.StockImportStatus",
+        "ListingSort": "haulyard.search.choices.ListingSort",
         "SellerType": "haulyard.listings.choices.SellerType",
         "Transmission": "haulyard.catalog.choices.Transmission",
         "UploadState": "haulyard.media.models.UploadState",
