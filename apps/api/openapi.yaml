@@ -617,6 +617,36 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
+  /listings/{listing_id}/reports:
+    post:
+      operationId: listings_reports_create
+      parameters:
+      - in: path
+        name: listing_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - listings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ListingReportRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      - {}
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ListingReport'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
   /listings/{listing_id}/similar:
     get:
       operationId: list_similar_listings
@@ -1404,6 +1434,69 @@ paths:
     delete:
       operationId: me_destroy
       description: Delete the account and end all of its sessions.
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+  /me/blocked-sellers:
+    get:
+      operationId: me_blocked_sellers_list
+      parameters:
+      - name: page
+        required: false
+        in: query
+        description: A page number within the paginated result set.
+        schema:
+          type: integer
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedSellerBlockList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: me_blocked_sellers_create
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SellerBlockInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SellerBlock'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /me/blocked-sellers/{block_id}:
+    delete:
+      operationId: me_blocked_sellers_destroy
+      parameters:
+      - in: path
+        name: block_id
+        schema:
+          type: string
+          format: uuid
+        required: true
       tags:
       - me
       security:
@@ -4799,6 +4892,32 @@ components:
         * `vehicle` - Vehicle
         * `trailer` - Trailer
         * `part` - Part
+    ListingReport:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        reason:
+          $ref: '#/components/schemas/ReasonEnum'
+        details:
+          type: string
+          maxLength: 1000
+      required:
+      - reason
+    ListingReportRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        reason:
+          $ref: '#/components/schemas/ReasonEnum'
+        details:
+          type: string
+          maxLength: 1000
+      required:
+      - reason
     ListingSort:
       enum:
       - newest
@@ -5983,6 +6102,29 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/RankedListing'
+    PaginatedSellerBlockList:
+      type: object
+      required:
+      - count
+      - results
+      properties:
+        count:
+          type: integer
+          example: 123
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?page=4
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?page=2
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SellerBlock'
     PaginatedStockImportHeadList:
       type: object
       required:
@@ -6820,6 +6962,22 @@ components:
           maxItems: 200
       required:
       - ids
+    ReasonEnum:
+      enum:
+      - scam
+      - already_sold
+      - misleading
+      - stolen
+      - offensive
+      - other
+      type: string
+      description: |-
+        * `scam` - Looks like a scam
+        * `already_sold` - Already sold
+        * `misleading` - Wrong or misleading details
+        * `stolen` - Stolen goods
+        * `offensive` - Offensive content
+        * `other` - Something else
     RefreshTokenRequest:
       type: object
       properties:
@@ -7260,6 +7418,32 @@ components:
       - transmission
       - video_count
       - year
+    SellerBlock:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        seller_name:
+          type: string
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - created_at
+      - id
+      - seller_name
+    SellerBlockInputRequest:
+      type: object
+      properties:
+        seller_id:
+          type: string
+          format: uuid
+      required:
+      - seller_id
     SellerType:
       enum:
       - dealer

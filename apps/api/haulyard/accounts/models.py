@@ -84,6 +84,11 @@ class User(BaseModel, AbstractBaseUser, PermissionsMixin):
         return self.email
 
     @property
+    def public_name(self) -> str:
+        """What buyers see this user called as a seller."""
+        return self.dealer.business_name if self.dealer else self.name or "Private seller"
+
+    @property
     def role(self) -> Role:
         if self.dealer_id:
             return Role.DEALER

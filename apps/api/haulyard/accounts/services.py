@@ -11,6 +11,7 @@ from haulyard.accounts.sessions import end_sessions
 from haulyard.core.realtime import publish_change
 
 PROFILE_TOPIC = "profile"
+DELETED_EMAIL_SUFFIX = "@deleted.invalid"
 
 
 @transaction.atomic
@@ -50,7 +51,7 @@ def anonymize_user(*, user: User) -> None:
     SellerBlock.objects.filter(Q(blocker=user) | Q(seller=user)).delete()
     Dealer.objects.filter(user=user).delete()
 
-    user.email = f"{user.id}@deleted.invalid"
+    user.email = f"{user.id}{DELETED_EMAIL_SUFFIX}"
     user.name = ""
     user.phone = ""
     user.dealer = None

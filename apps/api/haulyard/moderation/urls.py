@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from haulyard.moderation import views
+
+urlpatterns = [
+    path("listings/<uuid:listing_id>/reports", views.ListingReportsView.as_view()),
+    path("me/blocked-sellers", views.SellerBlockListView.as_view()),
+    path("me/blocked-sellers/<uuid:block_id>", views.SellerBlockView.as_view()),
+]

@@ -17,6 +17,7 @@ REST_FRAMEWORK: dict[str, Any] = {
         "order": "60/hour",
         "token": "300/minute",
         "enquiry": "30/hour",
+        "report": "20/hour",
         "stock_import": "120/hour",
         "listing_activity": "600/hour",
         "media_upload": "3000/hour",

@@ -6,6 +6,7 @@ from haulyard.enquiries.services import delete_user_enquiries
 from haulyard.finance.services import delete_user_applications
 from haulyard.listings.choices import ListingStatus
 from haulyard.listings.transitions import remove_listings
+from haulyard.moderation.services import detach_user_reports
 from haulyard.notifications.services import delete_user_notifications
 from haulyard.orders.cancellation import cancel_user_orders
 from haulyard.stock_imports.services import delete_user_stock_imports
@@ -25,5 +26,6 @@ def delete_account(*, user: User) -> None:
     delete_user_requests(user=user)
     delete_user_notifications(user=user)
     delete_user_stock_imports(user=user)
+    detach_user_reports(user=user)
 
     anonymize_user(user=user)
