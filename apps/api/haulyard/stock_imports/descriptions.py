@@ -1,10 +1,11 @@
 """Describes a row's changes and errors in the dealer's words."""
 
-from typing import Any, TypedDict
+from typing import TypedDict
 
 from rest_framework.exceptions import APIException, ValidationError
 
 from haulyard.catalog.selectors import get_subcategory
+from haulyard.core.errors import get_first_message
 from haulyard.listings.models import Listing
 from haulyard.listings.prices import format_price
 from haulyard.stock_imports.parsing.cells import Cell, InvalidCellError, Row
@@ -109,10 +110,10 @@ def describe_cell_error(error: InvalidCellError) -> RowError:
 def describe_rule_errors(row: Row, error: APIException) -> list[RowError]:
     """Point each broken listing rule at the cell that the value came from."""
     if not isinstance(error, ValidationError) or not isinstance(error.detail, dict):
-        return [RowError(column="", value="", message=_get_first_message(error.detail))]
+        return [RowError(column="", value="", message=get_first_message(error.detail))]
     row_errors = []
     for name, detail in error.detail.items():
-        message = _get_first_message(detail).rstrip(".") + "."
+        message = get_first_message(detail).rstrip(".") + "."
         cell = _find_source_cell(row, name)
         if cell is None:
             row_errors.append(RowError(column="", value="", message=message))
@@ -128,12 +129,6 @@ def _find_source_cell(row: Row, name: str) -> Cell | None:
         return max(cells, key=lambda cell: len(cell.text), default=None)
     fields = _SOURCE_FIELDS.get(name) or [field for field in ImportField if field.value == name]
     return next((row.cells[field] for field in fields if field in row.cells), None)
-
-
-def _get_first_message(detail: Any) -> str:
-    while isinstance(detail, dict | list):
-        detail = next(iter(detail.values() if isinstance(detail, dict) else detail))
-    return str(detail)
 
 
 def _build_error(cell: Cell, message: str) -> RowError:

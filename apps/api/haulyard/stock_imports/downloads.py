@@ -29,13 +29,11 @@ class DownloadError(Exception):
 def download_photo(url: str) -> bytes:
     deadline = time.monotonic() + MAX_DOWNLOAD_SECONDS
     try:
-        with _open_session() as session:
-            # Redirects are followed here because requests reads each one's body without a limit.
-            for _ in range(MAX_REDIRECT_COUNT + 1):
-                with _send_request(session, url) as response:
-                    if not response.is_redirect:
-                        return _read_body(response, deadline)
-                    url = urljoin(url, response.headers["Location"])
+        for _ in range(MAX_REDIRECT_COUNT + 1):
+            with _open_session() as session, _send_request(session, url) as response:
+                if not response.is_redirect:
+                    return _read_body(response, deadline)
+                url = urljoin(url, response.headers["Location"])
     except InvalidIPAddress as error:
         raise DownloadError("This link isn’t on the public internet.") from error
     # requests' errors for a malformed URL or an unsupported scheme are also ValueErrors.

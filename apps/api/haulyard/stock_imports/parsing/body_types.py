@@ -10,6 +10,7 @@ from haulyard.catalog.selectors import (
     find_model,
     find_subcategories,
     get_subcategory,
+    list_singular_keys,
     list_subcategories,
 )
 from haulyard.catalog.snapshot import Catalog, get_catalog
@@ -61,6 +62,9 @@ def _find_stated_categories(row: Row, texts: list[str]) -> list[str]:
 
 
 def _list_other_hints(row: Row) -> list[str]:
+    if is_part_row(row):
+        # A part's name misleads: a starter motor is not an engine.
+        return [row.source.heading, row.source.sheet_name]
     name = row.get_text(ImportField.TITLE) or f"{row.get_value('model')} {row.get_value('variant')}"
     return [row.source.heading, name, row.source.sheet_name]
 
@@ -86,7 +90,15 @@ def _match_phrase(catalog: Catalog, key: str) -> list[Subcategory]:
     """`catalog` is the cache key that drops these results after staff edit it."""
     if not key or key in CATEGORIES:
         return []
-    return list(dict.fromkeys(item for n in _IMPLIED_NOUNS for item in find_subcategories(key + n)))
+    matches = [item for noun in _IMPLIED_NOUNS for item in find_subcategories(key + noun)]
+    # A parts group is known by either half of its label: "Electrical" of "Electrical & Lighting".
+    matches += [
+        item
+        for item in list_subcategories(Category.PARTS)
+        for half in item.label.split("&")
+        if key in list_singular_keys(build_lookup_key(half))
+    ]
+    return list(dict.fromkeys(matches))
 
 
 def _narrow_categories(row: Row, categories: Collection[str]) -> list[str]:

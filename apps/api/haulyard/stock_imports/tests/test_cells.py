@@ -1,0 +1,207 @@
+from datetime import date
+from decimal import Decimal
+
+import pytest
+
+from haulyard.accounts.tests.factories import DealerUserFactory
+from haulyard.stock_imports.tests.helpers import (
+    build_csv,
+    build_truck_row,
+    import_file,
+    list_values,
+    preview_file,
+)
+
+
+def import_cells(client, seller, cells, *field_names):
+    stock_import = import_file(client, build_csv(build_truck_row(**cells)))
+    assert stock_import["row_errors"] == []
+    [values] = list_values(seller, *field_names)
+    return values
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_price"),
+    [
+        ("$185,000", "185000"),
+        ("185 000", "185000"),
+        ("185\u00a0000,50", "185000.50"),
+        ("1.234,50", "1234.50"),
+        ("1.85E+05", "185000"),
+        ("450k", "450000"),
+        ("$92.5K ono", "92500"),
+        ("$185,000 + GST", "203500"),
+        ("185000+gst", "203500"),
+        ("$185,000 (ex. GST)", "203500"),
+        ("$185,000 plus GST & ORC", "203500"),
+        ("$185,000 incl. GST", "185000"),
+        ("$61,990 drive away", "61990"),
+        ("185000.00 AUD", "185000"),
+    ],
+)
+def test_price_is_the_total_that_a_buyer_pays(client, seller, text, expected_price):
+    values = import_cells(client, seller, {"Price": text}, "price", "includes_gst")
+
+    assert values == (Decimal(expected_price), True)
+
+
+@pytest.mark.parametrize("text", ["0", "$0.00", "$ -", "P.O.A.", "poa", "Call for price", "EOI"])
+def test_price_on_application(client, seller, text):
+    assert import_cells(client, seller, {"Price": text}, "price", "poa") == (None, True)
+
+
+def test_price_in_new_zealand_dollars_takes_that_gst_rate(client, seller):
+    values = import_cells(client, seller, {"Price": "NZ$100,000 + GST"}, "price", "currency")
+
+    assert values == (Decimal(115_000), "NZD")
+
+
+def test_new_zealand_dealer_prices_in_nzd(create_client):
+    seller = DealerUserFactory(dealer__country="NZ", dealer__region="Waikato")
+
+    values = import_cells(create_client(seller), seller, {"Price": "$100 + GST"}, "price", "currency")
+
+    assert values == (Decimal(115), "NZD")
+
+
+@pytest.mark.parametrize(
+    ("header", "text"),
+    [
+        ("Price", "-5000"),
+        ("Price", "(5,000)"),
+        ("Price", "$1,200 per week"),
+        ("Price", "was 90,000 now 85,000"),
+        ("Price", "80-90k"),
+        ("Price", "1,85,000"),
+        ("Price", "€50,000"),
+        ("Price", "#REF!"),
+        ("Price", "1e99"),
+        ("Kms", "lots"),
+        ("Kms", "120,000 / 4,500"),
+        ("Kms", "99999999999"),
+        ("Year", "19"),
+        ("Year", "1066"),
+        ("Postcode", "0001"),
+        ("GVM", "12 pallets"),
+        ("Rego expiry", "31/02/2027"),
+        ("VIN", "?!"),
+    ],
+)
+def test_unreadable_cell_is_an_error_that_names_it(client, header, text):
+    preview = preview_file(client, build_csv(build_truck_row(**{header: text})))
+
+    [error] = preview["row_errors"]
+    assert (error["row"], error["column"], error["value"]) == (2, header, text)
+
+
+@pytest.mark.parametrize(
+    ("cells", "expected_values"),
+    [
+        ({"Kms": "612,400kms"}, (612_400, None)),
+        ({"Kms": "approx. 301k km"}, (301_000, None)),
+        ({"Kms": "100,000 miles"}, (160_934, None)),
+        ({"Miles": "100000"}, (160_934, None)),
+        ({"Odometer (mi)": "100000"}, (160_934, None)),
+        ({"mileage.value": "100000", "mileage.unit": "MI"}, (160_934, None)),
+        ({"Kms/Hrs": "4,500 hrs"}, (None, 4500)),
+        ({"Kms/Hrs": "612,400 km / 9,100 hrs"}, (612_400, 9100)),
+        ({"Kms": "TBA", "Engine Hours": "1200.0"}, (None, 1200)),
+    ],
+)
+def test_odometer_and_hours(client, seller, cells, expected_values):
+    assert import_cells(client, seller, cells, "odometer_km", "hours") == expected_values
+
+
+@pytest.mark.parametrize("text", ["2019.0", "2,019", "MY19", "03/2019", "Mar-19", "2019-03-01"])
+def test_year(client, seller, text):
+    assert import_cells(client, seller, {"Year": text}, "year") == (2019,)
+
+
+@pytest.mark.parametrize(
+    ("cells", "field_name", "expected_value"),
+    [
+        ({"Stock": "1042.0"}, "stock_number", "1042"),
+        ({"Stock": '="0012"'}, "stock_number", "0012"),
+        ({"GVM": "26.5t"}, "gvm_kg", 26_500),
+        ({"GCM": "90"}, "gcm_kg", 90_000),
+        ({"GVM (kg)": "4,495"}, "gvm_kg", 4495),
+        ({"Power (kW)": "448"}, "power_hp", 601),
+        ({"Drive": "6 X 4"}, "axle_configuration", "6x4"),
+        ({"Drive": "Bogie drive"}, "axle_configuration", "6x4"),
+        ({"Gearbox": "Auto"}, "transmission", "automatic"),
+        ({"Gearbox": "6 speed manual"}, "transmission", "manual_synchromesh"),
+        ({"Gearbox": "18 spd Road Ranger"}, "transmission", "manual_constant_mesh"),
+        ({"Gearbox": "18 speed UltraShift"}, "transmission", "automated_manual"),
+        ({"Rego Exp": "01/02/2027"}, "registration_expires_on", date(2027, 2, 1)),
+        ({"Rego Exp": "3rd March 2027"}, "registration_expires_on", date(2027, 3, 3)),
+        ({"New/Used": "Demo"}, "specs", {"Condition detail": "Demo"}),
+        ({"Rego No": "XN12AB"}, "specs", {"Registration number": "XN12AB"}),
+        ({"Type": "New"}, "condition", "new"),
+    ],
+)
+def test_cell_fills_its_field(client, seller, cells, field_name, expected_value):
+    assert import_cells(client, seller, cells, field_name) == (expected_value,)
+
+
+@pytest.mark.parametrize(
+    ("title", "expected_values"),
+    [
+        ("KENWORTH T 909 (2019)", (2019, "Kenworth", "T909", "")),
+        ("Used 2018 Western Star 4900 FXT", (2018, "Western Star", "4900", "FXT")),
+        ("2016 Hino 500 Series FG 1628", (2016, "Hino", "FG", "1628")),
+        ("2015 Mitsubishi Canter 515", (2015, "Fuso", "Canter", "515")),
+        ("2022 HiLux SR5", (2022, "Toyota", "HiLux", "SR5")),
+        ("Volvo FH540 2020", (2020, "Volvo", "FH", "540")),
+        ("2001 Smithco Tri-axle", (2001, "Smithco", "Tri-axle", "")),
+    ],
+)
+def test_title_is_split(client, seller, title, expected_values):
+    import_file(client, build_csv({"Stock": "1", "Title": title}))
+
+    assert list_values(seller, "year", "make", "model", "variant") == [expected_values]
+
+
+@pytest.mark.parametrize(
+    ("make", "model", "body", "expected_subcategory"),
+    [
+        ("Hino", "FS", "Bogie Tipper", "tipper"),
+        ("Hino", "FD", "4x2 Pantech with tail lift", "pantech"),
+        ("Isuzu", "FRR", "HIAB", "crane_truck"),
+        ("Isuzu", "FRR", "Table Top", "tray"),
+        ("Isuzu", "D-MAX", "Cab Chassis", "cab_chassis_ute"),
+        ("Toyota", "HiLux", "Tray", "cab_chassis_ute"),
+        ("Vawdrey", "Tri-axle", "Tautliner", "curtainsider_trailer"),
+        ("Hamelex White", "Quad dog", "Tipper", "tipper_trailer"),
+        ("Smithco", "Tri-axle", "Side Tipper", "side_tipper_trailer"),
+        ("Smithco", "Tri-axle", "Tipper Trailer", "tipper_trailer"),
+        ("Kenworth", "T909", "P/Mover", "prime_mover"),
+    ],
+)
+def test_body_type_in_trade_words(client, seller, make, model, body, expected_subcategory):
+    cells = {"Make": make, "Model": model, "Body": body}
+
+    assert import_cells(client, seller, cells, "subcategory") == (expected_subcategory,)
+
+
+@pytest.mark.parametrize(
+    ("cells", "expected_values"),
+    [
+        ({"Location": "Wagga Wagga"}, ("Wagga Wagga", "NSW")),
+        ({"Location": "PERTH"}, ("Perth", "WA")),
+        ({"Location": "Tamworth Branch"}, ("Tamworth", "NSW")),
+        ({"Location": "Richmond (VIC)"}, ("Richmond", "VIC")),
+        ({"Location": "Mount Gambier, South Australia"}, ("Mount Gambier", "SA")),
+        ({"Location": "12 Boundary Rd, Rocklea QLD 4106"}, ("Rocklea", "QLD")),
+        ({"Location": "Whangarei, NZ"}, ("Whangārei", "Northland")),
+        ({"Suburb": "Laverton North", "State": "Vic", "Postcode": ""}, ("Laverton North", "VIC")),
+    ],
+)
+def test_location(client, seller, cells, expected_values):
+    assert import_cells(client, seller, cells, "locality", "region") == expected_values
+
+
+@pytest.mark.parametrize("cells", [{}, {"Location": ""}, {"Location": "Yard 2"}, {"Postcode": "2830"}])
+def test_missing_or_local_location_is_the_yard(client, seller, cells):
+    values = import_cells(client, seller, cells, "street_address", "lat", "lng")
+
+    assert values == (seller.dealer.street_address, seller.dealer.lat, seller.dealer.lng)
