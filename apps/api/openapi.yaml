@@ -1860,6 +1860,28 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
+  /me/listings/bulk:
+    post:
+      operationId: me_listings_bulk_create
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BulkActionRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BulkResult'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
   /me/listings/counts:
     get:
       operationId: me_listings_counts_retrieve
@@ -1880,6 +1902,28 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/OwnListingCounts'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /me/listings/reprice:
+    post:
+      operationId: me_listings_reprice_create
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BulkRepriceRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BulkResult'
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
@@ -3432,6 +3476,77 @@ components:
       - children
       - count
       - level
+    BulkAction:
+      enum:
+      - publish
+      - mark_sold
+      - delete
+      type: string
+      description: |-
+        * `publish` - Publish
+        * `mark_sold` - Mark Sold
+        * `delete` - Delete
+    BulkActionRequest:
+      type: object
+      properties:
+        action:
+          $ref: '#/components/schemas/BulkAction'
+        listing_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 500
+          minItems: 1
+      required:
+      - action
+      - listing_ids
+    BulkFailure:
+      type: object
+      properties:
+        listing_id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        message:
+          type: string
+      required:
+      - listing_id
+      - message
+      - title
+    BulkRepriceRequest:
+      type: object
+      properties:
+        listings:
+          type: array
+          items:
+            $ref: '#/components/schemas/RepricedListingRequest'
+          maxItems: 500
+          minItems: 1
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,8}(?:\.\d{0,2})?$
+          description: In each listing's currency. Negative to reduce.
+        percent:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,3}(?:\.\d{0,2})?$
+      required:
+      - listings
+    BulkResult:
+      type: object
+      properties:
+        succeeded_count:
+          type: integer
+        failures:
+          type: array
+          items:
+            $ref: '#/components/schemas/BulkFailure'
+      required:
+      - failures
+      - succeeded_count
     BusinessType:
       enum:
       - sole_trader
@@ -7013,6 +7128,21 @@ components:
       description: |-
         * `uploaded` - Uploaded
         * `failed` - Failed
+    RepricedListingRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+          nullable: true
+          description: The price that the seller saw.
+      required:
+      - id
+      - price
     RespondingDealer:
       type: object
       properties:

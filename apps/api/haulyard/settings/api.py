@@ -45,6 +45,7 @@ SPECTACULAR_SETTINGS: dict[str, Any] = {
     "ENUM_NAME_OVERRIDES": {
         "AxleConfiguration": "haulyard.catalog.choices.AxleConfiguration",
         "BusinessType": "haulyard.finance.models.BusinessType",
+        "BulkAction": "haulyard.selling.bulk_services.BulkAction",
         "Category": "haulyard.catalog.choices.Category",
         "Condition": "haulyard.catalog.choices.Condition",
         "Country": "haulyard.core.choices.Country",

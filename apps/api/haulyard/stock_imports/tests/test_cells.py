@@ -59,7 +59,9 @@ def test_price_in_new_zealand_dollars_takes_that_gst_rate(client, seller):
 def test_new_zealand_dealer_prices_in_nzd(create_client):
     seller = DealerUserFactory(dealer__country="NZ", dealer__region="Waikato")
 
-    values = import_cells(create_client(seller), seller, {"Price": "$100 + GST"}, "price", "currency")
+    values = import_cells(
+        create_client(seller), seller, {"Price": "$100 + GST"}, "price", "currency"
+    )
 
     assert values == (Decimal(115), "NZD")
 
@@ -200,7 +202,9 @@ def test_location(client, seller, cells, expected_values):
     assert import_cells(client, seller, cells, "locality", "region") == expected_values
 
 
-@pytest.mark.parametrize("cells", [{}, {"Location": ""}, {"Location": "Yard 2"}, {"Postcode": "2830"}])
+@pytest.mark.parametrize(
+    "cells", [{}, {"Location": ""}, {"Location": "Yard 2"}, {"Postcode": "2830"}]
+)
 def test_missing_or_local_location_is_the_yard(client, seller, cells):
     values = import_cells(client, seller, cells, "street_address", "lat", "lng")
 

@@ -33,7 +33,13 @@ LOCATIONS = [
     {"postcode": "0810"},
     {"locality": "Richmond", "region": "VIC"},
     {"country": "NZ", "locality": "Whangarei"},
-    {"country": "AU", "locality": "Dubbo", "street_address": "1 Side St", "lat": -32.3, "lng": 148.6},
+    {
+        "country": "AU",
+        "locality": "Dubbo",
+        "street_address": "1 Side St",
+        "lat": -32.3,
+        "lng": 148.6,
+    },
     {"country": "other", "locality": "Port Moresby", "lat": -9.4, "lng": 147.2},
 ]
 EDITOR_VALUES = st.fixed_dictionaries(

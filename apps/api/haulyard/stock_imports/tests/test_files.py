@@ -150,12 +150,17 @@ def test_section_headings_give_body_types_and_sold_stock(client, seller):
 
     stock_import = import_file(client, content)
 
-    assert list_values(seller, "stock_number", "subcategory") == [("1", "tipper"), ("2", "prime_mover")]
+    assert list_values(seller, "stock_number", "subcategory") == [
+        ("1", "tipper"),
+        ("2", "prime_mover"),
+    ]
     assert get_counts(stock_import) == {"created": 2, "skipped": 1}
 
 
 def test_cost_named_in_the_row_above_the_header_is_dropped(client, seller):
-    content = "Unit,,,Cost,,Retail\nStock,Make,Model,ex GST,inc GST,ex GST\n1,Hino,FS,700,770,1000\n"
+    content = (
+        "Unit,,,Cost,,Retail\nStock,Make,Model,ex GST,inc GST,ex GST\n1,Hino,FS,700,770,1000\n"
+    )
 
     stock_import = import_file(client, content)
 

@@ -64,7 +64,9 @@ def get_failure_messages(stock_import):
 
 
 def list_source_paths(seller, server):
-    return [media.source_url.removeprefix(server.origin) for media in seller.listings.get().media.all()]
+    return [
+        media.source_url.removeprefix(server.origin) for media in seller.listings.get().media.all()
+    ]
 
 
 def test_photos_are_attached_in_file_order(client, seller, server):
@@ -129,7 +131,9 @@ def test_draft_is_published_after_its_photos_only_on_request(
     [
         pytest.param((404, {}, b""), "The website answered with error 404.", id="missing"),
         pytest.param((200, {}, b"<html>"), "This file isn’t a JPEG, PNG or WebP photo.", id="html"),
-        pytest.param((200, {}, bytes(MAX_IMAGE_BYTES + 1)), "This photo is over 20 MB.", id="large"),
+        pytest.param(
+            (200, {}, bytes(MAX_IMAGE_BYTES + 1)), "This photo is over 20 MB.", id="large"
+        ),
         pytest.param(
             (302, {"Location": "/bad"}, b""), "This link redirects too many times.", id="loop"
         ),
