@@ -11,7 +11,6 @@ from django.utils import timezone
 from haulyard.accounts.models import User
 from haulyard.core.errors import ConflictError
 from haulyard.listings.models import Listing
-from haulyard.listings.prices import format_price
 from haulyard.listings.selectors import get_listing_or_404, get_public_listings
 from haulyard.orders.announcements import ORDER_PLACED, announce_order_change
 from haulyard.orders.cancellation import fail_pending_orders
@@ -19,9 +18,10 @@ from haulyard.orders.choices import OrderFailureReason, OrderStatus
 from haulyard.orders.gateways import CHECKOUT_DURATIONS, get_payment_gateway
 from haulyard.orders.models import Order
 from haulyard.orders.selectors import (
+    PaymentTerms,
     get_exclusive_order,
     get_overdue_orders,
-    get_payable_amount,
+    get_payment_terms,
     get_user_order,
     is_listing_for_sale,
 )
@@ -39,8 +39,10 @@ def place_order(
     order_id: UUID | None,
     listing_id: UUID,
     kind: str,
-    expected_amount: Decimal,
     request: HttpRequest,
+    expected_amount: Decimal,
+    expected_price: Decimal | None = None,
+    expected_currency: str | None = None,
 ) -> Order:
     """Create a pending order, or return the one that an earlier identical request created."""
     # The buyer's lock guards MAX_PENDING_ORDER_COUNT, and the listing's lock guards the hold.
@@ -51,13 +53,18 @@ def place_order(
     fail_pending_orders(get_overdue_orders().filter(listing=listing), OrderFailureReason.EXPIRED)
 
     if exclusive_order := get_exclusive_order(listing):
-        request_terms = (buyer.id, kind, expected_amount)
-        order_terms = (exclusive_order.buyer_id, exclusive_order.kind, exclusive_order.amount)
-        if exclusive_order.is_payable and order_terms == request_terms:
+        request_key = (buyer.id, kind, expected_amount)
+        order_key = (exclusive_order.buyer_id, exclusive_order.kind, exclusive_order.amount)
+        if exclusive_order.is_payable and order_key == request_key:
             return exclusive_order
         raise build_hold_conflict(exclusive_order, buyer)
 
-    amount = get_confirmed_amount(listing, kind, expected_amount)
+    terms = get_terms_or_409(listing, kind)
+    expected_terms = PaymentTerms(
+        expected_amount, expected_price or terms.price, expected_currency or terms.currency
+    )
+    if terms != expected_terms:
+        raise ConflictError("The seller has changed the price.", code="amount_changed")
     ensure_buyer_may_hold(buyer, listing)
 
     gateway = get_payment_gateway()
@@ -67,9 +74,9 @@ def place_order(
         buyer=buyer,
         seller_id=listing.seller_id,
         kind=kind,
-        amount=amount,
-        currency=listing.currency,
-        listing_price=listing.price,
+        amount=terms.amount,
+        currency=terms.currency,
+        listing_price=terms.price,
         payment_method=gateway.method,
         expires_at=timezone.now() + CHECKOUT_DURATIONS[gateway.method],
     )
@@ -87,18 +94,13 @@ def build_hold_conflict(exclusive_order: Order, buyer: User) -> ConflictError:
     return ConflictError("Another buyer is paying for this listing now.", code="listing_held")
 
 
-def get_confirmed_amount(listing: Listing, kind: str, expected_amount: Decimal) -> Decimal:
-    """Return the server's amount, provided that it is the one that the buyer confirmed."""
+def get_terms_or_409(listing: Listing, kind: str) -> PaymentTerms:
     if not is_listing_for_sale(listing):
         raise ConflictError("This listing is no longer for sale.", code="listing_unavailable")
-    amount = get_payable_amount(listing, kind)
-    if amount is None:
+    terms = get_payment_terms(listing, kind)
+    if terms is None:
         raise ConflictError("This listing doesn't take this payment online.", code="not_payable")
-    if amount != expected_amount:
-        raise ConflictError(
-            f"The amount is now {format_price(amount, listing.currency)}.", code="amount_changed"
-        )
-    return amount
+    return terms
 
 
 def ensure_buyer_may_hold(buyer: User, listing: Listing) -> None:

@@ -1,3 +1,4 @@
+from dataclasses import dataclass
 from decimal import Decimal
 from uuid import UUID
 
@@ -11,6 +12,13 @@ from haulyard.listings.choices import ListingStatus
 from haulyard.listings.models import Listing
 from haulyard.orders.choices import OrderKind, OrderStatus
 from haulyard.orders.models import EXCLUSIVE_STATUSES, Order
+
+
+@dataclass(frozen=True)
+class PaymentTerms:
+    amount: Decimal
+    price: Decimal
+    currency: str
 
 
 def get_user_orders(user: User) -> QuerySet[Order]:
@@ -42,11 +50,14 @@ def is_listing_for_sale(listing: Listing) -> bool:
     return listing.status == ListingStatus.ACTIVE and listing.seller.is_active
 
 
-def get_payable_amount(listing: Listing, kind: str) -> Decimal | None:
+def get_payment_terms(listing: Listing, kind: str) -> PaymentTerms | None:
     """Return what an order of this kind costs, or None if the listing does not offer it."""
     if not listing.ecommerce_enabled or listing.currency not in settings.PAYMENT_CURRENCIES:
         return None
-    return listing.deposit_amount if kind == OrderKind.DEPOSIT else listing.price
+    amount = listing.deposit_amount if kind == OrderKind.DEPOSIT else listing.price
+    if amount is None or listing.price is None:
+        return None
+    return PaymentTerms(amount, listing.price, listing.currency)
 
 
 def lock_order(order_id: UUID) -> Order:

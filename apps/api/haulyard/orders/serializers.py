@@ -5,6 +5,7 @@ from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from haulyard.accounts.requests import get_signed_in_user
+from haulyard.catalog.choices import Currency
 from haulyard.listings.cards import ListingCardSerializer
 from haulyard.orders.choices import OrderKind, OrderRole, OrderStatus
 from haulyard.orders.contacts import Contact, get_contact
@@ -21,6 +22,11 @@ class OrderCreateSerializer(serializers.Serializer[Any]):
         min_value=Decimal(0),
         help_text="The amount that the buyer confirmed. It only detects a price change.",
     )
+    # A deposit's amount can stay the same while the price or the currency changes.
+    expected_price = serializers.DecimalField(
+        max_digits=11, decimal_places=2, min_value=Decimal("0.01"), required=False
+    )
+    expected_currency = serializers.ChoiceField(Currency.choices, required=False)
 
 
 class OrderQuerySerializer(serializers.Serializer[Any]):

@@ -26,9 +26,10 @@ from haulyard.orders.gateways import (
 )
 from haulyard.orders.models import Order
 from haulyard.orders.selectors import (
+    PaymentTerms,
     get_exclusive_order,
     get_overdue_orders,
-    get_payable_amount,
+    get_payment_terms,
     is_listing_for_sale,
     lock_order,
 )
@@ -93,13 +94,13 @@ def record_payment(order_id: UUID, transaction_id: str) -> Order:
 def can_revive_order(order: Order) -> bool:
     """Return whether a failed order's listing is still free, and on the order's terms."""
     listing = order.listing
+    order_terms = PaymentTerms(order.amount, order.listing_price, order.currency)
     return (
         order.failure_reason in REVIVABLE_REASONS
         and order.buyer.is_active
         and is_listing_for_sale(listing)
         and get_exclusive_order(listing) is None
-        and get_payable_amount(listing, order.kind) == order.amount
-        and (listing.price, listing.currency) == (order.listing_price, order.currency)
+        and get_payment_terms(listing, order.kind) == order_terms
     )
 
 

@@ -60,8 +60,14 @@ def test_guest_cannot_order(guest_client):
     assert post_order(guest_client, PayableListingFactory()).status_code == 401
 
 
-def test_changed_amount_is_refused(buyer_client):
-    response = post_order(buyer_client, PayableListingFactory(deposit_amount=Decimal(6_000)))
+@pytest.mark.parametrize(
+    "changes",
+    [{"deposit_amount": Decimal(6_000)}, {"price": Decimal(120_000)}, {"currency": "NZD"}],
+)
+def test_changed_terms_are_refused(buyer_client, changes):
+    listing = PayableListingFactory(**changes)
+
+    response = post_order(buyer_client, listing, expected_price="100000", expected_currency="AUD")
 
     assert get_refusal(response) == (409, "amount_changed")
     assert not Order.objects.exists()
