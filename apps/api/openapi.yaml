@@ -5428,6 +5428,12 @@ components:
           pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
           description: The amount that the buyer confirmed. It only detects a price
             change.
+        expected_price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+        expected_currency:
+          $ref: '#/components/schemas/Currency'
       required:
       - expected_amount
       - kind
