@@ -15,7 +15,7 @@ from haulyard.media.images import decode_image
 from haulyard.media.limits import MAX_IMAGE_BYTES, MAX_VIDEO_BYTES
 from haulyard.media.logos import activate_logo
 from haulyard.media.models import Media, MediaAsset, MediaType, UploadState
-from haulyard.media.renditions import store_photo, store_video
+from haulyard.media.renditions import store_logo, store_photo, store_video
 from haulyard.media.selectors import lock_media
 from haulyard.media.staging import get_staging_storage
 from haulyard.media.summaries import refresh_listing_summary
@@ -65,7 +65,10 @@ def _create_asset(media: Media) -> MediaAsset:
     with tempfile.TemporaryDirectory() as directory:
         path = Path(directory) / "upload"
         _download(media.staging_key, path, MAX_VIDEO_BYTES if is_video else MAX_IMAGE_BYTES)
-        return store_video(path) if is_video else store_photo(decode_image(path.read_bytes()))
+        if is_video:
+            return store_video(path)
+        image = decode_image(path.read_bytes())
+    return store_logo(image) if media.type == MediaType.LOGO else store_photo(image)
 
 
 def _download(staging_key: str, output_path: Path, max_bytes: int) -> None:

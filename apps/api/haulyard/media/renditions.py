@@ -11,7 +11,7 @@ import blurhash
 from django.core.files import File
 from django.core.files.base import ContentFile
 from django.core.files.storage import default_storage
-from PIL import Image
+from PIL import Image, ImageOps
 
 from haulyard.media.models import MediaAsset
 from haulyard.media.videos import remux_video
@@ -20,6 +20,7 @@ FULL_LONG_EDGE = 2048
 FULL_QUALITY = 84
 GALLERY_LONG_EDGE = 1280
 GALLERY_QUALITY = 78
+LOGO_EDGE = 512
 
 MAX_CARD_BYTES = 60_000
 # (long edge, WebP quality), tried in order until the card fits. Random noise fits the last.
@@ -31,6 +32,12 @@ PLACEHOLDER_SAMPLE_SIZE = (16, 12)
 def store_photo(image: Image.Image) -> MediaAsset:
     """Write the card, gallery and full-size renditions of `image`, which must be upright."""
     return _store_images(image, duration_seconds=None)
+
+
+def store_logo(image: Image.Image) -> MediaAsset:
+    """Write `image` centred on a white square, so that an avatar does not crop a wide logo."""
+    edge = min(max(image.size), LOGO_EDGE)
+    return store_photo(ImageOps.pad(image, (edge, edge), color="white"))
 
 
 def store_video(source_path: Path) -> MediaAsset:

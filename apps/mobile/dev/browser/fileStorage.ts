@@ -1,3 +1,4 @@
+/// <reference lib="dom.asynciterable" />
 import type { FileStorage } from '../../src/services/device/fileStorage';
 
 /** The origin private file system, which survives a reload. */

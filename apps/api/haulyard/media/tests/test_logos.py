@@ -1,7 +1,9 @@
 import pytest
+from PIL import Image
 
 from haulyard.accounts.tests.factories import DealerUserFactory, UserFactory
-from haulyard.media.tests.uploader import Uploader, get_asset
+from haulyard.media.tests.samples import encode_image
+from haulyard.media.tests.uploader import Uploader, get_asset, open_public_image
 
 
 @pytest.fixture
@@ -26,6 +28,14 @@ def test_new_logo_replaces_the_old_one(logo_uploader, dealer):
 
     assert get_logo_key(dealer) == get_asset(item).card_key
     assert dealer.logos.count() == 1
+
+
+def test_wide_logo_is_padded_to_a_square(logo_uploader, dealer):
+    logo_uploader.upload(encode_image(Image.new("RGB", (800, 200))), media_type="logo")
+
+    logo = open_public_image(get_logo_key(dealer))
+    assert logo.size == (512, 512)
+    assert (logo.getpixel((256, 0)), logo.getpixel((0, 256))) == ((255, 255, 255), (0, 0, 0))
 
 
 def test_invalid_logo_leaves_the_old_one(logo_uploader, dealer):

@@ -41,6 +41,26 @@ def test_cover_follows_requested_order_not_arrival(uploader, draft):
     assert draft.cover_key == get_asset(first_photo).card_key
 
 
+def test_pending_upload_blocks_publishing(uploader, seller_client, draft):
+    uploader.upload()
+    uploader.stage()
+
+    response = seller_client.post(f"/api/v1/me/listings/{draft.id}/publish")
+
+    assert get_errors(response) == {"media": "Wait for your uploads to finish"}
+
+
+def test_guest_sees_only_processed_items(uploader, seller_client, guest_client, draft):
+    item = uploader.upload()
+    uploader.upload(b"not a photo")
+    seller_client.post(f"/api/v1/me/listings/{draft.id}/publish")
+    uploader.stage()
+
+    response = guest_client.get(f"/api/v1/listings/{draft.id}")
+
+    assert response.json()["media"] == [item]
+
+
 def test_repeated_id_of_a_delivered_file_gets_no_url(uploader, draft):
     media_id = uploader.upload()["id"]
 
@@ -137,7 +157,7 @@ def test_closed_listing_refuses_uploads(create_client, status):
 
 
 def test_guest_cannot_upload(guest_client, draft):
-    assert Uploader(guest_client, draft).request_url().status_code in (401, 403)
+    assert Uploader(guest_client, draft).request_url().status_code == 401
 
 
 def test_another_user_cannot_attach_media(create_client, draft):
