@@ -2001,6 +2001,149 @@ paths:
           description: No response body
         4XX:
           $ref: '#/components/responses/Error'
+  /me/saved-searches:
+    get:
+      operationId: me_saved_searches_list
+      parameters:
+      - name: page
+        required: false
+        in: query
+        description: A page number within the paginated result set.
+        schema:
+          type: integer
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedSavedSearchList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: me_saved_searches_create
+      description: Save a search. If the user already has one with the same meaning,
+        return it with 200.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SavedSearchCreateRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavedSearch'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavedSearch'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /me/saved-searches/{search_id}:
+    get:
+      operationId: me_saved_searches_retrieve
+      parameters:
+      - in: path
+        name: search_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavedSearch'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: me_saved_searches_partial_update
+      parameters:
+      - in: path
+        name: search_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedSavedSearchUpdateRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavedSearch'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: me_saved_searches_destroy
+      parameters:
+      - in: path
+        name: search_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+  /me/saved-searches/{search_id}/mark-viewed:
+    post:
+      operationId: me_saved_searches_mark_viewed_create
+      description: Reset `new_match_count`.
+      parameters:
+      - in: path
+        name: search_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavedSearch'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
   /me/stock-export:
     get:
       operationId: me_stock_export_retrieve
@@ -6223,6 +6366,29 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/RankedListing'
+    PaginatedSavedSearchList:
+      type: object
+      required:
+      - count
+      - results
+      properties:
+        count:
+          type: integer
+          example: 123
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?page=4
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?page=2
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SavedSearch'
     PaginatedSellerBlockList:
       type: object
       required:
@@ -6500,6 +6666,17 @@ components:
         notify_enquiries:
           type: boolean
         notify_dealer_responses:
+          type: boolean
+    PatchedSavedSearchUpdateRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        instant_push:
+          type: boolean
+        weekly_digest:
           type: boolean
     PatchedStockImportUpdateRequest:
       type: object
@@ -7206,6 +7383,85 @@ components:
         * `skipped` - Skipped
         * `missing` - Missing
         * `removed` - Removed
+    SavedSearch:
+      type: object
+      description: Needs the context from `build_serializer_context`.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        query:
+          type: string
+          readOnly: true
+        filters:
+          allOf:
+          - $ref: '#/components/schemas/SearchFilters'
+          readOnly: true
+        filter_labels:
+          type: array
+          items:
+            type: string
+          readOnly: true
+        locality_name:
+          type: string
+          readOnly: true
+        instant_push:
+          type: boolean
+          readOnly: true
+        weekly_digest:
+          type: boolean
+          readOnly: true
+        new_match_count:
+          type: integer
+          readOnly: true
+        last_notified_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - created_at
+      - filter_labels
+      - filters
+      - id
+      - instant_push
+      - last_notified_at
+      - locality_name
+      - name
+      - new_match_count
+      - query
+      - weekly_digest
+    SavedSearchCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          default: ''
+          description: Suggested if blank.
+          maxLength: 60
+        query:
+          type: string
+          default: ''
+          maxLength: 200
+        filters:
+          $ref: '#/components/schemas/SearchFiltersRequest'
+        instant_push:
+          type: boolean
+          default: true
+        weekly_digest:
+          type: boolean
+          default: true
     SearchFilters:
       type: object
       description: The values of one filter are ORed, and different filters are ANDed.
@@ -7372,6 +7628,180 @@ components:
           type: array
           items:
             type: string
+            maxLength: 170
+          maxItems: 60
+    SearchFiltersRequest:
+      type: object
+      description: The values of one filter are ORed, and different filters are ANDed.
+      properties:
+        keywords:
+          type: string
+          description: Words to match. Unlike `q`, never corrected or read as filters.
+          maxLength: 200
+        category:
+          type: array
+          items:
+            $ref: '#/components/schemas/Category'
+          description: Parts are searched only when `parts` is the one category.
+          maxItems: 60
+        subcategory:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 170
+          maxItems: 60
+        make:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 170
+          maxItems: 60
+        model:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 170
+          maxItems: 60
+        make_model:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 170
+          description: '`Kenworth:T909`. ORed with `make`.'
+          maxItems: 60
+        condition:
+          type: array
+          items:
+            $ref: '#/components/schemas/Condition'
+          maxItems: 60
+        country:
+          type: array
+          items:
+            $ref: '#/components/schemas/Country'
+          maxItems: 60
+        region:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 170
+          maxItems: 60
+        axle_configuration:
+          type: array
+          items:
+            $ref: '#/components/schemas/AxleConfiguration'
+          maxItems: 60
+        transmission:
+          type: array
+          items:
+            $ref: '#/components/schemas/Transmission'
+          maxItems: 60
+        seller_type:
+          type: array
+          items:
+            $ref: '#/components/schemas/SellerType'
+          maxItems: 60
+        dealer_id:
+          type: string
+          format: uuid
+        price_min:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+        price_max:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+        price_currency:
+          allOf:
+          - $ref: '#/components/schemas/Currency'
+          description: |-
+            Of the price bounds; AUD when absent.
+
+            * `AUD` - Australian dollar
+            * `NZD` - New Zealand dollar
+            * `USD` - US dollar
+        year_min:
+          type: integer
+          maximum: 2100
+          minimum: 0
+        year_max:
+          type: integer
+          maximum: 2100
+          minimum: 0
+        odometer_km_min:
+          type: integer
+          maximum: 99999999
+          minimum: 0
+        odometer_km_max:
+          type: integer
+          maximum: 99999999
+          minimum: 0
+        gvm_kg_min:
+          type: integer
+          maximum: 99999999
+          minimum: 0
+        gvm_kg_max:
+          type: integer
+          maximum: 99999999
+          minimum: 0
+        power_hp_min:
+          type: integer
+          maximum: 99999999
+          minimum: 0
+        power_hp_max:
+          type: integer
+          maximum: 99999999
+          minimum: 0
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        radius_km:
+          type: integer
+          maximum: 20016
+          minimum: 1
+        south:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          description: With the other edges, a map box.
+        west:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          description: Above `east` across 180°.
+        north:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        east:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        part_number:
+          type: string
+          description: Matches anywhere in the number, ignoring case and separators.
+          maxLength: 200
+        fits_make:
+          type: array
+          items:
+            type: string
+            minLength: 1
             maxLength: 170
           maxItems: 60
     SearchPage:

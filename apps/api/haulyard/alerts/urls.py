@@ -1,3 +1,17 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from haulyard.alerts import views
+from haulyard.alerts.unsubscribe import unsubscribe_from_digest
+
+urlpatterns = [
+    path("me/saved-searches", views.SavedSearchListView.as_view()),
+    path("me/saved-searches/<uuid:search_id>", views.SavedSearchDetailView.as_view()),
+    path(
+        "me/saved-searches/<uuid:search_id>/mark-viewed", views.MarkSavedSearchViewedView.as_view()
+    ),
+    path(
+        "digest/unsubscribe/<str:signed_user_id>",
+        unsubscribe_from_digest,
+        name="digest-unsubscribe",
+    ),
+]

@@ -2,6 +2,7 @@ from django.db import transaction
 
 from haulyard.accounts.models import User
 from haulyard.accounts.services import anonymize_user
+from haulyard.alerts.services import delete_user_saved_searches
 from haulyard.enquiries.services import delete_user_enquiries
 from haulyard.finance.services import delete_user_applications
 from haulyard.listings.choices import ListingStatus
@@ -23,6 +24,7 @@ def delete_account(*, user: User) -> None:
     cancel_user_orders(user=user)
     delete_user_applications(user=user)
     delete_user_enquiries(user=user)
+    delete_user_saved_searches(user=user)
     delete_user_requests(user=user)
     delete_user_notifications(user=user)
     delete_user_stock_imports(user=user)

@@ -6,6 +6,7 @@ from uuid import UUID
 
 from django.db import transaction
 
+from haulyard.alerts.matching import record_matches
 from haulyard.listings.choices import ListingEventKind
 from haulyard.listings.models import ListingEvent
 from haulyard.orders.cancellation import cancel_unavailable_listing_orders
@@ -15,7 +16,7 @@ BATCH_SIZE = 500
 # Each handler takes the ids of the listings that had an event of that kind, and reads their
 # current state. It runs in the transaction that deletes the events, so it acts once.
 HANDLERS: dict[ListingEventKind, list[Callable[[set[UUID]], None]]] = {
-    ListingEventKind.PUBLISHED: [],
+    ListingEventKind.PUBLISHED: [record_matches],
     ListingEventKind.PRICE_CHANGED: [],
     ListingEventKind.UPDATED: [],
     ListingEventKind.SOLD: [cancel_unavailable_listing_orders],

@@ -1,0 +1,1 @@
+LIVE_TOPIC = "saved-searches"
