@@ -1,0 +1,11 @@
+import type { Profile } from './queries';
+
+export const ROLE_LABELS: Record<Profile['role'], string> = {
+  buyer: 'Buyer',
+  seller: 'Private seller',
+  dealer: 'Dealer',
+};
+
+export function getDisplayName(profile: Profile): string {
+  return profile.dealer?.business_name ?? (profile.name || profile.email);
+}
