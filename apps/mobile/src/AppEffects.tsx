@@ -1,4 +1,15 @@
+import { useProfileSync } from './features/account/queries';
+import { useLiveUpdates } from './services/live/useLiveUpdates';
+import { useOutboxSender } from './services/outbox/useOutboxSender';
+import { useRefusalToasts } from './services/outbox/useRefusalToasts';
+import { useSessionEffects } from './services/session/useSessionEffects';
+
 /** Runs the hooks that last as long as the app. It is inside every provider, and draws nothing. */
 export function AppEffects() {
+  useSessionEffects();
+  useOutboxSender();
+  useRefusalToasts();
+  useLiveUpdates();
+  useProfileSync();
   return null;
 }

@@ -6,12 +6,14 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { accountStores } from './accountStores';
 import { AppEffects } from './AppEffects';
 import { ConfirmationProvider } from './components/ui/Confirmation';
 import { ToastProvider } from './components/ui/Toast';
 import { NavigationProvider } from './navigation/NavigationProvider';
 import { type DeviceServices, DeviceServicesContext } from './services/device/DeviceServices';
 import { QueryProvider } from './services/query/QueryProvider';
+import { SessionProvider } from './services/session/SessionProvider';
 import { colors } from './theme/theme';
 
 type AppProvidersProps = {
@@ -36,10 +38,12 @@ export function AppProviders({
             <QueryProvider client={queryClient}>
               <ConfirmationProvider>
                 <ToastProvider>
-                  <NavigationProvider initialState={initialNavigationState}>
-                    {children}
-                    <AppEffects />
-                  </NavigationProvider>
+                  <SessionProvider accountStores={accountStores}>
+                    <NavigationProvider initialState={initialNavigationState}>
+                      {children}
+                      <AppEffects />
+                    </NavigationProvider>
+                  </SessionProvider>
                 </ToastProvider>
               </ConfirmationProvider>
             </QueryProvider>

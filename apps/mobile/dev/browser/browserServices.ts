@@ -5,6 +5,8 @@ import { browserFileUploader } from './fileUploader';
 import { browserLinkOpener } from './linkOpener';
 import { browserLocation } from './location';
 import { browserMediaPicker } from './mediaPicker';
+import { browserSecureStorage } from './secureStorage';
+import { browserSignInBrowser } from './signInBrowser';
 import type { DeviceServices } from '../../src/services/device/DeviceServices';
 
 export const browserServices: DeviceServices = {
@@ -15,4 +17,6 @@ export const browserServices: DeviceServices = {
   location: browserLocation,
   mediaPicker: browserMediaPicker,
   MapView: BrowserMap,
+  secureStorage: browserSecureStorage,
+  signInBrowser: browserSignInBrowser,
 };

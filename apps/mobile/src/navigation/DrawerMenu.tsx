@@ -11,11 +11,17 @@ import { Divider } from '../components/ui/Section';
 import { Text } from '../components/ui/Text';
 import { Touchable } from '../components/ui/Touchable';
 import { Wordmark } from '../components/ui/Wordmark';
+import { DrawerAccountHeader } from '../features/account/DrawerAccountHeader';
 import { applyOpacity, colors, radii, sizes, spacing, tones } from '../theme/theme';
 
 export function DrawerMenu({ state, navigation }: DrawerContentComponentProps) {
   const insets = useSafeAreaInsets();
   const activeName = state.routes[state.index]?.name;
+
+  const openScreen = (name: string) => {
+    navigation.navigate(name);
+    navigation.closeDrawer();
+  };
 
   const renderSection = (section: DrawerItem['section']) =>
     Object.entries(drawerScreens)
@@ -25,10 +31,7 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps) {
           key={name}
           item={item}
           isActive={name === activeName}
-          onPress={() => {
-            navigation.navigate(name);
-            navigation.closeDrawer();
-          }}
+          onPress={() => openScreen(name)}
         />
       ));
 
@@ -42,6 +45,7 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps) {
         style={[styles.header, { paddingTop: insets.top + spacing.lg }]}
       >
         <Wordmark />
+        <DrawerAccountHeader onOpenProfile={() => openScreen('Profile')} />
       </LinearGradient>
       <View style={styles.items}>
         <View style={styles.divider}>

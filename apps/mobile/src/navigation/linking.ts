@@ -6,7 +6,7 @@ import { stackScreens } from './stackScreens';
 import { getServerUrl } from '../services/api/client';
 
 /** Links that other code handles, and that must not open the not-found screen. */
-const IGNORED_LINK_PREFIXES = ['app.haulyard://auth', 'app.haulyard://expo-development-client'];
+const IGNORED_LINK_PREFIXES = ['app.haulyard://sign-in', 'app.haulyard://expo-development-client'];
 
 function collectLinks(screens: Record<string, { link?: unknown }>) {
   const linkedScreens = Object.entries(screens).filter(([, { link }]) => link !== undefined);

@@ -17,7 +17,9 @@ function stripState(state: NavigationState | NavigationSnapshot): NavigationSnap
 
 /** Returns the open screens as JSON. */
 export function captureNavigation(): NavigationSnapshot {
-  return stripState(navigationRef.getRootState());
+  const state = navigationRef.getRootState();
+  if (!state) throw new Error('captureNavigation was called before the navigator mounted');
+  return stripState(state);
 }
 
 export function restoreNavigation(snapshot: NavigationSnapshot): void {

@@ -5,6 +5,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 /** The screens listed in the drawer. Register each in drawerScreens.ts. */
 export type DrawerParamList = {
   Home: undefined;
+  Profile: undefined;
 };
 
 /** The screens pushed above the drawer. Register each in stackScreens.ts. Params are JSON. */
@@ -12,6 +13,11 @@ export type StackParamList = {
   Main: NavigatorScreenParams<DrawerParamList> | undefined;
   NotFound: undefined;
   ListingDetail: { listingId: string };
+  EditProfile: undefined;
+  DealerProfile: undefined;
+  NotificationSettings: undefined;
+  Privacy: undefined;
+  DeleteAccount: undefined;
 };
 
 export type StackScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<

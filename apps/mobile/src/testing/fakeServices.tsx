@@ -5,6 +5,8 @@ import type { DeviceServices } from '../services/device/DeviceServices';
 import type { LinkOpener } from '../services/device/linkOpener';
 import type { LocationService } from '../services/device/location';
 import type { MapProps } from '../services/device/map';
+import type { SecureStorage } from '../services/device/secureStorage';
+import type { SignInBrowser } from '../services/device/signInBrowser';
 
 export function createFakeConnectivity(isInitiallyOnline = true) {
   const listeners = new Set<(isOnline: boolean) => void>();
@@ -19,6 +21,15 @@ export function createFakeConnectivity(isInitiallyOnline = true) {
       isOnline = nextIsOnline;
       listeners.forEach((listener) => listener(isOnline));
     },
+  };
+}
+
+function createFakeSecureStorage(): SecureStorage {
+  const values = new Map<string, string>();
+  return {
+    getItem: async (key) => values.get(key) ?? null,
+    setItem: async (key, value) => void values.set(key, value),
+    removeItem: async (key) => void values.delete(key),
   };
 }
 
@@ -46,6 +57,12 @@ export function createFakeServices() {
       hasPermission: jest.fn().mockResolvedValue(false),
     }),
     MapView: FakeMap as DeviceServices['MapView'],
+    secureStorage: createFakeSecureStorage(),
+    signInBrowser: jest.mocked<SignInBrowser>({
+      redirectUri: 'app.haulyard://sign-in',
+      open: jest.fn().mockResolvedValue(null),
+      subscribe: jest.fn(() => () => {}),
+    }),
   } satisfies DeviceServices;
 }
 

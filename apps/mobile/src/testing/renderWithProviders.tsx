@@ -2,12 +2,15 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, render, userEvent } from '@testing-library/react-native';
 import { isValidElement, type ReactElement } from 'react';
 
+import { storeSession } from './accounts';
 import { createFakeServices, type FakeServices } from './fakeServices';
-import './mockApi';
+import { mockApi } from './mockApi';
+import './mockSocket';
 import { AppProviders } from '../AppProviders';
 import { drawerScreens } from '../navigation/drawerScreens';
 import { RootNavigator } from '../navigation/RootNavigator';
 import type { DrawerParamList, StackParamList } from '../navigation/routes';
+import type { Schema } from '../services/api/types';
 import { createQueryClient } from '../services/query/queryClient';
 
 type ParamList = DrawerParamList & StackParamList;
@@ -42,9 +45,13 @@ function createTestQueryClient() {
  */
 export async function renderWithProviders(
   subject: Route | ReactElement,
-  options: { services?: Partial<FakeServices> } = {},
+  options: { services?: Partial<FakeServices>; signedInAs?: Schema<'Profile'> } = {},
 ) {
   const services = { ...createFakeServices(), ...options.services };
+  if (options.signedInAs) {
+    await storeSession(services.secureStorage, { accountId: options.signedInAs.id });
+    mockApi.onGet('/me').reply(200, options.signedInAs);
+  }
   const queryClient = createTestQueryClient();
   const isElement = isValidElement(subject);
 
@@ -63,7 +70,7 @@ export async function renderWithProviders(
       )}
     </AppProviders>,
   );
-  // The navigation container and the persisted cache both start asynchronously.
+  // The session, the navigation container and the persisted cache all start asynchronously.
   await act(async () => {});
 
   return { user: userEvent.setup(), services, queryClient };

@@ -1,7 +1,7 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- jest.mock factories cannot use imports */
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager, onlineManager } from '@tanstack/react-query';
-import { act, cleanup, configure } from '@testing-library/react-native';
+import { act, cleanupAsync, configure } from '@testing-library/react-native';
 import { View } from 'react-native';
 import { setUpTests as setUpReanimated } from 'react-native-reanimated';
 import type { StateCreator } from 'zustand';
@@ -13,6 +13,8 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn() }));
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
+  digestStringAsync: async (_algorithm: string, text: string, options: { encoding: string }) =>
+    require('node:crypto').createHash('sha256').update(text).digest(options.encoding),
   randomUUID: () => require('node:crypto').randomUUID(),
 }));
 jest.mock('expo-font', () => ({
@@ -86,7 +88,7 @@ jest
   .mockImplementation((callback) => callback(0, 0, 390, 52));
 
 afterEach(async () => {
-  cleanup();
+  await cleanupAsync();
   mockStoreResetters.forEach((resetStore) => resetStore());
   onlineManager.setOnline(true);
   await AsyncStorage.clear();

@@ -1,8 +1,9 @@
 import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
 import { getCalendars } from 'expo-localization';
-import { useEffect, useMemo, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 
 import { api } from '../../services/api/client';
+import { isNetworkError } from '../../services/api/errors';
 import type { Schema } from '../../services/api/types';
 import { reportError } from '../../services/crashReports';
 import {
@@ -15,7 +16,7 @@ import { useIsSignedIn } from '../../store/session';
 export type Profile = Schema<'Profile'>;
 export type ProfileChanges = Schema<'PatchedProfileUpdateRequest'>;
 
-const SETTINGS_RESOURCE_KEY = 'notification-settings';
+export const PROFILE_RESOURCE_KEY = 'profile';
 
 export const profileQueryOptions = queryOptions({
   queryKey: ['profile'],
@@ -24,39 +25,54 @@ export const profileQueryOptions = queryOptions({
   meta: { persist: true, liveTopic: 'profile' },
 });
 
-/** The signed-in user. `data` is undefined for a guest. */
+/** The signed-in user, with their queued changes. `data` is undefined for a guest. */
 export function useProfile() {
-  return useQuery({ ...profileQueryOptions, enabled: useIsSignedIn() });
-}
-
-/** Returns `profile` with the settings that are still waiting in the outbox. */
-export function useProfileWithQueuedSettings(profile: Profile): Profile {
-  const entries = useOutboxEntries(SETTINGS_RESOURCE_KEY);
-  return useMemo(
-    () => Object.assign({}, profile, ...entries.map(({ body }) => body)),
-    [entries, profile],
+  const entries = useOutboxEntries(PROFILE_RESOURCE_KEY);
+  const applyQueuedChanges = useCallback(
+    (profile: Profile): Profile => Object.assign({}, profile, ...entries.map(({ body }) => body)),
+    [entries],
   );
+  return useQuery({ ...profileQueryOptions, enabled: useIsSignedIn(), select: applyQueuedChanges });
 }
 
-export function enqueueSettingsChange(changes: ProfileChanges): Promise<void> {
+export function enqueueProfileChanges(changes: ProfileChanges): Promise<void> {
   return enqueueRequest({
-    resourceKey: SETTINGS_RESOURCE_KEY,
-    mergeKey: SETTINGS_RESOURCE_KEY,
+    resourceKey: PROFILE_RESOURCE_KEY,
+    mergeKey: PROFILE_RESOURCE_KEY,
     method: 'patch',
     url: '/me',
     body: changes,
-    description: 'Notification settings',
+    description: 'Changes to your profile',
+    fixRoute: { name: 'EditProfile' },
   });
 }
 
-/** Caches the responses to queued settings, and sends the device's time zone. Mount it once. */
+/** Returns a function that saves at once, so that a form shows a refusal, or queues when offline. */
+export function useProfileSaver(): (changes: ProfileChanges) => Promise<void> {
+  const queryClient = useQueryClient();
+  const hasQueuedChanges = useOutboxEntries(PROFILE_RESOURCE_KEY).length > 0;
+
+  return async (changes) => {
+    // A direct request would overtake the queued one, which would then overwrite it.
+    if (hasQueuedChanges) return enqueueProfileChanges(changes);
+    try {
+      const profile = await api.patch('/me', { body: changes });
+      queryClient.setQueryData(profileQueryOptions.queryKey, profile);
+    } catch (error) {
+      if (!isNetworkError(error)) throw error;
+      await enqueueProfileChanges(changes);
+    }
+  };
+}
+
+/** Caches the responses to queued changes, and sends the device's time zone. Mount it once. */
 export function useProfileSync(): void {
   const queryClient = useQueryClient();
   const { data: profile } = useProfile();
   const checkedAccountId = useRef<string>(null);
 
   useOutboxResponseHandler((entry, data) => {
-    if (entry.resourceKey !== SETTINGS_RESOURCE_KEY) return;
+    if (entry.resourceKey !== PROFILE_RESOURCE_KEY) return;
     queryClient.setQueryData(profileQueryOptions.queryKey, data as Profile);
   });
 

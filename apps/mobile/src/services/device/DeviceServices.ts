@@ -7,6 +7,8 @@ import type { LinkOpener } from './linkOpener';
 import type { LocationService } from './location';
 import type { MapProps } from './map';
 import type { MediaPicker } from './mediaPicker';
+import type { SecureStorage } from './secureStorage';
+import type { SignInBrowser } from './signInBrowser';
 
 /** What the app needs from the device. Each entry point passes its own set to `<App>`. */
 export type DeviceServices = {
@@ -18,6 +20,8 @@ export type DeviceServices = {
   mediaPicker: MediaPicker;
   /** Null where no map can be shown: an Android build without a Google Maps key. */
   MapView: ComponentType<MapProps> | null;
+  secureStorage: SecureStorage;
+  signInBrowser: SignInBrowser;
 };
 
 export const DeviceServicesContext = createContext<DeviceServices | null>(null);

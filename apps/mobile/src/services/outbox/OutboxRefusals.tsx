@@ -53,7 +53,8 @@ function RefusalCard({ entry, isOnFixScreen }: { entry: OutboxEntry; isOnFixScre
     fixRoute && !isOnFixScreen
       ? {
           label: 'Fix',
-          onPress: () => navigation.dispatch(CommonActions.navigate(fixRoute.name, fixRoute.params)),
+          onPress: () =>
+            navigation.dispatch(CommonActions.navigate(fixRoute.name, fixRoute.params)),
         }
       : {
           label: 'Try again',

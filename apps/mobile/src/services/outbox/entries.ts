@@ -71,7 +71,10 @@ export function mergeEntries(entries: OutboxEntry[]): OutboxEntry[] {
 /** Adds `entry`. It replaces a refused attempt at the same request, such as an earlier publish. */
 export function appendEntry(entries: OutboxEntry[], entry: OutboxEntry): OutboxEntry[] {
   const isReplaced = (other: OutboxEntry) =>
-    other.refusal && !other.mergeKey && other.method === entry.method && other.url === entry.url &&
+    other.refusal &&
+    !other.mergeKey &&
+    other.method === entry.method &&
+    other.url === entry.url &&
     other.resourceKey === entry.resourceKey;
   return mergeEntries([...entries.filter((other) => !isReplaced(other)), entry]);
 }

@@ -1,11 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { InfiniteData } from '@tanstack/react-query';
+import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 import type {
   PersistedClient,
   PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
+
+const STORAGE_KEY = 'haulyard.query-cache';
 
 /** Keeps the stored value well under Android's 2 MB limit for one AsyncStorage entry. */
 export const MAX_RECENT_QUERY_COUNT = 30;
@@ -47,7 +49,7 @@ export function createPersistOptions(): Omit<PersistQueryClientOptions, 'queryCl
   return {
     persister: createAsyncStoragePersister({
       storage: AsyncStorage,
-      key: 'haulyard.query-cache',
+      key: STORAGE_KEY,
       serialize: serializeCache,
     }),
     maxAge: Infinity,
@@ -59,4 +61,11 @@ export function createPersistOptions(): Omit<PersistQueryClientOptions, 'queryCl
         Boolean(query.meta?.persist) && query.state.data !== undefined,
     },
   };
+}
+
+/** Drops all cached data, in memory and on the device. The queries on screen then load again. */
+export function clearCache(queryClient: QueryClient): Promise<void> {
+  queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
+  void queryClient.resetQueries();
+  return AsyncStorage.removeItem(STORAGE_KEY);
 }

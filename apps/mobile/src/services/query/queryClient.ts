@@ -14,6 +14,8 @@ export type QueryMeta = {
    * first page while the query is among the most recently fetched.
    */
   persist?: true | 'recent';
+  /** Refetches the query when the server publishes a change to this topic, and on reconnect. */
+  liveTopic?: string;
 };
 
 declare module '@tanstack/react-query' {

@@ -9,6 +9,8 @@ import { expoMediaPicker } from './mediaPicker';
 import { NativeMap } from './NativeMap';
 import { getBuildSettings } from '../../settings';
 import type { DeviceServices } from '../DeviceServices';
+import { expoSecureStorage } from './secureStorage';
+import { expoSignInBrowser } from './signInBrowser';
 
 // On Android, MapView crashes without a Google Maps key (react-native-maps#5611).
 const canShowMap = Platform.OS !== 'android' || getBuildSettings().hasAndroidMapsKey === true;
@@ -21,4 +23,6 @@ export const expoServices: DeviceServices = {
   location: expoLocation,
   mediaPicker: expoMediaPicker,
   MapView: canShowMap ? NativeMap : null,
+  secureStorage: expoSecureStorage,
+  signInBrowser: expoSignInBrowser,
 };

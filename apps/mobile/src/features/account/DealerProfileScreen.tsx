@@ -1,0 +1,123 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+
+import {
+  createDealerFormValues,
+  createDealerRequest,
+  type DealerFormValues,
+  dealerFormSchema,
+} from './dealerForm';
+import { ProfileBoundary } from './ProfileBoundary';
+import { type Profile, profileQueryOptions } from './queries';
+import { YardFields } from './YardFields';
+import { Banner } from '../../components/ui/Banner';
+import { Card } from '../../components/ui/Card';
+import { Chip, ChipGroup } from '../../components/ui/Chip';
+import { FieldFrame } from '../../components/ui/FieldFrame';
+import { PhoneField, TextField } from '../../components/ui/form/fields';
+import { FormField } from '../../components/ui/form/FormField';
+import { FormScreen } from '../../components/ui/form/FormScreen';
+import { useForm } from '../../components/ui/form/useForm';
+import { Section } from '../../components/ui/Section';
+import { useToast } from '../../components/ui/Toast';
+import { api } from '../../services/api/client';
+
+const TITLE = 'Dealer profile';
+
+const CATEGORY_OPTIONS = [
+  { value: 'trucks', label: 'Trucks' },
+  { value: 'trailers', label: 'Trailers' },
+  { value: 'light_commercial', label: 'Light Commercial' },
+  { value: 'parts', label: 'Parts' },
+] as const;
+
+export function DealerProfileScreen() {
+  return (
+    <ProfileBoundary title={TITLE}>{(profile) => <DealerForm profile={profile} />}</ProfileBoundary>
+  );
+}
+
+function DealerForm({ profile }: { profile: Profile }) {
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  const showToast = useToast();
+  const form = useForm({
+    initialValues: createDealerFormValues(profile),
+    validationSchema: dealerFormSchema,
+    async onSubmit(values) {
+      const dealer = await api.put('/me/dealer', { body: createDealerRequest(values) });
+      queryClient.setQueryData(
+        profileQueryOptions.queryKey,
+        (cachedProfile) => cachedProfile && { ...cachedProfile, role: 'dealer' as const, dealer },
+      );
+      showToast({ message: 'Dealer profile saved' });
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <FormScreen
+      form={form}
+      title={TITLE}
+      submitLabel={profile.dealer ? 'Save' : 'Create dealer profile'}
+    >
+      {!profile.dealer && (
+        <Banner
+          tone="accent"
+          icon="business-outline"
+          message="Dealers get a public page, spreadsheet import and buyers’ want-to-buy requests. Your listings will show your business name."
+        />
+      )}
+      <Section variant="label" title="Business">
+        <Card>
+          <TextField
+            name="business_name"
+            label="Business name"
+            autoComplete="organization"
+            autoCapitalize="words"
+            maxLength={100}
+          />
+          <PhoneField name="phone" label="Sales phone" />
+          <CategoriesField />
+        </Card>
+      </Section>
+      <Section variant="label" title="Yard">
+        <Card>
+          <YardFields />
+        </Card>
+      </Section>
+    </FormScreen>
+  );
+}
+
+function CategoriesField() {
+  return (
+    <FormField<DealerFormValues['categories']> name="categories">
+      {({ value: categories, error, setValue }) => (
+        <FieldFrame
+          label="What you sell"
+          hint="You’ll see buyer requests in these categories."
+          error={error}
+        >
+          <ChipGroup>
+            {CATEGORY_OPTIONS.map(({ value, label }) => (
+              <Chip
+                key={value}
+                role="checkbox"
+                label={label}
+                selected={categories.includes(value)}
+                onPress={() =>
+                  setValue(
+                    categories.includes(value)
+                      ? categories.filter((category) => category !== value)
+                      : [...categories, value],
+                  )
+                }
+              />
+            ))}
+          </ChipGroup>
+        </FieldFrame>
+      )}
+    </FormField>
+  );
+}

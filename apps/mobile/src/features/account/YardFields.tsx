@@ -1,0 +1,130 @@
+import { useMutation } from '@tanstack/react-query';
+import { useFormikContext } from 'formik';
+
+import type { DealerFormValues } from './dealerForm';
+import { LocalityPicker } from '../../components/location/LocalityPicker';
+import { fetchNearestLocality, type Locality } from '../../components/location/localityQueries';
+import { Banner } from '../../components/ui/Banner';
+import { Button } from '../../components/ui/Button';
+import { Chip, ChipGroup } from '../../components/ui/Chip';
+import { FieldFrame } from '../../components/ui/FieldFrame';
+import { TextField } from '../../components/ui/form/fields';
+import { FormField } from '../../components/ui/form/FormField';
+import { describeError } from '../../services/api/errors';
+import { useDeviceServices } from '../../services/device/DeviceServices';
+import type { Coordinates } from '../../services/device/location';
+
+const COUNTRY_OPTIONS = [
+  { value: 'AU', label: 'Australia' },
+  { value: 'NZ', label: 'New Zealand' },
+  { value: 'other', label: 'Other' },
+] as const;
+
+const EMPTY_YARD = { locality: '', region: '', postcode: '', position: null };
+
+const POSITION_FAILURE_MESSAGES = {
+  denied: 'Location is off for Haulyard. Allow it in Settings to pin your yard exactly.',
+  unavailable: 'We couldn’t get your position. Try again outdoors.',
+};
+
+function getLocalityFields({ name, region, postcode, country, lat, lng }: Locality) {
+  return { locality: name, region, postcode, country, position: { lat, lng } };
+}
+
+/** The yard's address and position, from the locality table or from where the dealer stands. */
+export function YardFields() {
+  const { location } = useDeviceServices();
+  const { values, setValues } = useFormikContext<DealerFormValues>();
+  const isOverseas = values.country === 'other';
+  const updateValues = (changes: Partial<DealerFormValues>) =>
+    void setValues((current) => ({ ...current, ...changes }));
+
+  const positioning = useMutation({
+    /** Resolves to the reason for a failure, or to null. */
+    async mutationFn() {
+      const result = await location.requestPosition();
+      if (result.status !== 'granted') return POSITION_FAILURE_MESSAGES[result.status];
+      const locality = await fetchNearestLocality(result.coordinates);
+      const place = locality ? getLocalityFields(locality) : ({ country: 'other' } as const);
+      updateValues({ ...place, position: result.coordinates });
+      return null;
+    },
+  });
+  const positioningFailure = positioning.error
+    ? describeError(positioning.error)
+    : positioning.data;
+
+  return (
+    <>
+      <FieldFrame label="Country">
+        <ChipGroup>
+          {COUNTRY_OPTIONS.map(({ value, label }) => (
+            <Chip
+              key={value}
+              role="radio"
+              label={label}
+              selected={value === values.country}
+              onPress={() =>
+                value !== values.country && updateValues({ ...EMPTY_YARD, country: value })
+              }
+            />
+          ))}
+        </ChipGroup>
+      </FieldFrame>
+      <TextField
+        optional
+        name="street_address"
+        label="Street address"
+        autoComplete="street-address"
+        autoCapitalize="words"
+        maxLength={120}
+      />
+      {isOverseas ? (
+        <>
+          <TextField name="locality" label="Town or city" autoCapitalize="words" maxLength={80} />
+          <TextField
+            name="region"
+            label="Region and country"
+            autoCapitalize="words"
+            maxLength={60}
+          />
+        </>
+      ) : (
+        <FormField<string> name="locality">
+          {({ value, error }) => (
+            <LocalityPicker
+              label="Suburb or town"
+              valueText={value && `${value}, ${values.region} ${values.postcode}`}
+              error={error}
+              onSelect={(locality) => updateValues(getLocalityFields(locality))}
+            />
+          )}
+        </FormField>
+      )}
+      <FormField<Coordinates | null> name="position">
+        {({ value, error }) => (
+          <FieldFrame
+            label="Map position"
+            // In Australia and New Zealand the locality sets the position, and shows the error.
+            error={isOverseas ? error : undefined}
+            hint={
+              value
+                ? `Directions lead to ${value.lat.toFixed(4)}, ${value.lng.toFixed(4)}.`
+                : 'Tap this at your yard, and directions lead to your gate.'
+            }
+          >
+            <Button
+              compact
+              variant="secondary"
+              icon="navigate-outline"
+              label="Use current location"
+              busy={positioning.isPending}
+              onPress={() => positioning.mutate()}
+            />
+          </FieldFrame>
+        )}
+      </FormField>
+      {positioningFailure && <Banner tone="warning" message={positioningFailure} />}
+    </>
+  );
+}
