@@ -26,3 +26,7 @@ export function useSearchOrigin(): SearchOrigin | null {
 export function setSearchOrigin(origin: SearchOrigin | null): void {
   useSearchOriginStore.setState({ origin });
 }
+
+export function getSearchOrigin(): SearchOrigin | null {
+  return useSearchOriginStore.getState().origin;
+}

@@ -1,16 +1,60 @@
+import { useQueryClient } from '@tanstack/react-query';
+
+import { CategoryTiles } from './CategoryTiles';
+import { NearYouSection } from './NearYouSection';
+import { SectionFallback } from './SectionFallback';
+import { ListingRow, ListingRowSkeleton } from '../../components/listing/ListingRow';
 import { HeroCard } from '../../components/ui/Card';
+import { QueryBanner } from '../../components/ui/QueryView';
 import { Screen } from '../../components/ui/Screen';
+import { Section } from '../../components/ui/Section';
+import { Stack } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { Wordmark } from '../../components/ui/Wordmark';
+import { formatNumber } from '../../formatting/numbers';
+import type { DrawerScreenProps } from '../../navigation/routes';
+import { useCatalog } from '../../services/catalog';
+import { useBrowsePage } from '../browse/queries';
+import { useListingPreview } from '../search/queries';
+import { SearchButton } from '../search/SearchButton';
 
-export function HomeScreen() {
+const RECENT_LISTING_COUNT = 8;
+
+export function HomeScreen({ navigation }: DrawerScreenProps<'Home'>) {
+  const queryClient = useQueryClient();
+  const totalCount = useBrowsePage({}).data?.count;
+  const recentQuery = useListingPreview({ sort: 'newest' });
+  const recentListings = recentQuery.data?.results.slice(0, RECENT_LISTING_COUNT) ?? [];
+  // Loaded here so that filters and the editor have it when they are first opened offline.
+  useCatalog();
+
   return (
-    <Screen titleContent={<Wordmark />}>
-      <HeroCard>
-        <Text variant="title" role="heading">
-          Find your next truck
-        </Text>
-      </HeroCard>
+    <Screen titleContent={<Wordmark />} onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
+      <QueryBanner query={recentQuery} subject="listings" />
+      <Stack>
+        <HeroCard>
+          <Stack gap="none">
+            <Text variant="title" role="heading">
+              Find your next{' '}
+              <Text variant="title" color="accentText">
+                truck
+              </Text>
+            </Text>
+            <Text variant="caption" color="secondary">
+              {totalCount ? `${formatNumber(totalCount)} trucks` : 'Trucks'}, trailers, utes and parts for sale
+            </Text>
+          </Stack>
+          <SearchButton placeholder="Try “Kenworth T909 under 400k”" />
+        </HeroCard>
+        <CategoryTiles />
+      </Stack>
+      <NearYouSection />
+      <Section title="Recently added" action={{ label: 'See all', onPress: () => navigation.navigate('Results') }}>
+        {recentListings.length === 0 && <SectionFallback query={recentQuery} skeleton={<ListingRowSkeleton count={3} />} />}
+        {recentListings.map((listing) => (
+          <ListingRow key={listing.id} listing={listing} />
+        ))}
+      </Section>
     </Screen>
   );
 }
