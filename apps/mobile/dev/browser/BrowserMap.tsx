@@ -40,7 +40,13 @@ export function BrowserMap(props: MapProps) {
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}
       style={[styles.map, props.style]}
     >
-      {size && <Viewport key={[lat, lng, latDelta, lngDelta].join()} size={size} {...props} />}
+      {size && (
+        <Viewport
+          key={[lat, lng, latDelta, lngDelta, props.regionRevision].join()}
+          size={size}
+          {...props}
+        />
+      )}
     </View>
   );
 }

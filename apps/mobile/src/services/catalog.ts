@@ -37,7 +37,11 @@ export function listMakeOptions(catalog: Catalog | undefined, category?: Categor
 }
 
 /** One make's models as picker options, of one category or of all. */
-export function listModelOptions(catalog: Catalog | undefined, makeName: string, category?: Category) {
+export function listModelOptions(
+  catalog: Catalog | undefined,
+  makeName: string,
+  category?: Category,
+) {
   return (catalog?.makes.find((make) => make.name === makeName)?.models ?? [])
     .filter((model) => !category || model.categories.includes(category))
     .map(({ name }) => ({ value: name, label: name }));

@@ -3,37 +3,7 @@ import { formatListingPrice } from '../../formatting/prices';
 import { joinDetails } from '../../formatting/text';
 import type { Schema } from '../../services/api/types';
 
-export type ListingCardData = Pick<
-  Schema<'OwnListing'>,
-  | 'id'
-  | 'title'
-  | 'status'
-  | 'category'
-  | 'subcategory'
-  | 'make'
-  | 'model'
-  | 'year'
-  | 'condition'
-  | 'odometer_km'
-  | 'hours'
-  | 'axle_configuration'
-  | 'transmission'
-  | 'part_number'
-  | 'price'
-  | 'previous_price'
-  | 'poa'
-  | 'currency'
-  | 'includes_gst'
-  | 'deposit_paid'
-  | 'locality'
-  | 'region'
-  | 'seller_type'
-  | 'is_verified'
-  | 'photo_url'
-  | 'placeholder'
-  | 'photo_count'
-  | 'video_count'
-> & { distance_km?: number | null };
+export type ListingCardData = Schema<'ListingCard'> & { distance_km?: number | null };
 
 export const CONDITION_LABELS: Record<ListingCardData['condition'], string> = {
   new: 'New',

@@ -9,7 +9,10 @@ import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 import { colors, sizes, spacing } from '../../theme/theme';
 
-type ListRowProps = Pick<TouchableProps, 'onPress' | 'role' | 'aria-checked' | 'disabled'> & {
+type ListRowProps = Pick<
+  TouchableProps,
+  'onPress' | 'role' | 'aria-checked' | 'aria-expanded' | 'disabled'
+> & {
   title: string;
   subtitle?: string;
   /** Secondary text at the right: a count or the current setting. */

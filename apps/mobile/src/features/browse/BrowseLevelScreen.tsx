@@ -26,12 +26,20 @@ import { type SearchParams, updateParams } from '../search/searchParams';
 /** A make with this few listings opens its results, since choosing a model would only add a tap. */
 const MAX_COUNT_WITHOUT_MODEL_LEVEL = 5;
 const MAX_UNFILTERED_ROW_COUNT = 8;
-const FILTER_LABELS = { category: 'Filter', subcategory: 'Filter types', make: 'Filter makes', model: 'Filter models' };
+const FILTER_LABELS = {
+  category: 'Filter',
+  subcategory: 'Filter types',
+  make: 'Filter makes',
+  model: 'Filter models',
+};
 
 type BrowsePage = Schema<'BrowsePage'>;
 type BrowseChild = BrowsePage['children'][number];
 
-function createResultsParams({ category, subcategory, make }: BrowsePath, model?: string): SearchParams {
+function createResultsParams(
+  { category, subcategory, make }: BrowsePath,
+  model?: string,
+): SearchParams {
   return updateParams(
     {},
     {
@@ -45,12 +53,17 @@ function createResultsParams({ category, subcategory, make }: BrowsePath, model?
 }
 
 /** One level of the drill-down below a category: its types, makes or models, with counts. */
-export function BrowseLevelScreen({ navigation, route: { params: path } }: StackScreenProps<'BrowseLevel'>) {
+export function BrowseLevelScreen({
+  navigation,
+  route: { params: path },
+}: StackScreenProps<'BrowseLevel'>) {
   const query = useBrowsePage(path);
   const categoryLabel = CATEGORIES.find(({ slug }) => slug === path.category)?.label;
   const subcategoryLabel = findSubcategory(useCatalog().data, path.subcategory)?.plural_label;
   const labels = [categoryLabel, subcategoryLabel, path.make].filter(Boolean);
-  const drawing = <BodyTypeDrawing category={path.category} subcategory={path.subcategory} width={180} />;
+  const drawing = (
+    <BodyTypeDrawing category={path.category} subcategory={path.subcategory} width={180} />
+  );
 
   const openChild = (level: BrowsePage['level'], { value, count }: BrowseChild) => {
     if (level === 'model') return navigation.navigate('Results', createResultsParams(path, value));
@@ -65,7 +78,13 @@ export function BrowseLevelScreen({ navigation, route: { params: path } }: Stack
     <Screen
       title={labels.at(-1)}
       subtitle={joinDetails(labels.slice(0, -1))}
-      actions={<IconButton icon="search-outline" label="Search" onPress={() => navigation.navigate('Search')} />}
+      actions={
+        <IconButton
+          icon="search-outline"
+          label="Search"
+          onPress={() => navigation.navigate('Search')}
+        />
+      }
       onRefresh={query.refetch}
     >
       <QueryView query={query} skeleton={<BrowseSkeleton />} subject="counts">
@@ -92,10 +111,18 @@ export function BrowseLevelScreen({ navigation, route: { params: path } }: Stack
               </HeroCard>
               <Button
                 variant="secondary"
-                label={page.count === 1 ? 'See the listing' : `See all ${formatCount(page.count, 'listing')}`}
+                label={
+                  page.count === 1
+                    ? 'See the listing'
+                    : `See all ${formatCount(page.count, 'listing')}`
+                }
                 onPress={() => navigation.navigate('Results', createResultsParams(path))}
               />
-              <ChildList page={page} category={path.category} onPress={(child) => openChild(page.level, child)} />
+              <ChildList
+                page={page}
+                category={path.category}
+                onPress={(child) => openChild(page.level, child)}
+              />
             </Stack>
           )
         }
@@ -113,14 +140,27 @@ function ChildList({ page, category, onPress }: ChildListProps) {
   return (
     <>
       {page.children.length > MAX_UNFILTERED_ROW_COUNT && (
-        <SearchInput label={FILTER_LABELS[page.level]} value={filterText} onChangeText={setFilterText} />
+        <SearchInput
+          label={FILTER_LABELS[page.level]}
+          value={filterText}
+          onChangeText={setFilterText}
+        />
       )}
       <RowGroup>
-        {children.length === 0 && <ListRow icon="search-outline" title={`Nothing for sale matches “${filterText.trim()}”`} />}
+        {children.length === 0 && (
+          <ListRow
+            icon="search-outline"
+            title={`Nothing for sale matches “${filterText.trim()}”`}
+          />
+        )}
         {children.map((child) => (
           <ListRow
             key={child.value}
-            leading={page.level === 'subcategory' && <BodyTypeDrawing category={category} subcategory={child.value} width={76} />}
+            leading={
+              page.level === 'subcategory' && (
+                <BodyTypeDrawing category={category} subcategory={child.value} width={76} />
+              )
+            }
             title={child.label}
             value={formatNumber(child.count)}
             onPress={() => onPress(child)}

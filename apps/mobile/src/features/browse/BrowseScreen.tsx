@@ -23,7 +23,13 @@ export function BrowseScreen({ navigation }: DrawerScreenProps<'Browse'>) {
     <Screen
       title="Browse"
       subtitle="By category, type, make and model"
-      actions={<IconButton icon="search-outline" label="Search" onPress={() => navigation.navigate('Search')} />}
+      actions={
+        <IconButton
+          icon="search-outline"
+          label="Search"
+          onPress={() => navigation.navigate('Search')}
+        />
+      }
       onRefresh={query.refetch}
     >
       <QueryBanner query={{ ...query, data: CATEGORIES }} subject="counts" />
@@ -39,7 +45,11 @@ export function BrowseScreen({ navigation }: DrawerScreenProps<'Browse'>) {
           </Card>
         ))}
       </Stack>
-      <Button variant="secondary" label="See all vehicles and trailers" onPress={() => navigation.navigate('Results')} />
+      <Button
+        variant="secondary"
+        label="See all vehicles and trailers"
+        onPress={() => navigation.navigate('Results')}
+      />
     </Screen>
   );
 }

@@ -8,7 +8,8 @@ import type { Category } from '../../services/catalog';
 export function CategoryCount({ category }: { category: Category }) {
   const { data, isFetching } = useBrowsePage({});
   const count = data?.children.find((child) => child.value === category)?.count;
-  if (count === undefined && isFetching) return <Skeleton width={72} height={12} style={{ marginVertical: 3 }} />;
+  if (count === undefined && isFetching)
+    return <Skeleton width={72} height={12} style={{ marginVertical: 3 }} />;
   return (
     <Text variant="caption" color="secondary">
       {count === undefined ? 'Browse' : `${formatNumber(count)} for sale`}

@@ -12,5 +12,8 @@ export const CATEGORIES: { slug: Category; label: string; description: string }[
 
 export function useOpenCategory(): (category: Category) => void {
   const navigation = useNavigation();
-  return (category) => (category === 'parts' ? navigation.navigate('PartsSearch') : navigation.navigate('BrowseLevel', { category }));
+  return (category) =>
+    category === 'parts'
+      ? navigation.navigate('PartsSearch')
+      : navigation.navigate('BrowseLevel', { category });
 }

@@ -27,6 +27,13 @@ export function CategoryTiles() {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  tile: { flexGrow: 1, flexBasis: '40%', gap: spacing.xs, paddingTop: spacing.sm, paddingBottom: spacing.md, paddingHorizontal: 14 },
+  tile: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    gap: spacing.xs,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+    paddingHorizontal: 14,
+  },
   drawing: { maxWidth: 136, alignSelf: 'center' },
 });

@@ -29,7 +29,10 @@ export function HomeScreen({ navigation }: DrawerScreenProps<'Home'>) {
   useCatalog();
 
   return (
-    <Screen titleContent={<Wordmark />} onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
+    <Screen
+      titleContent={<Wordmark />}
+      onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
+    >
       <QueryBanner query={recentQuery} subject="listings" />
       <Stack>
         <HeroCard>
@@ -41,7 +44,8 @@ export function HomeScreen({ navigation }: DrawerScreenProps<'Home'>) {
               </Text>
             </Text>
             <Text variant="caption" color="secondary">
-              {totalCount ? `${formatNumber(totalCount)} trucks` : 'Trucks'}, trailers, utes and parts for sale
+              {totalCount ? `${formatNumber(totalCount)} trucks` : 'Trucks'}, trailers, utes and
+              parts for sale
             </Text>
           </Stack>
           <SearchButton placeholder="Try “Kenworth T909 under 400k”" />
@@ -49,8 +53,13 @@ export function HomeScreen({ navigation }: DrawerScreenProps<'Home'>) {
         <CategoryTiles />
       </Stack>
       <NearYouSection />
-      <Section title="Recently added" action={{ label: 'See all', onPress: () => navigation.navigate('Results') }}>
-        {recentListings.length === 0 && <SectionFallback query={recentQuery} skeleton={<ListingRowSkeleton count={3} />} />}
+      <Section
+        title="Recently added"
+        action={{ label: 'See all', onPress: () => navigation.navigate('Results') }}
+      >
+        {recentListings.length === 0 && (
+          <SectionFallback query={recentQuery} skeleton={<ListingRowSkeleton count={3} />} />
+        )}
         {recentListings.map((listing) => (
           <ListingRow key={listing.id} listing={listing} />
         ))}

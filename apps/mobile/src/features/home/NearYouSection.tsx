@@ -28,12 +28,25 @@ export function NearYouSection() {
       {origin ? (
         <Section
           title="Near you"
-          trailing={<TextButton inline icon="location-outline" label={origin.label} aria-label={`Change location, ${origin.label}`} onPress={openSheet} />}
+          trailing={
+            <TextButton
+              inline
+              icon="location-outline"
+              label={origin.label}
+              aria-label={`Change location, ${origin.label}`}
+              onPress={openSheet}
+            />
+          }
         >
           <NearestListings origin={origin} />
         </Section>
       ) : (
-        <Card aria-label="Near you" aria-busy={isLocating} onPress={locateDevice} style={styles.prompt}>
+        <Card
+          aria-label="Near you"
+          aria-busy={isLocating}
+          onPress={locateDevice}
+          style={styles.prompt}
+        >
           <IconTile icon="navigate-outline" size={44} />
           <Stack fill gap="none">
             <Text variant="subheading">Near you</Text>
@@ -41,7 +54,11 @@ export function NearYouSection() {
               See what’s for sale close by
             </Text>
           </Stack>
-          {isLocating ? <ActivityIndicator aria-hidden color={colors.accent} /> : <Icon name="chevron-forward" size={18} color="secondary" />}
+          {isLocating ? (
+            <ActivityIndicator aria-hidden color={colors.accent} />
+          ) : (
+            <Icon name="chevron-forward" size={18} color="secondary" />
+          )}
         </Card>
       )}
       {sheet}
@@ -53,11 +70,17 @@ function NearestListings({ origin: { lat, lng } }: { origin: SearchOrigin }) {
   const navigation = useNavigation();
   const query = useListingPreview({ lat, lng, sort: 'distance' });
 
-  if (!query.data?.count) return <SectionFallback query={query} skeleton={<ListingCarouselSkeleton />} />;
+  if (!query.data?.count)
+    return <SectionFallback query={query} skeleton={<ListingCarouselSkeleton />} />;
   return (
     <>
       <ListingCarousel listings={query.data.results.slice(0, CAROUSEL_LISTING_COUNT)} />
-      <Button compact variant="secondary" label="See everything nearby" onPress={() => navigation.navigate('Results', { sort: 'distance' })} />
+      <Button
+        compact
+        variant="secondary"
+        label="See everything nearby"
+        onPress={() => navigation.navigate('Results', { sort: 'distance' })}
+      />
     </>
   );
 }

@@ -7,9 +7,21 @@ import { isNetworkError } from '../../services/api/errors';
 /** A Home section without listings. It stays small, because the rest of Home still works. */
 export function SectionFallback({ query, skeleton }: { query: QueryState; skeleton: ReactNode }) {
   const retry = { label: 'Try again', onPress: () => void query.refetch() };
-  if (query.data) return <Banner tone="neutral" message="Nothing is listed yet. Check back soon." />;
+  if (query.data)
+    return <Banner tone="neutral" message="Nothing is listed yet. Check back soon." />;
   if (query.isPaused || isNetworkError(query.error)) {
-    return <Banner tone="warning" icon="cloud-offline-outline" message="You’re offline. Listings will load when you reconnect." action={retry} />;
+    return (
+      <Banner
+        tone="warning"
+        icon="cloud-offline-outline"
+        message="You’re offline. Listings will load when you reconnect."
+        action={retry}
+      />
+    );
   }
-  return query.error ? <Banner tone="error" message="We couldn’t load these listings." action={retry} /> : skeleton;
+  return query.error ? (
+    <Banner tone="error" message="We couldn’t load these listings." action={retry} />
+  ) : (
+    skeleton
+  );
 }

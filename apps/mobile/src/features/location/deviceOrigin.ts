@@ -4,7 +4,12 @@ import { fetchNearestLocality } from '../../components/location/localityQueries'
 import { reportError } from '../../services/crashReports';
 import { useDeviceServices } from '../../services/device/DeviceServices';
 import type { Coordinates, LocationService } from '../../services/device/location';
-import { getSearchOrigin, type SearchOrigin, setSearchOrigin, useSearchOrigin } from '../../store/searchOrigin';
+import {
+  getSearchOrigin,
+  type SearchOrigin,
+  setSearchOrigin,
+  useSearchOrigin,
+} from '../../store/searchOrigin';
 
 const UNNAMED_PLACE_LABEL = 'your location';
 

@@ -58,8 +58,17 @@ export function useOriginPrompt(onOriginSet?: () => void) {
       onClose={closeSheet}
     >
       {failure && <Banner message={FAILURE_MESSAGES[failure]} />}
-      <Button compact variant="secondary" icon="navigate-outline" label="Use my current location" busy={isLocating} onPress={locateDevice} />
-      {hasOrigin && <TextButton icon="close" label="Forget my location" onPress={() => applyOrigin(null)} />}
+      <Button
+        compact
+        variant="secondary"
+        icon="navigate-outline"
+        label="Use my current location"
+        busy={isLocating}
+        onPress={locateDevice}
+      />
+      {hasOrigin && (
+        <TextButton icon="close" label="Forget my location" onPress={() => applyOrigin(null)} />
+      )}
     </LocalitySheet>
   );
 

@@ -17,7 +17,9 @@ export function PartsFilterBar({ params, onChange }: FilterProps) {
   const makeOptions = (catalog?.makes ?? [])
     .filter((make) => make.categories.some((category) => category !== 'parts'))
     .map(({ name }) => ({ value: name, label: name }));
-  const typeOptions = (findCategory(catalog, 'parts')?.subcategories ?? []).map(({ slug, label }) => ({ value: slug, label }));
+  const typeOptions = (findCategory(catalog, 'parts')?.subcategories ?? []).map(
+    ({ slug, label }) => ({ value: slug, label }),
+  );
 
   return (
     <>
@@ -34,8 +36,20 @@ export function PartsFilterBar({ params, onChange }: FilterProps) {
         onChangeText={(partNumber) => onChange(updateParams(params, { part_number: partNumber }))}
       />
       <ChipScroller>
-        <SheetFilterChip name="fits_make" title="Fits make" options={makeOptions} params={params} onChange={onChange} />
-        <SheetFilterChip name="subcategory" title="Type" options={typeOptions} params={params} onChange={onChange} />
+        <SheetFilterChip
+          name="fits_make"
+          title="Fits make"
+          options={makeOptions}
+          params={params}
+          onChange={onChange}
+        />
+        <SheetFilterChip
+          name="subcategory"
+          title="Type"
+          options={typeOptions}
+          params={params}
+          onChange={onChange}
+        />
         {Object.entries(CONDITION_LABELS).map(([condition, label]) => (
           <Chip
             key={condition}
@@ -50,13 +64,19 @@ export function PartsFilterBar({ params, onChange }: FilterProps) {
   );
 }
 
-type SheetFilterChipProps = FilterProps & { name: 'fits_make' | 'subcategory'; title: string; options: Option[] };
+type SheetFilterChipProps = FilterProps & {
+  name: 'fits_make' | 'subcategory';
+  title: string;
+  options: Option[];
+};
 
 /** A chip that names its selection and opens a multiple choice. */
 function SheetFilterChip({ name, title, options, params, onChange }: SheetFilterChipProps) {
   const [isOpen, setIsOpen] = useState(false);
   const selectedValues = params[name] ?? [];
-  const selectedLabels = options.filter(({ value }) => selectedValues.includes(value)).map(({ label }) => label);
+  const selectedLabels = options
+    .filter(({ value }) => selectedValues.includes(value))
+    .map(({ label }) => label);
 
   return (
     <>

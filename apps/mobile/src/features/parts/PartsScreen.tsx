@@ -13,7 +13,14 @@ import { useSearchOrigin } from '../../store/searchOrigin';
 import { NoResults } from '../search/NoResults';
 import { getCurrentPage, useSearchResults } from '../search/queries';
 import { ResultsList } from '../search/ResultsList';
-import { adoptFilters, createSearchRequest, type SearchFilters, type SearchPage, type SearchParams, updateParams } from '../search/searchParams';
+import {
+  adoptFilters,
+  createSearchRequest,
+  type SearchFilters,
+  type SearchPage,
+  type SearchParams,
+  updateParams,
+} from '../search/searchParams';
 import { SortButton } from '../search/SortButton';
 
 const DEBOUNCE_MS = 300;
@@ -21,7 +28,10 @@ const DEBOUNCE_MS = 300;
 /** Ignores text that is only spaces or separators, which a part number often starts with. */
 function omitEmptyText(params: SearchParams): SearchParams {
   const { q = '', part_number = '' } = params;
-  return updateParams(params, { q: q.trim(), part_number: createMatchKey(part_number) && part_number.trim() });
+  return updateParams(params, {
+    q: q.trim(),
+    part_number: createMatchKey(part_number) && part_number.trim(),
+  });
 }
 
 /** Serves the drawer's Parts item and the pushed PartsSearch route. */
@@ -34,16 +44,27 @@ export function PartsScreen({ route }: { route: { params?: { q?: string } } }) {
   const query = useSearchResults('/parts', request);
 
   // Only Results has a chip for every filter that the server may have read from the text.
-  const relax = (filters: SearchFilters) => navigation.navigate('Results', adoptFilters(params, { ...filters, category: ['parts'] }));
+  const relax = (filters: SearchFilters) =>
+    navigation.navigate('Results', adoptFilters(params, { ...filters, category: ['parts'] }));
 
   return (
-    <Screen scroll={false} title="Parts" toolbar={<PartsFilterBar params={params} onChange={setParams} />}>
+    <Screen
+      scroll={false}
+      title="Parts"
+      toolbar={<PartsFilterBar params={params} onChange={setParams} />}
+    >
       <ResultsList
         endpoint="/parts"
         request={request}
         query={query}
         renderItem={(part) => <PartRow part={part} />}
-        sortButton={<SortButton sort={params.sort} hasPosition={origin !== null} onChange={(sort) => setParams({ ...params, sort })} />}
+        sortButton={
+          <SortButton
+            sort={params.sort}
+            hasPosition={origin !== null}
+            onChange={(sort) => setParams({ ...params, sort })}
+          />
+        }
         skeleton={<ListingRowSkeleton />}
         empty={
           <NoResults

@@ -29,7 +29,12 @@ export function FilterChips({ params, onChange }: FilterChipsProps) {
           <Chip removable key={label} label={label} onPress={() => onChange(remainingParams)} />
         ))}
         {!position && (
-          <Chip icon="navigate-outline" label="Near you" disabled={originPrompt.isLocating} onPress={originPrompt.locateDevice} />
+          <Chip
+            icon="navigate-outline"
+            label="Near you"
+            disabled={originPrompt.isLocating}
+            onPress={originPrompt.locateDevice}
+          />
         )}
       </ChipScroller>
       {originPrompt.sheet}

@@ -19,9 +19,19 @@ export function NoResults({ params, relaxations, onRelax, onClear }: NoResultsPr
   const hasRelaxations = relaxations.length > 0;
   return (
     <StatusMessage
-      art={<BodyTypeDrawing category={params.category?.[0] ?? 'trucks'} subcategory={params.subcategory?.[0]} width={180} />}
+      art={
+        <BodyTypeDrawing
+          category={params.category?.[0] ?? 'trucks'}
+          subcategory={params.subcategory?.[0]}
+          width={180}
+        />
+      }
       title="Nothing matches right now"
-      message={hasRelaxations ? 'Widen your search a little and there’s stock to see.' : 'Check the spelling, or try fewer words and filters.'}
+      message={
+        hasRelaxations
+          ? 'Widen your search a little and there’s stock to see.'
+          : 'Check the spelling, or try fewer words and filters.'
+      }
       action={hasRelaxations ? undefined : { label: 'Clear search', onPress: onClear }}
     >
       {hasRelaxations && (

@@ -3,7 +3,12 @@ import { useQueryClient } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { findLastResults, getCurrentPage, type SearchEndpoint, type SearchResultsQuery } from './queries';
+import {
+  findLastResults,
+  getCurrentPage,
+  type SearchEndpoint,
+  type SearchResultsQuery,
+} from './queries';
 import { formatResultCount } from './resultCount';
 import type { SearchPage, SearchRequest } from './searchParams';
 import { Banner } from '../../components/ui/Banner';
@@ -29,7 +34,13 @@ type ResultsListProps = {
 };
 
 /** A search's count and listings. When it cannot run offline, the last results take its place. */
-export function ResultsList({ endpoint, request, query, sortButton, ...listProps }: ResultsListProps) {
+export function ResultsList({
+  endpoint,
+  request,
+  query,
+  sortButton,
+  ...listProps
+}: ResultsListProps) {
   const queryClient = useQueryClient();
   const listRef = useRef<FlashListRef<SearchResult>>(null);
   const currentPage = getCurrentPage(query);
@@ -63,7 +74,9 @@ export function ResultsList({ endpoint, request, query, sortButton, ...listProps
       query={query}
       header={
         <>
-          {correctedQuery && <Banner icon="search-outline" message={`Showing results for “${correctedQuery}”`} />}
+          {correctedQuery && (
+            <Banner icon="search-outline" message={`Showing results for “${correctedQuery}”`} />
+          )}
           {isAwaitingFirstResults && <Skeleton width={96} height={22} />}
           {shownPage && shownPage.count > 0 && (
             <Row justify="space-between">

@@ -2,13 +2,22 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FilterChips } from './FilterChips';
-import { type FloatingAction, FLOATING_ACTIONS_CLEARANCE, FloatingActions } from './FloatingActions';
+import {
+  type FloatingAction,
+  FLOATING_ACTIONS_CLEARANCE,
+  FloatingActions,
+} from './FloatingActions';
 import { ResultsMap } from './map/ResultsMap';
 import { NoResults } from './NoResults';
 import { getCurrentPage, useSearchResults } from './queries';
 import { ResultsList } from './ResultsList';
 import { SearchButton } from './SearchButton';
-import { adoptFilters, createSearchRequest, resolveParams, type SearchParams } from './searchParams';
+import {
+  adoptFilters,
+  createSearchRequest,
+  resolveParams,
+  type SearchParams,
+} from './searchParams';
 import { SortButton } from './SortButton';
 import { ListingCard, ListingCardSkeleton } from '../../components/listing/ListingCard';
 import { Screen } from '../../components/ui/Screen';
@@ -40,7 +49,13 @@ export function ResultsScreen({ navigation, route }: StackScreenProps<'Results'>
   return (
     <Screen
       scroll={false}
-      titleContent={<SearchButton compact text={routeParams.q ?? params.keywords} placeholder="Make, model, type or town" />}
+      titleContent={
+        <SearchButton
+          compact
+          text={routeParams.q ?? params.keywords}
+          placeholder="Make, model, type or town"
+        />
+      }
       toolbar={<FilterChips params={params} onChange={setParams} />}
     >
       {/* The list stays mounted under the map, which keeps its scroll position. */}
@@ -69,7 +84,9 @@ export function ResultsScreen({ navigation, route }: StackScreenProps<'Results'>
           bottomClearance={FLOATING_ACTIONS_CLEARANCE}
         />
       </View>
-      {isMapShown && MapView && <ResultsMap MapView={MapView} params={params} onChange={setParams} />}
+      {isMapShown && MapView && (
+        <ResultsMap MapView={MapView} params={params} onChange={setParams} />
+      )}
       {canToggleView && <FloatingActions actions={[viewToggle]} />}
     </Screen>
   );

@@ -2,7 +2,12 @@ import { useState } from 'react';
 import { useDebounce } from 'use-debounce';
 
 import { MIN_SUGGESTION_QUERY_LENGTH, useSuggestions } from './queries';
-import { addRecentSearch, clearRecentSearches, type RecentSearch, useRecentSearches } from './recentSearches';
+import {
+  addRecentSearch,
+  clearRecentSearches,
+  type RecentSearch,
+  useRecentSearches,
+} from './recentSearches';
 import { IconTile } from '../../components/ui/IconTile';
 import { ListRow, RowGroup } from '../../components/ui/ListRow';
 import { Screen } from '../../components/ui/Screen';
@@ -12,7 +17,12 @@ import { formatNumber } from '../../formatting/numbers';
 import type { StackScreenProps } from '../../navigation/routes';
 
 const DEBOUNCE_MS = 200;
-const EXAMPLE_QUERIES = ['Kenworth T909 under 400k', 'Tipper near Dubbo', 'Tautliner trailer', 'HiLux under 100000 km'];
+const EXAMPLE_QUERIES = [
+  'Kenworth T909 under 400k',
+  'Tipper near Dubbo',
+  'Tautliner trailer',
+  'HiLux under 100000 km',
+];
 
 type SearchListProps = { onSelect: (search: RecentSearch) => void };
 
@@ -37,7 +47,9 @@ export function SearchScreen({ navigation, route }: StackScreenProps<'Search'>) 
           label="Make, model, type or town"
           value={typedText}
           onChangeText={setTypedText}
-          onSubmitEditing={() => (text ? showResults(createTextSearch(text)) : navigation.popTo('Results', {}))}
+          onSubmitEditing={() =>
+            text ? showResults(createTextSearch(text)) : navigation.popTo('Results', {})
+          }
         />
       }
     >
@@ -58,7 +70,12 @@ export function SearchScreen({ navigation, route }: StackScreenProps<'Search'>) 
           <Section variant="label" title="Type it the way you’d say it">
             <RowGroup>
               {EXAMPLE_QUERIES.map((example) => (
-                <ListRow key={example} icon="bulb-outline" title={example} onPress={() => showResults(createTextSearch(example))} />
+                <ListRow
+                  key={example}
+                  icon="bulb-outline"
+                  title={example}
+                  onPress={() => showResults(createTextSearch(example))}
+                />
               ))}
             </RowGroup>
           </Section>
@@ -75,7 +92,11 @@ function Suggestions({ text, onSelect }: SearchListProps & { text: string }) {
 
   return (
     <RowGroup>
-      <ListRow icon="search-outline" title={`Search for “${text}”`} onPress={() => onSelect(createTextSearch(text))} />
+      <ListRow
+        icon="search-outline"
+        title={`Search for “${text}”`}
+        onPress={() => onSelect(createTextSearch(text))}
+      />
       {suggestions?.map(({ label, count, filters }) => (
         <ListRow
           key={JSON.stringify(filters)}
@@ -93,10 +114,19 @@ function RecentSearches({ onSelect }: SearchListProps) {
   const searches = useRecentSearches();
   if (searches.length === 0) return null;
   return (
-    <Section variant="label" title="Recent searches" action={{ label: 'Clear', onPress: clearRecentSearches }}>
+    <Section
+      variant="label"
+      title="Recent searches"
+      action={{ label: 'Clear', onPress: clearRecentSearches }}
+    >
       <RowGroup>
         {searches.map((search) => (
-          <ListRow key={search.label} icon="time-outline" title={search.label} onPress={() => onSelect(search)} />
+          <ListRow
+            key={search.label}
+            icon="time-outline"
+            title={search.label}
+            onPress={() => onSelect(search)}
+          />
         ))}
       </RowGroup>
     </Section>

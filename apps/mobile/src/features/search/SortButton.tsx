@@ -11,7 +11,10 @@ const SORT_LABELS: Record<Sort, string> = {
   price_desc: 'Highest price',
   year: 'Latest year',
 };
-const SORT_OPTIONS = Object.entries(SORT_LABELS).map(([value, label]) => ({ value: value as Sort, label }));
+const SORT_OPTIONS = Object.entries(SORT_LABELS).map(([value, label]) => ({
+  value: value as Sort,
+  label,
+}));
 
 type SortButtonProps = {
   sort: Sort | undefined;
@@ -24,7 +27,13 @@ export function SortButton({ sort = 'newest', hasPosition, onChange }: SortButto
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <TextButton inline icon="swap-vertical" label={SORT_LABELS[sort]} aria-label={`Sort, ${SORT_LABELS[sort]}`} onPress={() => setIsOpen(true)} />
+      <TextButton
+        inline
+        icon="swap-vertical"
+        label={SORT_LABELS[sort]}
+        aria-label={`Sort, ${SORT_LABELS[sort]}`}
+        onPress={() => setIsOpen(true)}
+      />
       <OptionSheet
         visible={isOpen}
         title="Sort by"

@@ -1,4 +1,10 @@
-import { type InfiniteData, keepPreviousData, type QueryClient, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import {
+  type InfiniteData,
+  keepPreviousData,
+  type QueryClient,
+  useInfiniteQuery,
+  useQuery,
+} from '@tanstack/react-query';
 
 import { omitParams, type SearchPage, type SearchRequest } from './searchParams';
 import { api } from '../../services/api/client';
@@ -15,7 +21,8 @@ export function useSearchResults(endpoint: SearchEndpoint, request: SearchReques
   return useInfiniteQuery({
     ...pageNumberOptions,
     queryKey: [...getResultsKey(endpoint), request],
-    queryFn: ({ pageParam, signal }) => api.get(endpoint, { query: { ...request, page: pageParam }, signal }),
+    queryFn: ({ pageParam, signal }) =>
+      api.get(endpoint, { query: { ...request, page: pageParam }, signal }),
     placeholderData: keepPreviousData,
     meta: { persist: 'recent' },
   });
@@ -51,7 +58,8 @@ export function usePinListings(request: SearchRequest) {
   return useInfiniteQuery({
     ...pageNumberOptions,
     queryKey: ['search', 'pin-listings', request],
-    queryFn: ({ pageParam, signal }) => api.get('/listings', { query: { ...request, page: pageParam }, signal }),
+    queryFn: ({ pageParam, signal }) =>
+      api.get('/listings', { query: { ...request, page: pageParam }, signal }),
   });
 }
 

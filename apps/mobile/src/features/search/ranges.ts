@@ -13,7 +13,12 @@ export type Range = { label: string; minName: BoundName; maxName: BoundName; uni
 export const RANGES = {
   year: { label: 'Year', minName: 'year_min', maxName: 'year_max' },
   price: { label: 'Price', minName: 'price_min', maxName: 'price_max' },
-  odometer: { label: 'Kilometres', minName: 'odometer_km_min', maxName: 'odometer_km_max', unit: 'km' },
+  odometer: {
+    label: 'Kilometres',
+    minName: 'odometer_km_min',
+    maxName: 'odometer_km_max',
+    unit: 'km',
+  },
   gvm: { label: 'GVM', minName: 'gvm_kg_min', maxName: 'gvm_kg_max', unit: 'kg' },
   power: { label: 'Power', minName: 'power_hp_min', maxName: 'power_hp_max', unit: 'hp' },
 } satisfies Record<string, Range>;
@@ -22,7 +27,11 @@ export function getBound(params: SearchParams, name: BoundName): number | null {
   return params[name] === undefined ? null : Number(params[name]);
 }
 
-export function setBound(params: SearchParams, name: BoundName, bound: number | null): SearchParams {
+export function setBound(
+  params: SearchParams,
+  name: BoundName,
+  bound: number | null,
+): SearchParams {
   // The API takes money as a decimal string.
   const isPrice = name.startsWith('price_');
   return updateParams(params, { [name]: isPrice ? bound?.toString() : bound });

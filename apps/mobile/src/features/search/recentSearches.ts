@@ -22,7 +22,9 @@ export function useRecentSearches(): RecentSearch[] {
 
 export function addRecentSearch(search: RecentSearch): void {
   useRecentSearchStore.setState(({ searches }) => {
-    const otherSearches = searches.filter(({ label }) => label.toLowerCase() !== search.label.toLowerCase());
+    const otherSearches = searches.filter(
+      ({ label }) => label.toLowerCase() !== search.label.toLowerCase(),
+    );
     return { searches: [search, ...otherSearches].slice(0, MAX_RECENT_SEARCH_COUNT) };
   });
 }

@@ -29,10 +29,15 @@ function isBlank(value: unknown): boolean {
 
 /** Applies `changes`. A blank value removes its parameter, so that equal searches have equal keys. */
 export function updateParams(params: SearchParams, changes: SearchParams): SearchParams {
-  return Object.fromEntries(Object.entries({ ...params, ...changes }).filter(([, value]) => !isBlank(value)));
+  return Object.fromEntries(
+    Object.entries({ ...params, ...changes }).filter(([, value]) => !isBlank(value)),
+  );
 }
 
-export function omitParams(params: SearchParams, names: readonly (keyof SearchParams)[]): SearchParams {
+export function omitParams(
+  params: SearchParams,
+  names: readonly (keyof SearchParams)[],
+): SearchParams {
   return updateParams(params, Object.fromEntries(names.map((name) => [name, undefined])));
 }
 
@@ -43,7 +48,10 @@ export function isPartsSearch(params: SearchParams): boolean {
 type LabelledPosition = Coordinates & { label?: string };
 
 /** The point that this search measures from: its own place, or else the user's origin. */
-export function getSearchPosition(params: SearchParams, origin: LabelledPosition | null): LabelledPosition | null {
+export function getSearchPosition(
+  params: SearchParams,
+  origin: LabelledPosition | null,
+): LabelledPosition | null {
   const { lat, lng, place } = params;
   if (lat === undefined || lng === undefined) return origin;
   const isOrigin = lat === origin?.lat && lng === origin.lng;
@@ -51,7 +59,10 @@ export function getSearchPosition(params: SearchParams, origin: LabelledPosition
 }
 
 /** The API parameters of a search. Without a position, those that need one are dropped. */
-export function createSearchRequest(params: SearchParams, origin: Coordinates | null): SearchRequest {
+export function createSearchRequest(
+  params: SearchParams,
+  origin: Coordinates | null,
+): SearchRequest {
   const position = getSearchPosition(params, origin);
   return updateParams(params, {
     place: undefined,

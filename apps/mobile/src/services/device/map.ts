@@ -21,6 +21,8 @@ export type MapMarker = {
 export type MapProps = {
   /** The map starts here, and moves whenever these values change. */
   region: MapRegion;
+  /** A new value moves the map back to `region` after the user has left it. */
+  regionRevision?: number;
   markers: MapMarker[];
   circle?: { center: Coordinates; radiusKm: number };
   /** False for a still preview inside scrolling content. */

@@ -6,7 +6,13 @@ import { formatKilometres } from '../../../formatting/numbers';
 import { useCatalog } from '../../../services/catalog';
 import { useSearchOrigin } from '../../../store/searchOrigin';
 import { useOriginPrompt } from '../../location/useOriginPrompt';
-import { BOX_FILTER_NAMES, getSearchPosition, omitParams, PLACE_PARAM_NAMES, updateParams } from '../searchParams';
+import {
+  BOX_FILTER_NAMES,
+  getSearchPosition,
+  omitParams,
+  PLACE_PARAM_NAMES,
+  updateParams,
+} from '../searchParams';
 
 export function DistanceFilter({ params, onChange }: FilterProps) {
   const radiusChoicesKm = useCatalog().data?.radius_choices_km ?? [];
@@ -14,14 +20,18 @@ export function DistanceFilter({ params, onChange }: FilterProps) {
   const originPrompt = useOriginPrompt(() => onChange(omitParams(params, PLACE_PARAM_NAMES)));
 
   // A typed search such as "within 75 km" may have set a radius that is not a choice.
-  const radiiKm = [...new Set([...radiusChoicesKm, params.radius_km])].filter((radiusKm) => radiusKm !== undefined);
+  const radiiKm = [...new Set([...radiusChoicesKm, params.radius_km])].filter(
+    (radiusKm) => radiusKm !== undefined,
+  );
   const renderChip = (radiusKm: number | undefined) => (
     <Chip
       key={radiusKm ?? 'any'}
       role="radio"
       label={radiusKm ? formatKilometres(radiusKm) : 'Any distance'}
       selected={radiusKm === params.radius_km}
-      onPress={() => onChange(updateParams(omitParams(params, BOX_FILTER_NAMES), { radius_km: radiusKm }))}
+      onPress={() =>
+        onChange(updateParams(omitParams(params, BOX_FILTER_NAMES), { radius_km: radiusKm }))
+      }
     />
   );
 
@@ -34,7 +44,14 @@ export function DistanceFilter({ params, onChange }: FilterProps) {
       {position ? (
         <ChipGroup>{[...radiiKm, undefined].map(renderChip)}</ChipGroup>
       ) : (
-        <Button compact variant="secondary" icon="navigate-outline" label="Near you" busy={originPrompt.isLocating} onPress={originPrompt.locateDevice} />
+        <Button
+          compact
+          variant="secondary"
+          icon="navigate-outline"
+          label="Near you"
+          busy={originPrompt.isLocating}
+          onPress={originPrompt.locateDevice}
+        />
       )}
       {originPrompt.sheet}
     </Section>

@@ -23,18 +23,31 @@ type FacetChipsProps = {
 };
 
 /** A multiple choice as chips, with the full list in a searchable sheet. */
-export function FacetChips({ title, options, selectedValues = [], onToggle, formatValue = String, maxChipCount = DEFAULT_CHIP_COUNT }: FacetChipsProps) {
+export function FacetChips({
+  title,
+  options,
+  selectedValues = [],
+  onToggle,
+  formatValue = String,
+  maxChipCount = DEFAULT_CHIP_COUNT,
+}: FacetChipsProps) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const unmatchedOptions = selectedValues
     .filter((value) => !options?.some((option) => option.value === value))
     .map((value): Option => ({ value, label: formatValue(value), count: options && 0 }));
   const allOptions = [...(options ?? []), ...unmatchedOptions];
-  const chipOptions = allOptions.filter(({ value }, index) => index < maxChipCount || selectedValues.includes(value));
+  const chipOptions = allOptions.filter(
+    ({ value }, index) => index < maxChipCount || selectedValues.includes(value),
+  );
   if (options && allOptions.length === 0) return null;
 
   const openSheet = { label: `See all ${allOptions.length}`, onPress: () => setIsSheetOpen(true) };
   return (
-    <Section variant="label" title={title} action={chipOptions.length < allOptions.length ? openSheet : undefined}>
+    <Section
+      variant="label"
+      title={title}
+      action={chipOptions.length < allOptions.length ? openSheet : undefined}
+    >
       {allOptions.length === 0 && (
         <SkeletonGroup>
           <Skeleton width="80%" height={sizes.chip} />
@@ -42,7 +55,14 @@ export function FacetChips({ title, options, selectedValues = [], onToggle, form
       )}
       <ChipGroup>
         {chipOptions.map(({ value, label, count }) => (
-          <Chip key={value} role="checkbox" label={label} count={count} selected={selectedValues.includes(value)} onPress={() => onToggle(value)} />
+          <Chip
+            key={value}
+            role="checkbox"
+            label={label}
+            count={count}
+            selected={selectedValues.includes(value)}
+            onPress={() => onToggle(value)}
+          />
         ))}
       </ChipGroup>
       <OptionSheet

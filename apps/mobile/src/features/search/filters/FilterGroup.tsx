@@ -28,7 +28,9 @@ export function FilterGroup({ title, params, names, children }: FilterGroupProps
         title={title}
         value={isApplied ? 'Applied' : 'Any'}
         aria-expanded={isExpanded}
-        trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="secondary" />}
+        trailing={
+          <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="secondary" />
+        }
         onPress={() => setIsExpanded(!isExpanded)}
       />
       {isExpanded && (

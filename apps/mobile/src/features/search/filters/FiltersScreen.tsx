@@ -22,12 +22,25 @@ import { type Catalog, useCatalog } from '../../../services/catalog';
 import { useSearchOrigin } from '../../../store/searchOrigin';
 import { useFacets } from '../queries';
 import { findRangeError, RANGES } from '../ranges';
-import { createSearchRequest, isPartsSearch, type SearchParams, updateParams } from '../searchParams';
+import {
+  createSearchRequest,
+  isPartsSearch,
+  type SearchParams,
+  updateParams,
+} from '../searchParams';
 
 const DEBOUNCE_MS = 200;
-const NO_FACETS: Facets = { count: 0, subcategories: [], makes: [], models: [], conditions: [], regions: [] };
+const NO_FACETS: Facets = {
+  count: 0,
+  subcategories: [],
+  makes: [],
+  models: [],
+  conditions: [],
+  regions: [],
+};
 
-const findInvalidRange = (params: SearchParams) => Object.values(RANGES).find((range) => findRangeError(params, range));
+const findInvalidRange = (params: SearchParams) =>
+  Object.values(RANGES).find((range) => findRangeError(params, range));
 
 /** Edits a draft of the search with live counts, and hands it back to Results. */
 export function FiltersScreen({ navigation, route }: StackScreenProps<'Filters'>) {
@@ -35,7 +48,9 @@ export function FiltersScreen({ navigation, route }: StackScreenProps<'Filters'>
   const origin = useSearchOrigin();
   const [draft, setDraft] = useState<SearchParams>(route.params ?? {});
   const [countedDraft] = useDebounce(draft, DEBOUNCE_MS);
-  const facetsQuery = useFacets(createSearchRequest(countedDraft, origin), { enabled: !findInvalidRange(countedDraft) });
+  const facetsQuery = useFacets(createSearchRequest(countedDraft, origin), {
+    enabled: !findInvalidRange(countedDraft),
+  });
 
   const invalidRange = findInvalidRange(draft);
   const areCountsUnavailable = facetsQuery.isPaused || facetsQuery.isError;
@@ -46,14 +61,23 @@ export function FiltersScreen({ navigation, route }: StackScreenProps<'Filters'>
     if (!facets || areCountsUnavailable) return 'Show listings';
     return `Show ${formatCount(facets.count, 'listing')}`;
   };
-  const reset = () => setDraft(updateParams({}, { sort: draft.sort, category: isPartsSearch(draft) ? ['parts'] : [] }));
+  const reset = () =>
+    setDraft(
+      updateParams({}, { sort: draft.sort, category: isPartsSearch(draft) ? ['parts'] : [] }),
+    );
 
   return (
     <Screen
       leading="close"
       title="Filters"
       actions={<TextButton label="Reset" onPress={reset} />}
-      footer={<Button label={getButtonLabel()} disabled={Boolean(invalidRange)} onPress={() => navigation.popTo('Results', draft)} />}
+      footer={
+        <Button
+          label={getButtonLabel()}
+          disabled={Boolean(invalidRange)}
+          onPress={() => navigation.popTo('Results', draft)}
+        />
+      }
     >
       {areCountsUnavailable && catalogQuery.data && (
         <Banner
@@ -64,7 +88,12 @@ export function FiltersScreen({ navigation, route }: StackScreenProps<'Filters'>
         />
       )}
       {catalogQuery.data ? (
-        <FilterSections params={draft} onChange={setDraft} catalog={catalogQuery.data} facets={facets} />
+        <FilterSections
+          params={draft}
+          onChange={setDraft}
+          catalog={catalogQuery.data}
+          facets={facets}
+        />
       ) : (
         <QueryFallback query={catalogQuery} />
       )}
@@ -77,44 +106,94 @@ type FilterSectionsProps = FilterProps & { catalog: Catalog; facets: Facets | un
 function FilterSections({ catalog, facets, ...filterProps }: FilterSectionsProps) {
   const { params, onChange } = filterProps;
   const isVehicleSearch = !isPartsSearch(params);
-  const categoryOptions = catalog.categories.filter(({ slug }) => slug !== 'parts').map(({ slug, label }) => ({ value: slug, label }));
-  const axleOptions = catalog.axle_configurations.map(({ value }) => ({ value, label: formatAxleConfiguration(value) }));
+  const categoryOptions = catalog.categories
+    .filter(({ slug }) => slug !== 'parts')
+    .map(({ slug, label }) => ({ value: slug, label }));
+  const axleOptions = catalog.axle_configurations.map(({ value }) => ({
+    value,
+    label: formatAxleConfiguration(value),
+  }));
 
   return (
     <>
-      {isVehicleSearch && <ListFilter name="category" title="Category" options={categoryOptions} {...filterProps} />}
-      <ListFilter name="subcategory" title={isVehicleSearch ? 'Body type' : 'Type'} options={facets?.subcategories} {...filterProps} />
+      {isVehicleSearch && (
+        <ListFilter name="category" title="Category" options={categoryOptions} {...filterProps} />
+      )}
+      <ListFilter
+        name="subcategory"
+        title={isVehicleSearch ? 'Body type' : 'Type'}
+        options={facets?.subcategories}
+        {...filterProps}
+      />
       <MakeModelFilter facets={facets} {...filterProps} />
       <Divider />
       <DistanceFilter {...filterProps} />
       <Divider />
       <RangeFilter range={RANGES.price} title="Price, inc GST" {...filterProps} />
       {isVehicleSearch && <RangeFilter range={RANGES.year} {...filterProps} />}
-      <ListFilter name="condition" title="Condition" options={facets?.conditions.length ? facets.conditions : catalog.conditions} {...filterProps} />
+      <ListFilter
+        name="condition"
+        title="Condition"
+        options={facets?.conditions.length ? facets.conditions : catalog.conditions}
+        {...filterProps}
+      />
       <Stack gap="none">
         {isVehicleSearch && (
-          <FilterGroup title="Kilometres" params={params} names={['odometer_km_min', 'odometer_km_max']}>
+          <FilterGroup
+            title="Kilometres"
+            params={params}
+            names={['odometer_km_min', 'odometer_km_max']}
+          >
             <RangeFilter range={RANGES.odometer} title="Odometer" {...filterProps} />
           </FilterGroup>
         )}
         <FilterGroup title="Country and region" params={params} names={['country', 'region']}>
           <ListFilter name="country" title="Country" options={catalog.countries} {...filterProps} />
-          <ListFilter name="region" title="State or region" options={facets?.regions} {...filterProps} />
+          <ListFilter
+            name="region"
+            title="State or region"
+            options={facets?.regions}
+            {...filterProps}
+          />
         </FilterGroup>
         {isVehicleSearch && (
           <>
-            <FilterGroup title="Axles and transmission" params={params} names={['axle_configuration', 'transmission']}>
-              <ListFilter name="axle_configuration" title="Axles" options={axleOptions} maxChipCount={axleOptions.length} {...filterProps} />
-              <ListFilter name="transmission" title="Transmission" options={catalog.transmissions} {...filterProps} />
+            <FilterGroup
+              title="Axles and transmission"
+              params={params}
+              names={['axle_configuration', 'transmission']}
+            >
+              <ListFilter
+                name="axle_configuration"
+                title="Axles"
+                options={axleOptions}
+                maxChipCount={axleOptions.length}
+                {...filterProps}
+              />
+              <ListFilter
+                name="transmission"
+                title="Transmission"
+                options={catalog.transmissions}
+                {...filterProps}
+              />
             </FilterGroup>
-            <FilterGroup title="GVM and power" params={params} names={['gvm_kg_min', 'gvm_kg_max', 'power_hp_min', 'power_hp_max']}>
+            <FilterGroup
+              title="GVM and power"
+              params={params}
+              names={['gvm_kg_min', 'gvm_kg_max', 'power_hp_min', 'power_hp_max']}
+            >
               <RangeFilter range={RANGES.gvm} {...filterProps} />
               <RangeFilter range={RANGES.power} {...filterProps} />
             </FilterGroup>
           </>
         )}
         <FilterGroup title="Seller" params={params} names={['seller_type']}>
-          <ListFilter name="seller_type" title="Seller type" options={catalog.seller_types} {...filterProps} />
+          <ListFilter
+            name="seller_type"
+            title="Seller type"
+            options={catalog.seller_types}
+            {...filterProps}
+          />
         </FilterGroup>
         <FilterGroup title="Keywords" params={params} names={['keywords']}>
           <Input

@@ -3,11 +3,20 @@ import { listSelectedMakes, toggleMake, toggleModel } from './filterEdits';
 import type { Facets, FilterProps } from './types';
 
 /** The makes, and under them the models of each chosen make. */
-export function MakeModelFilter({ params, onChange, facets }: FilterProps & { facets: Facets | undefined }) {
+export function MakeModelFilter({
+  params,
+  onChange,
+  facets,
+}: FilterProps & { facets: Facets | undefined }) {
   const selectedMakes = listSelectedMakes(params);
   return (
     <>
-      <FacetChips title="Make" options={facets?.makes} selectedValues={selectedMakes} onToggle={(make) => onChange(toggleMake(params, make))} />
+      <FacetChips
+        title="Make"
+        options={facets?.makes}
+        selectedValues={selectedMakes}
+        onToggle={(make) => onChange(toggleMake(params, make))}
+      />
       {selectedMakes.map((make) => (
         <FacetChips
           key={make}

@@ -6,7 +6,14 @@ import { Select } from '../../../components/ui/Select';
 import { Row } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';
 import { getCurrencySymbol } from '../../../formatting/prices';
-import { findRangeError, getBound, getPriceCurrency, type Range, RANGES, setBound } from '../ranges';
+import {
+  findRangeError,
+  getBound,
+  getPriceCurrency,
+  type Range,
+  RANGES,
+  setBound,
+} from '../ranges';
 
 const OLDEST_YEAR = 1950;
 const NEWEST_YEAR = new Date().getFullYear() + 1;
@@ -16,7 +23,12 @@ const YEAR_OPTIONS = Array.from({ length: NEWEST_YEAR - OLDEST_YEAR + 1 }, (_, i
 }));
 
 /** A minimum and a maximum: two lists for the year, and two inputs otherwise. */
-export function RangeFilter({ range, title = range.label, params, onChange }: FilterProps & { range: Range; title?: string }) {
+export function RangeFilter({
+  range,
+  title = range.label,
+  params,
+  onChange,
+}: FilterProps & { range: Range; title?: string }) {
   const renderBound = (name: Range['minName'], side: 'min' | 'max') => {
     const boundProps = {
       fill: true,
@@ -25,9 +37,12 @@ export function RangeFilter({ range, title = range.label, params, onChange }: Fi
       value: getBound(params, name),
       onChange: (bound: number | null) => onChange(setBound(params, name, bound)),
     };
-    if (range === RANGES.year) return <Select {...boundProps} options={YEAR_OPTIONS} clearLabel="Any" />;
+    if (range === RANGES.year)
+      return <Select {...boundProps} options={YEAR_OPTIONS} clearLabel="Any" />;
     const prefix = range === RANGES.price ? getCurrencySymbol(getPriceCurrency(params)) : undefined;
-    return <NumberInput {...boundProps} placeholder={`No ${side}`} prefix={prefix} suffix={range.unit} />;
+    return (
+      <NumberInput {...boundProps} placeholder={`No ${side}`} prefix={prefix} suffix={range.unit} />
+    );
   };
 
   return (

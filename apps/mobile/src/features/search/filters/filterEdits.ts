@@ -3,9 +3,15 @@ import { type SearchParams, updateParams } from '../searchParams';
 
 const getMake = (makeModel: string) => makeModel.split(':')[0] ?? '';
 
-export function toggleValue(params: SearchParams, name: ListFilterName, value: string): SearchParams {
+export function toggleValue(
+  params: SearchParams,
+  name: ListFilterName,
+  value: string,
+): SearchParams {
   const values: string[] = params[name] ?? [];
-  const nextValues = values.includes(value) ? values.filter((item) => item !== value) : [...values, value];
+  const nextValues = values.includes(value)
+    ? values.filter((item) => item !== value)
+    : [...values, value];
   return updateParams(params, { [name]: nextValues });
 }
 

@@ -29,7 +29,11 @@ export function PinCard({ pin, request }: PinProps) {
       {query.data ? (
         <Banner message={UNAVAILABLE_MESSAGE} />
       ) : (
-        <Banner tone="error" message="We couldn’t load this listing." action={{ label: 'Try again', onPress: () => void query.refetch() }} />
+        <Banner
+          tone="error"
+          message="We couldn’t load this listing."
+          action={{ label: 'Try again', onPress: () => void query.refetch() }}
+        />
       )}
     </View>
   );

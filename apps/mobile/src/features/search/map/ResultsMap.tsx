@@ -13,7 +13,12 @@ import { useSearchOrigin } from '../../../store/searchOrigin';
 import { colors, radii, spacing } from '../../../theme/theme';
 import { FLOATING_ACTIONS_CLEARANCE } from '../FloatingActions';
 import { usePins } from '../queries';
-import { createSearchRequest, getSearchPosition, type SearchParams, updateParams } from '../searchParams';
+import {
+  createSearchRequest,
+  getSearchPosition,
+  type SearchParams,
+  updateParams,
+} from '../searchParams';
 
 type ResultsMapProps = {
   MapView: ComponentType<MapProps>;
@@ -22,7 +27,12 @@ type ResultsMapProps = {
 };
 
 /** The zoomed cluster and the selected pin, which belong to one search. */
-type MapFocus = { requestKey: string; zoomRegion?: MapRegion; zoomCount: number; selectedPin?: Pin };
+type MapFocus = {
+  requestKey: string;
+  zoomRegion?: MapRegion;
+  zoomCount: number;
+  selectedPin?: Pin;
+};
 
 /** Every match as a pin. The server clusters the matches inside the viewport. */
 export function ResultsMap({ MapView, params, onChange }: ResultsMapProps) {
@@ -55,7 +65,12 @@ export function ResultsMap({ MapView, params, onChange }: ResultsMapProps) {
   if (!overview.data) {
     return (
       <View style={[styles.container, styles.fallback]}>
-        <QueryFallback query={overview} skeleton={<ActivityIndicator aria-label="Loading the map" size="large" color={colors.accent} />} />
+        <QueryFallback
+          query={overview}
+          skeleton={
+            <ActivityIndicator aria-label="Loading the map" size="large" color={colors.accent} />
+          }
+        />
       </View>
     );
   }
@@ -68,9 +83,15 @@ export function ResultsMap({ MapView, params, onChange }: ResultsMapProps) {
         regionRevision={focus.zoomCount}
         markers={[
           ...(position ? [createOriginMarker(position)] : []),
-          ...pins.map((pin) => createPinMarker(pin, getPinKey(pin) === selectedKey, () => pressPin(pin))),
+          ...pins.map((pin) =>
+            createPinMarker(pin, getPinKey(pin) === selectedKey, () => pressPin(pin)),
+          ),
         ]}
-        circle={position && request.radius_km ? { center: position, radiusKm: request.radius_km } : undefined}
+        circle={
+          position && request.radius_km
+            ? { center: position, radiusKm: request.radius_km }
+            : undefined
+        }
         onRegionChange={setViewport}
         onPress={clearSelection}
         style={styles.map}
@@ -82,14 +103,18 @@ export function ResultsMap({ MapView, params, onChange }: ResultsMapProps) {
         {viewport && hasMovedFrom(searchRegion, viewport) && (
           <Chip icon="refresh" label="Search this area" onPress={() => searchArea(viewport)} />
         )}
-        {pins.length === 0 && !visiblePins.isFetching && <Badge tone="overlay" label="No matches in this area" />}
+        {pins.length === 0 && !visiblePins.isFetching && (
+          <Badge tone="overlay" label="No matches in this area" />
+        )}
       </View>
       {selectedPin?.count === 1 && (
         <View style={[styles.card, { bottom: insets.bottom + FLOATING_ACTIONS_CLEARANCE }]}>
           <PinCard pin={selectedPin} request={request} />
         </View>
       )}
-      {selectedPin && selectedPin.count > 1 && <YardPanel key={selectedKey} pin={selectedPin} request={request} onClose={clearSelection} />}
+      {selectedPin && selectedPin.count > 1 && (
+        <YardPanel key={selectedKey} pin={selectedPin} request={request} onClose={clearSelection} />
+      )}
     </View>
   );
 }

@@ -31,8 +31,18 @@ export function createPinMarker(pin: Pin, isSelected: boolean, onPress: () => vo
     onPress,
     content: (
       <View style={[styles.touchTarget, !pin.listing && styles.halo]}>
-        <View style={[styles.bubble, pin.listing ? styles.price : styles.cluster, isSelected && styles.selected]}>
-          <Text variant="captionStrong" color={isSelected ? 'accentText' : 'onAccent'} allowFontScaling={false}>
+        <View
+          style={[
+            styles.bubble,
+            pin.listing ? styles.price : styles.cluster,
+            isSelected && styles.selected,
+          ]}
+        >
+          <Text
+            variant="captionStrong"
+            color={isSelected ? 'accentText' : 'onAccent'}
+            allowFontScaling={false}
+          >
             {text}
           </Text>
         </View>
@@ -42,15 +52,47 @@ export function createPinMarker(pin: Pin, isSelected: boolean, onPress: () => vo
 }
 
 export function createOriginMarker({ lat, lng }: Coordinates): MapMarker {
-  return { key: 'origin', coordinates: { lat, lng }, label: 'Distances are measured from here', content: <View style={styles.origin} /> };
+  return {
+    key: 'origin',
+    coordinates: { lat, lng },
+    label: 'Distances are measured from here',
+    content: <View style={styles.origin} />,
+  };
 }
 
 const styles = StyleSheet.create({
-  touchTarget: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
-  halo: { padding: spacing.xs, borderRadius: radii.full, backgroundColor: applyOpacity(colors.accent, 0.25) },
-  bubble: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.full, borderWidth: 1.5, borderColor: 'transparent' },
-  price: { height: 30, paddingHorizontal: 10, borderColor: colors.page, backgroundColor: colors.text },
+  touchTarget: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  halo: {
+    padding: spacing.xs,
+    borderRadius: radii.full,
+    backgroundColor: applyOpacity(colors.accent, 0.25),
+  },
+  bubble: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+    borderWidth: 1.5,
+    borderColor: 'transparent',
+  },
+  price: {
+    height: 30,
+    paddingHorizontal: 10,
+    borderColor: colors.page,
+    backgroundColor: colors.text,
+  },
   cluster: { minWidth: 36, height: 36, paddingHorizontal: 6, backgroundColor: colors.accent },
   selected: { borderColor: colors.accent, backgroundColor: colors.page },
-  origin: { width: 16, height: 16, borderRadius: radii.full, borderWidth: 2, borderColor: colors.text, backgroundColor: colors.info },
+  origin: {
+    width: 16,
+    height: 16,
+    borderRadius: radii.full,
+    borderWidth: 2,
+    borderColor: colors.text,
+    backgroundColor: colors.info,
+  },
 });

@@ -36,7 +36,12 @@ export function convertRegionToBounds({ lat, lng, latDelta, lngDelta }: MapRegio
 
 export function convertBoundsToRegion({ south, west, north, east }: Bounds): MapRegion {
   const lngDelta = east - west + (west > east ? 360 : 0);
-  return { lat: (south + north) / 2, lng: wrapLng(west + lngDelta / 2), latDelta: north - south, lngDelta };
+  return {
+    lat: (south + north) / 2,
+    lng: wrapLng(west + lngDelta / 2),
+    latDelta: north - south,
+    lngDelta,
+  };
 }
 
 export function fitBounds(bounds: Bounds, minDelta = MIN_FITTED_DELTA): MapRegion {
@@ -54,7 +59,10 @@ function fitCircle({ lat, lng }: Coordinates, radiusKm: number): MapRegion {
 }
 
 /** Where the map opens: the search's box, else its radius, else around its matches. */
-export function getSearchRegion(request: SearchRequest, matchBounds: Bounds | null | undefined): MapRegion {
+export function getSearchRegion(
+  request: SearchRequest,
+  matchBounds: Bounds | null | undefined,
+): MapRegion {
   const { south, west, north, east, lat, lng, radius_km } = request;
   if (south !== undefined && west !== undefined && north !== undefined && east !== undefined) {
     return convertBoundsToRegion({ south, west, north, east });
@@ -62,13 +70,17 @@ export function getSearchRegion(request: SearchRequest, matchBounds: Bounds | nu
   if (lat !== undefined && lng !== undefined && radius_km !== undefined) {
     return fitCircle({ lat, lng }, radius_km);
   }
-  const isLocal = matchBounds && convertBoundsToRegion(matchBounds).lngDelta <= MAX_FITTED_LNG_DELTA;
+  const isLocal =
+    matchBounds && convertBoundsToRegion(matchBounds).lngDelta <= MAX_FITTED_LNG_DELTA;
   return isLocal ? fitBounds(matchBounds, 1) : COUNTRY_REGIONS[getHomeCountry()];
 }
 
 /** A map fits `region` along one axis and shows more along the other, which is not a move. */
 export function hasMovedFrom(region: MapRegion, viewport: MapRegion): boolean {
-  const zoomRatio = Math.min(viewport.latDelta / region.latDelta, viewport.lngDelta / region.lngDelta);
+  const zoomRatio = Math.min(
+    viewport.latDelta / region.latDelta,
+    viewport.lngDelta / region.lngDelta,
+  );
   return (
     Math.abs(zoomRatio - 1) > 2 * MOVEMENT_TOLERANCE ||
     Math.abs(viewport.lat - region.lat) > viewport.latDelta * MOVEMENT_TOLERANCE ||

@@ -22,6 +22,7 @@ const toLatLng = ({ lat, lng }: Coordinates) => ({ latitude: lat, longitude: lng
 
 export function NativeMap({
   region: { lat, lng, latDelta, lngDelta },
+  regionRevision,
   markers,
   circle,
   interactive = true,
@@ -39,7 +40,7 @@ export function NativeMap({
       latitudeDelta: latDelta,
       longitudeDelta: lngDelta,
     });
-  }, [isReady, lat, lng, latDelta, lngDelta]);
+  }, [isReady, lat, lng, latDelta, lngDelta, regionRevision]);
 
   return (
     <MapView
