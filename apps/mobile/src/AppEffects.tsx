@@ -1,3 +1,4 @@
+import { useDeviceOriginRefresh } from './features/location/deviceOrigin';
 import { useProfileSync } from './features/account/queries';
 import { useLiveUpdates } from './services/live/useLiveUpdates';
 import { useOutboxSender } from './services/outbox/useOutboxSender';
@@ -11,5 +12,6 @@ export function AppEffects() {
   useRefusalToasts();
   useLiveUpdates();
   useProfileSync();
+  useDeviceOriginRefresh();
   return null;
 }

@@ -1,10 +1,26 @@
 import type { DrawerScreenDefinitions } from './screenDefinitions';
 import { ProfileScreen } from '../features/account/ProfileScreen';
+import { BrowseScreen } from '../features/browse/BrowseScreen';
 import { HomeScreen } from '../features/home/HomeScreen';
+import { PartsScreen } from '../features/parts/PartsScreen';
 
 /** The drawer lists each section's screens in this order. */
 export const drawerScreens: DrawerScreenDefinitions = {
   Home: { component: HomeScreen, link: '', label: 'Home', icon: 'home-outline', section: 'buying' },
+  Browse: {
+    component: BrowseScreen,
+    link: 'browse',
+    label: 'Browse',
+    icon: 'grid-outline',
+    section: 'buying',
+  },
+  Parts: {
+    component: PartsScreen,
+    link: 'parts',
+    label: 'Parts',
+    icon: 'construct-outline',
+    section: 'buying',
+  },
   Profile: {
     component: ProfileScreen,
     link: 'profile',

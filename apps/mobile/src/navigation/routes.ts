@@ -2,9 +2,14 @@ import type { DrawerScreenProps as BaseDrawerScreenProps } from '@react-navigati
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { SearchParams } from '../features/search/searchParams';
+import type { Category } from '../services/catalog';
+
 /** The screens listed in the drawer. Register each in drawerScreens.ts. */
 export type DrawerParamList = {
   Home: undefined;
+  Browse: undefined;
+  Parts: undefined;
   Profile: undefined;
 };
 
@@ -12,6 +17,11 @@ export type DrawerParamList = {
 export type StackParamList = {
   Main: NavigatorScreenParams<DrawerParamList> | undefined;
   NotFound: undefined;
+  BrowseLevel: { category: Category; subcategory?: string; make?: string };
+  Search: { text: string } | undefined;
+  Results: SearchParams | undefined;
+  Filters: SearchParams | undefined;
+  PartsSearch: { q: string } | undefined;
   ListingDetail: { listingId: string };
   EditProfile: undefined;
   DealerProfile: undefined;
