@@ -2533,6 +2533,79 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
+  /me/watchlist:
+    get:
+      operationId: me_watchlist_list
+      description: List the watched listings, newest first. Sold and removed listings
+        stay.
+      parameters:
+      - name: page
+        required: false
+        in: query
+        description: A page number within the paginated result set.
+        schema:
+          type: integer
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedWatchItemList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /me/watchlist/{listing_id}:
+    put:
+      operationId: me_watchlist_update
+      description: Watch the listing. Watching it again keeps the first price.
+      parameters:
+      - in: path
+        name: listing_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WatchInputRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WatchItem'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: me_watchlist_destroy
+      description: Stop watching the listing, if it is watched.
+      parameters:
+      - in: path
+        name: listing_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
   /media/{media_id}:
     get:
       operationId: media_retrieve
@@ -6504,6 +6577,29 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/WantToBuy'
+    PaginatedWatchItemList:
+      type: object
+      required:
+      - count
+      - results
+      properties:
+        count:
+          type: integer
+          example: 123
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?page=4
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?page=2
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/WatchItem'
     PatchedListingInputRequest:
       type: object
       description: Every field is optional, because a draft is saved as it is typed.
@@ -6875,6 +6971,16 @@ components:
       description: |-
         * `locality` - Locality
         * `region` - Region
+    PriceChangeEnum:
+      enum:
+      - unchanged
+      - dropped
+      - changed
+      type: string
+      description: |-
+        * `unchanged` - Unchanged
+        * `dropped` - Dropped
+        * `changed` - Changed
     PriceGuide:
       type: object
       description: Asking prices of comparable active listings, converted to `currency`.
@@ -8853,6 +8959,57 @@ components:
         * `open` - Open
         * `closed` - Closed
         * `expired` - Expired
+    WatchInputRequest:
+      type: object
+      description: What the user saw, for a request that was queued offline or that
+        undoes a removal.
+      properties:
+        price_at_add:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+          nullable: true
+        currency_at_add:
+          $ref: '#/components/schemas/Currency'
+        added_at:
+          type: string
+          format: date-time
+    WatchItem:
+      type: object
+      properties:
+        listing:
+          allOf:
+          - $ref: '#/components/schemas/ListingCard'
+          readOnly: true
+        listing_updated_at:
+          type: string
+          format: date-time
+          readOnly: true
+        added_at:
+          type: string
+          format: date-time
+          readOnly: true
+        price_at_add:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+          readOnly: true
+          nullable: true
+        currency_at_add:
+          allOf:
+          - $ref: '#/components/schemas/Currency'
+          readOnly: true
+        price_change:
+          allOf:
+          - $ref: '#/components/schemas/PriceChangeEnum'
+          readOnly: true
+      required:
+      - added_at
+      - currency_at_add
+      - listing
+      - listing_updated_at
+      - price_at_add
+      - price_change
     ErrorItem:
       type: object
       properties:

@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from haulyard.watchlist import views
+
+urlpatterns = [
+    path("me/watchlist", views.WatchListView.as_view()),
+    path("me/watchlist/<uuid:listing_id>", views.WatchItemView.as_view()),
+]

@@ -12,6 +12,7 @@ from haulyard.notifications.services import delete_user_notifications
 from haulyard.orders.cancellation import cancel_user_orders
 from haulyard.stock_imports.services import delete_user_stock_imports
 from haulyard.want_to_buy.services import delete_user_requests
+from haulyard.watchlist.services import delete_user_watch_items
 
 
 @transaction.atomic
@@ -26,6 +27,7 @@ def delete_account(*, user: User) -> None:
     delete_user_enquiries(user=user)
     delete_user_saved_searches(user=user)
     delete_user_requests(user=user)
+    delete_user_watch_items(user=user)
     delete_user_notifications(user=user)
     delete_user_stock_imports(user=user)
     detach_user_reports(user=user)

@@ -10,6 +10,7 @@ from haulyard.alerts.matching import record_matches
 from haulyard.listings.choices import ListingEventKind
 from haulyard.listings.models import ListingEvent
 from haulyard.orders.cancellation import cancel_unavailable_listing_orders
+from haulyard.watchlist.listing_events import notify_price_drops, refresh_watch_lists
 
 BATCH_SIZE = 500
 
@@ -17,10 +18,10 @@ BATCH_SIZE = 500
 # current state. It runs in the transaction that deletes the events, so it acts once.
 HANDLERS: dict[ListingEventKind, list[Callable[[set[UUID]], None]]] = {
     ListingEventKind.PUBLISHED: [record_matches],
-    ListingEventKind.PRICE_CHANGED: [],
-    ListingEventKind.UPDATED: [],
-    ListingEventKind.SOLD: [cancel_unavailable_listing_orders],
-    ListingEventKind.REMOVED: [cancel_unavailable_listing_orders],
+    ListingEventKind.PRICE_CHANGED: [notify_price_drops, refresh_watch_lists],
+    ListingEventKind.UPDATED: [refresh_watch_lists],
+    ListingEventKind.SOLD: [cancel_unavailable_listing_orders, refresh_watch_lists],
+    ListingEventKind.REMOVED: [cancel_unavailable_listing_orders, refresh_watch_lists],
 }
 
 

@@ -1,0 +1,40 @@
+from typing import Any
+from uuid import UUID
+
+from django.db import transaction
+
+from haulyard.accounts.models import User
+from haulyard.core.errors import ConflictError
+from haulyard.core.realtime import publish_change
+from haulyard.listings.selectors import get_public_listing
+from haulyard.watchlist.models import WatchItem
+
+LIVE_TOPIC = "watchlist"
+# The app keeps every watched listing's details on the device.
+MAX_WATCH_ITEM_COUNT = 200
+
+
+@transaction.atomic
+def watch_listing(*, user: User, listing_id: UUID, overrides: dict[str, Any]) -> WatchItem:
+    """Add the listing at its current price, or with overrides. A repeat changes nothing."""
+    listing = get_public_listing(listing_id)
+    # Concurrent requests wait here, so each one counts the others' items.
+    User.objects.select_for_update(no_key=True).get(id=user.id)
+    if existing_item := user.watch_items.filter(listing=listing).first():
+        return existing_item
+    if user.watch_items.count() >= MAX_WATCH_ITEM_COUNT:
+        message = f"Your watch list holds up to {MAX_WATCH_ITEM_COUNT} listings. Remove one first."
+        raise ConflictError(message, code="watch_list_full")
+
+    fields = {"price_at_add": listing.price, "currency_at_add": listing.currency, **overrides}
+    publish_change(user_ids=[user.id], topic=LIVE_TOPIC)
+    return user.watch_items.create(listing=listing, **fields)
+
+
+def unwatch_listing(*, user: User, listing_id: UUID) -> None:
+    user.watch_items.filter(listing_id=listing_id).delete()
+    publish_change(user_ids=[user.id], topic=LIVE_TOPIC)
+
+
+def delete_user_watch_items(*, user: User) -> None:
+    user.watch_items.all().delete()

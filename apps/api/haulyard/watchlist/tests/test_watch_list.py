@@ -1,0 +1,155 @@
+import uuid
+
+import pytest
+
+from haulyard.accounts.tests.factories import UserFactory
+from haulyard.accounts.tests.helpers import create_authenticated_client
+from haulyard.core.tests.helpers import get_errors, run_concurrently
+from haulyard.listings.tests.factories import ListingFactory
+from haulyard.watchlist import services
+from haulyard.watchlist.models import WatchItem
+from haulyard.watchlist.tests.factories import WatchItemFactory
+from haulyard.watchlist.tests.helpers import edit_listing
+
+pytestmark = pytest.mark.django_db
+
+
+def put_watch(user, listing_id, **body):
+    return create_authenticated_client(user).put(f"/api/v1/me/watchlist/{listing_id}", body)
+
+
+def delete_watch(user, listing_id):
+    return create_authenticated_client(user).delete(f"/api/v1/me/watchlist/{listing_id}")
+
+
+def list_items(user):
+    return create_authenticated_client(user).get("/api/v1/me/watchlist").json()["results"]
+
+
+def test_guest_cannot_read_or_change_a_watch_list(guest_client):
+    assert guest_client.get("/api/v1/me/watchlist").status_code == 401
+    assert guest_client.put(f"/api/v1/me/watchlist/{ListingFactory().id}").status_code == 401
+
+
+def test_list_is_newest_first():
+    user, listings = UserFactory(), ListingFactory.create_batch(2)
+    for listing in listings:
+        put_watch(user, listing.id)
+
+    listed_ids = [item["listing"]["id"] for item in list_items(user)]
+
+    assert listed_ids == [str(listing.id) for listing in reversed(listings)]
+
+
+def test_watching_twice_keeps_the_first_price():
+    user, listing = UserFactory(), ListingFactory(price=100_000)
+    put_watch(user, listing.id)
+    edit_listing(listing, price="90000")
+
+    put_watch(user, listing.id, price_at_add="90000")
+
+    assert [item["price_at_add"] for item in list_items(user)] == ["100000.00"]
+
+
+def test_watch_records_the_price_and_time_that_the_app_sends():
+    listing = ListingFactory(price=90_000)
+
+    item = put_watch(
+        UserFactory(), listing.id, price_at_add="100000", added_at="2026-05-01T00:00:00Z"
+    ).json()
+
+    assert (item["price_change"], item["added_at"]) == ("dropped", "2026-05-01T00:00:00Z")
+
+
+def test_watch_rejects_negative_price():
+    response = put_watch(UserFactory(), ListingFactory().id, price_at_add="-1")
+
+    assert list(get_errors(response)) == ["price_at_add"]
+
+
+def test_draft_and_unknown_listings_cannot_be_watched():
+    user = UserFactory()
+
+    assert put_watch(user, ListingFactory(status="draft").id).status_code == 404
+    assert put_watch(user, uuid.uuid4()).status_code == 404
+
+
+@pytest.mark.parametrize(
+    ("changes", "expected_price_change"),
+    [
+        ({"price": "90000"}, "dropped"),
+        ({"price": "110000"}, "changed"),
+        ({"poa": True}, "changed"),
+        ({"price": "90000", "currency": "NZD"}, "changed"),
+        ({"description": "New tyres"}, "unchanged"),
+    ],
+)
+def test_price_change_after_edit_of_listing_at_100000(changes, expected_price_change):
+    item = WatchItemFactory(listing__price=100_000)
+
+    edit_listing(item.listing, **changes)
+
+    assert list_items(item.user)[0]["price_change"] == expected_price_change
+
+
+def test_poa_listing_that_gains_a_price_is_not_a_drop():
+    item = WatchItemFactory(listing__poa=True)
+
+    edit_listing(item.listing, price="90000")
+
+    assert list_items(item.user)[0]["price_change"] == "changed"
+
+
+@pytest.mark.parametrize("status", ["sold", "removed"])
+def test_unavailable_listing_stays_with_its_status(status):
+    item = WatchItemFactory(listing__status=status)
+
+    assert list_items(item.user)[0]["listing"]["status"] == status
+
+
+def test_repeated_delete_succeeds():
+    item = WatchItemFactory()
+
+    responses = [delete_watch(item.user, item.listing_id) for _ in range(2)]
+
+    assert [response.status_code for response in responses] == [204, 204]
+    assert list_items(item.user) == []
+
+
+def test_user_cannot_read_or_remove_another_users_item():
+    item, other_user = WatchItemFactory(), UserFactory()
+
+    delete_watch(other_user, item.listing_id)
+
+    assert list_items(other_user) == []
+    assert len(list_items(item.user)) == 1
+
+
+@pytest.mark.django_db(transaction=True)
+def test_limit_holds_under_concurrent_requests(monkeypatch):
+    monkeypatch.setattr(services, "MAX_WATCH_ITEM_COUNT", 2)
+    user, listings = UserFactory(), ListingFactory.create_batch(4)
+
+    responses = run_concurrently(
+        [lambda listing=listing: put_watch(user, listing.id) for listing in listings]
+    )
+
+    assert sorted(response.status_code for response in responses) == [200, 200, 409, 409]
+
+
+def test_list_query_count_is_constant(django_assert_num_queries):
+    user = UserFactory()
+    WatchItemFactory.create_batch(5, user=user)
+    client = create_authenticated_client(user)
+
+    # The session, the count and the page.
+    with django_assert_num_queries(3):
+        client.get("/api/v1/me/watchlist")
+
+
+def test_account_deletion_deletes_only_its_own_watch_items():
+    item, other_item = WatchItemFactory.create_batch(2)
+
+    create_authenticated_client(item.user).delete("/api/v1/me")
+
+    assert list(WatchItem.objects.all()) == [other_item]
