@@ -17,6 +17,8 @@ type StatusMessageProps = {
   art?: ReactNode;
   tone?: Tone;
   action?: Action;
+  /** Heads other content, and so takes only its own height. */
+  compact?: boolean;
   children?: ReactNode;
 };
 
@@ -28,11 +30,12 @@ export function StatusMessage({
   art,
   tone,
   action,
+  compact,
   children,
 }: StatusMessageProps) {
   return (
-    <View style={styles.container}>
-      {art ?? (icon && <IconTile icon={icon} tone={tone} size={72} />)}
+    <View style={[styles.container, compact && styles.compact]}>
+      {art ?? (icon && <IconTile icon={icon} tone={tone} size={compact ? 60 : 72} />)}
       <Stack gap="sm" style={styles.text}>
         <Text variant="heading" align="center" role="heading">
           {title}
@@ -58,6 +61,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xxl,
     paddingBottom: spacing.huge,
   },
+  compact: { flexGrow: 0, gap: spacing.md, paddingTop: spacing.sm, paddingBottom: spacing.sm },
   text: { maxWidth: 300 },
   action: { minWidth: 220, paddingHorizontal: spacing.xxl },
 });

@@ -7,12 +7,13 @@ import { api } from '../api/client';
 import type { Schema } from '../api/types';
 import { reportError } from '../crashReports';
 import type { DeviceServices } from '../device/DeviceServices';
+import type { SecureStorage } from '../device/secureStorage';
 import { clearCache } from '../query/persistence';
 
 /** Data on the device, outside the query cache, that belongs to the signed-in account. */
 export type AccountStore = {
   /** Empties the store and its stored copy. */
-  clear: () => void | Promise<void>;
+  clear: (secureStorage: SecureStorage) => void | Promise<void>;
   /** The number of changes that `clear` would lose. */
   countUnsynced?: () => number;
 };
@@ -35,7 +36,10 @@ export function createSessionController({
   /** Removes the account's tokens and data from the device. */
   async function clearSession(): Promise<void> {
     useSessionStore.setState({ accountId: null, tokens: null, pendingAction: null });
-    await Promise.all([clearCache(queryClient), ...accountStores.map((store) => store.clear())]);
+    await Promise.all([
+      clearCache(queryClient),
+      ...accountStores.map((store) => store.clear(services.secureStorage)),
+    ]);
     // Last, so that a crash cannot leave the data for the next account to inherit.
     await services.secureStorage.removeItem(SESSION_STORAGE_KEY);
   }
