@@ -1,6 +1,8 @@
 import type { DrawerScreenDefinitions } from './screenDefinitions';
 import { ProfileScreen } from '../features/account/ProfileScreen';
 import { BrowseScreen } from '../features/browse/BrowseScreen';
+import { EnquiriesScreen } from '../features/enquiries/EnquiriesScreen';
+import { useUnreadEnquiryCount } from '../features/enquiries/queries';
 import { HomeScreen } from '../features/home/HomeScreen';
 import { PartsScreen } from '../features/parts/PartsScreen';
 
@@ -20,6 +22,14 @@ export const drawerScreens: DrawerScreenDefinitions = {
     label: 'Parts',
     icon: 'construct-outline',
     section: 'buying',
+  },
+  Enquiries: {
+    component: EnquiriesScreen,
+    link: 'enquiries',
+    label: 'Enquiries',
+    icon: 'mail-outline',
+    section: 'selling',
+    useBadgeCount: useUnreadEnquiryCount,
   },
   Profile: {
     component: ProfileScreen,

@@ -10,6 +10,7 @@ export type DrawerParamList = {
   Home: undefined;
   Browse: undefined;
   Parts: undefined;
+  Enquiries: undefined;
   Profile: undefined;
 };
 
@@ -23,6 +24,12 @@ export type StackParamList = {
   Filters: SearchParams | undefined;
   PartsSearch: { q: string } | undefined;
   ListingDetail: { listingId: string };
+  MediaViewer: { listingId: string; index: number };
+  Enquiry: { listingId: string };
+  ListingEnquiries: { listingId: string };
+  Dealer: { dealerId: string };
+  ReportListing: { listingId: string };
+  BlockedSellers: undefined;
   EditProfile: undefined;
   DealerProfile: undefined;
   NotificationSettings: undefined;

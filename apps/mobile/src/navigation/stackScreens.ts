@@ -1,16 +1,23 @@
 import { NotFoundScreen } from './NotFoundScreen';
 import type { StackScreenDefinitions } from './screenDefinitions';
-import { BrowseLevelScreen } from '../features/browse/BrowseLevelScreen';
-import { PartsScreen } from '../features/parts/PartsScreen';
-import { FiltersScreen } from '../features/search/filters/FiltersScreen';
-import { ResultsScreen } from '../features/search/ResultsScreen';
-import { searchParamParsers } from '../features/search/searchLink';
-import { SearchScreen } from '../features/search/SearchScreen';
 import { DealerProfileScreen } from '../features/account/DealerProfileScreen';
 import { DeleteAccountScreen } from '../features/account/DeleteAccountScreen';
 import { EditProfileScreen } from '../features/account/EditProfileScreen';
 import { NotificationSettingsScreen } from '../features/account/NotificationSettingsScreen';
 import { PrivacyScreen } from '../features/account/PrivacyScreen';
+import { BrowseLevelScreen } from '../features/browse/BrowseLevelScreen';
+import { DealerScreen } from '../features/dealer/DealerScreen';
+import { EnquiryScreen } from '../features/enquiries/EnquiryScreen';
+import { ListingEnquiriesScreen } from '../features/enquiries/ListingEnquiriesScreen';
+import { MediaViewerScreen } from '../features/listingDetail/gallery/MediaViewerScreen';
+import { ListingDetailScreen } from '../features/listingDetail/ListingDetailScreen';
+import { BlockedSellersScreen } from '../features/moderation/BlockedSellersScreen';
+import { ReportListingScreen } from '../features/moderation/ReportListingScreen';
+import { PartsScreen } from '../features/parts/PartsScreen';
+import { FiltersScreen } from '../features/search/filters/FiltersScreen';
+import { ResultsScreen } from '../features/search/ResultsScreen';
+import { searchParamParsers } from '../features/search/searchLink';
+import { SearchScreen } from '../features/search/SearchScreen';
 
 export const stackScreens: StackScreenDefinitions = {
   NotFound: { component: NotFoundScreen, link: '*' },
@@ -23,6 +30,28 @@ export const stackScreens: StackScreenDefinitions = {
     options: { animation: 'slide_from_bottom' },
   },
   PartsSearch: { component: PartsScreen, link: 'parts/search' },
+  ListingDetail: {
+    component: ListingDetailScreen,
+    // The alias is the website's address of the listing.
+    link: { path: 'listings/:listingId', alias: ['listings/:slug/:listingId'] },
+  },
+  MediaViewer: { component: MediaViewerScreen, options: { animation: 'fade' } },
+  Enquiry: {
+    component: EnquiryScreen,
+    link: 'enquire/:listingId',
+    options: { animation: 'slide_from_bottom' },
+  },
+  ListingEnquiries: { component: ListingEnquiriesScreen, link: 'enquiries/:listingId' },
+  Dealer: {
+    component: DealerScreen,
+    link: { path: 'dealers/:dealerId', alias: ['dealers/:slug/:dealerId'] },
+  },
+  ReportListing: {
+    component: ReportListingScreen,
+    link: 'report/:listingId',
+    options: { animation: 'slide_from_bottom' },
+  },
+  BlockedSellers: { component: BlockedSellersScreen, link: 'profile/blocked-sellers' },
   EditProfile: { component: EditProfileScreen, link: 'profile/details' },
   DealerProfile: { component: DealerProfileScreen, link: 'profile/dealer' },
   NotificationSettings: { component: NotificationSettingsScreen, link: 'profile/notifications' },

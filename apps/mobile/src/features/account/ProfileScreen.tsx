@@ -121,6 +121,11 @@ function AccountRows({ profile }: { profile: Profile }) {
           title="Notification settings"
           onPress={() => navigation.navigate('NotificationSettings')}
         />
+        <ListRow
+          icon="ban-outline"
+          title="Blocked sellers"
+          onPress={() => navigation.navigate('BlockedSellers')}
+        />
       </RowGroup>
     </Section>
   );

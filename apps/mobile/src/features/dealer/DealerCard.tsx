@@ -1,0 +1,52 @@
+import { describeLocation } from '../../components/listing/listingText';
+import { Avatar } from '../../components/ui/Avatar';
+import { Badge } from '../../components/ui/Badge';
+import { Button } from '../../components/ui/Button';
+import { HeroCard } from '../../components/ui/Card';
+import { formatPhoneInput } from '../../components/ui/form/phoneMask';
+import { Row, Stack } from '../../components/ui/Stack';
+import { Text } from '../../components/ui/Text';
+import type { Schema } from '../../services/api/types';
+import { useHandOffs } from '../../services/device/handOffs';
+
+export function DealerCard({ dealer }: { dealer: Schema<'PublicDealer'> }) {
+  const { callPhone, openMaps } = useHandOffs();
+  const address = [dealer.street_address, describeLocation(dealer)].filter(Boolean).join(', ');
+  return (
+    <HeroCard>
+      <Row gap="md" align="flex-start">
+        <Avatar name={dealer.business_name} imageUrl={dealer.logo_url} size={64} />
+        <Stack fill gap="xs" align="flex-start">
+          <Text variant="heading" role="heading">
+            {dealer.business_name}
+          </Text>
+          <Text variant="caption" color="secondary" selectable>
+            {address}
+            {'\n'}
+            {formatPhoneInput(dealer.phone)}
+          </Text>
+          {dealer.is_verified && (
+            <Badge tone="info" icon="shield-checkmark" label="Verified dealer" />
+          )}
+        </Stack>
+      </Row>
+      <Row>
+        <Button
+          fill
+          compact
+          variant="secondary"
+          icon="navigate-outline"
+          label="Directions"
+          onPress={() => void openMaps(dealer, address)}
+        />
+        <Button
+          fill
+          compact
+          icon="call"
+          label="Call"
+          onPress={() => void callPhone(dealer.phone)}
+        />
+      </Row>
+    </HeroCard>
+  );
+}

@@ -1,0 +1,38 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+
+import type { ListingDetail } from './queries';
+import { Button } from '../../components/ui/Button';
+import { Row } from '../../components/ui/Stack';
+import { useHandOffs } from '../../services/device/handOffs';
+
+/** The listing screen's main actions, which depend on its status and on who is looking. */
+export function ContactBar({ listing }: { listing: ListingDetail }) {
+  const navigation = useNavigation();
+  const { callPhone } = useHandOffs();
+  const { id: listingId, seller } = listing;
+
+  if (listing.status !== 'active') {
+    const filters = { category: [listing.category], make: [listing.make] };
+    return (
+      <Button
+        icon="search"
+        label="Find similar"
+        onPress={() => navigation.dispatch(StackActions.push('Results', filters))}
+      />
+    );
+  }
+  return (
+    <Row>
+      <Button
+        fill
+        variant={seller.phone ? 'secondary' : 'primary'}
+        icon="chatbubble-outline"
+        label="Message"
+        onPress={() => navigation.navigate('Enquiry', { listingId })}
+      />
+      {seller.phone ? (
+        <Button fill icon="call" label="Call" onPress={() => void callPhone(seller.phone)} />
+      ) : null}
+    </Row>
+  );
+}

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { Platform, Share, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { ListingDetail } from './queries';
+import { IconButton } from '../../components/ui/IconButton';
+import { Row } from '../../components/ui/Stack';
+import { TopBar } from '../../components/ui/TopBar';
+import { formatListingPrice } from '../../formatting/prices';
+import { reportError } from '../../services/crashReports';
+import { colors, spacing } from '../../theme/theme';
+
+function shareListing({ title, web_url }: ListingDetail) {
+  // Android shares the message alone, so the address must be part of it there.
+  const content =
+    Platform.OS === 'ios' ? { url: web_url } : { title, message: `${title} ${web_url}` };
+  Share.share(content).catch(reportError);
+}
+
+type ListingHeaderProps = { listing: ListingDetail; isOverGallery: boolean };
+
+/** Round buttons over the gallery, and a titled bar once the gallery has scrolled away. */
+export function ListingHeader({ listing, isOverGallery }: ListingHeaderProps) {
+  const navigation = useNavigation();
+  const paddingTop = useSafeAreaInsets().top;
+  const variant = isOverGallery ? 'overlay' : 'plain';
+  const actions = listing.status !== 'removed' && (
+    <>
+      <IconButton
+        variant={variant}
+        icon="share-outline"
+        label="Share"
+        onPress={() => shareListing(listing)}
+      />
+    </>
+  );
+
+  if (!isOverGallery) {
+    return (
+      <View style={[styles.header, styles.solid, { paddingTop }]}>
+        <TopBar title={listing.title} subtitle={formatListingPrice(listing)} actions={actions} />
+      </View>
+    );
+  }
+  return (
+    <View style={[styles.header, { paddingTop }]}>
+      <Row justify="space-between" style={styles.overlayButtons}>
+        <IconButton variant="overlay" icon="arrow-back" label="Back" onPress={navigation.goBack} />
+        <Row>{actions}</Row>
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1, pointerEvents: 'box-none' },
+  solid: { borderBottomWidth: 1, borderColor: colors.divider, backgroundColor: colors.sheet },
+  overlayButtons: { padding: spacing.md, pointerEvents: 'box-none' },
+});
