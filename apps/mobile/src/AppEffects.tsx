@@ -1,5 +1,7 @@
 import { useDeviceOriginRefresh } from './features/location/deviceOrigin';
 import { useProfileSync } from './features/account/queries';
+import { useMediaEditSync } from './features/media/mediaEdits';
+import { useUploadQueue } from './features/media/queue/useUploadQueue';
 import { useLiveUpdates } from './services/live/useLiveUpdates';
 import { useOutboxSender } from './services/outbox/useOutboxSender';
 import { useRefusalToasts } from './services/outbox/useRefusalToasts';
@@ -13,5 +15,7 @@ export function AppEffects() {
   useLiveUpdates();
   useProfileSync();
   useDeviceOriginRefresh();
+  useUploadQueue();
+  useMediaEditSync();
   return null;
 }

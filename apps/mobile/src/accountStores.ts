@@ -1,7 +1,9 @@
+import { clearUploads, countUnfinishedUploads } from './features/media/queue/uploadStore';
 import { clearOutbox, getOutboxEntries } from './services/outbox/outbox';
 import type { AccountStore } from './services/session/sessionController';
 
 /** What sign-out clears besides the query cache, and counts when it warns about unsynced changes. */
 export const accountStores: AccountStore[] = [
   { clear: clearOutbox, countUnsynced: () => getOutboxEntries().length },
+  { clear: clearUploads, countUnsynced: countUnfinishedUploads },
 ];

@@ -21,6 +21,7 @@ import { useForm } from '../../components/ui/form/useForm';
 import { Section } from '../../components/ui/Section';
 import { useToast } from '../../components/ui/Toast';
 import { api } from '../../services/api/client';
+import { DealerLogoPicker } from '../media/DealerLogoPicker';
 
 const TITLE = 'Dealer profile';
 
@@ -66,6 +67,12 @@ function DealerForm({ profile }: { profile: Profile }) {
           tone="accent"
           icon="business-outline"
           message="Dealers get a public page, spreadsheet import and buyers’ want-to-buy requests. Your listings will show your business name."
+        />
+      )}
+      {profile.dealer && (
+        <DealerLogoPicker
+          businessName={profile.dealer.business_name}
+          logoUrl={profile.dealer.logo_url}
         />
       )}
       <Section variant="label" title="Business">
