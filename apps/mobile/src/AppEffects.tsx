@@ -2,6 +2,8 @@ import { useDeviceOriginRefresh } from './features/location/deviceOrigin';
 import { useProfileSync } from './features/account/queries';
 import { useMediaEditSync } from './features/media/mediaEdits';
 import { useUploadQueue } from './features/media/queue/useUploadQueue';
+import { useFinanceSender } from './features/finance/useFinanceSender';
+import { useCheckoutResume } from './features/orders/checkoutResume';
 import { useLiveUpdates } from './services/live/useLiveUpdates';
 import { useOutboxSender } from './services/outbox/useOutboxSender';
 import { useRefusalToasts } from './services/outbox/useRefusalToasts';
@@ -17,5 +19,7 @@ export function AppEffects() {
   useDeviceOriginRefresh();
   useUploadQueue();
   useMediaEditSync();
+  useFinanceSender();
+  useCheckoutResume();
   return null;
 }

@@ -1,4 +1,5 @@
 import { clearUploads, countUnfinishedUploads } from './features/media/queue/uploadStore';
+import { clearSubmissions, countUnsentSubmissions } from './features/finance/submissions';
 import { clearOutbox, getOutboxEntries } from './services/outbox/outbox';
 import type { AccountStore } from './services/session/sessionController';
 
@@ -6,4 +7,5 @@ import type { AccountStore } from './services/session/sessionController';
 export const accountStores: AccountStore[] = [
   { clear: clearOutbox, countUnsynced: () => getOutboxEntries().length },
   { clear: clearUploads, countUnsynced: countUnfinishedUploads },
+  { clear: clearSubmissions, countUnsynced: countUnsentSubmissions },
 ];

@@ -4,6 +4,7 @@ import { BrowseScreen } from '../features/browse/BrowseScreen';
 import { EnquiriesScreen } from '../features/enquiries/EnquiriesScreen';
 import { useUnreadEnquiryCount } from '../features/enquiries/queries';
 import { HomeScreen } from '../features/home/HomeScreen';
+import { OrdersScreen } from '../features/orders/OrdersScreen';
 import { PartsScreen } from '../features/parts/PartsScreen';
 
 /** The drawer lists each section's screens in this order. */
@@ -30,6 +31,13 @@ export const drawerScreens: DrawerScreenDefinitions = {
     icon: 'mail-outline',
     section: 'selling',
     useBadgeCount: useUnreadEnquiryCount,
+  },
+  Orders: {
+    component: OrdersScreen,
+    link: 'orders',
+    label: 'Orders',
+    icon: 'receipt-outline',
+    section: 'buying',
   },
   Profile: {
     component: ProfileScreen,

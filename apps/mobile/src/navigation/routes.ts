@@ -4,6 +4,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { SearchParams } from '../features/search/searchParams';
 import type { Category } from '../services/catalog';
+import type { Schema } from '../services/api/types';
 
 /** The screens listed in the drawer. Register each in drawerScreens.ts. */
 export type DrawerParamList = {
@@ -11,6 +12,7 @@ export type DrawerParamList = {
   Browse: undefined;
   Parts: undefined;
   Enquiries: undefined;
+  Orders: undefined;
   Profile: undefined;
 };
 
@@ -24,6 +26,9 @@ export type StackParamList = {
   Filters: SearchParams | undefined;
   PartsSearch: { q: string } | undefined;
   ListingDetail: { listingId: string };
+  Finance: { listingId: string };
+  Order: { orderId: string };
+  Checkout: { listingId: string; kind: Schema<'OrderKind'> };
   MediaViewer: { listingId: string; index: number };
   Enquiry: { listingId: string };
   ListingEnquiries: { listingId: string };

@@ -13,6 +13,9 @@ import { MediaViewerScreen } from '../features/listingDetail/gallery/MediaViewer
 import { ListingDetailScreen } from '../features/listingDetail/ListingDetailScreen';
 import { BlockedSellersScreen } from '../features/moderation/BlockedSellersScreen';
 import { ReportListingScreen } from '../features/moderation/ReportListingScreen';
+import { FinanceScreen } from '../features/finance/FinanceScreen';
+import { CheckoutScreen } from '../features/orders/CheckoutScreen';
+import { OrderScreen } from '../features/orders/OrderScreen';
 import { PartsScreen } from '../features/parts/PartsScreen';
 import { FiltersScreen } from '../features/search/filters/FiltersScreen';
 import { ResultsScreen } from '../features/search/ResultsScreen';
@@ -52,6 +55,9 @@ export const stackScreens: StackScreenDefinitions = {
     options: { animation: 'slide_from_bottom' },
   },
   BlockedSellers: { component: BlockedSellersScreen, link: 'profile/blocked-sellers' },
+  Finance: { component: FinanceScreen, link: 'finance/:listingId' },
+  Checkout: { component: CheckoutScreen, link: 'checkout/:listingId/:kind' },
+  Order: { component: OrderScreen, link: 'orders/:orderId' },
   EditProfile: { component: EditProfileScreen, link: 'profile/details' },
   DealerProfile: { component: DealerProfileScreen, link: 'profile/dealer' },
   NotificationSettings: { component: NotificationSettingsScreen, link: 'profile/notifications' },

@@ -8,6 +8,7 @@ import { Row, Stack } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { formatListingPrice, formatPrice } from '../../formatting/prices';
 import { joinDetails } from '../../formatting/text';
+import { PurchaseButtons } from '../orders/PurchaseButtons';
 
 function describePrice({ poa, currency, price_ex_gst, kind }: ListingDetail): string {
   if (poa) return 'Price on application';
@@ -41,6 +42,7 @@ export function PriceCard({ listing }: { listing: ListingDetail }) {
           {describePrice(listing)}
         </Text>
       </Stack>
+      <PurchaseButtons listing={listing} />
     </HeroCard>
   );
 }

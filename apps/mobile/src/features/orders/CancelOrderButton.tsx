@@ -1,0 +1,40 @@
+import { type Order, type OrderRole, useCancelOrder } from './queries';
+import { Button } from '../../components/ui/Button';
+import { useConfirmation } from '../../components/ui/Confirmation';
+import { useToast } from '../../components/ui/Toast';
+import { describeError } from '../../services/api/errors';
+
+const CONSEQUENCES: Record<OrderRole, string> = {
+  buyer: 'Other buyers will be able to pay for it. If you’ve already sent money, we’ll refund it.',
+  seller: 'Other buyers will be able to pay, and this buyer can’t order it again for a week.',
+};
+
+export function CancelOrderButton({ order }: { order: Order }) {
+  const cancelOrder = useCancelOrder();
+  const requestConfirmation = useConfirmation();
+  const showToast = useToast();
+
+  const confirmCancellation = async () => {
+    const isConfirmed = await requestConfirmation({
+      title: 'Cancel this order?',
+      message: CONSEQUENCES[order.role],
+      confirmLabel: 'Yes, cancel it',
+      cancelLabel: 'Keep order',
+      destructive: true,
+    });
+    if (!isConfirmed) return;
+    cancelOrder.mutate(order.id, {
+      onError: (error) => showToast({ tone: 'error', message: describeError(error) }),
+    });
+  };
+
+  return (
+    <Button
+      compact
+      variant="destructiveOutline"
+      label="Cancel order"
+      busy={cancelOrder.isPending}
+      onPress={confirmCancellation}
+    />
+  );
+}

@@ -1,0 +1,38 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useEffect } from 'react';
+
+import type { Order } from './queries';
+import { navigationRef } from '../../navigation/navigationRef';
+import { reportError } from '../../services/crashReports';
+import { getIsSignedIn } from '../../store/session';
+
+export const OPEN_CHECKOUT_KEY = 'haulyard.open-checkout';
+
+/**
+ * Stores the id of a pending purchase for as long as its screen is open. The system may kill the
+ * app while the buyer is in the browser, and then the cleanup does not run and the id remains.
+ */
+export function useCheckoutMarker(order: Order | undefined): void {
+  const orderId = order?.role === 'buyer' && order.status === 'pending' ? order.id : null;
+
+  useEffect(() => {
+    if (!orderId) return;
+    AsyncStorage.setItem(OPEN_CHECKOUT_KEY, orderId).catch(reportError);
+    return () => void AsyncStorage.removeItem(OPEN_CHECKOUT_KEY).catch(reportError);
+  }, [orderId]);
+}
+
+async function resumeCheckout(): Promise<void> {
+  const orderId = await AsyncStorage.getItem(OPEN_CHECKOUT_KEY);
+  if (!orderId) return;
+  await AsyncStorage.removeItem(OPEN_CHECKOUT_KEY);
+  // A link or a notification that launched the app has chosen its own screen.
+  if (getIsSignedIn() && navigationRef.getCurrentRoute()?.name === 'Home') {
+    navigationRef.navigate('Order', { orderId });
+  }
+}
+
+/** At launch, reopens the order that the buyer was paying when the app stopped. Mount it once. */
+export function useCheckoutResume(): void {
+  useEffect(() => void resumeCheckout().catch(reportError), []);
+}
