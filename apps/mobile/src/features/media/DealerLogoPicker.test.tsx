@@ -39,7 +39,7 @@ it('removes the logo after confirmation', async () => {
   const press = await renderPicker(LOGO_URL);
 
   await press('Remove logo');
-  await press('Remove');
+  await press('Remove it');
 
   await waitFor(() => expect(mockApi.history.delete).toHaveLength(1));
 });

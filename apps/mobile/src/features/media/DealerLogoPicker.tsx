@@ -95,7 +95,7 @@ function useLogoActions(upload: MediaItem | undefined) {
     const isConfirmed = await requestConfirmation({
       title: 'Remove your logo?',
       message: 'Buyers will see your initials instead.',
-      confirmLabel: 'Remove',
+      confirmLabel: 'Remove it',
       destructive: true,
     });
     if (!isConfirmed) return;
