@@ -1,4 +1,5 @@
 import type { ListingCardData } from '../components/listing/listingText';
+import type { Schema } from '../services/api/types';
 
 let listingCount = 0;
 
@@ -33,6 +34,52 @@ export function createListingCard(overrides: Partial<ListingCardData> = {}): Lis
     placeholder: '',
     photo_count: 6,
     video_count: 0,
+    ...overrides,
+  };
+}
+
+export function createListingDetail(
+  overrides: Partial<Schema<'ListingDetail'>> = {},
+): Schema<'ListingDetail'> {
+  const card = createListingCard();
+  return {
+    ...card,
+    kind: 'vehicle',
+    subcategory_label: 'Prime mover',
+    variant: '',
+    description: '',
+    gvm_kg: null,
+    gcm_kg: null,
+    atm_kg: null,
+    power_hp: null,
+    vin: '',
+    stock_number: '',
+    registration_expires_on: null,
+    fits_makes: [],
+    specs: {},
+    price_ex_gst: '345000.00',
+    price_changed_at: null,
+    ecommerce_enabled: false,
+    deposit_amount: null,
+    country: 'AU',
+    postcode: '2830',
+    street_address: '',
+    lat: -32.2312,
+    lng: 148.6213,
+    published_at: '2027-01-01T00:00:00Z',
+    updated_at: '2027-01-01T00:00:00Z',
+    web_url: `https://haulyard.test/listings/2019-kenworth-t909/${card.id}`,
+    media: [],
+    seller: {
+      id: 'seller-1',
+      type: 'private',
+      name: 'Casey Doyle',
+      phone: '+61491570157',
+      dealer: null,
+      stock_count: null,
+      is_viewer: false,
+      is_blocked: false,
+    },
     ...overrides,
   };
 }
