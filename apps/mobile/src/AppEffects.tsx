@@ -8,6 +8,8 @@ import { useLiveUpdates } from './services/live/useLiveUpdates';
 import { useOutboxSender } from './services/outbox/useOutboxSender';
 import { useRefusalToasts } from './services/outbox/useRefusalToasts';
 import { useSessionEffects } from './services/session/useSessionEffects';
+import { usePushTokenSync } from './features/notifications/pushRegistration';
+import { usePushEvents } from './features/notifications/usePushEvents';
 
 /** Runs the hooks that last as long as the app. It is inside every provider, and draws nothing. */
 export function AppEffects() {
@@ -21,5 +23,7 @@ export function AppEffects() {
   useMediaEditSync();
   useFinanceSender();
   useCheckoutResume();
+  usePushEvents();
+  usePushTokenSync();
   return null;
 }

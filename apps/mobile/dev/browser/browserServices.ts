@@ -8,6 +8,10 @@ import { browserMediaPicker } from './mediaPicker';
 import { browserSecureStorage } from './secureStorage';
 import { browserSignInBrowser } from './signInBrowser';
 import type { DeviceServices } from '../../src/services/device/DeviceServices';
+import { emitScriptedPush, fakePush } from '../fakePush';
+
+// Makes emitScriptedPush() callable from the browser's console.
+Object.assign(globalThis, { emitScriptedPush });
 
 export const browserServices: DeviceServices = {
   connectivity: browserConnectivity,
@@ -17,6 +21,7 @@ export const browserServices: DeviceServices = {
   location: browserLocation,
   mediaPicker: browserMediaPicker,
   MapView: BrowserMap,
+  push: fakePush,
   secureStorage: browserSecureStorage,
   signInBrowser: browserSignInBrowser,
 };

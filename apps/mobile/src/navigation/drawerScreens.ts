@@ -6,6 +6,10 @@ import { useUnreadEnquiryCount } from '../features/enquiries/queries';
 import { HomeScreen } from '../features/home/HomeScreen';
 import { OrdersScreen } from '../features/orders/OrdersScreen';
 import { PartsScreen } from '../features/parts/PartsScreen';
+import { AlertsScreen } from '../features/alerts/AlertsScreen';
+import { WantToBuyScreen } from '../features/wantToBuy/WantToBuyScreen';
+import { BuyerRequestsScreen } from '../features/wantToBuy/BuyerRequestsScreen';
+import { useIsDealer, useUnansweredRequestCount } from '../features/wantToBuy/dealerQueries';
 
 /** The drawer lists each section's screens in this order. */
 export const drawerScreens: DrawerScreenDefinitions = {
@@ -32,12 +36,35 @@ export const drawerScreens: DrawerScreenDefinitions = {
     section: 'selling',
     useBadgeCount: useUnreadEnquiryCount,
   },
+  Alerts: {
+    component: AlertsScreen,
+    link: 'alerts',
+    label: 'Alerts',
+    icon: 'notifications-outline',
+    section: 'buying',
+  },
+  WantToBuy: {
+    component: WantToBuyScreen,
+    link: 'want-to-buy',
+    label: 'Want to buy',
+    icon: 'megaphone-outline',
+    section: 'buying',
+  },
   Orders: {
     component: OrdersScreen,
     link: 'orders',
     label: 'Orders',
     icon: 'receipt-outline',
     section: 'buying',
+  },
+  BuyerRequests: {
+    component: BuyerRequestsScreen,
+    link: 'buyer-requests',
+    label: 'Buyer requests',
+    icon: 'people-outline',
+    section: 'selling',
+    useBadgeCount: useUnansweredRequestCount,
+    useIsVisible: useIsDealer,
   },
   Profile: {
     component: ProfileScreen,

@@ -13,6 +13,9 @@ export type DrawerParamList = {
   Parts: undefined;
   Enquiries: undefined;
   Orders: undefined;
+  Alerts: undefined;
+  WantToBuy: undefined;
+  BuyerRequests: undefined;
   Profile: undefined;
 };
 
@@ -35,6 +38,11 @@ export type StackParamList = {
   Dealer: { dealerId: string };
   ReportListing: { listingId: string };
   BlockedSellers: undefined;
+  Notifications: undefined;
+  SavedSearch: { savedSearchId: string };
+  WantToBuyForm: undefined;
+  WantToBuyDetail: { requestId: string };
+  BuyerRequest: { requestId: string };
   EditProfile: undefined;
   DealerProfile: undefined;
   NotificationSettings: undefined;

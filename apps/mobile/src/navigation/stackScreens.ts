@@ -21,6 +21,11 @@ import { FiltersScreen } from '../features/search/filters/FiltersScreen';
 import { ResultsScreen } from '../features/search/ResultsScreen';
 import { searchParamParsers } from '../features/search/searchLink';
 import { SearchScreen } from '../features/search/SearchScreen';
+import { NotificationsScreen } from '../features/notifications/NotificationsScreen';
+import { SavedSearchScreen } from '../features/alerts/SavedSearchScreen';
+import { WantToBuyFormScreen } from '../features/wantToBuy/WantToBuyFormScreen';
+import { WantToBuyDetailScreen } from '../features/wantToBuy/WantToBuyDetailScreen';
+import { BuyerRequestScreen } from '../features/wantToBuy/BuyerRequestScreen';
 
 export const stackScreens: StackScreenDefinitions = {
   NotFound: { component: NotFoundScreen, link: '*' },
@@ -58,6 +63,15 @@ export const stackScreens: StackScreenDefinitions = {
   Finance: { component: FinanceScreen, link: 'finance/:listingId' },
   Checkout: { component: CheckoutScreen, link: 'checkout/:listingId/:kind' },
   Order: { component: OrderScreen, link: 'orders/:orderId' },
+  Notifications: { component: NotificationsScreen, link: 'notifications' },
+  SavedSearch: { component: SavedSearchScreen, link: 'alerts/:savedSearchId' },
+  WantToBuyForm: {
+    component: WantToBuyFormScreen,
+    link: 'want-to-buy/new',
+    options: { animation: 'slide_from_bottom' },
+  },
+  WantToBuyDetail: { component: WantToBuyDetailScreen, link: 'want-to-buy/:requestId' },
+  BuyerRequest: { component: BuyerRequestScreen, link: 'buyer-requests/:requestId' },
   EditProfile: { component: EditProfileScreen, link: 'profile/details' },
   DealerProfile: { component: DealerProfileScreen, link: 'profile/dealer' },
   NotificationSettings: { component: NotificationSettingsScreen, link: 'profile/notifications' },

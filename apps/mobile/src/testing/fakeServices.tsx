@@ -7,6 +7,7 @@ import type { LocationService } from '../services/device/location';
 import type { MapProps } from '../services/device/map';
 import type { SecureStorage } from '../services/device/secureStorage';
 import type { SignInBrowser } from '../services/device/signInBrowser';
+import { createFakePushGateway } from './fakePushGateway';
 
 export function createFakeConnectivity(isInitiallyOnline = true) {
   const listeners = new Set<(isOnline: boolean) => void>();
@@ -57,6 +58,7 @@ export function createFakeServices() {
       hasPermission: jest.fn().mockResolvedValue(false),
     }),
     MapView: FakeMap as DeviceServices['MapView'],
+    push: createFakePushGateway(),
     secureStorage: createFakeSecureStorage(),
     signInBrowser: jest.mocked<SignInBrowser>({
       redirectUri: 'app.haulyard://sign-in',

@@ -19,7 +19,12 @@ export type ListingRowData = PhotographedListing &
 
 type ListingRowProps = Pick<
   ViewProps,
-  'aria-label' | 'accessibilityActions' | 'onAccessibilityAction' | 'style'
+  | 'role'
+  | 'aria-checked'
+  | 'aria-label'
+  | 'accessibilityActions'
+  | 'onAccessibilityAction'
+  | 'style'
 > & {
   listing: ListingRowData;
   /** Defaults to opening the listing. Null makes the row static, as the subject of a form. */

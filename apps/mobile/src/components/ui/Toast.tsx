@@ -13,9 +13,16 @@ const DURATION_WITH_ACTION_MS = 7000;
 /** Clears a screen's bottom bar or floating button. */
 const BOTTOM_OFFSET = 88;
 
+const TONE_ICONS = {
+  success: { name: 'checkmark-circle', color: 'success' },
+  error: { name: 'alert-circle', color: 'error' },
+  notification: { name: 'notifications', color: 'accentText' },
+} as const;
+
 type ToastOptions = {
+  title?: string;
   message: string;
-  tone?: 'success' | 'error';
+  tone?: keyof typeof TONE_ICONS;
   /** For example Undo. Pressing it also dismisses the toast. */
   action?: Action;
 };
@@ -36,7 +43,9 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
+    AccessibilityInfo.announceForAccessibility(
+      [toast.title, toast.message].filter(Boolean).join('. '),
+    );
     const durationMs = toast.action ? DURATION_WITH_ACTION_MS : DURATION_MS;
     const timer = setTimeout(() => setToast(null), durationMs);
     return () => clearTimeout(timer);
@@ -51,6 +60,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 }
 
 function Toast({
+  title,
   message,
   tone = 'success',
   action,
@@ -59,8 +69,11 @@ function Toast({
   const insets = useSafeAreaInsets();
   return (
     <View role="status" style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
-      <Icon name={tone === 'error' ? 'alert-circle' : 'checkmark-circle'} color={tone} />
-      <Text style={styles.message}>{message}</Text>
+      <Icon {...TONE_ICONS[tone]} />
+      <View style={styles.message}>
+        {title ? <Text variant="bodyStrong">{title}</Text> : null}
+        <Text variant={title ? 'caption' : 'body'}>{message}</Text>
+      </View>
       {action && (
         <TextButton
           inline

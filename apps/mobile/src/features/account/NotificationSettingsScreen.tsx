@@ -5,6 +5,7 @@ import { Screen } from '../../components/ui/Screen';
 import { Section } from '../../components/ui/Section';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { Text } from '../../components/ui/Text';
+import { PushPermissionNote } from '../notifications/PushPermissionNote';
 
 const TITLE = 'Notification settings';
 
@@ -31,6 +32,7 @@ export function NotificationSettingsScreen() {
     <ProfileBoundary title={TITLE}>
       {(profile) => (
         <Screen title={TITLE}>
+          <PushPermissionNote />
           <Section variant="label" title="Tell me about">
             <Card>
               {SETTINGS.map(({ field, ...rowProps }) => (

@@ -17,6 +17,7 @@ import { useCatalog } from '../../services/catalog';
 import { useBrowsePage } from '../browse/queries';
 import { useListingPreview } from '../search/queries';
 import { SearchButton } from '../search/SearchButton';
+import { NotificationsButton } from '../notifications/NotificationsButton';
 
 const RECENT_LISTING_COUNT = 8;
 
@@ -31,6 +32,7 @@ export function HomeScreen({ navigation }: DrawerScreenProps<'Home'>) {
   return (
     <Screen
       titleContent={<Wordmark />}
+      actions={<NotificationsButton />}
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
     >
       <QueryBanner query={recentQuery} subject="listings" />

@@ -22,6 +22,8 @@ import {
   updateParams,
 } from '../search/searchParams';
 import { SortButton } from '../search/SortButton';
+import { SaveSearchControl } from '../alerts/SaveSearchControl';
+import { FLOATING_ACTIONS_CLEARANCE, FloatingActions } from '../search/FloatingActions';
 
 const DEBOUNCE_MS = 300;
 
@@ -74,7 +76,11 @@ export function PartsScreen({ route }: { route: { params?: { q?: string } } }) {
             onClear={() => setParams({})}
           />
         }
+        bottomClearance={FLOATING_ACTIONS_CLEARANCE}
       />
+      <SaveSearchControl search={{ ...request, category: ['parts'] }}>
+        {(saveAction) => <FloatingActions actions={[saveAction]} />}
+      </SaveSearchControl>
     </Screen>
   );
 }

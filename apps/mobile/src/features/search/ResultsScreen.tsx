@@ -24,6 +24,7 @@ import { Screen } from '../../components/ui/Screen';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useDeviceServices } from '../../services/device/DeviceServices';
 import { useSearchOrigin } from '../../store/searchOrigin';
+import { SaveSearchControl } from '../alerts/SaveSearchControl';
 
 /** The route's params are the whole search, so it survives leaving the screen and has a link. */
 export function ResultsScreen({ navigation, route }: StackScreenProps<'Results'>) {
@@ -87,7 +88,11 @@ export function ResultsScreen({ navigation, route }: StackScreenProps<'Results'>
       {isMapShown && MapView && (
         <ResultsMap MapView={MapView} params={params} onChange={setParams} />
       )}
-      {canToggleView && <FloatingActions actions={[viewToggle]} />}
+      <SaveSearchControl search={resolvedRequest}>
+        {(saveAction) => (
+          <FloatingActions actions={canToggleView ? [viewToggle, saveAction] : [saveAction]} />
+        )}
+      </SaveSearchControl>
     </Screen>
   );
 }

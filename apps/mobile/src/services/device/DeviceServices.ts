@@ -9,6 +9,7 @@ import type { MapProps } from './map';
 import type { MediaPicker } from './mediaPicker';
 import type { SecureStorage } from './secureStorage';
 import type { SignInBrowser } from './signInBrowser';
+import type { PushGateway } from './push';
 
 /** What the app needs from the device. Each entry point passes its own set to `<App>`. */
 export type DeviceServices = {
@@ -20,6 +21,7 @@ export type DeviceServices = {
   mediaPicker: MediaPicker;
   /** Null where no map can be shown: an Android build without a Google Maps key. */
   MapView: ComponentType<MapProps> | null;
+  push: PushGateway;
   secureStorage: SecureStorage;
   signInBrowser: SignInBrowser;
 };

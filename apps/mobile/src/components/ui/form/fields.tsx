@@ -115,6 +115,8 @@ export function PickerField({ name, fill, onValueChange, ...props }: PickerField
 
 type ChoiceFieldProps<Value extends string | number> = Bound<FieldFrameProps> & {
   options: readonly Option<Value>[];
+  /** Called after the value changes, for example to clear a dependent field. */
+  onValueChange?: (value: Value) => void;
 };
 
 /** One of a few options, as chips. */
@@ -122,6 +124,7 @@ export function ChoiceField<Value extends string | number>({
   name,
   fill,
   options,
+  onValueChange,
   ...frameProps
 }: ChoiceFieldProps<Value>) {
   return (
@@ -135,7 +138,10 @@ export function ChoiceField<Value extends string | number>({
                 role="radio"
                 label={option.label}
                 selected={option.value === value}
-                onPress={() => setValue(option.value)}
+                onPress={() => {
+                  setValue(option.value);
+                  if (option.value !== value) onValueChange?.(option.value);
+                }}
               />
             ))}
           </ChipGroup>

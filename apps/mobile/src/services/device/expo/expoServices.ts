@@ -11,6 +11,7 @@ import { getBuildSettings } from '../../settings';
 import type { DeviceServices } from '../DeviceServices';
 import { expoSecureStorage } from './secureStorage';
 import { expoSignInBrowser } from './signInBrowser';
+import { expoPush } from './push';
 
 // On Android, MapView crashes without a Google Maps key (react-native-maps#5611).
 const canShowMap = Platform.OS !== 'android' || getBuildSettings().hasAndroidMapsKey === true;
@@ -23,6 +24,7 @@ export const expoServices: DeviceServices = {
   location: expoLocation,
   mediaPicker: expoMediaPicker,
   MapView: canShowMap ? NativeMap : null,
+  push: expoPush,
   secureStorage: expoSecureStorage,
   signInBrowser: expoSignInBrowser,
 };

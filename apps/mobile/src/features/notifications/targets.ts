@@ -1,0 +1,35 @@
+import { object, string } from 'yup';
+
+import { navigationRef } from '../../navigation/navigationRef';
+import type { Schema } from '../../services/api/types';
+
+type TargetType = Schema<'NotificationTarget'>;
+
+export type NotificationLink = Pick<Schema<'Notification'>, 'id' | 'target_type' | 'target_id'>;
+
+const TARGET_OPENERS: Partial<Record<TargetType, (targetId: string) => void>> = {
+  listing: (listingId) => navigationRef.navigate('ListingDetail', { listingId }),
+  enquiries: (listingId) => navigationRef.navigate('ListingEnquiries', { listingId }),
+  saved_search: (savedSearchId) => navigationRef.navigate('SavedSearch', { savedSearchId }),
+  want_to_buy: (requestId) => navigationRef.navigate('WantToBuyDetail', { requestId }),
+  order: (orderId) => navigationRef.navigate('Order', { orderId }),
+};
+
+const pushDataSchema = object({
+  notification_id: string().required(),
+  target_type: string<TargetType>().required(),
+  target_id: string().required(),
+}).required();
+
+/** Returns null for a push that the server did not send. */
+export function parsePushData(data: unknown): NotificationLink | null {
+  if (!pushDataSchema.isValidSync(data, { strict: true })) return null;
+  return { id: data.notification_id, target_type: data.target_type, target_id: data.target_id };
+}
+
+export function openNotificationTarget({ target_type, target_id }: NotificationLink): void {
+  // A newer server may name a target that this version has no screen for.
+  const openTarget = TARGET_OPENERS[target_type];
+  if (openTarget) openTarget(target_id);
+  else navigationRef.navigate('Notifications');
+}
