@@ -61,4 +61,6 @@ def build_phrase_query(text: str) -> str:
     """Returns a tsquery literal that matches the tokens of `text` in order, or joined."""
     tokens = split_tokens(text)
     phrase = " <-> ".join(map(build_lexeme, tokens))
-    return f"{phrase} | {build_lexeme(''.join(tokens))}" if len(tokens) > 1 else phrase
+    # Joined, "Scania S" would be the plural of Scania.
+    is_joinable = len(tokens) > 1 and tokens[-1] != "s"
+    return f"{phrase} | {build_lexeme(''.join(tokens))}" if is_joinable else phrase

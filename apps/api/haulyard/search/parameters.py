@@ -31,10 +31,18 @@ MAX_RADIUS_KM = 20_016
 BOX_FIELDS = ("south", "west", "north", "east")
 
 
+class ValueListField(serializers.ListField):
+    """Ignores empty values, which an HTML form sends for an unset filter."""
+
+    def to_internal_value(self, data: Any) -> list[Any]:
+        is_list = isinstance(data, list)
+        return super().to_internal_value([item for item in data if item != ""] if is_list else data)
+
+
 def build_list_field(
     child: "serializers.Field[Any, Any, Any, Any]", **kwargs: Any
 ) -> serializers.ListField:
-    return serializers.ListField(child=child, required=False, max_length=MAX_VALUE_COUNT, **kwargs)
+    return ValueListField(child=child, required=False, max_length=MAX_VALUE_COUNT, **kwargs)
 
 
 def build_name_list_field(**kwargs: Any) -> serializers.ListField:
