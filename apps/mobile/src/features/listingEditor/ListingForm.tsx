@@ -1,0 +1,163 @@
+import { useNavigation } from '@react-navigation/native';
+import { use, useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { EditorActionsButton } from './EditorActionsButton';
+import { EditorFooter } from './EditorFooter';
+import { useHasUnsavedValues } from './form/unsavedValues';
+import { DetailsStep } from './steps/DetailsStep';
+import { PriceStep } from './steps/PriceStep';
+import { ReviewStep } from './steps/ReviewStep';
+import { type ErrorName, getFieldStep, listErrors, type Step } from './steps/steps';
+import { StepTabs } from './steps/StepTabs';
+import { type ListingEditorOptions, useListingEditor } from './useListingEditor';
+import { Banner } from '../../components/ui/Banner';
+import { FieldRegistryContext, Form, FormError } from '../../components/ui/form/Form';
+import { Screen } from '../../components/ui/Screen';
+import { useToast } from '../../components/ui/Toast';
+import { OutboxRefusals } from '../../services/outbox/OutboxRefusals';
+import { useIsOnline } from '../../services/query/useIsOnline';
+import { MediaStep } from '../media/MediaStep';
+import { getResourceKey, isLive, type LocalListing } from '../myListings/ownListing';
+
+/** `fieldName` is the field to bring into view when the step opens. */
+type EditorPosition = { step: Step; fieldName?: ErrorName };
+
+function describeSaveState(listing: LocalListing, hasUnsavedValues: boolean): string {
+  if (listing.syncState === 'refused') return 'Not saved';
+  if (hasUnsavedValues && isLive(listing)) return 'Unsaved changes';
+  if (listing.syncState === 'waiting') return 'Waiting to sync';
+  if (hasUnsavedValues) return 'Saved on this phone';
+  return isLive(listing) ? 'Live' : 'Draft saved';
+}
+
+export function ListingForm(props: ListingEditorOptions & { initialStep: Step }) {
+  const { listing, media, catalog, profile, isNew, initialStep } = props;
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const editor = useListingEditor(props);
+  const hasUnsavedValues = useHasUnsavedValues(listing.id);
+  const [position, setPosition] = useState<EditorPosition>({ step: initialStep });
+  const { step } = position;
+  const { form, errors } = editor;
+
+  function openStep(nextStep: Step) {
+    Keyboard.dismiss();
+    if (nextStep === 'Photos') editor.createDraft();
+    editor.revealRejectedFields();
+    void editor.saveDraft();
+    setPosition({ step: nextStep });
+  }
+
+  function openField(fieldName: ErrorName) {
+    openStep(getFieldStep(fieldName));
+    void form.setFieldTouched(fieldName, true);
+    setPosition({ step: getFieldStep(fieldName), fieldName });
+  }
+
+  function submitForm() {
+    const [firstError] = listErrors(errors);
+    if (firstError && step !== 'Review') openField(firstError.name);
+    void form.submitForm();
+  }
+
+  async function saveDraftAndClose() {
+    editor.createDraft();
+    await editor.saveDraft();
+    navigation.goBack();
+    showToast({ message: 'Saved to your drafts' });
+  }
+
+  function closeEditor() {
+    navigation.goBack();
+    if (isLive(listing) && hasUnsavedValues) {
+      showToast({ message: 'Your changes are kept here. Buyers see them once you save.' });
+    }
+  }
+
+  const notices = <EditorNotices listingId={listing.id} />;
+  return (
+    <Form form={form}>
+      <Screen
+        key={step}
+        leading="close"
+        onLeadingPress={closeEditor}
+        title={listing.make ? listing.title : 'New listing'}
+        subtitle={isNew ? 'Saves as you type' : describeSaveState(listing, hasUnsavedValues)}
+        actions={!isNew && <EditorActionsButton listing={listing} />}
+        toolbar={<StepTabs step={step} onChange={openStep} />}
+        scroll={step !== 'Photos'}
+        footer={
+          <>
+            <FormError />
+            <EditorFooter
+              step={step}
+              isLive={isLive(listing)}
+              hasUnsavedValues={hasUnsavedValues}
+              isSubmitting={form.isSubmitting}
+              onChangeStep={openStep}
+              onSubmit={submitForm}
+              onDiscardChanges={editor.discardChanges}
+              onSaveDraft={saveDraftAndClose}
+              onClose={closeEditor}
+            />
+          </>
+        }
+      >
+        {step !== 'Photos' && notices}
+        {step === 'Details' && <DetailsStep catalog={catalog} />}
+        {step === 'Photos' && (
+          <MediaStep
+            listingId={listing.id}
+            media={media ?? []}
+            isListingActive={isLive(listing)}
+            header={
+              <>
+                {notices}
+                {!media && listing.photo_count > 0 && (
+                  <Banner message="The photos already uploaded will appear once they’ve loaded." />
+                )}
+              </>
+            }
+          />
+        )}
+        {step === 'Price' && <PriceStep catalog={catalog} profile={profile} />}
+        {step === 'Review' && (
+          <ReviewStep
+            listing={editor.listingWithMedia}
+            catalog={catalog}
+            errors={errors}
+            contactFields={editor.contactFields}
+            failedUploadCount={editor.failedUploadCount}
+            onSelectError={openField}
+          />
+        )}
+      </Screen>
+      <FieldFocus position={position} />
+    </Form>
+  );
+}
+
+function EditorNotices({ listingId }: { listingId: string }) {
+  return (
+    <>
+      {!useIsOnline() && (
+        <Banner
+          tone="warning"
+          icon="cloud-offline-outline"
+          message="You’re offline. Keep going: your work is kept on this phone."
+        />
+      )}
+      <OutboxRefusals resourceKey={getResourceKey(listingId)} />
+    </>
+  );
+}
+
+/** Rendered after the step, so that its effect runs once the step's fields have registered. */
+function FieldFocus({ position }: { position: EditorPosition }) {
+  const fieldRegistry = use(FieldRegistryContext);
+  useEffect(() => {
+    if (position.fieldName) fieldRegistry?.get(position.fieldName)?.();
+  }, [fieldRegistry, position]);
+  return null;
+}

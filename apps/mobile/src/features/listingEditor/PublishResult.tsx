@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { ListingCard } from '../../components/listing/ListingCard';
+import { Button } from '../../components/ui/Button';
+import { HeroCard } from '../../components/ui/Card';
+import { IconTile } from '../../components/ui/IconTile';
+import { Screen } from '../../components/ui/Screen';
+import { Row, Stack } from '../../components/ui/Stack';
+import { Text } from '../../components/ui/Text';
+import { useIsOnline } from '../../services/query/useIsOnline';
+import type { LocalListing } from '../myListings/ownListing';
+import { createNewListingParams, useListingActions } from '../myListings/useListingActions';
+
+const RESULTS = {
+  live: {
+    icon: 'checkmark',
+    tone: 'success',
+    title: 'Your listing is live',
+    message: 'Buyers can find it now, in the app and on the website.',
+  },
+  sending: {
+    icon: 'cloud-upload-outline',
+    tone: 'accent',
+    title: 'Publishing…',
+    message: 'You don’t have to wait on this screen.',
+  },
+  offline: {
+    icon: 'cloud-offline-outline',
+    tone: 'warning',
+    title: 'Waiting to sync',
+    message: 'It goes live when Haulyard next has a connection.',
+  },
+} as const;
+
+export function PublishResult({ listing }: { listing: LocalListing }) {
+  const navigation = useNavigation();
+  const closeEditor = () => navigation.goBack();
+  const { viewListing, shareListing } = useListingActions(listing, closeEditor);
+  const isActive = listing.status === 'active';
+  const pendingResult = useIsOnline() ? RESULTS.sending : RESULTS.offline;
+  const { icon, tone, title, message } = isActive ? RESULTS.live : pendingResult;
+
+  return (
+    <Screen
+      leading="close"
+      footer={
+        <Row>
+          <Button
+            fill
+            variant="secondary"
+            label="List another"
+            onPress={() => navigation.navigate('ListingEditor', createNewListingParams())}
+          />
+          <Button fill label="Done" onPress={closeEditor} />
+        </Row>
+      }
+    >
+      <HeroCard aria-live="polite">
+        <IconTile icon={icon} tone={tone} size={48} />
+        <Stack gap="xs">
+          <Text variant="title" role="heading">
+            {title}
+          </Text>
+          <Text color="secondary">{message}</Text>
+        </Stack>
+        {isActive && (
+          <Row>
+            <Button fill compact variant="secondary" icon="eye-outline" label="View" onPress={viewListing} />
+            <Button fill compact variant="secondary" icon="share-outline" label="Share" onPress={shareListing} />
+          </Row>
+        )}
+      </HeroCard>
+      <ListingCard isStatic listing={listing} />
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ListingErrors } from './rules';
+import type { ListingFormValues } from './values';
+import type { Profile, ProfileChanges } from '../../account/queries';
+
+const CONTACT_FIELDS = {
+  seller_name: { profileName: 'name', message: 'Enter your name' },
+  seller_phone: { profileName: 'phone', message: 'Enter a number that buyers can call' },
+} as const;
+
+export type ContactFieldName = keyof typeof CONTACT_FIELDS;
+export const CONTACT_FIELD_NAMES: ContactFieldName[] = ['seller_name', 'seller_phone'];
+
+/** What buyers need and the profile lacks. A dealer's listings show the business's details. */
+export function listMissingContactFields(profile: Profile): ContactFieldName[] {
+  if (profile.dealer) return [];
+  return CONTACT_FIELD_NAMES.filter((name) => !profile[CONTACT_FIELDS[name].profileName]);
+}
+
+export function findContactErrors(
+  values: ListingFormValues,
+  names: ContactFieldName[],
+): ListingErrors {
+  const blankNames = names.filter((name) => !values[name].trim());
+  return Object.fromEntries(blankNames.map((name) => [name, CONTACT_FIELDS[name].message]));
+}
+
+export function toProfileChanges(
+  values: ListingFormValues,
+  names: ContactFieldName[],
+): ProfileChanges {
+  return Object.fromEntries(names.map((name) => [CONTACT_FIELDS[name].profileName, values[name]]));
+}

@@ -1,0 +1,74 @@
+import { useFormikContext } from 'formik';
+
+import { ChoiceField, TextField } from '../../../components/ui/form/fields';
+import { Row } from '../../../components/ui/Stack';
+import type { Catalog } from '../../../services/catalog';
+import { CategoryField } from '../fields/CategoryField';
+import { FieldCard } from '../fields/FieldCard';
+import { FitsMakesField } from '../fields/FitsMakesField';
+import { IdentityPickers } from '../fields/IdentityPickers';
+import { NumberTextField } from '../fields/NumberTextField';
+import { CODE_INPUT_PROPS, SpecificationFields } from '../fields/SpecificationFields';
+import { VariantField } from '../fields/VariantField';
+import type { ListingFormValues } from '../form/values';
+
+export function DetailsStep({ catalog }: { catalog: Catalog }) {
+  const { category } = useFormikContext<ListingFormValues>().values;
+  const isPart = category === 'parts';
+
+  return (
+    <>
+      <CategoryField catalog={catalog} />
+      <FieldCard title="What are you selling?">
+        <IdentityPickers catalog={catalog} />
+        {isPart ? <PartFields catalog={catalog} /> : <VehicleFields catalog={catalog} />}
+        <ChoiceField name="condition" label="Condition" options={catalog.conditions} />
+      </FieldCard>
+      <FieldCard optional title="Description">
+        <TextField
+          multiline
+          hideLabel
+          name="description"
+          label="Description"
+          placeholder={
+            isPart
+              ? 'What it came off, its condition, and whether you can freight it.'
+              : 'The work it has done, its service history, and anything that needs attention.'
+          }
+          maxLength={5000}
+        />
+      </FieldCard>
+      <FieldCard optional title="Specifications">
+        <SpecificationFields catalog={catalog} category={category} />
+      </FieldCard>
+    </>
+  );
+}
+
+function VehicleFields({ catalog }: { catalog: Catalog }) {
+  return (
+    <>
+      <Row gap="md">
+        <TextField fill name="year" label="Year" inputMode="numeric" maxLength={4} />
+        <NumberTextField fill offersThousands name="odometer_km" label="Kilometres" />
+      </Row>
+      <VariantField catalog={catalog} />
+    </>
+  );
+}
+
+function PartFields({ catalog }: { catalog: Catalog }) {
+  return (
+    <>
+      <TextField name="model" label="Part name" placeholder="Such as turbocharger" maxLength={100} />
+      <TextField
+        optional
+        name="part_number"
+        label="Part number"
+        maxLength={60}
+        {...CODE_INPUT_PROPS}
+      />
+      <FitsMakesField catalog={catalog} />
+    </>
+  );
+}

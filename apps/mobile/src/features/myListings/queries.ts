@@ -1,0 +1,88 @@
+import {
+  keepPreviousData,
+  queryOptions,
+  useInfiniteQuery,
+  useQuery,
+} from '@tanstack/react-query';
+
+import type { OwnListing } from './ownListing';
+import { api } from '../../services/api/client';
+import { pageNumberOptions } from '../../services/query/pagination';
+
+export type StatusFilter = 'all' | OwnListing['status'];
+
+const LIVE_TOPIC = 'listings';
+/** 100 drafts. The stored query cache is one AsyncStorage entry, which Android limits to 2 MB. */
+const MAX_STORED_DRAFT_PAGE_COUNT = 5;
+
+export const ownListingKeys = {
+  lists: ['ownListings', 'list'],
+  counts: ['ownListings', 'counts'],
+  getList: (status: StatusFilter, searchText: string) =>
+    ['ownListings', 'list', status, searchText] as const,
+  getDetail: (listingId: string) => ['ownListings', 'detail', listingId] as const,
+} as const;
+
+function getListMeta(searchText: string) {
+  return { liveTopic: LIVE_TOPIC, persist: searchText ? undefined : ('recent' as const) };
+}
+
+type ListOptions = {
+  searchText: string;
+  /** False under the editor, so that its saves do not refetch the list on a weak connection. */
+  subscribed: boolean;
+};
+
+export function useOwnListingPages(status: StatusFilter, { searchText, subscribed }: ListOptions) {
+  return useInfiniteQuery({
+    ...pageNumberOptions,
+    queryKey: ownListingKeys.getList(status, searchText),
+    queryFn: ({ pageParam, signal }) =>
+      api.get('/me/listings', {
+        query: { q: searchText, status: status === 'all' ? undefined : status, page: pageParam },
+        signal,
+      }),
+    placeholderData: keepPreviousData,
+    subscribed,
+    meta: getListMeta(searchText),
+  });
+}
+
+export function useOwnListingCounts({ searchText, subscribed }: ListOptions) {
+  return useQuery({
+    queryKey: [...ownListingKeys.counts, searchText],
+    queryFn: ({ signal }) => api.get('/me/listings/counts', { query: { q: searchText }, signal }),
+    placeholderData: keepPreviousData,
+    subscribed,
+    meta: getListMeta(searchText),
+  });
+}
+
+export function getOwnListingOptions(listingId: string) {
+  return queryOptions({
+    queryKey: ownListingKeys.getDetail(listingId),
+    queryFn: ({ signal }) =>
+      api.get('/me/listings/{listing_id}', { path: { listing_id: listingId }, signal }),
+    refetchOnMount: 'always',
+    meta: { liveTopic: LIVE_TOPIC, persist: 'recent' },
+  });
+}
+
+async function fetchNewestDrafts(signal: AbortSignal): Promise<OwnListing[]> {
+  const drafts: OwnListing[] = [];
+  for (let page = 1; page <= MAX_STORED_DRAFT_PAGE_COUNT; page += 1) {
+    const query = { status: 'draft', page } as const;
+    const { results, next } = await api.get('/me/listings', { query, signal });
+    drafts.push(...results);
+    if (!next) break;
+  }
+  return drafts;
+}
+
+/** The drafts that stay on the device without expiry, opened or not. */
+export const storedDraftsOptions = queryOptions({
+  queryKey: ['ownListings', 'storedDrafts'],
+  queryFn: ({ signal }) => fetchNewestDrafts(signal),
+  gcTime: Infinity,
+  meta: { persist: true },
+});
