@@ -10,6 +10,7 @@ import { useRefusalToasts } from './services/outbox/useRefusalToasts';
 import { useSessionEffects } from './services/session/useSessionEffects';
 import { usePushTokenSync } from './features/notifications/pushRegistration';
 import { usePushEvents } from './features/notifications/usePushEvents';
+import { useListingSync } from './features/myListings/useListingSync';
 
 /** Runs the hooks that last as long as the app. It is inside every provider, and draws nothing. */
 export function AppEffects() {
@@ -19,6 +20,7 @@ export function AppEffects() {
   useLiveUpdates();
   useProfileSync();
   useDeviceOriginRefresh();
+  useListingSync();
   useUploadQueue();
   useMediaEditSync();
   useFinanceSender();

@@ -2,10 +2,12 @@ import { clearUploads, countUnfinishedUploads } from './features/media/queue/upl
 import { clearSubmissions, countUnsentSubmissions } from './features/finance/submissions';
 import { clearOutbox, getOutboxEntries } from './services/outbox/outbox';
 import type { AccountStore } from './services/session/sessionController';
+import { unsavedValuesAccountStore } from './features/listingEditor/form/unsavedValues';
 
 /** What sign-out clears besides the query cache, and counts when it warns about unsynced changes. */
 export const accountStores: AccountStore[] = [
   { clear: clearOutbox, countUnsynced: () => getOutboxEntries().length },
   { clear: clearUploads, countUnsynced: countUnfinishedUploads },
   { clear: clearSubmissions, countUnsynced: countUnsentSubmissions },
+  unsavedValuesAccountStore,
 ];

@@ -9,12 +9,14 @@ import { browserSecureStorage } from './secureStorage';
 import { browserSignInBrowser } from './signInBrowser';
 import type { DeviceServices } from '../../src/services/device/DeviceServices';
 import { emitScriptedPush, fakePush } from '../fakePush';
+import { BrowserDatePicker } from './BrowserDatePicker';
 
 // Makes emitScriptedPush() callable from the browser's console.
 Object.assign(globalThis, { emitScriptedPush });
 
 export const browserServices: DeviceServices = {
   connectivity: browserConnectivity,
+  DatePicker: BrowserDatePicker,
   fileStorage: browserFileStorage,
   fileUploader: browserFileUploader,
   linkOpener: browserLinkOpener,

@@ -10,6 +10,7 @@ import { AlertsScreen } from '../features/alerts/AlertsScreen';
 import { WantToBuyScreen } from '../features/wantToBuy/WantToBuyScreen';
 import { BuyerRequestsScreen } from '../features/wantToBuy/BuyerRequestsScreen';
 import { useIsDealer, useUnansweredRequestCount } from '../features/wantToBuy/dealerQueries';
+import { MyListingsScreen } from '../features/myListings/MyListingsScreen';
 
 /** The drawer lists each section's screens in this order. */
 export const drawerScreens: DrawerScreenDefinitions = {
@@ -27,6 +28,13 @@ export const drawerScreens: DrawerScreenDefinitions = {
     label: 'Parts',
     icon: 'construct-outline',
     section: 'buying',
+  },
+  MyListings: {
+    component: MyListingsScreen,
+    link: 'my-listings',
+    label: 'My listings',
+    icon: 'pricetags-outline',
+    section: 'selling',
   },
   Enquiries: {
     component: EnquiriesScreen,

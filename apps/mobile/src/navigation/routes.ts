@@ -16,6 +16,7 @@ export type DrawerParamList = {
   Alerts: undefined;
   WantToBuy: undefined;
   BuyerRequests: undefined;
+  MyListings: undefined;
   Profile: undefined;
 };
 
@@ -43,6 +44,7 @@ export type StackParamList = {
   WantToBuyForm: undefined;
   WantToBuyDetail: { requestId: string };
   BuyerRequest: { requestId: string };
+  ListingEditor: { listingId: string; isNew?: boolean };
   EditProfile: undefined;
   DealerProfile: undefined;
   NotificationSettings: undefined;

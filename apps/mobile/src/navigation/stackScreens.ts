@@ -26,6 +26,7 @@ import { SavedSearchScreen } from '../features/alerts/SavedSearchScreen';
 import { WantToBuyFormScreen } from '../features/wantToBuy/WantToBuyFormScreen';
 import { WantToBuyDetailScreen } from '../features/wantToBuy/WantToBuyDetailScreen';
 import { BuyerRequestScreen } from '../features/wantToBuy/BuyerRequestScreen';
+import { ListingEditorScreen } from '../features/listingEditor/ListingEditorScreen';
 
 export const stackScreens: StackScreenDefinitions = {
   NotFound: { component: NotFoundScreen, link: '*' },
@@ -72,6 +73,11 @@ export const stackScreens: StackScreenDefinitions = {
   },
   WantToBuyDetail: { component: WantToBuyDetailScreen, link: 'want-to-buy/:requestId' },
   BuyerRequest: { component: BuyerRequestScreen, link: 'buyer-requests/:requestId' },
+  ListingEditor: {
+    component: ListingEditorScreen,
+    link: 'my-listings/:listingId',
+    options: { animation: 'slide_from_bottom' },
+  },
   EditProfile: { component: EditProfileScreen, link: 'profile/details' },
   DealerProfile: { component: DealerProfileScreen, link: 'profile/dealer' },
   NotificationSettings: { component: NotificationSettingsScreen, link: 'profile/notifications' },

@@ -8,6 +8,7 @@ import type { MapProps } from '../services/device/map';
 import type { SecureStorage } from '../services/device/secureStorage';
 import type { SignInBrowser } from '../services/device/signInBrowser';
 import { createFakePushGateway } from './fakePushGateway';
+import type { DatePickerProps } from '../services/device/datePicker';
 
 export function createFakeConnectivity(isInitiallyOnline = true) {
   const listeners = new Set<(isOnline: boolean) => void>();
@@ -47,11 +48,17 @@ function FakeMap({ markers }: MapProps) {
   );
 }
 
+/** `fireEvent(picker, 'select', '2027-03-01')` reaches the `onSelect` prop. */
+function FakeDatePicker(_props: DatePickerProps) {
+  return <View testID="date-picker" />;
+}
+
 /** A device that is online and has refused location access. */
 export function createFakeServices() {
   return {
     ...createFakeMediaServices(),
     connectivity: createFakeConnectivity(),
+    DatePicker: FakeDatePicker,
     linkOpener: jest.mocked<LinkOpener>({ open: jest.fn().mockResolvedValue(true) }),
     location: jest.mocked<LocationService>({
       requestPosition: jest.fn().mockResolvedValue({ status: 'denied' }),

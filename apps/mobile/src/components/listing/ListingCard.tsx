@@ -24,10 +24,12 @@ type ListingCardProps = {
   listing: ListingCardData;
   /** A button over the photo's top right corner: the watch button. */
   action?: ReactNode;
+  /** A preview, which does not open the listing. */
+  isStatic?: boolean;
 };
 
 /** The full-width card of a results list. It opens the listing. */
-export function ListingCard({ listing, action }: ListingCardProps) {
+export function ListingCard({ listing, action, isStatic }: ListingCardProps) {
   const openListing = useOpenListing();
   return (
     <View>
@@ -35,7 +37,7 @@ export function ListingCard({ listing, action }: ListingCardProps) {
         flush
         testID="listing-card"
         aria-label={describeListing(listing)}
-        onPress={() => openListing(listing.id)}
+        onPress={isStatic ? undefined : () => openListing(listing.id)}
       >
         <ListingPhoto listing={listing} style={styles.photo}>
           <Row gap="xs" style={styles.mediaCounts}>

@@ -29,7 +29,12 @@ export function ClosedListing({ listing }: { listing: LocalListing }) {
           <>
             {actions.copyErrorMessage && <Banner tone="error" message={actions.copyErrorMessage} />}
             <Row>
-              <Button fill variant="destructiveOutline" label="Delete" onPress={actions.deleteListing} />
+              <Button
+                fill
+                variant="destructiveOutline"
+                label="Delete"
+                onPress={actions.deleteListing}
+              />
               {isSold && (
                 <Button
                   fill

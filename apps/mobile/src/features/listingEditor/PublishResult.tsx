@@ -65,8 +65,22 @@ export function PublishResult({ listing }: { listing: LocalListing }) {
         </Stack>
         {isActive && (
           <Row>
-            <Button fill compact variant="secondary" icon="eye-outline" label="View" onPress={viewListing} />
-            <Button fill compact variant="secondary" icon="share-outline" label="Share" onPress={shareListing} />
+            <Button
+              fill
+              compact
+              variant="secondary"
+              icon="eye-outline"
+              label="View"
+              onPress={viewListing}
+            />
+            <Button
+              fill
+              compact
+              variant="secondary"
+              icon="share-outline"
+              label="Share"
+              onPress={shareListing}
+            />
           </Row>
         )}
       </HeroCard>

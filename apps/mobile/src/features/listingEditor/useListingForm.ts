@@ -57,7 +57,8 @@ export function useListingForm(options: ListingFormOptions) {
     const result = collectChanges(values, savedValues.current, catalog);
     savedValues.current = result.savedValues;
     // Storage writes run in order, so the outbox holds the values before the store drops them.
-    const queueing = Object.keys(result.changes).length > 0 && enqueueChanges(listing, result.changes);
+    const queueing =
+      Object.keys(result.changes).length > 0 && enqueueChanges(listing, result.changes);
     storeUnsavedValues(listing.id, findUnsavedValues(values, result.savedValues));
     await queueing;
   }

@@ -13,8 +13,7 @@ export type LocalListing = OwnListing & {
 
 /** Stored as the `context` of each outbox entry that writes a listing. */
 export type ListingOperation =
-  | { type: 'create'; draft: OwnListing }
-  | { type: 'update' | 'publish' | 'markSold' | 'delete' };
+  { type: 'create'; draft: OwnListing } | { type: 'update' | 'publish' | 'markSold' | 'delete' };
 
 export const LISTINGS_URL = '/me/listings';
 export const LISTING_RESOURCE_PREFIX = 'listing:';

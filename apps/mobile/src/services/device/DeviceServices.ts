@@ -10,10 +10,12 @@ import type { MediaPicker } from './mediaPicker';
 import type { SecureStorage } from './secureStorage';
 import type { SignInBrowser } from './signInBrowser';
 import type { PushGateway } from './push';
+import type { DatePickerProps } from './datePicker';
 
 /** What the app needs from the device. Each entry point passes its own set to `<App>`. */
 export type DeviceServices = {
   connectivity: Connectivity;
+  DatePicker: ComponentType<DatePickerProps>;
   fileStorage: FileStorage;
   fileUploader: FileUploader;
   linkOpener: LinkOpener;

@@ -69,7 +69,12 @@ export function LocationFields({ dealer }: { dealer: Profile['dealer'] }) {
       {values.country === 'other' ? (
         <>
           <TextField name="locality" label="Town or city" autoCapitalize="words" maxLength={80} />
-          <TextField name="region" label="Region and country" autoCapitalize="words" maxLength={60} />
+          <TextField
+            name="region"
+            label="Region and country"
+            autoCapitalize="words"
+            maxLength={60}
+          />
           <TextButton
             inline
             label="It’s in Australia or New Zealand"

@@ -1,11 +1,6 @@
 /** The server's listing rules that the form must state at once and offline. */
 import { calculateDepositRange } from './amounts';
-import {
-  type FieldName,
-  type ListingFormValues,
-  toPriceValues,
-  toRequestValues,
-} from './values';
+import { type FieldName, type ListingFormValues, toPriceValues, toRequestValues } from './values';
 import type { Catalog } from '../../../services/catalog';
 import { INVALID_NUMBER_MESSAGE } from '../../../components/ui/NumberInput';
 import { formatNumber } from '../../../formatting/numbers';
@@ -75,7 +70,8 @@ export function findInvalidFields(values: ListingFormValues, catalog: Catalog): 
     else if (value > maxValue) errors[name] = `Enter up to ${formatNumber(maxValue)}`;
   }
   if (gvm_kg && gcm_kg && gcm_kg < gvm_kg) errors.gcm_kg ??= 'GCM can’t be less than GVM';
-  if (vin && !VIN_PATTERN.test(vin)) errors.vin = 'Enter the VIN or chassis number as it is stamped';
+  if (vin && !VIN_PATTERN.test(vin))
+    errors.vin = 'Enter the VIN or chassis number as it is stamped';
   if (country === 'other' && !locality.trim()) errors.locality = 'Enter the town or city';
 
   return { ...errors, ...findInvalidPriceFields(values, catalog) };
@@ -92,7 +88,10 @@ export function findMissingFields(values: ListingFormValues): ListingErrors {
   return { ...errors, ...findMissingPrice(values) };
 }
 
-export function findMediaBlocker(media: { photoCount: number; pendingCount: number }): ListingErrors {
+export function findMediaBlocker(media: {
+  photoCount: number;
+  pendingCount: number;
+}): ListingErrors {
   if (media.photoCount === 0) return { media: 'Add at least one photo' };
   return media.pendingCount > 0 ? { media: 'Wait for your uploads to finish' } : {};
 }

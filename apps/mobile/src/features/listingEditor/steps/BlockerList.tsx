@@ -37,7 +37,11 @@ export function BlockerList({ blockers, isLive, wasSubmitted, onSelect }: Blocke
     : `${formatCount(blockers.length, 'thing')} to do before you ${verb}`;
 
   return (
-    <Card flush role={wasSubmitted ? 'alert' : undefined} style={{ borderColor: tones[tone].border }}>
+    <Card
+      flush
+      role={wasSubmitted ? 'alert' : undefined}
+      style={{ borderColor: tones[tone].border }}
+    >
       <Text role="heading" variant="bodyStrong" color={tone} style={styles.title}>
         {title}
       </Text>

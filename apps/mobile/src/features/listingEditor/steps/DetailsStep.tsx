@@ -60,7 +60,12 @@ function VehicleFields({ catalog }: { catalog: Catalog }) {
 function PartFields({ catalog }: { catalog: Catalog }) {
   return (
     <>
-      <TextField name="model" label="Part name" placeholder="Such as turbocharger" maxLength={100} />
+      <TextField
+        name="model"
+        label="Part name"
+        placeholder="Such as turbocharger"
+        maxLength={100}
+      />
       <TextField
         optional
         name="part_number"

@@ -47,7 +47,7 @@ export function ListingPreview({ listing, catalog }: ListingPreviewProps) {
 
   return (
     <Section variant="label" title="What buyers see">
-        <ListingCard isStatic listing={{ ...preview, title: buildTitle(preview) }} />
+      <ListingCard isStatic listing={{ ...preview, title: buildTitle(preview) }} />
       {facts.length > 0 && (
         <Card>
           {facts.map(([label, value], index) => (

@@ -12,12 +12,14 @@ import type { DeviceServices } from '../DeviceServices';
 import { expoSecureStorage } from './secureStorage';
 import { expoSignInBrowser } from './signInBrowser';
 import { expoPush } from './push';
+import { NativeDatePicker } from './NativeDatePicker';
 
 // On Android, MapView crashes without a Google Maps key (react-native-maps#5611).
 const canShowMap = Platform.OS !== 'android' || getBuildSettings().hasAndroidMapsKey === true;
 
 export const expoServices: DeviceServices = {
   connectivity: expoConnectivity,
+  DatePicker: NativeDatePicker,
   fileStorage: expoFileStorage,
   fileUploader: expoFileUploader,
   linkOpener: expoLinkOpener,
