@@ -1,6 +1,6 @@
-import type { PickedFile } from '../services/device/mediaPicker';
-import type { Schema } from '../services/api/types';
 import { mockApi } from './mockApi';
+import type { Schema } from '../services/api/types';
+import type { PickedFile } from '../services/device/mediaPicker';
 
 export const LISTING_ID = 'listing-1';
 const MEDIA_URL = /^\/media\/(?!upload-url)/;
