@@ -111,14 +111,8 @@ export function ListingForm(props: ListingEditorOptions & { initialStep: Step })
             listingId={listing.id}
             media={media ?? []}
             isListingActive={isLive(listing)}
-            header={
-              <>
-                {notices}
-                {!media && listing.photo_count > 0 && (
-                  <Banner message="The photos already uploaded will appear once they’ve loaded." />
-                )}
-              </>
-            }
+            unloadedPhotoCount={media ? 0 : listing.photo_count}
+            header={notices}
           />
         )}
         {step === 'Price' && <PriceStep catalog={catalog} profile={profile} />}

@@ -1,6 +1,5 @@
-import { type ListingMediaType, MAX_COUNTS } from './limits';
-import type { MediaItem } from './mediaItems';
-import { useMediaPicking } from './useMediaPicking';
+import { MAX_COUNTS } from './limits';
+import { type PickTarget, useMediaPicking } from './useMediaPicking';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { Row, Stack } from '../../components/ui/Stack';
@@ -17,10 +16,9 @@ const BUTTONS = {
   ],
 } as const;
 
-type AddMediaButtonsProps = { listingId: string; type: ListingMediaType; items: MediaItem[] };
-
-export function AddMediaButtons({ listingId, type, items }: AddMediaButtonsProps) {
-  const { pick, activeSource, error, isFull } = useMediaPicking(listingId, type, items);
+export function AddMediaButtons(target: PickTarget) {
+  const { type } = target;
+  const { pick, activeSource, error, isFull } = useMediaPicking(target);
   return (
     <Stack>
       {error && <Banner tone="warning" {...error} />}

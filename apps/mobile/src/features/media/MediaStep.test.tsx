@@ -22,13 +22,16 @@ function createPhotos(count: number) {
 }
 
 /** Renders offline, so that what the user does stays queued until `reconnect`. */
-async function renderStep(media: Schema<'Media'>[], { isListingActive = false } = {}) {
+async function renderStep(
+  media: Schema<'Media'>[],
+  props: { isListingActive?: boolean; unloadedPhotoCount?: number } = {},
+) {
   mockUploadApi();
   mockApi.onPut().reply(204);
   mockApi.onDelete().reply(204);
   const connectivity = createFakeConnectivity(false);
   const { user, services } = await renderWithProviders(
-    <MediaStep listingId={LISTING_ID} media={media} isListingActive={isListingActive} />,
+    <MediaStep listingId={LISTING_ID} media={media} isListingActive={false} {...props} />,
     { services: { connectivity }, signedInAs: createProfile() },
   );
   return {
@@ -57,6 +60,17 @@ describe('adding', () => {
     expect(await screen.findAllByText('Waiting for signal')).toHaveLength(2);
     expect(screen.getByText('3 of 40')).toBeOnTheScreen();
     expect(screen.getAllByTestId('photo-row')[0]).toHaveTextContent(/Cover/);
+  });
+
+  it('puts a new photo after those that have not loaded', async () => {
+    const { mediaPicker, press, reconnect } = await renderStep([], { unloadedPhotoCount: 12 });
+    mediaPicker.pick.mockResolvedValue({ status: 'picked', files: createPickedFiles(1) });
+
+    await press('Camera');
+    await reconnect();
+
+    expect(screen.queryByText('Cover')).not.toBeOnTheScreen();
+    await waitFor(() => expect(getUploadUrlRequests()[0]?.order).toBeGreaterThan(12));
   });
 
   it('keeps only as many photos as fit', async () => {

@@ -11,6 +11,7 @@ import { MovePhotoSheet } from './MovePhotoSheet';
 import { PhotoRow } from './PhotoRow';
 import { useListingMedia } from './useListingMedia';
 import { useMediaDeletion } from './useMediaDeletion';
+import { Banner } from '../../components/ui/Banner';
 import { Card } from '../../components/ui/Card';
 import { Icon } from '../../components/ui/Icon';
 import { Section } from '../../components/ui/Section';
@@ -23,18 +24,22 @@ type MediaStepProps = {
   listingId: string;
   /** The listing's items on the server. Empty for a draft that has not synced yet. */
   media: readonly Schema<'Media'>[];
+  /** Photos on the server that `media` lacks, because the listing was opened offline. */
+  unloadedPhotoCount?: number;
   isListingActive: boolean;
   /** Scrolls with the step, above it. */
   header?: ReactNode;
 };
 
 /** The editor's photos and videos. It scrolls itself, so that a drag can scroll it. */
-export function MediaStep({ listingId, media, isListingActive, header }: MediaStepProps) {
+export function MediaStep(props: MediaStepProps) {
+  const { listingId, media, unloadedPhotoCount = 0, isListingActive, header } = props;
   const { photos, videos } = useListingMedia(listingId, media);
   const deleteItem = useMediaDeletion({ listingId, photos, isListingActive });
   const [movingPhotoId, setMovingPhotoId] = useState<string | null>(null);
   const movingIndex = photos.findIndex(({ id }) => id === movingPhotoId);
-  const cover = findCover(photos);
+  const hasAllPhotos = unloadedPhotoCount === 0;
+  const cover = hasAllPhotos ? findCover(photos) : undefined;
 
   function movePhoto(fromIndex: number, toIndex: number) {
     const photoIds = reorderItems(photos, fromIndex, toIndex).map(({ id }) => id);
@@ -54,14 +59,12 @@ export function MediaStep({ listingId, media, isListingActive, header }: MediaSt
           <Stack gap="lg">
             {header}
             <Card style={styles.cardTop}>
-              <MediaHeading title="Photos" type="photo" count={photos.length} />
-              {photos.length > 0 ? (
-                <Text variant="caption" color="secondary">
-                  Drag to reorder. The first photo is the cover.
-                </Text>
-              ) : (
-                <NoPhotos />
-              )}
+              <MediaHeading
+                title="Photos"
+                type="photo"
+                count={photos.length + unloadedPhotoCount}
+              />
+              <PhotosHint photoCount={photos.length} hasAllPhotos={hasAllPhotos} />
             </Card>
           </Stack>
         }
@@ -70,14 +73,20 @@ export function MediaStep({ listingId, media, isListingActive, header }: MediaSt
             item={item}
             index={index}
             isCover={item === cover}
-            onMove={({ id }) => setMovingPhotoId(photos.length > 1 ? id : null)}
+            canMove={hasAllPhotos && photos.length > 1}
+            onMove={({ id }) => setMovingPhotoId(id)}
             onDelete={deleteItem}
           />
         )}
         ListFooterComponent={
           <Stack gap="lg">
             <Card style={styles.cardBottom}>
-              <AddMediaButtons listingId={listingId} type="photo" items={photos} />
+              <AddMediaButtons
+                listingId={listingId}
+                type="photo"
+                items={photos}
+                unloadedCount={unloadedPhotoCount}
+              />
             </Card>
             <Card>
               <MediaHeading title="Videos" type="video" count={videos.length} />
@@ -115,7 +124,17 @@ function MediaHeading(props: { title: string; type: ListingMediaType; count: num
   return <Section title={props.title} trailing={countLabel} />;
 }
 
-function NoPhotos() {
+function PhotosHint({ photoCount, hasAllPhotos }: { photoCount: number; hasAllPhotos: boolean }) {
+  if (!hasAllPhotos) {
+    return <Banner message="The photos already uploaded will appear once they’ve loaded." />;
+  }
+  if (photoCount > 0) {
+    return (
+      <Text variant="caption" color="secondary">
+        Drag to reorder. The first photo is the cover.
+      </Text>
+    );
+  }
   return (
     <Stack gap="xs" align="center" style={styles.noPhotos}>
       <Icon name="camera-outline" size={32} color="accentText" />

@@ -14,12 +14,13 @@ type PhotoRowProps = {
   item: MediaItem;
   index: number;
   isCover: boolean;
+  canMove: boolean;
   onMove: (item: MediaItem) => void;
   onDelete: (item: MediaItem) => void;
 };
 
 /** A slice of the photos card. Dragging its handle moves it; tapping offers the same moves. */
-export function PhotoRow({ onMove, ...rowProps }: PhotoRowProps) {
+export function PhotoRow({ canMove, onMove, ...rowProps }: PhotoRowProps) {
   const beginDrag = useReorderableDrag();
   const isDragged = useIsActive();
   const handle = (
@@ -27,6 +28,7 @@ export function PhotoRow({ onMove, ...rowProps }: PhotoRowProps) {
       icon="reorder-two-outline"
       color="secondary"
       label={`Move photo ${rowProps.index + 1}`}
+      disabled={!canMove}
       delayLongPress={DRAG_DELAY_MS}
       onLongPress={() => {
         void impactAsync(ImpactFeedbackStyle.Light);

@@ -11,6 +11,7 @@ import {
   useOutboxEntries,
   useOutboxResponseHandler,
 } from '../../services/outbox/outbox';
+import { getOperation, getResourceKey } from '../myListings/ownListing';
 
 export const LISTINGS_TOPIC = 'listings';
 
@@ -20,7 +21,6 @@ type EditContext = { mediaEdit?: Partial<MediaEdits> };
 /** Accepted edits stay here until the listing is refetched, so that the old state never flashes. */
 const useAcceptedEntries = create<OutboxEntry[]>()(() => []);
 
-const getResourceKey = (listingId: string) => `listing:${listingId}`;
 const getEdit = (entry: OutboxEntry) => (entry.context as EditContext | undefined)?.mediaEdit;
 
 /** The server may have the item even if its upload seemed not to start; a 404 counts as done. */
@@ -65,7 +65,7 @@ export function isListingReadyForUploads(listingId: string): boolean {
   return !getOutboxEntries().some(
     (entry) =>
       entry.resourceKey === getResourceKey(listingId) &&
-      (entry.url === '/me/listings' || (getEdit(entry)?.deletedIds && !entry.refusal)),
+      (getOperation(entry)?.type === 'create' || (getEdit(entry)?.deletedIds && !entry.refusal)),
   );
 }
 

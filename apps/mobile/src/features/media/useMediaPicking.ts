@@ -8,15 +8,31 @@ import { reportError } from '../../services/crashReports';
 import { useDeviceServices } from '../../services/device/DeviceServices';
 import type { PickedFile, PickRequest } from '../../services/device/mediaPicker';
 
-export type PickError = { message: string; action?: Action };
+/** Sorts after the items that have not loaded, whose orders are unknown but far lower. */
+const ORDER_AFTER_UNLOADED_ITEMS = 1000;
 
-/** Adds files of one type to a listing that already has `items`, within the limits. */
-export function useMediaPicking(listingId: string, type: ListingMediaType, items: MediaItem[]) {
+type PickError = { message: string; action?: Action };
+
+export type PickTarget = {
+  listingId: string;
+  type: ListingMediaType;
+  /** The listing's items of this type, in order. */
+  items: MediaItem[];
+  unloadedCount?: number;
+};
+
+/** Adds files of one type to a listing, within the limits. */
+export function useMediaPicking({ listingId, type, items, unloadedCount = 0 }: PickTarget) {
   const { mediaPicker, fileStorage } = useDeviceServices();
   const [activeSource, setActiveSource] = useState<PickRequest['source'] | null>(null);
   const [error, setError] = useState<PickError | null>(null);
-  const freeCount = MAX_COUNTS[type] - items.length;
-  const destination = { listingId, type, order: (items.at(-1)?.order ?? -1) + 1 };
+  const freeCount = MAX_COUNTS[type] - items.length - unloadedCount;
+  const minOrder = unloadedCount > 0 ? ORDER_AFTER_UNLOADED_ITEMS : 0;
+  const destination = {
+    listingId,
+    type,
+    order: Math.max(minOrder, ...items.map(({ order }) => order + 1)),
+  };
 
   async function findFileError({ uri, durationSeconds }: PickedFile) {
     if (type !== 'video') return null;

@@ -24,9 +24,10 @@ export function getResourceKey(listingId: string): string {
 
 /** Returns undefined for an entry that another feature queued. */
 export function getOperation(entry: OutboxEntry): ListingOperation | undefined {
-  const isListingEntry =
-    entry.resourceKey.startsWith(LISTING_RESOURCE_PREFIX) && entry.url.startsWith(LISTINGS_URL);
-  return isListingEntry ? (entry.context as ListingOperation | undefined) : undefined;
+  // Media edits share the listing's resource key, and their context has no `type`.
+  const operation = entry.context as ListingOperation | undefined;
+  const isListingEntry = entry.resourceKey.startsWith(LISTING_RESOURCE_PREFIX);
+  return isListingEntry && operation?.type ? operation : undefined;
 }
 
 /** The drafts whose creation is still queued, newest first. */

@@ -156,6 +156,7 @@ it('waits until the outbox has created the draft', async () => {
       method: 'post',
       url: '/me/listings',
       description: 'New listing',
+      context: { type: 'create' },
     }),
   );
 
