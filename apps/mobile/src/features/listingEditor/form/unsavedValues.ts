@@ -44,6 +44,6 @@ export function discardUnsavedValues(listingId: string, names?: readonly FieldNa
 }
 
 export const unsavedValuesAccountStore: AccountStore = {
-  clear: () => useUnsavedValuesStore.setState({ valuesByListingId: {} }),
+  clear: () => void useUnsavedValuesStore.setState({ valuesByListingId: {} }),
   countUnsynced: () => Object.keys(useUnsavedValuesStore.getState().valuesByListingId).length,
 };
