@@ -21,6 +21,15 @@ export function ContactBar({ listing }: { listing: ListingDetail }) {
       />
     );
   }
+  if (seller.is_viewer) {
+    return (
+      <Button
+        icon="create-outline"
+        label="Edit listing"
+        onPress={() => navigation.navigate('ListingEditor', { listingId })}
+      />
+    );
+  }
   return (
     <Row>
       <Button

@@ -9,6 +9,7 @@ export type NotificationLink = Pick<Schema<'Notification'>, 'id' | 'target_type'
 
 const TARGET_OPENERS: Partial<Record<TargetType, (targetId: string) => void>> = {
   listing: (listingId) => navigationRef.navigate('ListingDetail', { listingId }),
+  own_listing: (listingId) => navigationRef.navigate('ListingEditor', { listingId }),
   enquiries: (listingId) => navigationRef.navigate('ListingEnquiries', { listingId }),
   saved_search: (savedSearchId) => navigationRef.navigate('SavedSearch', { savedSearchId }),
   want_to_buy: (requestId) => navigationRef.navigate('WantToBuyDetail', { requestId }),
