@@ -1,7 +1,9 @@
+from collections.abc import Callable
 from urllib.parse import urlsplit
 
 from django.conf import settings
 from django.http import HttpRequest, HttpResponseBase
+from django.utils.decorators import sync_only_middleware
 from django.utils.deprecation import MiddlewareMixin
 
 
@@ -28,3 +30,14 @@ class ContentSecurityPolicyMiddleware(MiddlewareMixin):
         if not (settings.DEBUG and response.status_code == 500):
             response.setdefault("Content-Security-Policy", build_content_security_policy())
         return response
+
+
+@sync_only_middleware
+def keep_middleware_synchronous(
+    get_response: Callable[[HttpRequest], HttpResponseBase],
+) -> Callable[[HttpRequest], HttpResponseBase]:
+    """Last in MIDDLEWARE, this makes Django run all the others in one thread.
+
+    Under ASGI, each hook of each middleware otherwise switches to a thread and back.
+    """
+    return get_response

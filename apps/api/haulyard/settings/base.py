@@ -60,6 +60,7 @@ MIDDLEWARE = [
     "django.contrib.messages.middleware.MessageMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
     "allauth.account.middleware.AccountMiddleware",
+    "haulyard.operations.middleware.keep_middleware_synchronous",
 ]
 
 ROOT_URLCONF = "haulyard.urls"

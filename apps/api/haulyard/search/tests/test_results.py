@@ -7,6 +7,7 @@ from django.test.utils import CaptureQueriesContext
 from haulyard.accounts.models import SellerBlock
 from haulyard.accounts.tests.factories import DealerUserFactory, UserFactory
 from haulyard.core.tests.helpers import get_errors
+from haulyard.listings.cards import ListingCardSerializer
 from haulyard.listings.services import update_listing
 from haulyard.search import results
 from haulyard.search.choices import ListingSort
@@ -143,6 +144,16 @@ def test_query_count_does_not_depend_on_row_count(
 
     with django_assert_num_queries(query_count):
         get_json("listings")
+
+
+@pytest.mark.parametrize("fields", [{"poa": True}, {"previous_price": Decimal("120000.5")}])
+def test_result_is_card_with_distance(create_listing, guest_client, fields):
+    listing = create_listing(**fields)
+
+    response = guest_client.get("/api/v1/listings")
+
+    card = ListingCardSerializer(listing, context={"request": response.wsgi_request}).data
+    assert response.json()["results"] == [{**card, "distance_km": None}]
 
 
 def test_page_of_cards_is_at_most_15_kilobytes(create_listing, guest_client):
