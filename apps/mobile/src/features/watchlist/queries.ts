@@ -1,0 +1,69 @@
+import { queryOptions, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import {
+  applyWatchEntry,
+  getWatchResourceKey,
+  isWatchEntry,
+  WATCH_LIST_QUERY_KEY,
+  type WatchItem,
+} from './watchItems';
+import { api } from '../../services/api/client';
+import { useOutboxEntries, useOutboxStore } from '../../services/outbox/outbox';
+import { useIsSignedIn } from '../../store/session';
+
+/** Fetches every page: each heart and the offline copy need the whole list. */
+async function fetchWatchList({ signal }: { signal: AbortSignal }): Promise<WatchItem[]> {
+  const itemsByListingId = new Map<string, WatchItem>();
+  for (let page = 1; ; page += 1) {
+    const { results, next } = await api.get('/me/watchlist', { query: { page }, signal });
+    results.forEach((item) => itemsByListingId.set(item.listing.id, item));
+    if (!next) return [...itemsByListingId.values()];
+  }
+}
+
+export const watchListQueryOptions = queryOptions({
+  queryKey: WATCH_LIST_QUERY_KEY,
+  queryFn: fetchWatchList,
+  gcTime: Infinity,
+  meta: { persist: true, liveTopic: 'watchlist' },
+});
+
+export function useWatchListQuery() {
+  return useQuery({ ...watchListQueryOptions, enabled: useIsSignedIn() });
+}
+
+/** The server's list with the queued changes applied, and the keys of the items that they touch. */
+export function useWatchList() {
+  const query = useWatchListQuery();
+  const entries = useOutboxEntries();
+
+  const merged = useMemo(() => {
+    const queuedEntries = entries.filter((entry) => isWatchEntry(entry) && !entry.refusal);
+    return {
+      items: queuedEntries.reduce(
+        (items, entry) => applyWatchEntry(items, entry, entry.context as WatchItem),
+        query.data ?? [],
+      ),
+      queuedResourceKeys: new Set(queuedEntries.map(({ resourceKey }) => resourceKey)),
+    };
+  }, [entries, query.data]);
+
+  return { query, ...merged };
+}
+
+/** Both subscriptions select a primitive, so a change to another listing causes no render. */
+export function useIsWatched(listingId: string): boolean {
+  const resourceKey = getWatchResourceKey(listingId);
+  const queuedMethod = useOutboxStore(
+    ({ entries }) =>
+      entries.findLast((entry) => entry.resourceKey === resourceKey && !entry.refusal)?.method,
+  );
+  const { data: isOnServerList = false } = useQuery({
+    ...watchListQueryOptions,
+    // useWatchListSync does the fetching.
+    enabled: false,
+    select: (items) => items.some(({ listing }) => listing.id === listingId),
+  });
+  return queuedMethod ? queuedMethod === 'put' : isOnServerList;
+}
