@@ -11,6 +11,7 @@ import { useSessionEffects } from './services/session/useSessionEffects';
 import { usePushTokenSync } from './features/notifications/pushRegistration';
 import { usePushEvents } from './features/notifications/usePushEvents';
 import { useListingSync } from './features/myListings/useListingSync';
+import { useWatchListSync } from './features/watchlist/useWatchListSync';
 
 /** Runs the hooks that last as long as the app. It is inside every provider, and draws nothing. */
 export function AppEffects() {
@@ -19,6 +20,7 @@ export function AppEffects() {
   useRefusalToasts();
   useLiveUpdates();
   useProfileSync();
+  useWatchListSync();
   useDeviceOriginRefresh();
   useListingSync();
   useUploadQueue();

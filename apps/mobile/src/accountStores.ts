@@ -3,6 +3,7 @@ import { clearSubmissions, countUnsentSubmissions } from './features/finance/sub
 import { clearOutbox, getOutboxEntries } from './services/outbox/outbox';
 import type { AccountStore } from './services/session/sessionController';
 import { unsavedValuesAccountStore } from './features/listingEditor/form/unsavedValues';
+import { clearStoredDetails } from './features/watchlist/storedDetails';
 
 /** What sign-out clears besides the query cache, and counts when it warns about unsynced changes. */
 export const accountStores: AccountStore[] = [
@@ -10,4 +11,5 @@ export const accountStores: AccountStore[] = [
   { clear: clearUploads, countUnsynced: countUnfinishedUploads },
   { clear: clearSubmissions, countUnsynced: countUnsentSubmissions },
   unsavedValuesAccountStore,
+  { clear: clearStoredDetails },
 ];

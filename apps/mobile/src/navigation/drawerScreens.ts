@@ -11,6 +11,7 @@ import { WantToBuyScreen } from '../features/wantToBuy/WantToBuyScreen';
 import { BuyerRequestsScreen } from '../features/wantToBuy/BuyerRequestsScreen';
 import { useIsDealer, useUnansweredRequestCount } from '../features/wantToBuy/dealerQueries';
 import { MyListingsScreen } from '../features/myListings/MyListingsScreen';
+import { WatchListScreen } from '../features/watchlist/WatchListScreen';
 
 /** The drawer lists each section's screens in this order. */
 export const drawerScreens: DrawerScreenDefinitions = {
@@ -43,6 +44,13 @@ export const drawerScreens: DrawerScreenDefinitions = {
     icon: 'mail-outline',
     section: 'selling',
     useBadgeCount: useUnreadEnquiryCount,
+  },
+  WatchList: {
+    component: WatchListScreen,
+    link: 'watch-list',
+    label: 'Watch list',
+    icon: 'heart-outline',
+    section: 'buying',
   },
   Alerts: {
     component: AlertsScreen,

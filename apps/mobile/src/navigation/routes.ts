@@ -11,6 +11,7 @@ export type DrawerParamList = {
   Home: undefined;
   Browse: undefined;
   Parts: undefined;
+  WatchList: undefined;
   Enquiries: undefined;
   Orders: undefined;
   Alerts: undefined;

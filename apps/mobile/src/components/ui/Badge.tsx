@@ -6,7 +6,7 @@ import { colors, radii, spacing, type Tone, tones } from '../../theme/theme';
 
 const MAX_DISPLAYED_COUNT = 99;
 
-type BadgeProps = {
+export type BadgeProps = {
   label: string;
   /** `overlay` lies on a photo. */
   tone?: Tone | 'overlay';

@@ -22,15 +22,9 @@ import { Section } from '../../components/ui/Section';
 import { useToast } from '../../components/ui/Toast';
 import { api } from '../../services/api/client';
 import { DealerLogoPicker } from '../media/DealerLogoPicker';
+import { useCatalog } from '../../services/catalog';
 
 const TITLE = 'Dealer profile';
-
-const CATEGORY_OPTIONS = [
-  { value: 'trucks', label: 'Trucks' },
-  { value: 'trailers', label: 'Trailers' },
-  { value: 'light_commercial', label: 'Light Commercial' },
-  { value: 'parts', label: 'Parts' },
-] as const;
 
 export function DealerProfileScreen() {
   return (
@@ -98,6 +92,7 @@ function DealerForm({ profile }: { profile: Profile }) {
 }
 
 function CategoriesField() {
+  const { data: catalog } = useCatalog();
   return (
     <FormField<DealerFormValues['categories']> name="categories">
       {({ value: categories, error, setValue }) => (
@@ -107,17 +102,17 @@ function CategoriesField() {
           error={error}
         >
           <ChipGroup>
-            {CATEGORY_OPTIONS.map(({ value, label }) => (
+            {catalog?.categories.map(({ slug, label }) => (
               <Chip
-                key={value}
+                key={slug}
                 role="checkbox"
                 label={label}
-                selected={categories.includes(value)}
+                selected={categories.includes(slug)}
                 onPress={() =>
                   setValue(
-                    categories.includes(value)
-                      ? categories.filter((category) => category !== value)
-                      : [...categories, value],
+                    categories.includes(slug)
+                      ? categories.filter((category) => category !== slug)
+                      : [...categories, slug],
                   )
                 }
               />

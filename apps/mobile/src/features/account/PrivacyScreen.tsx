@@ -2,9 +2,8 @@ import { Icon } from '../../components/ui/Icon';
 import { ListRow, RowGroup } from '../../components/ui/ListRow';
 import { Screen } from '../../components/ui/Screen';
 import { Section } from '../../components/ui/Section';
-import { useToast } from '../../components/ui/Toast';
 import { getServerUrl } from '../../services/api/client';
-import { useDeviceServices } from '../../services/device/DeviceServices';
+import { useHandOffs } from '../../services/device/handOffs';
 
 export function PrivacyScreen() {
   const serverUrl = getServerUrl();
@@ -62,19 +61,12 @@ export function PrivacyScreen() {
 }
 
 function LinkRow({ url, ...rowProps }: { title: string; subtitle?: string; url: string }) {
-  const { linkOpener } = useDeviceServices();
-  const showToast = useToast();
-
-  const openLink = async () => {
-    const isOpened = await linkOpener.open(url);
-    if (!isOpened) showToast({ tone: 'error', message: `Open ${url} in your browser.` });
-  };
-
+  const { openWebsite } = useHandOffs();
   return (
     <ListRow
       role="link"
       trailing={<Icon name="open-outline" size={18} color="secondary" />}
-      onPress={openLink}
+      onPress={() => void openWebsite(url)}
       {...rowProps}
     />
   );

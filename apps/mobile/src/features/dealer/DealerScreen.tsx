@@ -13,6 +13,7 @@ import { StatusMessage } from '../../components/ui/StatusMessage';
 import { formatNumber } from '../../formatting/numbers';
 import type { StackScreenProps } from '../../navigation/routes';
 import type { Schema } from '../../services/api/types';
+import { WatchButton } from '../watchlist/WatchButton';
 
 const SEARCH_DELAY_MS = 250;
 
@@ -57,7 +58,9 @@ function DealerStock({ page }: { page: Schema<'DealerPage'> }) {
       subject="stock"
       header={header}
       skeleton={<ListingRowSkeleton count={3} />}
-      renderItem={(listing) => <ListingRow listing={listing} />}
+      renderItem={(listing) => (
+        <ListingRow listing={listing} action={<WatchButton variant="plain" listing={listing} />} />
+      )}
       empty={
         searchText ? (
           <StatusMessage

@@ -18,6 +18,9 @@ import { useBrowsePage } from '../browse/queries';
 import { useListingPreview } from '../search/queries';
 import { SearchButton } from '../search/SearchButton';
 import { NotificationsButton } from '../notifications/NotificationsButton';
+import { WatchButton } from '../watchlist/WatchButton';
+import { IconButton } from '../../components/ui/IconButton';
+import { openDrawerScreen } from '../../navigation/navigationRef';
 
 const RECENT_LISTING_COUNT = 8;
 
@@ -32,7 +35,16 @@ export function HomeScreen({ navigation }: DrawerScreenProps<'Home'>) {
   return (
     <Screen
       titleContent={<Wordmark />}
-      actions={<NotificationsButton />}
+      actions={
+        <>
+          <IconButton
+            icon="heart-outline"
+            label="Open watch list"
+            onPress={() => openDrawerScreen('WatchList')}
+          />
+          <NotificationsButton />
+        </>
+      }
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
     >
       <QueryBanner query={recentQuery} subject="listings" />
@@ -63,7 +75,11 @@ export function HomeScreen({ navigation }: DrawerScreenProps<'Home'>) {
           <SectionFallback query={recentQuery} skeleton={<ListingRowSkeleton count={3} />} />
         )}
         {recentListings.map((listing) => (
-          <ListingRow key={listing.id} listing={listing} />
+          <ListingRow
+            key={listing.id}
+            listing={listing}
+            action={<WatchButton variant="plain" listing={listing} />}
+          />
         ))}
       </Section>
     </Screen>

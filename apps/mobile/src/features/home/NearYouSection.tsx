@@ -15,6 +15,7 @@ import { type SearchOrigin, useSearchOrigin } from '../../store/searchOrigin';
 import { colors } from '../../theme/theme';
 import { useOriginPrompt } from '../location/useOriginPrompt';
 import { useListingPreview } from '../search/queries';
+import { WatchButton } from '../watchlist/WatchButton';
 
 const CAROUSEL_LISTING_COUNT = 10;
 
@@ -74,7 +75,10 @@ function NearestListings({ origin: { lat, lng } }: { origin: SearchOrigin }) {
     return <SectionFallback query={query} skeleton={<ListingCarouselSkeleton />} />;
   return (
     <>
-      <ListingCarousel listings={query.data.results.slice(0, CAROUSEL_LISTING_COUNT)} />
+      <ListingCarousel
+        listings={query.data.results.slice(0, CAROUSEL_LISTING_COUNT)}
+        renderAction={(listing) => <WatchButton listing={listing} />}
+      />
       <Button
         compact
         variant="secondary"

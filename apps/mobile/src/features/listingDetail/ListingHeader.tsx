@@ -9,6 +9,7 @@ import { TopBar } from '../../components/ui/TopBar';
 import { formatListingPrice } from '../../formatting/prices';
 import { reportError } from '../../services/crashReports';
 import { colors, spacing } from '../../theme/theme';
+import { WatchButton } from '../watchlist/WatchButton';
 
 function shareListing({ title, web_url }: ListingDetail) {
   // Android shares the message alone, so the address must be part of it there.
@@ -32,6 +33,7 @@ export function ListingHeader({ listing, isOverGallery }: ListingHeaderProps) {
         label="Share"
         onPress={() => shareListing(listing)}
       />
+      <WatchButton variant={variant} listing={listing} />
     </>
   );
 

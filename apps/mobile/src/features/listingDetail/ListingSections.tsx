@@ -15,6 +15,7 @@ import { formatDistance } from '../../formatting/numbers';
 import { joinDetails } from '../../formatting/text';
 import { useSearchOrigin } from '../../store/searchOrigin';
 import { SafetyActions } from '../moderation/SafetyActions';
+import { WatchButton } from '../watchlist/WatchButton';
 
 const STATUS_MESSAGES: Partial<Record<ListingDetail['status'], string>> = {
   sold: 'This listing has been sold.',
@@ -45,7 +46,10 @@ function SimilarListings({ listingId }: { listingId: string }) {
   if (!listings?.length) return null;
   return (
     <Section title="Similar listings">
-      <ListingCarousel listings={listings} />
+      <ListingCarousel
+        listings={listings}
+        renderAction={(listing) => <WatchButton listing={listing} />}
+      />
     </Section>
   );
 }

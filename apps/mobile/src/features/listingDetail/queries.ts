@@ -2,6 +2,7 @@ import { queryOptions, useQuery } from '@tanstack/react-query';
 
 import { api } from '../../services/api/client';
 import type { Schema } from '../../services/api/types';
+import { useStoredDetail } from '../watchlist/storedDetails';
 
 export type ListingDetail = Schema<'ListingDetail'>;
 
@@ -17,7 +18,9 @@ export function createListingQueryOptions(listingId: string) {
 }
 
 export function useListing(listingId: string) {
-  return useQuery(createListingQueryOptions(listingId));
+  const options = createListingQueryOptions(listingId);
+  useStoredDetail(listingId, options.queryKey);
+  return useQuery(options);
 }
 
 export function usePriceGuide(listingId: string) {

@@ -24,6 +24,7 @@ import {
 import { SortButton } from '../search/SortButton';
 import { SaveSearchControl } from '../alerts/SaveSearchControl';
 import { FLOATING_ACTIONS_CLEARANCE, FloatingActions } from '../search/FloatingActions';
+import { WatchButton } from '../watchlist/WatchButton';
 
 const DEBOUNCE_MS = 300;
 
@@ -87,7 +88,7 @@ export function PartsScreen({ route }: { route: { params?: { q?: string } } }) {
 
 function PartRow({ part }: { part: SearchPage['results'][number] }) {
   return (
-    <ListingRow listing={part}>
+    <ListingRow listing={part} action={<WatchButton variant="plain" listing={part} />}>
       <Stack gap="none">
         <Text variant="caption" numberOfLines={1}>
           {joinDetails([CONDITION_LABELS[part.condition], part.part_number])}

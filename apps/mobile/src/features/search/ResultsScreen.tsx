@@ -25,6 +25,7 @@ import type { StackScreenProps } from '../../navigation/routes';
 import { useDeviceServices } from '../../services/device/DeviceServices';
 import { useSearchOrigin } from '../../store/searchOrigin';
 import { SaveSearchControl } from '../alerts/SaveSearchControl';
+import { WatchButton } from '../watchlist/WatchButton';
 
 /** The route's params are the whole search, so it survives leaving the screen and has a link. */
 export function ResultsScreen({ navigation, route }: StackScreenProps<'Results'>) {
@@ -65,7 +66,9 @@ export function ResultsScreen({ navigation, route }: StackScreenProps<'Results'>
           endpoint="/listings"
           request={request}
           query={query}
-          renderItem={(listing) => <ListingCard listing={listing} />}
+          renderItem={(listing) => (
+            <ListingCard listing={listing} action={<WatchButton listing={listing} />} />
+          )}
           sortButton={
             <SortButton
               sort={resolvedRequest.sort}

@@ -141,7 +141,7 @@ describe('sign-in', () => {
 describe('token refresh', () => {
   const newTokens = createTokenPair();
 
-  function replyUnlessTokenIsOld({ headers }: AxiosRequestConfig) {
+  function replyUnlessTokenIsOld({ headers }: AxiosRequestConfig): [number] {
     return [headers?.Authorization === 'Bearer stored-access' ? 401 : 200];
   }
 

@@ -12,6 +12,7 @@ import { colors, radii, shadows, spacing } from '../../../theme/theme';
 import { FLOATING_ACTIONS_CLEARANCE } from '../FloatingActions';
 import { usePinListings } from '../queries';
 import type { SearchRequest } from '../searchParams';
+import { WatchButton } from '../../watchlist/WatchButton';
 
 const UNAVAILABLE_MESSAGE = 'This stock is no longer for sale.';
 
@@ -22,7 +23,14 @@ export function PinCard({ pin, request }: PinProps) {
   const query = usePinListings({ ...request, ...pin.bounds });
   const listing = query.data?.pages[0]?.results[0];
 
-  if (listing) return <ListingRow listing={listing} style={styles.card} />;
+  if (listing)
+    return (
+      <ListingRow
+        listing={listing}
+        style={styles.card}
+        action={<WatchButton variant="plain" listing={listing} />}
+      />
+    );
   if (query.isFetching) return <ListingRowSkeleton count={1} />;
   return (
     <View style={styles.bannerBackground}>
@@ -54,7 +62,12 @@ export function YardPanel({ pin, request, onClose }: PinProps & { onClose: () =>
       </Row>
       <PagedList
         query={query}
-        renderItem={(listing) => <ListingRow listing={listing} />}
+        renderItem={(listing) => (
+          <ListingRow
+            listing={listing}
+            action={<WatchButton variant="plain" listing={listing} />}
+          />
+        )}
         skeleton={<ListingRowSkeleton count={3} />}
         empty={<Banner message={UNAVAILABLE_MESSAGE} />}
         bottomClearance={FLOATING_ACTIONS_CLEARANCE}
