@@ -4,6 +4,7 @@ import { cacheListing, cacheNewDraft, evictListing } from './listingCache';
 import { getOperation, LISTING_RESOURCE_PREFIX } from './ownListing';
 import { storedDraftsOptions } from './queries';
 import type { Schema } from '../../services/api/types';
+import { catalogOptions } from '../../services/catalog';
 import { useOutboxResponseHandler } from '../../services/outbox/outbox';
 import { useIsSignedIn } from '../../store/session';
 import { useProfile } from '../account/queries';
@@ -13,6 +14,8 @@ export function useListingSync(): void {
   const queryClient = useQueryClient();
   const role = useProfile().data?.role;
   const isSeller = useIsSignedIn() && (role === 'seller' || role === 'dealer');
+  // The editor needs the catalog, which must be stored before the connection drops.
+  useQuery({ ...catalogOptions, enabled: isSeller });
   useQuery({ ...storedDraftsOptions, enabled: isSeller });
 
   useOutboxResponseHandler((entry, data) => {

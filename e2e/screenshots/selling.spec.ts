@@ -1,0 +1,147 @@
+import { expect, type Page, test } from '@playwright/test';
+
+import { callApi, createDraft, getOwnListing, publishListing, uploadPhoto } from '../support/api';
+import { openStep, setOnline } from '../support/editor';
+import { answerRequests, captureScreen, failRequests, stallRequests } from '../support/screenshots';
+import { createEmailAddress, signIn } from '../support/signIn';
+
+const LIST_PATH = /\/me\/listings(\/counts)?$/;
+
+const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+
+async function openAsDealer(page: Page, url: string) {
+  await signIn(page, 'dev-dealer');
+  await page.goto(url);
+}
+
+test('my listings and its sheets', async ({ page }) => {
+  await openAsDealer(page, '/my-listings');
+  await expect(page.getByTestId('listing-row').first()).toBeVisible();
+  await captureScreen(page, 'my-listings');
+  await setOnline(page, false);
+  await captureScreen(page, 'my-listings-offline');
+  await setOnline(page, true);
+  await page.getByRole('radio', { name: /^Active/ }).click();
+  await expect(page.getByTestId('listing-row').first()).toContainText(/Active|Deposit paid/);
+  await page.getByRole('button', { name: /^Actions for/ }).first().click();
+  await captureScreen(page, 'my-listings-actions');
+  await getButton(page, 'Change price').click();
+  await captureScreen(page, 'my-listings-change-price');
+  await getButton(page, 'Close').click();
+  await page.getByRole('searchbox').fill('zamboni');
+  await expect(page.getByText(/Nothing matches/)).toBeVisible();
+  await captureScreen(page, 'my-listings-no-match');
+});
+
+test('my listings without content', async ({ page }) => {
+  await page.goto('/my-listings');
+  await expect(page.getByText('Sell your truck, trailer or parts')).toBeVisible();
+  await captureScreen(page, 'my-listings-signed-out');
+  await signIn(page, createEmailAddress());
+  await stallRequests(page, LIST_PATH);
+  await page.goto('/my-listings');
+  await expect(getButton(page, 'New listing')).toBeVisible();
+  await captureScreen(page, 'my-listings-loading');
+  await failRequests(page, LIST_PATH);
+  await page.reload();
+  await expect(page.getByText('We couldn’t load this')).toBeVisible();
+  await captureScreen(page, 'my-listings-error');
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await page.reload();
+  await expect(page.getByText('List your first truck')).toBeVisible();
+  await captureScreen(page, 'my-listings-empty');
+});
+
+test('a first listing', async ({ page }) => {
+  await signIn(page, createEmailAddress());
+  await page.goto('/my-listings');
+  await getButton(page, 'New listing').click();
+  await expect(getButton(page, 'Make')).toBeVisible();
+  await captureScreen(page, 'editor-new');
+  await getButton(page, 'Make').click();
+  await captureScreen(page, 'editor-make-picker');
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('radio', { name: 'Parts' }).click();
+  await captureScreen(page, 'editor-part');
+  await openStep(page, 'Photos');
+  await captureScreen(page, 'editor-photos-empty');
+  await setOnline(page, false);
+  await openStep(page, 'Price');
+  await captureScreen(page, 'editor-price-offline');
+  await setOnline(page, true);
+  await openStep(page, 'Review');
+  await captureScreen(page, 'editor-review-incomplete');
+  await getButton(page, 'Publish').click();
+  await captureScreen(page, 'editor-review-blocked');
+});
+
+test('a complete draft, step by step', async ({ page }) => {
+  const draft = await createDraft('dev-dealer', {
+    price: '286000',
+    includes_gst: true,
+    ecommerce_enabled: true,
+    deposit_amount: '5000',
+    axle_configuration: '6x4',
+    transmission: 'manual_constant_mesh',
+    power_hp: 600,
+    gvm_kg: 26_000,
+    gcm_kg: 97_000,
+    registration_expires_on: '2027-08-31',
+    specs: { Engine: 'Cummins X15' },
+    description: 'One owner, B-double rated, with full service history.',
+  });
+  await uploadPhoto('dev-dealer', draft.id);
+  await openAsDealer(page, `/my-listings/${draft.id}`);
+  await expect(page.getByText('Draft saved')).toBeVisible();
+  await captureScreen(page, 'editor-details');
+  await getButton(page, 'Add a specification').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'editor-specifications');
+  await openStep(page, 'Photos');
+  await captureScreen(page, 'editor-photos');
+  await openStep(page, 'Price');
+  await captureScreen(page, 'editor-price');
+  await openStep(page, 'Review');
+  await captureScreen(page, 'editor-review');
+  await setOnline(page, false);
+  await getButton(page, 'Publish').click();
+  await captureScreen(page, 'editor-publish-offline');
+  await setOnline(page, true);
+  await expect(page.getByText('Your listing is live')).toBeVisible();
+  await captureScreen(page, 'editor-published');
+});
+
+test('a live, a sold and a removed listing', async ({ page }) => {
+  const { id } = await publishListing('dev-dealer', {
+    ecommerce_enabled: true,
+    deposit_amount: '5000',
+  });
+  await openAsDealer(page, `/my-listings/${id}`);
+  await openStep(page, 'Price');
+  await page.getByRole('textbox', { name: 'Asking price' }).fill('9000');
+  await captureScreen(page, 'editor-live-unsaved');
+  await getButton(page, 'Save changes').click();
+  await captureScreen(page, 'editor-deposit-error');
+
+  await callApi('dev-dealer', 'POST', `/me/listings/${id}/mark-sold`);
+  await expect(getButton(page, 'Relist')).toBeVisible();
+  await captureScreen(page, 'editor-sold');
+
+  await answerRequests(page, new RegExp(`/me/listings/${id}$`), {
+    ...(await getOwnListing('dev-dealer', id)),
+    status: 'removed',
+    removal_reason: 'The photos show a different vehicle.',
+  });
+  await page.reload();
+  await expect(page.getByText(/staff removed/)).toBeVisible();
+  await captureScreen(page, 'editor-removed');
+});
+
+test('the editor without its listing', async ({ page }) => {
+  await openAsDealer(page, '/my-listings/00000000-0000-4000-8000-000000000000');
+  await expect(page.getByText('We couldn’t load this')).toBeVisible();
+  await captureScreen(page, 'editor-error');
+  await stallRequests(page, /\/me\/listings\/0/);
+  await page.reload();
+  await expect(page.getByText('Your listing')).toBeVisible();
+  await captureScreen(page, 'editor-loading');
+});

@@ -1,0 +1,190 @@
+import { expect, type Page, test } from '@playwright/test';
+
+import { callApi, createDraft, getOwnListing, publishListing, type Schemas } from './support/api';
+import { addPhotos, chooseOption, openStep, setOnline } from './support/editor';
+import { dropRequests } from './support/screenshots';
+import { createEmailAddress, signIn } from './support/signIn';
+
+const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+const getInput = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
+
+function waitForStoredText(page: Page, key: string, text: string) {
+  return expect.poll(() => page.evaluate((name) => localStorage.getItem(name), key)).toContain(text);
+}
+
+async function findOwnListings(searchText: string) {
+  const url = `/me/listings?q=${searchText}`;
+  return (await callApi<Schemas['PaginatedOwnListingList']>('dev-dealer', 'GET', url)).results;
+}
+
+test('a draft without a photo cannot be published', async ({ page }) => {
+  const draft = await createDraft('dev-dealer');
+  await signIn(page, 'dev-dealer');
+  await page.goto(`/my-listings/${draft.id}`);
+
+  await openStep(page, 'Review');
+  await getButton(page, 'Publish').click();
+
+  await expect(page.getByText('You can’t publish yet')).toBeVisible();
+  await expect(page.getByText('Add at least one photo', { exact: true })).toBeVisible();
+  expect((await getOwnListing('dev-dealer', draft.id)).status).toBe('draft');
+});
+
+test('a description edited offline syncs on reconnect', async ({ page }) => {
+  const draft = await createDraft('dev-dealer');
+  await signIn(page, 'dev-dealer');
+  await page.goto(`/my-listings/${draft.id}`);
+  await expect(page.getByText('Draft saved')).toBeVisible();
+
+  await setOnline(page, false);
+  await getInput(page, 'Description').fill('Rebuilt at 600,000 km.');
+  await expect(page.getByText('Waiting to sync')).toBeVisible();
+  await setOnline(page, true);
+
+  await expect(page.getByText('Draft saved')).toBeVisible();
+  expect((await getOwnListing('dev-dealer', draft.id)).description).toBe('Rebuilt at 600,000 km.');
+});
+
+test('a first-time seller publishes a truck that a guest then finds', async ({ page, browser }) => {
+  await signIn(page, createEmailAddress());
+  await page.goto('/my-listings');
+
+  await getButton(page, 'New listing').click();
+  await getButton(page, 'Body type').click();
+  await chooseOption(page, 'Body type', 'Prime Mover');
+  await chooseOption(page, 'Make', 'Kenworth');
+  await chooseOption(page, 'Model', 'T909');
+  await getInput(page, 'Year').fill('2019');
+  await getInput(page, 'Kilometres').fill('450k');
+  await getInput(page, 'Variant').fill('Longreach');
+  await getButton(page, 'Next').click();
+  await addPhotos(page, 2);
+  await getButton(page, 'Next').click();
+  await getInput(page, 'Asking price').fill('$185,000');
+  await page.getByRole('radio', { name: 'Plus GST' }).click();
+  await getButton(page, 'Suburb or town').click();
+  await page.getByRole('searchbox', { name: 'Postcode or town' }).fill('2830');
+  await page.getByRole('button', { name: /^Dubbo, NSW/ }).click();
+  await getButton(page, 'Next').click();
+  await getInput(page, 'Your name').fill('Pat Morgan');
+  await getInput(page, 'Phone').fill('0491570110');
+  await expect(page.getByText('Wait for your uploads to finish')).toBeHidden({ timeout: 30_000 });
+  await getButton(page, 'Publish').click();
+  await expect(page.getByText('Your listing is live')).toBeVisible();
+
+  const guestPage = await browser.newPage();
+  await guestPage.goto('/search?q=kenworth longreach');
+  const card = guestPage.getByRole('button', { name: /^2019 Kenworth T909 Longreach/ });
+  await expect(card).toHaveAccessibleName(/\$203,500.*450,000 km.*Dubbo, NSW/);
+  await card.click();
+  await expect(guestPage.getByText('Pat Morgan')).toBeVisible();
+  await guestPage.close();
+});
+
+test('a draft made offline, with a photo, survives a restart and syncs', async ({ page }) => {
+  await signIn(page, 'dev-dealer');
+  await page.goto('/my-listings');
+  await waitForStoredText(page, 'haulyard.query-cache', 'spec_suggestions');
+  await waitForStoredText(page, 'haulyard.query-cache', 'business_name');
+  await dropRequests(page);
+
+  await getButton(page, 'New listing').click();
+  await getInput(page, 'Stock number').fill('OFFLINE7');
+  await getInput(page, 'Year').fill('19');
+  await openStep(page, 'Photos');
+  await addPhotos(page, 1);
+  await waitForStoredText(page, 'haulyard.uploads', '"stored"');
+  await page.reload();
+  await expect(getInput(page, 'Year')).toHaveValue('19');
+  await expect(page.getByText(/Enter a year from/)).toBeVisible();
+  await page.unrouteAll();
+  await page.reload();
+
+  await expect
+    .poll(() => findOwnListings('OFFLINE7'), { timeout: 30_000 })
+    .toMatchObject([{ photo_count: 1, year: null, locality: 'Dubbo' }]);
+});
+
+test('a draft whose sync was cut off by the app being killed is created once', async ({ page }) => {
+  await signIn(page, 'dev-dealer');
+  await page.goto('/my-listings');
+  // The server applies the request, and its response never reaches the app.
+  await page.route('**/api/v1/me/listings', (route) =>
+    route.request().method() === 'POST' ? route.fetch() : route.fallback(),
+  );
+  await getButton(page, 'New listing').click();
+  const creation = page.waitForRequest((request) => request.method() === 'POST');
+  await getInput(page, 'Stock number').fill('KILLED1');
+  const listingId: string = (await creation).postDataJSON().id;
+  const getNewestDraft = async () => (await findOwnListings(''))[0];
+  await expect.poll(getNewestDraft).toMatchObject({ id: listingId });
+  await expect(page.getByText('Waiting to sync').last()).toBeVisible();
+  await waitForStoredText(page, 'haulyard.outbox', 'KILLED1');
+  const countBeforeRestart = await callApi('dev-dealer', 'GET', '/me/listings/counts');
+
+  const context = page.context();
+  await page.close();
+  await (await context.newPage()).goto('/my-listings');
+
+  await expect.poll(() => findOwnListings('KILLED1')).toMatchObject([{ id: listingId }]);
+  expect(await callApi('dev-dealer', 'GET', '/me/listings/counts')).toEqual(countBeforeRestart);
+});
+
+test('an offline edit does not revive a listing sold meanwhile', async ({ page }) => {
+  const listing = await publishListing('dev-dealer');
+  await signIn(page, 'dev-dealer');
+  await page.goto(`/my-listings/${listing.id}`);
+  await openStep(page, 'Price');
+
+  await setOnline(page, false);
+  await getInput(page, 'Asking price').fill('90 000');
+  await getButton(page, 'Save changes').click();
+  await expect(page.getByText('Waiting to sync')).toBeVisible();
+  await callApi('dev-dealer', 'POST', `/me/listings/${listing.id}/mark-sold`);
+  await setOnline(page, true);
+
+  await expect(page.getByText('This listing has been sold, so it can\'t be changed.').last()).toBeVisible();
+  await expect(getButton(page, 'Relist')).toBeVisible();
+  expect(await getOwnListing('dev-dealer', listing.id)).toMatchObject({
+    status: 'sold',
+    price: '100000.00',
+  });
+});
+
+test('a stock number that is already in use is shown and can be corrected', async ({ page }) => {
+  await createDraft('dev-dealer', { stock_number: 'TAKEN1' });
+  const draft = await createDraft('dev-dealer');
+  await signIn(page, 'dev-dealer');
+  await page.goto(`/my-listings/${draft.id}`);
+
+  await getInput(page, 'Stock number').fill('TAKEN1');
+  await expect(page.getByText(/is on another of your listings/).last()).toBeVisible();
+  await getInput(page, 'Stock number').fill('TAKEN2');
+
+  await expect(page.getByText('Draft saved')).toBeVisible();
+  expect((await getOwnListing('dev-dealer', draft.id)).stock_number).toBe('TAKEN2');
+});
+
+test('a dealer reprices, sells and relists from My listings', async ({ page }) => {
+  const listing = await publishListing('dev-dealer', { variant: 'Bigcab', stock_number: 'RELIST1' });
+  await signIn(page, 'dev-dealer');
+  await page.goto('/my-listings');
+  await page.getByRole('searchbox').fill('relist1');
+  const actionsButton = getButton(page, `Actions for ${listing.title}`);
+
+  await actionsButton.click();
+  await getButton(page, 'Change price').click();
+  await getInput(page, 'Asking price').fill('95k');
+  await getButton(page, 'Save price').click();
+  await actionsButton.click();
+  await getButton(page, 'Mark sold').click();
+  await getButton(page, 'Yes, it’s sold').click();
+  await actionsButton.click();
+  await page.getByRole('button', { name: /^Relist, Start/ }).click();
+
+  await expect(page.getByText('Draft saved')).toBeVisible();
+  expect(await findOwnListings('RELIST1')).toMatchObject([
+    { status: 'draft', price: '95000.00', photo_count: 1 },
+    { status: 'sold', price: '95000.00' },
+  ]);
+});
