@@ -9,7 +9,9 @@ const getButton = (page: Page, name: string) => page.getByRole('button', { name,
 const getInput = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 
 function waitForStoredText(page: Page, key: string, text: string) {
-  return expect.poll(() => page.evaluate((name) => localStorage.getItem(name), key)).toContain(text);
+  return expect
+    .poll(() => page.evaluate((name) => localStorage.getItem(name), key))
+    .toContain(text);
 }
 
 async function findOwnListings(searchText: string) {
@@ -143,7 +145,9 @@ test('an offline edit does not revive a listing sold meanwhile', async ({ page }
   await callApi('dev-dealer', 'POST', `/me/listings/${listing.id}/mark-sold`);
   await setOnline(page, true);
 
-  await expect(page.getByText('This listing has been sold, so it can\'t be changed.').last()).toBeVisible();
+  await expect(
+    page.getByText("This listing has been sold, so it can't be changed.").last(),
+  ).toBeVisible();
   await expect(getButton(page, 'Relist')).toBeVisible();
   expect(await getOwnListing('dev-dealer', listing.id)).toMatchObject({
     status: 'sold',
@@ -166,7 +170,10 @@ test('a stock number that is already in use is shown and can be corrected', asyn
 });
 
 test('a dealer reprices, sells and relists from My listings', async ({ page }) => {
-  const listing = await publishListing('dev-dealer', { variant: 'Bigcab', stock_number: 'RELIST1' });
+  const listing = await publishListing('dev-dealer', {
+    variant: 'Bigcab',
+    stock_number: 'RELIST1',
+  });
   await signIn(page, 'dev-dealer');
   await page.goto('/my-listings');
   await page.getByRole('searchbox').fill('relist1');

@@ -23,7 +23,10 @@ test('my listings and its sheets', async ({ page }) => {
   await setOnline(page, true);
   await page.getByRole('radio', { name: /^Active/ }).click();
   await expect(page.getByTestId('listing-row').first()).toContainText(/Active|Deposit paid/);
-  await page.getByRole('button', { name: /^Actions for/ }).first().click();
+  await page
+    .getByRole('button', { name: /^Actions for/ })
+    .first()
+    .click();
   await captureScreen(page, 'my-listings-actions');
   await getButton(page, 'Change price').click();
   await captureScreen(page, 'my-listings-change-price');

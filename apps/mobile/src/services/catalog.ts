@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery } from '@tanstack/react-query';
 
 import { api } from './api/client';
 import type { Schema } from './api/types';
@@ -8,15 +8,17 @@ export type Category = Schema<'Category'>;
 
 const STALE_TIME_MS = 60 * 60 * 1000;
 
+export const catalogOptions = queryOptions({
+  queryKey: ['catalog'],
+  queryFn: ({ signal }) => api.get('/catalog', { signal }),
+  staleTime: STALE_TIME_MS,
+  gcTime: Infinity,
+  meta: { persist: true },
+});
+
 /** The categories, makes, models, regions, choices and limits. Stored for offline use. */
 export function useCatalog() {
-  return useQuery({
-    queryKey: ['catalog'],
-    queryFn: ({ signal }) => api.get('/catalog', { signal }),
-    staleTime: STALE_TIME_MS,
-    gcTime: Infinity,
-    meta: { persist: true },
-  });
+  return useQuery(catalogOptions);
 }
 
 export function findCategory(catalog: Catalog | undefined, slug: string | undefined) {

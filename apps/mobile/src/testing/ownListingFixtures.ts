@@ -40,7 +40,9 @@ export function mockOwnListings(initialListings: Listing[]): void {
     return [200, { all: listings.size, ...Object.fromEntries(counts) }];
   });
   mockApi.onGet('/me/listings').reply(({ params }) => {
-    const matches = filterByStatus(params.status).filter(({ title }) => title.includes(params.q ?? ''));
+    const matches = filterByStatus(params.status).filter(({ title }) =>
+      title.includes(params.q ?? ''),
+    );
     return [200, createPage(matches)];
   });
   mockApi.onGet(LISTING_URL).reply(({ url }) => {
@@ -51,9 +53,11 @@ export function mockOwnListings(initialListings: Listing[]): void {
   mockApi.onPatch(LISTING_URL).reply(({ url, data }) => write(getId(url), JSON.parse(data)));
   mockApi.onPost(/\/publish$/).reply(({ url }) => write(getId(url), { status: 'active' }));
   mockApi.onPost(/\/mark-sold$/).reply(({ url }) => write(getId(url), { status: 'sold' }));
-  mockApi.onPost(/\/copy$/).reply(({ url, data }) =>
-    write(JSON.parse(data).id, { ...listings.get(getId(url)), status: 'draft' }),
-  );
+  mockApi
+    .onPost(/\/copy$/)
+    .reply(({ url, data }) =>
+      write(JSON.parse(data).id, { ...listings.get(getId(url)), status: 'draft' }),
+    );
   mockApi.onDelete(LISTING_URL).reply(({ url }) => [listings.delete(getId(url)) ? 204 : 404]);
 }
 

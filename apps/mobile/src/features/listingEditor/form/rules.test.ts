@@ -42,7 +42,12 @@ it.each<[Edits, string]>([
 it('lists every field that a live listing lacks', () => {
   const blankValues = { ...values, make: '', model: '', price: '', locality: '', lat: null };
 
-  expect(Object.keys(findMissingFields(blankValues))).toEqual(['make', 'model', 'locality', 'price']);
+  expect(Object.keys(findMissingFields(blankValues))).toEqual([
+    'make',
+    'model',
+    'locality',
+    'price',
+  ]);
 });
 
 it.each([
