@@ -179,7 +179,7 @@ def _parse_column_name(column_name: bytes) -> int:
 
 
 def _read_worksheet(workbook: CalamineWorkbook, name: str) -> Sheet:
-    worksheet = workbook.get_sheet_by_name(name)
+    worksheet = workbook.get_sheet_by_name(name, load_merged_cells=True)
     values = worksheet.to_python(skip_empty_area=False, preserve_errors=True)
     rows = [[_format_value(value) for value in row] for row in values]
     # A cell merged down several rows, such as one make beside its trucks, applies to each.

@@ -5,7 +5,7 @@ from decimal import Decimal
 
 import pytest
 from django.db import transaction
-from hypothesis import HealthCheck, given, seed, settings
+from hypothesis import HealthCheck, Phase, given, seed, settings
 from hypothesis import strategies as st
 
 from haulyard.accounts.tests.factories import DealerUserFactory
@@ -90,11 +90,15 @@ def read_cells(content):
     max_examples=60,
     deadline=None,
     database=None,
+    # Each example is several requests, so shrinking a failure would take minutes.
+    phases=[Phase.generate],
     suppress_health_check=[HealthCheck.function_scoped_fixture, HealthCheck.too_slow],
 )
 @given(bodies=st.lists(EDITOR_LISTINGS, max_size=5))
-def test_export_of_any_stock_imports_back_unchanged(client, seller, bodies):
+def test_export_of_any_stock_imports_back_unchanged(create_client, bodies):
     with transaction.atomic():
+        seller = DealerUserFactory()
+        client = create_client(seller)
         ListingFactory(seller=seller)
         # The editor refuses some bodies, such as a repeated stock number.
         for body in bodies:
