@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from haulyard.listing_stats import views
+
+urlpatterns = [
+    path("listings/<uuid:listing_id>/activity", views.ListingActivityView.as_view()),
+    path("me/listing-stats", views.RecentStatsView.as_view()),
+]

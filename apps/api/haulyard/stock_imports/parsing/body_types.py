@@ -1,5 +1,6 @@
 """Reads the category and subcategory from trade words, helped by the make and model."""
 
+import re
 from collections.abc import Collection
 from functools import lru_cache
 
@@ -25,6 +26,9 @@ from haulyard.stock_imports.reading.vocabulary import CATEGORIES
 # Dealers leave these off: a HiLux "tray" is a tray ute, and a Drake "float" a float trailer.
 _IMPLIED_NOUNS = ("", "truck", "trailer", "ute", "van")
 _MOTORISED_CATEGORIES = (Category.TRUCKS, Category.LIGHT_COMMERCIAL)
+_VEHICLE_CATEGORIES = (*_MOTORISED_CATEGORIES, Category.TRAILERS)
+# What follows is equipment: a "tray with crane" is a tray.
+_EQUIPMENT_SEPARATOR = re.compile(r" (?:with|w/|c/w) ?", re.IGNORECASE)
 
 
 def read_body_type(row: Row) -> None:
@@ -38,7 +42,7 @@ def read_body_type(row: Row) -> None:
 
     # The most specific column is usually the last: "Category", then "Type".
     hints = [*reversed(body_texts), *_list_other_hints(row)]
-    allowed_categories = stated_categories or Category.values
+    allowed_categories = stated_categories or _VEHICLE_CATEGORIES
     likely_categories = _narrow_categories(row, allowed_categories)
     for hint in hints:
         # A word of a title or heading counts only if it suits the make and model.
@@ -58,7 +62,8 @@ def _find_stated_categories(row: Row, texts: list[str]) -> list[str]:
     for text in texts:
         if category := CATEGORIES.get(build_lookup_key(text)):
             return [category]
-    return [Category.PARTS] if is_part_row(row) else []
+    is_part = is_part_row(row) or (row.listing and row.listing.category == Category.PARTS)
+    return [Category.PARTS] if is_part else []
 
 
 def _list_other_hints(row: Row) -> list[str]:
@@ -79,7 +84,8 @@ def _find_candidates(text: str, categories: Collection[str]) -> list[Subcategory
 
 @lru_cache(maxsize=4096)
 def _list_phrase_matches(catalog: Catalog, text: str) -> list[list[Subcategory]]:
-    keys = dict.fromkeys([build_lookup_key(text), *list_phrase_keys(text)])
+    body_text = _EQUIPMENT_SEPARATOR.split(text)[0]
+    keys = dict.fromkeys([build_lookup_key(body_text), *list_phrase_keys(body_text)])
     # Sizes such as "6x4" name a box trailer only on their own.
     matches = (_match_phrase(catalog, key) for key in keys if key.isalpha() or len(keys) <= 6)
     return [subcategories for subcategories in matches if subcategories]
@@ -112,7 +118,6 @@ def _narrow_categories(row: Row, categories: Collection[str]) -> list[str]:
         [CATEGORIES[key] for key in context_keys if key in CATEGORIES],
         make.categories if make else [],
         _MOTORISED_CATEGORIES if row.get_value("odometer_km", None) else [],
-        [category for category in Category.values if category != Category.PARTS],
     ]
     remaining = [category for category in Category.values if category in categories]
     for possible_categories in evidence:

@@ -4,6 +4,7 @@ import unicodedata
 from haulyard.core.text import build_lookup_key, collapse_whitespace
 from haulyard.stock_imports.parsing.cells import Cell, InvalidCellError, Row
 from haulyard.stock_imports.reading.fields import ImportField
+from haulyard.stock_imports.reading.text import clean_text, fold_text
 
 IDENTIFIER_FIELDS = (ImportField.STOCK_NUMBER, ImportField.VIN, ImportField.PART_NUMBER)
 
@@ -29,8 +30,9 @@ def build_identifier_key(field: ImportField, identifier: str) -> str:
 
     Separators tell stock numbers apart ("1-12", "11-2"), but not VINs or part numbers.
     """
-    is_stock_number = field == ImportField.STOCK_NUMBER
-    key = identifier.casefold() if is_stock_number else build_lookup_key(identifier)
+    key = collapse_whitespace(fold_text(clean_text(identifier)))
+    if field != ImportField.STOCK_NUMBER:
+        key = build_lookup_key(key) or key
     return key.lstrip("0") or key
 
 

@@ -72,7 +72,11 @@ def _build_unsupported_format_error() -> UnreadableFileError:
 
 
 def _read_csv(content: bytes) -> list[list[str]]:
-    decoded = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS, threshold=1).best()
+    matches = charset_normalizer.from_bytes(
+        content, cp_isolation=ENCODINGS, threshold=1, preemptive_behaviour=False
+    )
+    # best() can rank "â‚¬" in cp1252 above "€" in UTF-8.
+    decoded = min(matches, key=lambda match: ENCODINGS.index(match.encoding), default=None)
     if decoded is None or content.startswith(_OTHER_SIGNATURES):
         raise _build_unsupported_format_error()
     text = str(decoded)

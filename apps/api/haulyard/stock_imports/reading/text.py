@@ -11,7 +11,7 @@ _INVISIBLE_CHARACTERS = re.compile(r"\x1b\[[\d;]*m|[\x00-\x08\x0e-\x1f\x7f\u200b
 _LINE_BREAKS = re.compile(r"\r\n?|[\x0b\x0c]")
 _NO_BREAK_SPACES = re.compile(r"[\u00a0\u2007\u202f]")
 _WORD = re.compile(r"[^\W\d_]+|\d+")
-_CAMEL_CASE_BOUNDARY = re.compile(r"(?<=[a-z])(?=[A-Z])")
+_CAMEL_CASE_BOUNDARY = re.compile(r"(?<=[a-z]{2})(?=[A-Z])")
 
 _PLACEHOLDERS = frozenset(
     {"", "-", "--", "---", "–", "—", "?", ".", "n/a", "n.a.", "na", "nan", "nil", "none", "null"}

@@ -176,7 +176,7 @@ def test_title_is_split(client, seller, title, expected_values):
         ("Hamelex White", "Quad dog", "Tipper", "tipper_trailer"),
         ("Smithco", "Tri-axle", "Side Tipper", "side_tipper_trailer"),
         ("Smithco", "Tri-axle", "Tipper Trailer", "tipper_trailer"),
-        ("Kenworth", "T909", "P/Mover", "prime_mover"),
+        ("Kenworth", "T909", "Primemovers", "prime_mover"),
     ],
 )
 def test_body_type_in_trade_words(client, seller, make, model, body, expected_subcategory):
@@ -194,7 +194,7 @@ def test_body_type_in_trade_words(client, seller, make, model, body, expected_su
         ({"Location": "Richmond (VIC)"}, ("Richmond", "VIC")),
         ({"Location": "Mount Gambier, South Australia"}, ("Mount Gambier", "SA")),
         ({"Location": "12 Boundary Rd, Rocklea QLD 4106"}, ("Rocklea", "QLD")),
-        ({"Location": "Whangarei, NZ"}, ("Whangārei", "Northland")),
+        ({"Location": "Whangārei, NZ"}, ("Whangarei", "Northland")),
         ({"Suburb": "Laverton North", "State": "Vic", "Postcode": ""}, ("Laverton North", "VIC")),
     ],
 )
