@@ -563,6 +563,33 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
+  /listings/{listing_id}/activity:
+    post:
+      operationId: listings_activity_create
+      description: Count a view of the listing, or a tap on its Call button.
+      parameters:
+      - in: path
+        name: listing_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - listings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ListingActivityRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      - {}
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
   /listings/{listing_id}/enquiries:
     post:
       operationId: listings_enquiries_create
@@ -1624,6 +1651,23 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/UnreadEnquiryCount'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /me/listing-stats:
+    get:
+      operationId: me_listing_stats_retrieve
+      description: The totals of the seller's listings for the last 30 days.
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ListingStats'
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
@@ -3619,6 +3663,14 @@ paths:
           $ref: '#/components/responses/Error'
 components:
   schemas:
+    ActivityKind:
+      enum:
+      - view
+      - call
+      type: string
+      description: |-
+        * `view` - View
+        * `call` - Call
     AxleConfiguration:
       enum:
       - 4x2
@@ -4651,6 +4703,13 @@ components:
         * `subcategory` - Subcategory
         * `make` - Make
         * `model` - Model
+    ListingActivityRequest:
+      type: object
+      properties:
+        kind:
+          $ref: '#/components/schemas/ActivityKind'
+      required:
+      - kind
     ListingCard:
       type: object
       description: What a list shows of a listing. Callers select_related("dealer").
@@ -5263,6 +5322,23 @@ components:
         * `price_desc` - Highest price
         * `distance` - Nearest first
         * `year` - Latest year
+    ListingStats:
+      type: object
+      properties:
+        view_count:
+          type: integer
+        call_count:
+          type: integer
+          description: Taps on Call.
+        enquiry_count:
+          type: integer
+        watcher_count:
+          type: integer
+      required:
+      - call_count
+      - enquiry_count
+      - view_count
+      - watcher_count
     ListingStatus:
       enum:
       - draft
@@ -5887,6 +5963,10 @@ components:
         web_url:
           type: string
           readOnly: true
+        stats:
+          allOf:
+          - $ref: '#/components/schemas/ListingStats'
+          readOnly: true
         removal_reason:
           type: string
           readOnly: true
@@ -5951,6 +6031,7 @@ components:
       - removal_reason
       - seller_type
       - specs
+      - stats
       - status
       - stock_number
       - street_address
@@ -6173,6 +6254,10 @@ components:
         web_url:
           type: string
           readOnly: true
+        stats:
+          allOf:
+          - $ref: '#/components/schemas/ListingStats'
+          readOnly: true
         removal_reason:
           type: string
           readOnly: true
@@ -6243,6 +6328,7 @@ components:
       - removal_reason
       - seller_type
       - specs
+      - stats
       - status
       - stock_number
       - street_address

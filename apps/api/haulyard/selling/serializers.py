@@ -4,6 +4,7 @@ from typing import Any
 from rest_framework import serializers
 
 from haulyard.core.links import build_public_url
+from haulyard.listing_stats.serializers import ListingStatsSerializer
 from haulyard.listings.cards import ListingCardSerializer
 from haulyard.listings.choices import ListingKind, ListingStatus
 from haulyard.listings.inputs import ListingInputSerializer
@@ -46,12 +47,14 @@ class OwnListingSerializer(ListingCardSerializer):
     fits_makes = serializers.ListField(child=serializers.CharField(), read_only=True)
     specs = serializers.DictField(child=serializers.CharField(), read_only=True)
     web_url = serializers.SerializerMethodField()
+    stats = ListingStatsSerializer(source="*", read_only=True)
 
     class Meta(ListingCardSerializer.Meta):
         fields = [
             *dict.fromkeys(ListingCardSerializer.Meta.fields + ListingInputSerializer.Meta.fields),
             "kind",
             "web_url",
+            "stats",
             "removal_reason",
             "created_at",
             "updated_at",

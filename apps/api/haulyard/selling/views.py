@@ -11,6 +11,7 @@ from rest_framework.views import APIView
 
 from haulyard.accounts.requests import get_signed_in_user
 from haulyard.core.validation import validate_input
+from haulyard.listing_stats.selectors import annotate_stats
 from haulyard.listings.inputs import ListingInputSerializer
 from haulyard.listings.models import Listing
 from haulyard.listings.selectors import get_listing_or_404, lock_own_listing
@@ -32,7 +33,7 @@ from haulyard.selling.services import copy_listing
 def build_listing_response(
     request: Request, listing_id: UUID, status_code: int = status.HTTP_200_OK
 ) -> Response:
-    listings = get_signed_in_user(request).listings.select_related("dealer")
+    listings = annotate_stats(get_signed_in_user(request).listings.select_related("dealer"))
     listing = get_listing_or_404(listings.prefetch_related("media"), listing_id)
     serializer = OwnListingDetailSerializer(listing, context={"request": request})
     return Response(serializer.data, status_code)
@@ -48,7 +49,7 @@ class OwnListingListView(ListAPIView[Listing]):
         listings = search_own_listings(seller=get_signed_in_user(self.request), text=query["q"])
         if "status" in query:
             listings = listings.filter(status=query["status"])
-        return listings.select_related("dealer").order_by("-created_at", "id")
+        return annotate_stats(listings).select_related("dealer").order_by("-created_at", "id")
 
     @extend_schema(request=ListingCreationSerializer, responses={201: OwnListingDetailSerializer})
     def post(self, request: Request) -> Response:

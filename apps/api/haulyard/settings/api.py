@@ -43,6 +43,7 @@ SPECTACULAR_SETTINGS: dict[str, Any] = {
         "haulyard.core.openapi.add_error_responses",
     ],
     "ENUM_NAME_OVERRIDES": {
+        "ActivityKind": "haulyard.listing_stats.models.ActivityKind",
         "AxleConfiguration": "haulyard.catalog.choices.AxleConfiguration",
         "BusinessType": "haulyard.finance.models.BusinessType",
         "BulkAction": "haulyard.selling.bulk_services.BulkAction",

@@ -60,7 +60,9 @@ def test_recent_totals_cover_only_the_sellers_listings(create_client, seller_cli
 
 
 @pytest.mark.parametrize(("age_days", "expected_count"), [(29, 1), (30, 0)])
-def test_recent_totals_cover_30_days(create_client, seller_client, listing, age_days, expected_count):
+def test_recent_totals_cover_30_days(
+    create_client, seller_client, listing, age_days, expected_count
+):
     with time_machine.travel(timezone.now() - timedelta(days=age_days)):
         create_one_of_each(create_client, listing)
 
@@ -89,6 +91,8 @@ def test_draft_is_not_found(guest_client):
 def test_concurrent_first_views_all_count(create_client, seller_client, listing):
     clients = [create_client(UserFactory()) for _ in range(4)]
 
-    run_concurrently([lambda client=client: post_activity(client, listing, "view") for client in clients])
+    run_concurrently(
+        [lambda client=client: post_activity(client, listing, "view") for client in clients]
+    )
 
     assert get_listing_stats(seller_client, listing)["view_count"] == 4

@@ -67,6 +67,7 @@ export function createEmptyDraft(id: string, { dealer }: Profile): OwnListing {
     photo_count: 0,
     video_count: 0,
     web_url: '',
+    stats: { view_count: 0, call_count: 0, enquiry_count: 0, watcher_count: 0 },
     removal_reason: '',
     created_at: createdAt,
     updated_at: createdAt,
