@@ -58,16 +58,17 @@ class ListingCardSerializer(serializers.ModelSerializer[Listing]):
         return build_media_url(listing.cover_key, self.context.get("request"))
 
 
+# The columns behind a card, and the position for its distance.
+CARD_COLUMNS = [
+    *(
+        field.name
+        for field in Listing._meta.fields
+        if field.name in ListingCardSerializer.Meta.fields
+    ),
+    *("variant", "cover_key", "cover_placeholder", "lat", "lng"),
+]
+
+
 def select_card_columns(listings: QuerySet[Listing]) -> QuerySet[Listing]:
-    """Loads what a card shows, plus the position, and leaves out the long text columns."""
-    stored_fields = {field.name for field in Listing._meta.fields}
-    card_columns = stored_fields.intersection(ListingCardSerializer.Meta.fields)
-    return listings.select_related("dealer").only(
-        *sorted(card_columns),
-        "variant",
-        "cover_key",
-        "cover_placeholder",
-        "lat",
-        "lng",
-        "dealer__is_verified",
-    )
+    """Leaves out the long text columns, which are most of a row."""
+    return listings.select_related("dealer").only(*CARD_COLUMNS, "dealer__is_verified")

@@ -8,6 +8,7 @@ import re
 import unicodedata
 from collections import defaultdict
 from collections.abc import Iterable
+from functools import lru_cache
 
 # PostgreSQL's limits for a tsvector, which it would otherwise apply silently or with an error.
 MAX_POSITION = 16_383
@@ -24,6 +25,7 @@ def split_tokens(text: str) -> list[str]:
     return _TOKEN_PATTERN.findall(folded_text)
 
 
+@lru_cache(maxsize=20_000)
 def build_lexeme(token: str) -> str:
     """Removes a plural ending, so that "tyres" and "tyre" are equal."""
     token = token[:MAX_LEXEME_LENGTH]

@@ -12,7 +12,7 @@ from haulyard.locations.table import LocalityRow
 
 # Two rows with one name and region are the same town when they are this close.
 SAME_TOWN_DISTANCE_KM = 30
-# An estimate farther than this from every surveyed locality of its postcode is wrong.
+# A town farther than this from every locality of a postcode is not in that postcode.
 MAX_POSTCODE_GAP_KM = 50
 # Australia's postal file has every suburb, so only large areas (Gold Coast) are worth adding.
 MIN_ADDED_TOWN_POPULATION = {"AU": 50_000, "NZ": 0}
@@ -30,6 +30,7 @@ _MAIL_CENTRE_SUFFIX_PATTERN = re.compile(
     r" (BC|DC|MC|MSC|PO|LPO|GPO Boxes|Mail Centre|Delivery Centre|Roadside Delivery)$",
     re.IGNORECASE,
 )
+_COMPASS_SUFFIX_PATTERN = re.compile(r" (North|South|East|West|City|Central)$")
 _POST_OFFICE_BOX_PATTERNS = {
     "AU": re.compile(r"(02|09|1\d|5[89]|6[89]|7[89]|[89]\d)\d\d"),
     "NZ": re.compile(r"\d\d[456]\d"),
@@ -90,39 +91,35 @@ def _build_row(
     surveyed_neighbours: list[PostalRecord],
 ) -> LocalityRow:
     name = _correct_capitals(record.name)
-    town_name = _MAIL_CENTRE_SUFFIX_PATTERN.sub("", name)
-    namesakes = towns_by_name.get((record.region, build_lookup_key(town_name)), [])
+    towns = towns_by_name.get(_get_name_key(record), [])
+    # "Dubbo DC" and "Dubbo East" are in Dubbo.
+    parent_key = build_lookup_key(
+        _COMPASS_SUFFIX_PATTERN.sub("", _MAIL_CENTRE_SUFFIX_PATTERN.sub("", name))
+    )
+    namesakes = towns or towns_by_name.get((record.region, parent_key), [])
     position = _choose_position(record, namesakes, surveyed_neighbours)
     row = LocalityRow(
         record.country, record.postcode, name, record.region, position.lat, position.lng
     )
-    if town_name == name:
-        populations = (town.population for town in namesakes if _is_same_town(town, row))
-        row.population = max(populations, default=0)
+    row.population = max((town.population for town in towns if _is_same_town(town, row)), default=0)
     return row
 
 
 def _choose_position(
     record: PostalRecord, namesakes: list[Town], surveyed_neighbours: list[PostalRecord]
 ) -> _Place:
-    """Replaces an estimate with its town's position, or with its postcode's if it is far off."""
+    """Replaces an estimate with the position of the town of that name and region."""
     if not record.is_estimated:
         return record
-    if not surveyed_neighbours:
-        return min(namesakes, key=lambda town: _calculate_gap_km(town, record), default=record)
-    for town in namesakes:
-        if _is_near_any(town, [record, *surveyed_neighbours]):
-            return town
-    centre = min(
-        surveyed_neighbours, key=lambda row: _calculate_total_gap_km(row, surveyed_neighbours)
-    )
-    # An outback postcode spans hundreds of kilometres, so distance says nothing about an estimate.
-    is_compact = all(_is_near_any(other, [centre]) for other in surveyed_neighbours)
-    return centre if is_compact and not _is_near_any(record, surveyed_neighbours) else record
-
-
-def _is_near_any(place: _Place, others: Iterable[_Place]) -> bool:
-    return any(_calculate_gap_km(place, other) <= MAX_POSTCODE_GAP_KM for other in others)
+    if surveyed_neighbours:
+        # A state has several places called The Gap, so the town must be in the postcode's area.
+        area = [record, *surveyed_neighbours]
+        namesakes = [
+            town
+            for town in namesakes
+            if any(_calculate_gap_km(town, place) <= MAX_POSTCODE_GAP_KM for place in area)
+        ]
+    return min(namesakes, key=lambda town: _calculate_gap_km(town, record), default=record)
 
 
 def _correct_capitals(name: str) -> str:
@@ -168,7 +165,7 @@ def _rank_within_postcode(
 ) -> tuple[bool, bool, int, float]:
     """Prefers the town that others are named after (Dubbo East), the largest, the most central."""
     namesake_count = sum(f" {row.name} " in f" {other.name} " for other in group)
-    total_gap_km = _calculate_total_gap_km(row, group)
+    total_gap_km = sum(_calculate_gap_km(row, other) for other in group)
     is_parent_town = namesake_count > 2 and row.population > 0
     return not _is_mail_centre(row), is_parent_town, row.population, -total_gap_km
 
@@ -209,7 +206,3 @@ def _is_same_town(first: _Place, second: _Place) -> bool:
 
 def _calculate_gap_km(first: _Place, second: _Place) -> float:
     return calculate_distance_km(first.lat, first.lng, second.lat, second.lng)
-
-
-def _calculate_total_gap_km(place: _Place, others: Iterable[_Place]) -> float:
-    return sum(_calculate_gap_km(place, other) for other in others)
