@@ -36,9 +36,9 @@ function createFakeSecureStorage(): SecureStorage {
 }
 
 /** Renders each marker as a button. `fireEvent(map, 'regionChange', region)` moves the map. */
-function FakeMap({ markers }: MapProps) {
+function FakeMap({ markers, ...props }: MapProps) {
   return (
-    <View testID="map">
+    <View testID="map" {...props}>
       {markers.map(({ key, label, content, onPress }) => (
         <Pressable key={key} role="button" aria-label={label} onPress={onPress}>
           {content}

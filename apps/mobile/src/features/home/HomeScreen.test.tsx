@@ -1,0 +1,83 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { getSearchOrigin, setSearchOrigin } from '../../store/searchOrigin';
+import { createFakeServices } from '../../testing/fakeServices';
+import { createListingCard } from '../../testing/listingFactory';
+import { createPage, mockApi } from '../../testing/mockApi';
+import { renderWithProviders } from '../../testing/renderWithProviders';
+import { createSearchPage, DUBBO } from '../../testing/searchFactory';
+
+const GRANTED = { status: 'granted', coordinates: { lat: -32.24321, lng: 148.60456 } } as const;
+const SYDNEY_ORIGIN = { lat: -33.87, lng: 151.21, label: 'Sydney, NSW', source: 'device' } as const;
+
+const getButton = (name: string | RegExp) => screen.getByRole('button', { name });
+
+beforeEach(() => {
+  mockApi
+    .onGet('/browse')
+    .reply(200, {
+      count: 7912,
+      level: 'category',
+      children: [{ value: 'trucks', label: 'Trucks', count: 7912 }],
+    });
+  mockApi
+    .onGet('/listings')
+    .reply(({ params }) => [
+      200,
+      createSearchPage([createListingCard({ distance_km: params.lat ? 12.3 : null })]),
+    ]);
+  mockApi.onGet('/localities').reply(200, createPage([DUBBO]));
+});
+
+it('shows the category counts and recent listings without asking for the location', async () => {
+  const { services } = await renderWithProviders({ name: 'Home' });
+
+  expect(await screen.findByText('7,912 for sale')).toBeOnTheScreen();
+  expect(await screen.findByTestId('listing-row')).toBeOnTheScreen();
+  expect(services.location.requestPosition).not.toHaveBeenCalled();
+});
+
+it('shows the nearest stock after Near you is granted', async () => {
+  const { user, services } = await renderWithProviders({ name: 'Home' });
+  services.location.requestPosition.mockResolvedValue(GRANTED);
+
+  await user.press(getButton('Near you'));
+
+  expect(await screen.findByTestId('carousel-card')).toHaveTextContent(/12 km/);
+  expect(getButton('Change location, Dubbo, NSW')).toBeOnTheScreen();
+});
+
+it('takes a postcode when the location is denied', async () => {
+  const { user } = await renderWithProviders({ name: 'Home' });
+
+  await user.press(getButton('Near you'));
+  await user.paste(await screen.findByLabelText('Postcode, town or region'), '2830');
+  await user.press(await screen.findByRole('button', { name: 'Dubbo, NSW, 2830 · Australia' }));
+
+  expect(getSearchOrigin()).toEqual({
+    lat: DUBBO.lat,
+    lng: DUBBO.lng,
+    label: 'Dubbo, NSW',
+    source: 'typed',
+  });
+});
+
+it('updates a device origin at launch while the permission holds', async () => {
+  setSearchOrigin(SYDNEY_ORIGIN);
+  const { location } = createFakeServices();
+  location.hasPermission.mockResolvedValue(true);
+  location.requestPosition.mockResolvedValue(GRANTED);
+
+  await renderWithProviders({ name: 'Home' }, { services: { location } });
+
+  await waitFor(() => expect(getSearchOrigin()).toMatchObject({ lat: -32.243, lng: 148.605 }));
+});
+
+it('does not prompt at launch after the permission has lapsed', async () => {
+  setSearchOrigin(SYDNEY_ORIGIN);
+
+  const { services } = await renderWithProviders({ name: 'Home' });
+
+  await screen.findByTestId('carousel-card');
+  expect(services.location.requestPosition).not.toHaveBeenCalled();
+});

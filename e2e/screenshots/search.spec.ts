@@ -1,0 +1,147 @@
+import { expect, type Page, test } from '@playwright/test';
+
+import { captureScreen, dropRequests, failRequests, stallRequests } from '../support/screenshots';
+
+const DUBBO = { latitude: -32.31, longitude: 148.52 };
+const PHRASE_PATH = '/search?q=prime mover near dubbo';
+
+const pressButton = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name }).first().click();
+
+async function captureWhenVisible(page: Page, text: string | RegExp, name: string) {
+  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  await captureScreen(page, name);
+}
+
+async function scrollDown(page: Page, distance: number) {
+  await page.mouse.move(8, 300);
+  await page.mouse.wheel(0, distance);
+}
+
+test('home', async ({ page, context }) => {
+  await page.goto('/');
+  await captureWhenVisible(page, /\d for sale/, 'home-first-launch');
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation(DUBBO);
+  await pressButton(page, 'Near you');
+  await captureWhenVisible(page, 'See everything nearby', 'home');
+  await scrollDown(page, 600);
+  await captureScreen(page, 'home-scrolled');
+  await pressButton(page, 'Open menu');
+  await captureScreen(page, 'drawer');
+});
+
+test('location prompt', async ({ page }) => {
+  await page.goto('/');
+  await pressButton(page, 'Near you');
+  await captureWhenVisible(page, /Location access is off/, 'location-denied');
+  await page.getByRole('searchbox').fill('6011');
+  await captureWhenVisible(page, /6011 · New Zealand/, 'location-postcode');
+});
+
+test('browse', async ({ page }) => {
+  await page.goto('/browse');
+  await captureWhenVisible(page, /\d for sale/, 'browse');
+  await pressButton(page, /^Trucks/);
+  await captureWhenVisible(page, 'Prime Mover', 'browse-types');
+  await pressButton(page, /^Prime Mover/);
+  await captureWhenVisible(page, /^Kenworth$/, 'browse-makes');
+  await pressButton(page, /^Kenworth/);
+  await captureWhenVisible(page, /^T909$/, 'browse-models');
+});
+
+test('search', async ({ page }) => {
+  await page.goto('/search/new');
+  await page.getByRole('searchbox').fill('kenworth t');
+  await captureWhenVisible(page, /^Kenworth T909$/, 'search-suggestions');
+  await page.getByRole('searchbox').fill('izuzu tiper');
+  await page.keyboard.press('Enter');
+  await captureWhenVisible(page, /Showing results for/, 'results-corrected');
+  await pressButton(page, /^Search,/);
+  await pressButton(page, 'Clear search');
+  await captureWhenVisible(page, 'Recent searches', 'search-recent');
+});
+
+test('results and filters', async ({ page }) => {
+  await page.goto(PHRASE_PATH);
+  await captureWhenVisible(page, 'Nearest first', 'results');
+  await pressButton(page, /^Sort/);
+  await captureScreen(page, 'results-sort');
+  await pressButton(page, /^Close$/);
+  await pressButton(page, /^Filters/);
+  await page.getByRole('checkbox', { name: /^Kenworth/ }).click();
+  await captureWhenVisible(page, 'T909', 'filters');
+  await pressButton(page, /^Axles and transmission/);
+  await scrollDown(page, 2000);
+  await captureScreen(page, 'filters-scrolled');
+  await pressButton(page, /^See all/);
+  await captureScreen(page, 'filters-sheet');
+});
+
+test('results without matches', async ({ page }) => {
+  await page.goto('/search?q=kenworth t909 under 50k near dubbo');
+  await captureWhenVisible(page, 'Nothing matches right now', 'results-empty');
+});
+
+test('results offline with earlier results', async ({ page, context }) => {
+  await page.goto(PHRASE_PATH);
+  await expect(page.getByText('Nearest first')).toBeVisible();
+  await page.waitForLoadState('networkidle');
+  await context.setOffline(true);
+  await captureWhenVisible(page, /Showing results from/, 'results-offline-cached');
+});
+
+test('map', async ({ page }) => {
+  await page.goto('/search');
+  await pressButton(page, /^Map$/);
+  await expect(page.getByRole('button', { name: /in this area/ }).first()).toBeVisible();
+  await captureScreen(page, 'map-country');
+
+  await page.goto('/search?q=within 500 km of dubbo');
+  await pressButton(page, /^Map$/);
+  await pressButton(page, /^Listing, /);
+  await captureScreen(page, 'map-card');
+  await pressButton(page, 'Zoom in');
+  await pressButton(page, /at one yard/);
+  await captureWhenVisible(page, /listings in /, 'map-yard');
+});
+
+test('parts', async ({ page }) => {
+  await page.goto('/parts');
+  await captureWhenVisible(page, 'Newest first', 'parts');
+  await page.getByRole('searchbox', { name: 'Part number' }).fill('ZZ-000-ZZ');
+  await captureWhenVisible(page, 'Nothing matches right now', 'parts-empty');
+});
+
+test('not found', async ({ page }) => {
+  await page.goto('/no-such-page');
+  await captureWhenVisible(page, 'Go to Home', 'not-found');
+});
+
+const STATE_PATHS = {
+  home: '/',
+  browse: '/browse/trucks',
+  results: '/search?make=Volvo',
+  parts: '/parts',
+};
+
+for (const [name, path] of Object.entries(STATE_PATHS)) {
+  test(`${name} loading`, async ({ page }) => {
+    await stallRequests(page, /./);
+    await page.goto(path);
+    await expect(page.getByRole('progressbar', { name: 'Loading' }).first()).toBeAttached();
+    await captureScreen(page, `${name}-loading`);
+  });
+
+  test(`${name} error`, async ({ page }) => {
+    await failRequests(page, /./);
+    await page.goto(path);
+    await captureWhenVisible(page, /We couldn’t load/, `${name}-error`);
+  });
+
+  test(`${name} offline`, async ({ page }) => {
+    await dropRequests(page);
+    await page.goto(path);
+    await captureWhenVisible(page, /You’re offline/, `${name}-offline`);
+  });
+}
