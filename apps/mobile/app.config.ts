@@ -46,7 +46,8 @@ const config: ExpoConfig = {
   },
   plugins: [
     '@react-native-community/datetimepicker',
-    '@sentry/react-native',
+    // The plugin uploads source maps during the native build, which fails without an account.
+    ...(SENTRY_DSN ? ['@sentry/react-native'] : []),
     'expo-localization',
     'expo-video',
     'expo-web-browser',

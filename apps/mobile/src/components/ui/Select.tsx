@@ -38,6 +38,7 @@ export function Select<Value extends string | number>({
       })),
     [clearLabel, options],
   );
+  const selectedLabel = options.find((option) => option.value === value)?.label;
 
   return (
     <FieldFrame {...frameProps}>
@@ -49,7 +50,9 @@ export function Select<Value extends string | number>({
         onChange={(item) => onChange(item.value)}
         placeholder={placeholder}
         disable={disabled}
-        accessibilityLabel={frameProps.label}
+        accessibilityLabel={
+          selectedLabel ? `${frameProps.label}, ${selectedLabel}` : frameProps.label
+        }
         inverted={false}
         autoScroll={false}
         maxHeight={340}

@@ -38,8 +38,10 @@ export function BrowseScreen({ navigation }: DrawerScreenProps<'Browse'>) {
           <Card key={slug} onPress={() => openCategory(slug)} style={styles.card}>
             <Stack fill gap="xs">
               <Text variant="subheading">{label}</Text>
-              <Text variant="caption">{description}</Text>
-              <CategoryCount category={slug} />
+              <Text variant="caption" color="secondary">
+                {description}
+              </Text>
+              <CategoryCount category={slug} emphasized />
             </Stack>
             <BodyTypeDrawing category={slug} width="48%" />
           </Card>

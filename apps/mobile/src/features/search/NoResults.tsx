@@ -29,7 +29,7 @@ export function NoResults({ params, relaxations, onRelax, onClear }: NoResultsPr
       title="Nothing matches right now"
       message={
         hasRelaxations
-          ? 'Widen your search a little and there’s stock to see.'
+          ? 'These wider searches have stock.'
           : 'Check the spelling, or try fewer words and filters.'
       }
       action={hasRelaxations ? undefined : { label: 'Clear search', onPress: onClear }}

@@ -50,13 +50,16 @@ export function ResultsList({
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [requestKey]);
 
-  const isUnavailable = !currentPage && (query.isPaused || isNetworkError(query.error));
-  const lastResults = isUnavailable ? findLastResults(queryClient, endpoint) : undefined;
-  if (lastResults) {
+  if (!currentPage && (query.isPaused || isNetworkError(query.error))) {
+    const lastResults = findLastResults(queryClient, endpoint);
     return (
       <QueryList
-        query={{ ...query, data: lastResults.data, dataUpdatedAt: lastResults.dataUpdatedAt }}
-        items={flattenPages(lastResults.data)}
+        query={{
+          ...query,
+          data: lastResults?.data,
+          dataUpdatedAt: lastResults?.dataUpdatedAt ?? 0,
+        }}
+        items={flattenPages(lastResults?.data)}
         getKey={(listing) => listing.id}
         subject="your last results"
         {...listProps}

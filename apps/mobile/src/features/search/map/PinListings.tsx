@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import type { Pin } from './markers';
+import type { Pin } from './pins';
 import { ListingRow, ListingRowSkeleton } from '../../../components/listing/ListingRow';
 import { Banner } from '../../../components/ui/Banner';
 import { IconButton } from '../../../components/ui/IconButton';

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import type { Pin } from './markers';
+import type { Pin } from './pins';
 import { createListingCard } from '../../../testing/listingFactory';
 import { mockApi } from '../../../testing/mockApi';
 import { renderWithProviders } from '../../../testing/renderWithProviders';

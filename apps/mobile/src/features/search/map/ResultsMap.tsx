@@ -2,7 +2,8 @@ import { type ComponentType, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createOriginMarker, createPinMarker, getPinKey, type Pin } from './markers';
+import { createOriginMarker, createPinMarker, getPinKey } from './markers';
+import { canSplitPin, mergeOverlappingPins, type Pin } from './pins';
 import { PinCard, YardPanel } from './PinListings';
 import { convertRegionToBounds, fitBounds, getSearchRegion, hasMovedFrom } from './regions';
 import { Badge } from '../../../components/ui/Badge';
@@ -49,15 +50,16 @@ export function ResultsMap({ MapView, params, onChange }: ResultsMapProps) {
 
   const overview = usePins(request);
   const visiblePins = usePins({ ...request, ...(viewport && convertRegionToBounds(viewport)) });
-  const pins = (visiblePins.data ?? overview.data)?.pins ?? [];
   const searchRegion = getSearchRegion(request, overview.data?.bounds);
+  const serverPins = (visiblePins.data ?? overview.data)?.pins ?? [];
+  const pins = mergeOverlappingPins(serverPins, viewport ?? searchRegion);
 
   const clearSelection = () => setFocus({ ...focus, selectedPin: undefined });
   const pressPin = (pin: Pin) =>
     setFocus(
-      pin.is_one_position
-        ? { ...focus, selectedPin: pin }
-        : { requestKey, zoomRegion: fitBounds(pin.bounds), zoomCount: focus.zoomCount + 1 },
+      canSplitPin(pin)
+        ? { requestKey, zoomRegion: fitBounds(pin.bounds), zoomCount: focus.zoomCount + 1 }
+        : { ...focus, selectedPin: pin },
     );
   const searchArea = (area: MapRegion) =>
     onChange(updateParams(params, { ...convertRegionToBounds(area), radius_km: undefined }));

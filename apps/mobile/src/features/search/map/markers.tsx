@@ -3,12 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/ui/Text';
 import { formatCount, formatNumber } from '../../../formatting/numbers';
 import { formatCompactPrice } from '../../../formatting/prices';
-import type { Schema } from '../../../services/api/types';
+import { canSplitPin, type Pin } from './pins';
 import type { Coordinates } from '../../../services/device/location';
 import type { MapMarker } from '../../../services/device/map';
 import { applyOpacity, colors, radii, sizes, spacing } from '../../../theme/theme';
-
-export type Pin = Schema<'Pin'>;
 
 export function getPinKey({ lat, lng, count }: Pin): string {
   return [lat, lng, count].join();
@@ -21,7 +19,7 @@ function formatPinPrice({ price, currency }: NonNullable<Pin['listing']>): strin
 /** A price for one listing, and a count for several. */
 export function createPinMarker(pin: Pin, isSelected: boolean, onPress: () => void): MapMarker {
   const text = pin.listing ? formatPinPrice(pin.listing) : formatNumber(pin.count);
-  const groupLabel = `${formatCount(pin.count, 'listing')} ${pin.is_one_position ? 'at one yard' : 'in this area'}`;
+  const groupLabel = `${formatCount(pin.count, 'listing')} ${canSplitPin(pin) ? 'in this area' : 'at one yard'}`;
 
   return {
     key: [getPinKey(pin), text, isSelected].join(),

@@ -9,7 +9,7 @@ export type Bounds = Schema<'Bounds'>;
 const KM_PER_DEGREE = 111.2;
 /** Leaves room for the pins at the edges. */
 const PADDING_FACTOR = 1.4;
-const MIN_FITTED_DELTA = 0.02;
+export const MIN_FITTED_DELTA = 0.02;
 /** Matches spread wider than this include other continents, where a fitted map shows only ocean. */
 const MAX_FITTED_LNG_DELTA = 75;
 /** The share of a region's size by which the map must move or zoom to count as moved. */
@@ -20,7 +20,7 @@ const COUNTRY_REGIONS: Record<'AU' | 'NZ', MapRegion> = {
   NZ: { lat: -41.5, lng: 173, latDelta: 15, lngDelta: 14 },
 };
 
-const wrapLng = (lng: number) => ((((lng + 180) % 360) + 360) % 360) - 180;
+export const wrapLng = (lng: number) => ((((lng + 180) % 360) + 360) % 360) - 180;
 const roundDegrees = (degrees: number) => Number(degrees.toFixed(5));
 
 /** `west` is greater than `east` when the region crosses the 180th meridian. */
