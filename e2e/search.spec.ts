@@ -127,7 +127,7 @@ test('a misspelt make finds results and says what was searched', async ({ page }
 test('filters and scroll position survive opening a listing', async ({ page }) => {
   await page.goto('/search?make=Kenworth');
   const thirdCardName = await getCards(page).nth(2).getAttribute('aria-label');
-  const thirdCard = page.getByRole('button', { name: thirdCardName! });
+  const thirdCard = page.getByRole('button', { name: thirdCardName!, exact: true });
 
   await thirdCard.click();
   await expect(page).toHaveURL(/\/listings\//);

@@ -78,6 +78,18 @@ jest.mock('zustand', () => {
   return { ...zustand, create: createTrackedStore };
 });
 
+/** Drops a library's known message, so that a warning about our own code stands out. */
+function ignoreConsoleMessage(method: 'warn' | 'error', pattern: RegExp) {
+  const write = console[method]; // eslint-disable-line no-console -- wraps the console
+  jest.spyOn(console, method).mockImplementation((...parts) => {
+    if (!pattern.test(parts.slice(0, 2).join(' '))) write(...parts);
+  });
+}
+
+// react-native-drawer-layout imports InteractionManager, and FlashList lays out on timers.
+ignoreConsoleMessage('warn', /^InteractionManager has been deprecated/);
+ignoreConsoleMessage('error', /not wrapped in act.*(FlashList\)|ViewHolderCollection)$/s);
+
 setUpReanimated();
 configure({ asyncUtilTimeout: 10_000 });
 notifyManager.setNotifyFunction((notify) => act(notify));

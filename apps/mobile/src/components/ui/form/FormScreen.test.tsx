@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 import * as yup from 'yup';
 
 import { NumberField, SelectField, TextField } from './fields';
@@ -84,4 +85,16 @@ it('keeps the typed values when the server is unreachable', async () => {
 
   expect(await screen.findByText(/can’t reach Haulyard/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Sam');
+});
+
+it('focuses the first invalid field', async () => {
+  const { user, submit } = await renderForm();
+  await user.paste(screen.getByLabelText('Amount'), 'lots');
+
+  await submit();
+
+  await screen.findByText('Enter your name');
+  expect(jest.mocked(TextInput.prototype.focus).mock.contexts).toMatchObject([
+    { props: { 'aria-label': 'Name' } },
+  ]);
 });
