@@ -1,0 +1,229 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Profiler } from 'react';
+
+import { WatchButton } from './WatchButton';
+import { createWatchItem, type WatchItem } from './watchItems';
+import { getOutboxEntries } from '../../services/outbox/outbox';
+import { acceptSignIn, createProfile } from '../../testing/accounts';
+import { createFakeConnectivity, createFakeServices } from '../../testing/fakeServices';
+import { killApp } from '../../testing/killApp';
+import { createListingCard, createListingDetail } from '../../testing/listingFactory';
+import { createPage, mockApi } from '../../testing/mockApi';
+import { publishChange } from '../../testing/mockSocket';
+import { renderWithProviders } from '../../testing/renderWithProviders';
+
+const listing = createListingCard({ title: '2019 Kenworth T909', price: '90000.00' });
+const itemUrl = `/me/watchlist/${listing.id}`;
+
+function createItem(overrides: Partial<WatchItem> = {}): WatchItem {
+  return { ...createWatchItem(listing), ...overrides };
+}
+
+function serveWatchList(items: WatchItem[]) {
+  mockApi.onGet('/me/watchlist').reply(200, createPage(items));
+}
+
+function renderWatchList({ isOnline = true } = {}) {
+  return renderWithProviders(
+    { name: 'WatchList' },
+    { signedInAs: createProfile(), services: { connectivity: createFakeConnectivity(isOnline) } },
+  );
+}
+
+const getButton = (name: string) => screen.getByRole('button', { name });
+
+
+
+describe('WatchButton', () => {
+  it('fills before the server answers', async () => {
+    serveWatchList([]);
+    mockApi.onPut(itemUrl).reply(() => new Promise(() => {}));
+    const { user } = await renderWithProviders(<WatchButton listing={listing} />, {
+      signedInAs: createProfile(),
+    });
+
+    await user.press(getButton('Watch 2019 Kenworth T909'));
+
+    expect(getButton('Stop watching 2019 Kenworth T909')).toBeOnTheScreen();
+  });
+
+  it('does not render another listing’s button', async () => {
+    serveWatchList([]);
+    mockApi.onPut(itemUrl).reply(() => {
+      serveWatchList([createItem()]);
+      return [200, createItem()];
+    });
+    const recordRender = jest.fn();
+    const { user, queryClient } = await renderWithProviders(
+      <>
+        <WatchButton listing={listing} />
+        <Profiler id="other" onRender={recordRender}>
+          <WatchButton listing={createListingCard({ title: 'Other' })} />
+        </Profiler>
+      </>,
+      { signedInAs: createProfile() },
+    );
+    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+    await user.press(getButton('Watch 2019 Kenworth T909'));
+    await waitFor(() => expect(getOutboxEntries()).toEqual([]));
+    mockApi.onDelete(itemUrl).reply(() => {
+      serveWatchList([]);
+      return [204];
+    });
+    recordRender.mockClear();
+
+    await user.press(getButton('Stop watching 2019 Kenworth T909'));
+
+    await waitFor(() => expect(queryClient.isFetching() + getOutboxEntries().length).toBe(0));
+    expect(recordRender).not.toHaveBeenCalled();
+  });
+
+  it('watches the listing after a guest signs in', async () => {
+    const services = createFakeServices();
+    acceptSignIn(services.signInBrowser);
+    mockApi.onPut(itemUrl).reply(200, createItem());
+    const { user } = await renderWithProviders(<WatchButton listing={listing} />, { services });
+
+    await user.press(getButton('Watch 2019 Kenworth T909'));
+
+    await waitFor(() => expect(mockApi.history.put).toMatchObject([{ url: itemUrl }]));
+  });
+
+  it('empties again and says so when the server refuses', async () => {
+    serveWatchList([]);
+    mockApi.onPut(itemUrl).reply(409);
+    const { user } = await renderWithProviders(<WatchButton listing={listing} />, {
+      signedInAs: createProfile(),
+    });
+
+    await user.press(getButton('Watch 2019 Kenworth T909'));
+
+    expect(await screen.findByText('Not saved: Watch 2019 Kenworth T909')).toBeOnTheScreen();
+    expect(getButton('Watch 2019 Kenworth T909')).toBeOnTheScreen();
+  });
+});
+
+describe('WatchListScreen', () => {
+  it('offers sign-in to a guest', async () => {
+    await renderWithProviders({ name: 'WatchList' });
+
+    expect(screen.getByText('Keep an eye on the good ones')).toBeOnTheScreen();
+  });
+
+  it('says what to do when it is empty', async () => {
+    serveWatchList([]);
+
+    await renderWatchList();
+
+    expect(await screen.findByRole('button', { name: 'Browse listings' })).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['dropped', '100000.00', 'Price drop', '$100,000'],
+    ['changed', '80000.00', 'Price change', '$80,000'],
+    ['changed', null, 'Price change', 'POA'],
+  ] as const)(
+    'labels a price that %s from %s as "%s"',
+    async (price_change, price_at_add, expectedBadge, expectedEarlierPrice) => {
+      serveWatchList([createItem({ price_change, price_at_add })]);
+
+      await renderWatchList();
+
+      expect(await screen.findByText(expectedBadge)).toBeOnTheScreen();
+      expect(screen.getByText(expectedEarlierPrice)).toBeOnTheScreen();
+    },
+  );
+
+  it.each([
+    ['sold', 'Sold'],
+    ['removed', 'Removed'],
+  ] as const)('labels a %s listing, in place of its price drop', async (status, expectedLabel) => {
+    serveWatchList([createItem({ listing: { ...listing, status }, price_change: 'dropped' })]);
+
+    await renderWatchList();
+
+    expect(await screen.findByText(expectedLabel)).toBeOnTheScreen();
+    expect(screen.queryByText('Price drop')).toBeNull();
+  });
+
+  it('loads every page', async () => {
+    const otherItem = createWatchItem(createListingCard());
+    mockApi
+      .onGet('/me/watchlist')
+      .reply(({ params }) => [
+        200,
+        params.page === 1 ? createPage([createItem()], { next: '?page=2' }) : createPage([otherItem]),
+      ]);
+
+    await renderWatchList();
+
+    expect(await screen.findByText('2 listings')).toBeOnTheScreen();
+  });
+
+  it('shows a listing that another device added', async () => {
+    serveWatchList([]);
+    await renderWatchList();
+    await screen.findByText('Nothing on your watch list');
+    serveWatchList([createItem()]);
+
+    await publishChange('watchlist');
+
+    expect(await screen.findByText('2019 Kenworth T909')).toBeOnTheScreen();
+  });
+
+  it('removes a listing through its screen reader action', async () => {
+    serveWatchList([createItem()]);
+    await renderWatchList();
+
+    fireEvent(await screen.findByTestId('listing-row'), 'accessibilityAction');
+
+    await waitFor(() => expect(mockApi.history.delete).toMatchObject([{ url: itemUrl }]));
+  });
+
+  it('restores the first price and date on undo', async () => {
+    const original = { price_at_add: '100000.00', added_at: '2026-05-01T00:00:00Z' };
+    serveWatchList([createItem(original)]);
+    mockApi.onPut(itemUrl).reply(200, createItem(original));
+    const { user } = await renderWatchList();
+    await user.press(await screen.findByRole('button', { name: /^Stop watching/ }));
+
+    await user.press(getButton('Undo'));
+
+    await waitFor(() => expect(mockApi.history.put).toHaveLength(1));
+    expect(JSON.parse(mockApi.history.put[0]!.data)).toMatchObject(original);
+  });
+
+  it('marks a listing that was watched offline as waiting to sync', async () => {
+    const { user } = await renderWithProviders(<WatchButton listing={listing} />, {
+      signedInAs: createProfile(),
+      services: { connectivity: createFakeConnectivity(false) },
+    });
+    await user.press(getButton('Watch 2019 Kenworth T909'));
+    killApp();
+
+    await renderWatchList({ isOnline: false });
+
+    expect(await screen.findByText('Waiting to sync')).toBeOnTheScreen();
+  });
+
+  it('opens the list and a never-opened listing offline two years later', async () => {
+    serveWatchList([createItem()]);
+    const detail = createListingDetail({ ...listing, description: 'Rebuilt engine' });
+    mockApi.onGet(`/listings/${listing.id}`).reply(200, detail);
+    await renderWatchList();
+    await waitFor(async () =>
+      expect((await AsyncStorage.getAllKeys()).join()).toContain(listing.id),
+    );
+    await act(async () => {});
+    killApp();
+    const twoYearsLater = Date.now() + 2 * 365 * 24 * 60 * 60 * 1000;
+    const dateSpy = jest.spyOn(Date, 'now').mockReturnValue(twoYearsLater);
+
+    const { user } = await renderWatchList({ isOnline: false });
+    await user.press(await screen.findByText('2019 Kenworth T909'));
+
+    expect(await screen.findByText('Rebuilt engine')).toBeOnTheScreen();
+    dateSpy.mockRestore();
+  });
+});
