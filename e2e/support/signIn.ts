@@ -1,8 +1,10 @@
-import { type APIRequestContext, type Page, request } from '@playwright/test';
+import { type APIRequestContext, expect, type Page, request } from '@playwright/test';
 import { createHash, randomUUID } from 'node:crypto';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
 
 import type { Schemas, TestAccount } from './api';
-import { API_ORIGIN, APP_ORIGIN } from './environment';
+import { API_ORIGIN, APP_ORIGIN, MAIL_DIRECTORY } from './environment';
 import type { Session } from '../../apps/mobile/src/store/session';
 
 /** A test account, or the email address of a user who is registered on first use. */
@@ -65,4 +67,18 @@ export async function signIn(page: Page, account: Account): Promise<Schemas['Tok
 export async function chooseTestAccount(page: Page, account: TestAccount): Promise<void> {
   await page.getByRole('button', { name: `(${account})` }).click();
   await page.waitForURL(`${APP_ORIGIN}/**`);
+}
+
+function findMailedCode(email: string): string | undefined {
+  const fileNames = existsSync(MAIL_DIRECTORY) ? readdirSync(MAIL_DIRECTORY) : [];
+  return fileNames
+    .map((fileName) => readFileSync(path.join(MAIL_DIRECTORY, fileName), 'utf8'))
+    .find((message) => message.includes(`To: ${email}`))
+    ?.match(/^Subject: (\d{6}) /m)?.[1];
+}
+
+/** Waits for the sign-in code in the mail that the server wrote for `email`. */
+export async function readMailedCode(email: string): Promise<string> {
+  await expect.poll(() => findMailedCode(email)).toBeDefined();
+  return findMailedCode(email)!;
 }

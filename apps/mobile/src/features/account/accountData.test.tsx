@@ -49,7 +49,10 @@ describe('sign-out', () => {
   });
 
   it('ends the session on the server', async () => {
-    const { user } = await renderWithProviders({ name: 'Profile' }, { signedInAs: createProfile() });
+    const { user } = await renderWithProviders(
+      { name: 'Profile' },
+      { signedInAs: createProfile() },
+    );
 
     await user.press(await findButton('Sign out'));
     await user.press(await findButton('Yes, sign out'));

@@ -33,8 +33,6 @@ function renderWatchList({ isOnline = true } = {}) {
 
 const getButton = (name: string) => screen.getByRole('button', { name });
 
-
-
 describe('WatchButton', () => {
   it('fills before the server answers', async () => {
     serveWatchList([]);
@@ -153,7 +151,9 @@ describe('WatchListScreen', () => {
       .onGet('/me/watchlist')
       .reply(({ params }) => [
         200,
-        params.page === 1 ? createPage([createItem()], { next: '?page=2' }) : createPage([otherItem]),
+        params.page === 1
+          ? createPage([createItem()], { next: '?page=2' })
+          : createPage([otherItem]),
       ]);
 
     await renderWatchList();

@@ -7,8 +7,6 @@ import type {
 } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 
-const STORAGE_KEY = 'haulyard.query-cache';
-
 /** Keeps the stored value well under Android's 2 MB limit for one AsyncStorage entry. */
 export const MAX_RECENT_QUERY_COUNT = 30;
 
@@ -45,13 +43,15 @@ export function serializeCache(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { mutations: [], queries: storedQueries } });
 }
 
+const persister = createAsyncStoragePersister({
+  storage: AsyncStorage,
+  key: 'haulyard.query-cache',
+  serialize: serializeCache,
+});
+
 export function createPersistOptions(): Omit<PersistQueryClientOptions, 'queryClient'> {
   return {
-    persister: createAsyncStoragePersister({
-      storage: AsyncStorage,
-      key: STORAGE_KEY,
-      serialize: serializeCache,
-    }),
+    persister,
     maxAge: Infinity,
     // Another release may expect other response shapes.
     buster: Constants.expoConfig?.version,
@@ -64,8 +64,9 @@ export function createPersistOptions(): Omit<PersistQueryClientOptions, 'queryCl
 }
 
 /** Drops all cached data, in memory and on the device. The queries on screen then load again. */
-export function clearCache(queryClient: QueryClient): Promise<void> {
+export async function clearCache(queryClient: QueryClient): Promise<void> {
   queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
   void queryClient.resetQueries();
-  return AsyncStorage.removeItem(STORAGE_KEY);
+  // This also cancels the throttled writes that still hold the old data.
+  await persister.removeClient();
 }
