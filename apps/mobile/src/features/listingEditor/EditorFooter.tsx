@@ -8,6 +8,7 @@ type EditorFooterProps = {
   isLive: boolean;
   hasUnsavedValues: boolean;
   isSubmitting: boolean;
+  isUploading: boolean;
   onChangeStep: (step: Step) => void;
   onSubmit: () => void;
   onDiscardChanges: () => void;
@@ -44,7 +45,12 @@ export function EditorFooter(props: EditorFooterProps) {
     return (
       <Row>
         <Button fill variant="secondary" label="Save draft" onPress={props.onSaveDraft} />
-        <Button fill label="Publish" busy={isSubmitting} onPress={onSubmit} />
+        <Button
+          fill
+          label={props.isUploading ? 'Publish when ready' : 'Publish'}
+          busy={isSubmitting}
+          onPress={onSubmit}
+        />
       </Row>
     );
   }

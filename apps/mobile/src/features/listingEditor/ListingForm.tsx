@@ -28,6 +28,7 @@ function describeSaveState(listing: LocalListing, hasUnsavedValues: boolean): st
   if (hasUnsavedValues && isLive(listing)) return 'Unsaved changes';
   if (listing.syncState === 'waiting') return 'Waiting to sync';
   if (hasUnsavedValues) return 'Saved on this phone';
+  if (listing.isPublishDeferred) return 'Goes live after its uploads';
   return isLive(listing) ? 'Live' : 'Draft saved';
 }
 
@@ -38,6 +39,7 @@ export function ListingForm(props: ListingEditorOptions & { initialStep: Step })
   const editor = useListingEditor(props);
   const hasUnsavedValues = useHasUnsavedValues(listing.id);
   const [position, setPosition] = useState<EditorPosition>({ step: initialStep });
+  const [blockedSubmitCount, setBlockedSubmitCount] = useState(0);
   const { step } = position;
   const { form, errors } = editor;
 
@@ -57,8 +59,10 @@ export function ListingForm(props: ListingEditorOptions & { initialStep: Step })
 
   function submitForm() {
     const [firstError] = listErrors(errors);
-    if (firstError && step !== 'Review') openField(firstError.name);
-    void form.submitForm();
+    // Formik's own validation reaches only the fields of the open step.
+    if (!firstError || firstError.step === step) void form.submitForm();
+    else if (step === 'Review') setBlockedSubmitCount(blockedSubmitCount + 1);
+    else openField(firstError.name);
   }
 
   async function saveDraftAndClose() {
@@ -95,6 +99,7 @@ export function ListingForm(props: ListingEditorOptions & { initialStep: Step })
               isLive={isLive(listing)}
               hasUnsavedValues={hasUnsavedValues}
               isSubmitting={form.isSubmitting}
+              isUploading={editor.isUploading}
               onChangeStep={openStep}
               onSubmit={submitForm}
               onDiscardChanges={editor.discardChanges}
@@ -121,8 +126,10 @@ export function ListingForm(props: ListingEditorOptions & { initialStep: Step })
             listing={editor.listingWithMedia}
             catalog={catalog}
             errors={errors}
+            blockedSubmitCount={blockedSubmitCount}
             contactFields={editor.contactFields}
             failedUploadCount={editor.failedUploadCount}
+            isUploading={editor.isUploading}
             onSelectError={openField}
           />
         )}

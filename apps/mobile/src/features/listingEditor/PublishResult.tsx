@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { UploadProgress } from './UploadProgress';
 import { ListingCard } from '../../components/listing/ListingCard';
 import { Button } from '../../components/ui/Button';
 import { HeroCard } from '../../components/ui/Card';
@@ -8,6 +9,7 @@ import { Screen } from '../../components/ui/Screen';
 import { Row, Stack } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { useIsOnline } from '../../services/query/useIsOnline';
+import { useUploadProgress } from '../media/useListingMedia';
 import type { LocalListing } from '../myListings/ownListing';
 import { createNewListingParams, useListingActions } from '../myListings/useListingActions';
 
@@ -24,11 +26,17 @@ const RESULTS = {
     title: 'Publishing…',
     message: 'You don’t have to wait on this screen.',
   },
+  uploading: {
+    icon: 'cloud-upload-outline',
+    tone: 'accent',
+    title: 'Goes live after its uploads',
+    message: 'Keep Haulyard open, and carry on with the next one if you like.',
+  },
   offline: {
     icon: 'cloud-offline-outline',
     tone: 'warning',
     title: 'Waiting to sync',
-    message: 'It goes live when Haulyard next has a connection.',
+    message: 'It goes live the next time Haulyard is open with a connection.',
   },
 } as const;
 
@@ -37,7 +45,9 @@ export function PublishResult({ listing }: { listing: LocalListing }) {
   const closeEditor = () => navigation.goBack();
   const { viewListing, shareListing } = useListingActions(listing, closeEditor);
   const isActive = listing.status === 'active';
-  const pendingResult = useIsOnline() ? RESULTS.sending : RESULTS.offline;
+  const onlineResult = listing.isPublishDeferred ? RESULTS.uploading : RESULTS.sending;
+  const pendingResult = useIsOnline() ? onlineResult : RESULTS.offline;
+  const localCoverUri = useUploadProgress(listing.id)?.coverUri ?? null;
   const { icon, tone, title, message } = isActive ? RESULTS.live : pendingResult;
 
   return (
@@ -63,6 +73,7 @@ export function PublishResult({ listing }: { listing: LocalListing }) {
           </Text>
           <Text color="secondary">{message}</Text>
         </Stack>
+        {listing.isPublishDeferred && <UploadProgress listingId={listing.id} />}
         {isActive && (
           <Row>
             <Button
@@ -84,7 +95,10 @@ export function PublishResult({ listing }: { listing: LocalListing }) {
           </Row>
         )}
       </HeroCard>
-      <ListingCard isStatic listing={listing} />
+      <ListingCard
+        isStatic
+        listing={{ ...listing, photo_url: listing.photo_url ?? localCoverUri }}
+      />
     </Screen>
   );
 }

@@ -41,6 +41,10 @@ export function useListingEditor(options: ListingEditorOptions) {
   const unloadedPhotoCount = media ? 0 : listing.photo_count;
   const photoCount = unloadedPhotoCount + photos.filter((photo) => !isFailed(photo)).length;
 
+  const pendingElsewhereCount = [...photos, ...videos].filter(
+    ({ status }) => status.kind === 'pendingElsewhere',
+  ).length;
+
   function createDraft() {
     if (isCreated.current) return;
     isCreated.current = true;
@@ -53,7 +57,7 @@ export function useListingEditor(options: ListingEditorOptions) {
     catalog,
     onEdit: createDraft,
     findOtherErrors: (values) => ({
-      ...(!isListingLive && findMediaBlocker({ photoCount, pendingCount })),
+      ...(!isListingLive && findMediaBlocker({ photoCount, pendingCount: pendingElsewhereCount })),
       ...findContactErrors(values, contactFields),
     }),
     async onSubmit(values, { setValues }) {
@@ -70,6 +74,7 @@ export function useListingEditor(options: ListingEditorOptions) {
     createDraft,
     contactFields,
     failedUploadCount: failedCount,
+    isUploading: pendingCount > pendingElsewhereCount,
     listingWithMedia: {
       ...listing,
       photo_url: media ? coverUri : (listing.photo_url ?? coverUri),

@@ -1,5 +1,6 @@
 import { ActivityIndicator } from 'react-native';
 
+import { cancelDeferredPublication } from './listingRequests';
 import { isOpen, type LocalListing } from './ownListing';
 import { useListingActions } from './useListingActions';
 import { Banner } from '../../components/ui/Banner';
@@ -47,6 +48,17 @@ export function ListingActionsSheet({
           />
         )}
         {isActive && <ListRow icon="share-outline" title="Share" onPress={actions.shareListing} />}
+        {listing.isPublishDeferred && (
+          <ListRow
+            icon="pause-circle-outline"
+            title="Keep as a draft"
+            subtitle="Don’t publish when the uploads finish"
+            onPress={() => {
+              onClose();
+              void cancelDeferredPublication(listing.id);
+            }}
+          />
+        )}
         {listing.status !== 'removed' && (
           <ListRow
             icon={isSold ? 'refresh-outline' : 'copy-outline'}

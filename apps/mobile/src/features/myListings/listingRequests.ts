@@ -1,3 +1,4 @@
+import { hasUnfinishedUploads } from './deferredPublication';
 import {
   buildTitle,
   getResourceKey,
@@ -54,9 +55,17 @@ export function enqueuePublication(listing: OwnListing): Promise<void> {
     method: 'post',
     url: `${LISTINGS_URL}/${listing.id}/publish`,
     isBlocking: false,
+    isDeferred: hasUnfinishedUploads(getResourceKey(listing.id)),
     description: `Publishing ${listing.title}`,
     context: { type: 'publish' },
   });
+}
+
+export async function cancelDeferredPublication(listingId: string): Promise<void> {
+  const deferredEntry = getOutboxEntries().find(
+    (entry) => entry.isDeferred && entry.resourceKey === getResourceKey(listingId),
+  );
+  if (deferredEntry) await discardOutboxEntry(deferredEntry.id);
 }
 
 /** Drops the listing's refused edits, which would hold the request back. */

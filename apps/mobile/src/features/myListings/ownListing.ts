@@ -8,6 +8,8 @@ export type ListingChanges = Schema<'PatchedListingInputRequest'>;
 export type LocalListing = OwnListing & {
   syncState: 'synced' | 'waiting' | 'refused';
   isPublishQueued: boolean;
+  /** True while the queued publication waits for uploads. */
+  isPublishDeferred: boolean;
   isDeleteQueued: boolean;
 };
 
@@ -74,11 +76,12 @@ export function applyQueuedRequests(
     status: isQueued('markSold') ? 'sold' : listing.status,
     syncState: getSyncState(entries),
     isPublishQueued: listing.status === 'draft' && isQueued('publish'),
+    isPublishDeferred: entries.some((entry) => entry.isDeferred),
     isDeleteQueued: isQueued('delete'),
   };
 }
 
 function getSyncState(entries: OutboxEntry[]): LocalListing['syncState'] {
   if (entries.some((entry) => entry.refusal)) return 'refused';
-  return entries.length > 0 ? 'waiting' : 'synced';
+  return entries.some((entry) => !entry.isDeferred) ? 'waiting' : 'synced';
 }

@@ -1,5 +1,6 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
+import { useDeferredPublications } from './deferredPublication';
 import { cacheListing, cacheNewDraft, evictListing } from './listingCache';
 import { getOperation, LISTING_RESOURCE_PREFIX } from './ownListing';
 import { storedDraftsOptions } from './queries';
@@ -17,6 +18,8 @@ export function useListingSync(): void {
   // The editor needs the catalog, which must be stored before the connection drops.
   useQuery({ ...catalogOptions, enabled: isSeller });
   useQuery({ ...storedDraftsOptions, enabled: isSeller });
+
+  useDeferredPublications();
 
   useOutboxResponseHandler((entry, data) => {
     const operation = getOperation(entry);

@@ -20,6 +20,8 @@ export type OutboxRequest = {
   mergeKey?: string;
   /** False when a refusal of this request need not hold back the resource's later requests. */
   isBlocking?: boolean;
+  /** True until the feature that queued it lets it be sent. Later requests overtake it. */
+  isDeferred?: boolean;
   /** Queries to invalidate once the server has answered. */
   invalidates?: readonly QueryKey[];
   /** The screen on which the user can correct a refusal. */
@@ -79,13 +81,14 @@ export function appendEntry(entries: OutboxEntry[], entry: OutboxEntry): OutboxE
   return mergeEntries([...entries.filter((other) => !isReplaced(other)), entry]);
 }
 
-/** Returns the oldest entry that is not refused, skipped, or behind a blocking refusal. */
+/** Returns the oldest entry that is not deferred, refused, skipped, or behind a blocking refusal. */
 export function findNextEntry(
   entries: OutboxEntry[],
   skippedResourceKeys: ReadonlySet<string>,
 ): OutboxEntry | undefined {
   const heldResourceKeys = new Set(skippedResourceKeys);
   for (const entry of entries) {
+    if (entry.isDeferred) continue;
     if (!entry.refusal && !heldResourceKeys.has(entry.resourceKey)) return entry;
     if (entry.refusal && entry.isBlocking !== false) heldResourceKeys.add(entry.resourceKey);
   }

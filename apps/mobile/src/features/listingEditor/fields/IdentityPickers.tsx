@@ -1,16 +1,12 @@
 import { useFormikContext } from 'formik';
 import { useState } from 'react';
 
+import { useMakeOptions } from './useMakeOptions';
 import { FormField } from '../../../components/ui/form/FormField';
 import { OptionSheet } from '../../../components/ui/OptionSheet';
 import { PickerButton } from '../../../components/ui/PickerButton';
 import type { Option } from '../../../components/ui/types';
-import {
-  type Catalog,
-  findCategory,
-  listMakeOptions,
-  listModelOptions,
-} from '../../../services/catalog';
+import { type Catalog, findCategory, listModelOptions } from '../../../services/catalog';
 import type { ListingFormValues } from '../form/values';
 
 type PickerName = 'subcategory' | 'make' | 'model';
@@ -22,7 +18,11 @@ type PickerDefinition = {
   maxCustomLength?: number;
 };
 
-function listPickers({ category, make }: ListingFormValues, catalog: Catalog): PickerDefinition[] {
+function listPickers(
+  { category, make }: ListingFormValues,
+  catalog: Catalog,
+  makeOptions: Option[],
+): PickerDefinition[] {
   const isPart = category === 'parts';
   const subcategories = findCategory(catalog, category)?.subcategories ?? [];
   const pickers: PickerDefinition[] = [
@@ -34,7 +34,7 @@ function listPickers({ category, make }: ListingFormValues, catalog: Catalog): P
     {
       name: 'make',
       label: 'Make',
-      options: listMakeOptions(catalog, isPart ? undefined : category),
+      options: makeOptions,
       maxCustomLength: 60,
     },
   ];
@@ -47,7 +47,7 @@ function listPickers({ category, make }: ListingFormValues, catalog: Catalog): P
 export function IdentityPickers({ catalog }: { catalog: Catalog }) {
   const { values, setValues } = useFormikContext<ListingFormValues>();
   const [openName, setOpenName] = useState<PickerName | undefined>();
-  const pickers = listPickers(values, catalog);
+  const pickers = listPickers(values, catalog, useMakeOptions(catalog, values.category));
   const openPicker = pickers.find(({ name }) => name === openName);
 
   function selectValue(picker: PickerDefinition, value: string) {

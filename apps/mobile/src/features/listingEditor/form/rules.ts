@@ -88,6 +88,7 @@ export function findMissingFields(values: ListingFormValues): ListingErrors {
   return { ...errors, ...findMissingPrice(values) };
 }
 
+/** `pendingCount` leaves out this device's uploads, for which the publication waits by itself. */
 export function findMediaBlocker(media: {
   photoCount: number;
   pendingCount: number;

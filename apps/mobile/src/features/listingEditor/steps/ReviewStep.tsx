@@ -1,4 +1,3 @@
-import { useFormikContext } from 'formik';
 import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
@@ -6,6 +5,7 @@ import { BlockerList } from './BlockerList';
 import { ListingPreview } from './ListingPreview';
 import { type ErrorName, listErrors } from './steps';
 import { Banner } from '../../../components/ui/Banner';
+import { Card } from '../../../components/ui/Card';
 import { PhoneField, TextField } from '../../../components/ui/form/fields';
 import { useScrollIntoView } from '../../../components/ui/ScrollBody';
 import { Text } from '../../../components/ui/Text';
@@ -15,26 +15,31 @@ import { isLive, type LocalListing } from '../../myListings/ownListing';
 import { FieldCard } from '../fields/FieldCard';
 import type { ContactFieldName } from '../form/contact';
 import type { ListingErrors } from '../form/rules';
+import { UploadProgress } from '../UploadProgress';
 
 type ReviewStepProps = {
   listing: LocalListing;
   catalog: Catalog;
   errors: ListingErrors;
+  blockedSubmitCount: number;
   contactFields: ContactFieldName[];
   failedUploadCount: number;
+  isUploading: boolean;
   onSelectError: (name: ErrorName) => void;
 };
 
 export function ReviewStep(props: ReviewStepProps) {
   const { listing, catalog, errors, contactFields, failedUploadCount, onSelectError } = props;
-  const { submitCount } = useFormikContext();
+  const { blockedSubmitCount } = props;
+  const isReady =
+    Object.keys(errors).length === 0 && contactFields.length === 0 && !isLive(listing);
   const blockers = listErrors(errors).filter(({ step }) => step !== 'Review');
   const blockersRef = useRef<View>(null);
   const scrollIntoView = useScrollIntoView();
 
   useEffect(() => {
-    if (submitCount > 0 && blockersRef.current) scrollIntoView?.(blockersRef.current);
-  }, [scrollIntoView, submitCount]);
+    if (blockedSubmitCount > 0 && blockersRef.current) scrollIntoView?.(blockersRef.current);
+  }, [scrollIntoView, blockedSubmitCount]);
 
   return (
     <>
@@ -43,7 +48,7 @@ export function ReviewStep(props: ReviewStepProps) {
           <BlockerList
             blockers={blockers}
             isLive={isLive(listing)}
-            wasSubmitted={submitCount > 0}
+            wasSubmitted={blockedSubmitCount > 0}
             onSelect={onSelectError}
           />
         </View>
@@ -56,7 +61,15 @@ export function ReviewStep(props: ReviewStepProps) {
         />
       )}
       {contactFields.length > 0 && <ContactCard fieldNames={contactFields} />}
-      {Object.keys(errors).length === 0 && contactFields.length === 0 && !isLive(listing) && (
+      {props.isUploading && !isLive(listing) && (
+        <Card>
+          <UploadProgress listingId={listing.id} />
+          <Text variant="caption" color="secondary">
+            It can’t go live until the uploads finish, but you don’t have to wait for them.
+          </Text>
+        </Card>
+      )}
+      {isReady && !props.isUploading && (
         <Banner tone="success" message="Ready to publish. You can still edit it afterwards." />
       )}
       <ListingPreview listing={listing} catalog={catalog} />
