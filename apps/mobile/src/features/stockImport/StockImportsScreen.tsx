@@ -1,0 +1,98 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { ActivityIndicator } from 'react-native';
+
+import { DealerGate } from './DealerGate';
+import { useStockExport } from './fileTransfers';
+import { describeStatus } from './importText';
+import { useStockImports } from './queries';
+import { UploadCard } from './UploadCard';
+import { Badge } from '../../components/ui/Badge';
+import { ListRow, RowGroup } from '../../components/ui/ListRow';
+import { PagedList } from '../../components/ui/PagedList';
+import { Screen } from '../../components/ui/Screen';
+import { Section } from '../../components/ui/Section';
+import { CardListSkeleton } from '../../components/ui/Skeleton';
+import { Stack } from '../../components/ui/Stack';
+import { Text } from '../../components/ui/Text';
+import { formatMoment } from '../../formatting/dates';
+import { formatCount } from '../../formatting/numbers';
+import { joinDetails } from '../../formatting/text';
+import type { Schema } from '../../services/api/types';
+import { colors } from '../../theme/theme';
+
+const TITLE = 'Import and export';
+
+export function StockImportsScreen() {
+  return (
+    <DealerGate title={TITLE}>
+      <DealerImports />
+    </DealerGate>
+  );
+}
+
+function DealerImports() {
+  const query = useStockImports({ subscribed: useIsFocused() });
+  return (
+    <Screen scroll={false} title={TITLE}>
+      <PagedList
+        query={query}
+        subject="your imports"
+        header={
+          <Stack gap="lg">
+            <UploadCard />
+            <StockTools />
+            <Section title="Last 7 days" />
+          </Stack>
+        }
+        renderItem={(stockImport) => <ImportRow stockImport={stockImport} />}
+        skeleton={<CardListSkeleton count={2} />}
+        empty={<Text color="secondary">No imports yet. Choose a file to see how it reads.</Text>}
+      />
+    </Screen>
+  );
+}
+
+function StockTools() {
+  const navigation = useNavigation();
+  const stockExport = useStockExport();
+  return (
+    <RowGroup>
+      <ListRow
+        icon="share-outline"
+        title="Export your stock"
+        subtitle="Edit it as a spreadsheet, then import it back"
+        disabled={stockExport.isPending}
+        trailing={stockExport.isPending ? <ActivityIndicator color={colors.accent} /> : undefined}
+        onPress={() => stockExport.mutate()}
+      />
+      <ListRow
+        icon="key-outline"
+        title="Automatic updates"
+        subtitle="Let your dealer system send the file"
+        onPress={() => navigation.navigate('StockImportKeys')}
+      />
+    </RowGroup>
+  );
+}
+
+function ImportRow({ stockImport }: { stockImport: Schema<'StockImportHead'> }) {
+  const navigation = useNavigation();
+  return (
+    <RowGroup>
+      <ListRow
+        title={stockImport.file_name}
+        subtitle={joinDetails([
+          formatCount(stockImport.row_count, 'row'),
+          formatMoment(stockImport.created_at),
+          stockImport.api_key_name,
+        ])}
+        trailing={
+          <Stack>
+            <Badge {...describeStatus(stockImport)} />
+          </Stack>
+        }
+        onPress={() => navigation.navigate('StockImport', { stockImportId: stockImport.id })}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,24 @@
+import { STAT_FIGURES } from './statFigures';
+import { Icon } from '../../components/ui/Icon';
+import { Row } from '../../components/ui/Stack';
+import { Text } from '../../components/ui/Text';
+import { formatNumber } from '../../formatting/numbers';
+import type { Schema } from '../../services/api/types';
+
+/** A listing's views, calls, enquiries and watchers. A figure of zero is left out. */
+export function ListingFigures({ stats }: { stats: Schema<'ListingStats'> }) {
+  const figures = STAT_FIGURES.filter(({ name }) => stats[name] > 0);
+  if (figures.length === 0) return null;
+  return (
+    <Row wrap style={{ rowGap: 0, flexShrink: 1 }}>
+      {figures.map(({ name, label, icon }) => (
+        <Row key={name} accessible aria-label={`${label}: ${formatNumber(stats[name])}`} gap="xs">
+          <Icon name={icon} size={14} color="secondary" />
+          <Text variant="caption" color="secondary">
+            {formatNumber(stats[name])}
+          </Text>
+        </Row>
+      ))}
+    </Row>
+  );
+}

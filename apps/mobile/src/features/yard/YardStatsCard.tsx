@@ -1,0 +1,44 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+
+import { STAT_FIGURES } from './statFigures';
+import { HeroCard } from '../../components/ui/Card';
+import { Row, Stack } from '../../components/ui/Stack';
+import { Text } from '../../components/ui/Text';
+import { formatNumber } from '../../formatting/numbers';
+import { api } from '../../services/api/client';
+
+export const RECENT_STATS_QUERY_KEY = ['ownListings', 'recentStats'];
+
+/** The seller's totals for the last 30 days. A figure is a dash until it has loaded. */
+export function YardStatsCard() {
+  const { data: stats } = useQuery({
+    queryKey: RECENT_STATS_QUERY_KEY,
+    queryFn: ({ signal }) => api.get('/me/listing-stats', { signal }),
+    subscribed: useIsFocused(),
+    meta: { persist: 'recent' },
+  });
+
+  return (
+    <HeroCard>
+      <Text variant="label" color="secondary" role="heading">
+        Last 30 days
+      </Text>
+      <Row wrap justify="space-between" align="flex-start">
+        {STAT_FIGURES.map(({ name, label }) => {
+          const value = stats ? formatNumber(stats[name]) : '–';
+          return (
+            <Stack key={name} accessible aria-label={`${label}: ${value}`} gap="none">
+              <Text variant="title" color="accentText">
+                {value}
+              </Text>
+              <Text variant="caption" color="secondary">
+                {label}
+              </Text>
+            </Stack>
+          );
+        })}
+      </Row>
+    </HeroCard>
+  );
+}
