@@ -6,7 +6,7 @@ from functools import lru_cache
 from haulyard.catalog.choices import AxleConfiguration, Category, Condition, Transmission
 from haulyard.catalog.selectors import find_make, split_title
 from haulyard.catalog.snapshot import Catalog, get_catalog
-from haulyard.core.text import build_lookup_key
+from haulyard.core.text import build_lookup_key, collapse_whitespace
 from haulyard.media.models import MAX_SOURCE_URL_LENGTH
 from haulyard.stock_imports.parsing.cells import Row
 from haulyard.stock_imports.parsing.phrases import list_phrase_keys
@@ -180,8 +180,11 @@ def read_fits_makes(row: Row) -> None:
 
 def read_specifications(row: Row) -> None:
     current_specs = row.get_value("specs", {})
+    # A header's spaces have been collapsed, and a stored name's have not.
+    current_names = {collapse_whitespace(name): name for name in current_specs}
     for cell in row.multi_cells.get(ImportField.SPECIFICATION, []):
         name = get_specification_name(cell.header)
+        name = current_names.get(name, name)
         is_superseded = not cell.text and name in row.specs
         if not is_superseded and not is_same_text(current_specs.get(name, ""), cell.text):
             row.specs[name] = cell.text

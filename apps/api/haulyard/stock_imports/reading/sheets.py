@@ -75,7 +75,7 @@ def _read_csv(content: bytes) -> list[list[str]]:
     matches = charset_normalizer.from_bytes(
         content, cp_isolation=ENCODINGS, threshold=1, preemptive_behaviour=False
     )
-    # best() can rank "â‚¬" in cp1252 above "€" in UTF-8.
+    # best() can prefer cp1252 for a short UTF-8 file, which garbles its symbols.
     decoded = min(matches, key=lambda match: ENCODINGS.index(match.encoding), default=None)
     if decoded is None or content.startswith(_OTHER_SIGNATURES):
         raise _build_unsupported_format_error()
