@@ -1,5 +1,6 @@
 import { BrowserMap } from './BrowserMap';
 import { browserConnectivity } from './connectivity';
+import { browserDocuments } from './documents';
 import { browserFileStorage } from './fileStorage';
 import { browserFileUploader } from './fileUploader';
 import { browserLinkOpener } from './linkOpener';
@@ -17,6 +18,7 @@ Object.assign(globalThis, { emitScriptedPush });
 export const browserServices: DeviceServices = {
   connectivity: browserConnectivity,
   DatePicker: BrowserDatePicker,
+  documents: browserDocuments,
   fileStorage: browserFileStorage,
   fileUploader: browserFileUploader,
   linkOpener: browserLinkOpener,

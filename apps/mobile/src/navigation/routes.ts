@@ -51,6 +51,11 @@ export type StackParamList = {
   NotificationSettings: undefined;
   Privacy: undefined;
   DeleteAccount: undefined;
+  StockImports: undefined;
+  StockImport: { stockImportId: string };
+  StockImportRows: { stockImportId: string; action: Schema<'RowAction'> };
+  StockImportColumns: { stockImportId: string };
+  StockImportKeys: undefined;
 };
 
 export type StackScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<

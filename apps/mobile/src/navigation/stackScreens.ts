@@ -27,6 +27,11 @@ import { WantToBuyFormScreen } from '../features/wantToBuy/WantToBuyFormScreen';
 import { WantToBuyDetailScreen } from '../features/wantToBuy/WantToBuyDetailScreen';
 import { BuyerRequestScreen } from '../features/wantToBuy/BuyerRequestScreen';
 import { ListingEditorScreen } from '../features/listingEditor/ListingEditorScreen';
+import { StockImportKeysScreen } from '../features/stockImport/apiKeys/StockImportKeysScreen';
+import { StockImportColumnsScreen } from '../features/stockImport/StockImportColumnsScreen';
+import { StockImportRowsScreen } from '../features/stockImport/StockImportRowsScreen';
+import { StockImportScreen } from '../features/stockImport/StockImportScreen';
+import { StockImportsScreen } from '../features/stockImport/StockImportsScreen';
 
 export const stackScreens: StackScreenDefinitions = {
   NotFound: { component: NotFoundScreen, link: '*' },
@@ -78,6 +83,17 @@ export const stackScreens: StackScreenDefinitions = {
     link: 'my-listings/:listingId',
     options: { animation: 'slide_from_bottom' },
   },
+  StockImports: { component: StockImportsScreen, link: 'stock-imports' },
+  StockImport: { component: StockImportScreen, link: 'stock-imports/:stockImportId' },
+  StockImportRows: {
+    component: StockImportRowsScreen,
+    link: 'stock-imports/:stockImportId/rows/:action',
+  },
+  StockImportColumns: {
+    component: StockImportColumnsScreen,
+    link: 'stock-imports/:stockImportId/columns',
+  },
+  StockImportKeys: { component: StockImportKeysScreen, link: 'stock-import-keys' },
   EditProfile: { component: EditProfileScreen, link: 'profile/details' },
   DealerProfile: { component: DealerProfileScreen, link: 'profile/dealer' },
   NotificationSettings: { component: NotificationSettingsScreen, link: 'profile/notifications' },

@@ -2,6 +2,7 @@ import { Pressable, View } from 'react-native';
 
 import { createFakeMediaServices } from './fakeMediaServices';
 import type { DeviceServices } from '../services/device/DeviceServices';
+import type { Documents } from '../services/device/documents';
 import type { LinkOpener } from '../services/device/linkOpener';
 import type { LocationService } from '../services/device/location';
 import type { MapProps } from '../services/device/map';
@@ -59,6 +60,10 @@ export function createFakeServices() {
     ...createFakeMediaServices(),
     connectivity: createFakeConnectivity(),
     DatePicker: FakeDatePicker,
+    documents: jest.mocked<Documents>({
+      pick: jest.fn().mockResolvedValue(null),
+      share: jest.fn().mockResolvedValue(undefined),
+    }),
     linkOpener: jest.mocked<LinkOpener>({ open: jest.fn().mockResolvedValue(true) }),
     location: jest.mocked<LocationService>({
       requestPosition: jest.fn().mockResolvedValue({ status: 'denied' }),

@@ -13,12 +13,18 @@ type StatTileProps = {
   icon: IconName;
   /** With a tone, the tile is wide: a tinted icon beside a large figure. */
   tone?: Tone;
+  onPress?: () => void;
 };
 
 /** One figure and its label. Tiles share the width of their Row. */
-export function StatTile({ value, label, icon, tone }: StatTileProps) {
+export function StatTile({ value, label, icon, tone, onPress }: StatTileProps) {
   return (
-    <Card accessible aria-label={`${label}: ${value}`} style={[styles.tile, tone && styles.wide]}>
+    <Card
+      accessible
+      onPress={onPress}
+      aria-label={`${label}: ${value}`}
+      style={[styles.tile, tone && styles.wide]}
+    >
       {tone ? (
         <IconTile icon={icon} tone={tone} />
       ) : (

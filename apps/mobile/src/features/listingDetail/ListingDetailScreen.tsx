@@ -17,6 +17,7 @@ import { openDrawerScreen } from '../../navigation/navigationRef';
 import type { StackScreenProps } from '../../navigation/routes';
 import { hasStatus } from '../../services/api/errors';
 import { radii, sizes, spacing } from '../../theme/theme';
+import { useListingView } from '../yard/listingActivity';
 
 const GALLERY_ASPECT_RATIO = 4 / 3;
 
@@ -39,6 +40,7 @@ export function ListingDetailScreen({ route }: StackScreenProps<'ListingDetail'>
   const insets = useSafeAreaInsets();
   const galleryHeight = useWindowDimensions().width / GALLERY_ASPECT_RATIO + insets.top;
   const listing = query.data;
+  useListingView(listing?.id);
 
   if (!listing) {
     return (

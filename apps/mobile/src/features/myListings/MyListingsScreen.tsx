@@ -22,7 +22,14 @@ import { formatNumber } from '../../formatting/numbers';
 import { OutboxRefusals } from '../../services/outbox/OutboxRefusals';
 import { useIsSignedIn } from '../../store/session';
 import { colors } from '../../theme/theme';
+import { useProfile } from '../account/queries';
 import { SignInGate } from '../account/SignInGate';
+import { BulkActionBar } from '../yard/BulkActionBar';
+import { BulkReportSheet } from '../yard/BulkReportSheet';
+import { getSelectionTopBar } from '../yard/selectionTopBar';
+import { useBulkActions } from '../yard/useBulkActions';
+import { useListingSelection } from '../yard/useListingSelection';
+import { YardStatsCard } from '../yard/YardStatsCard';
 
 const TITLE = 'My listings';
 const SEARCH_DEBOUNCE_MS = 250;
@@ -50,6 +57,9 @@ function SellerListings() {
   const { query, listings, counts, isOffline, refetch } = useMyListings(status, searchText);
   const [sheet, setSheet] = useState<{ type: 'actions' | 'price'; listingId: string } | null>(null);
   const sheetListing = listings.find(({ id }) => id === sheet?.listingId);
+  const selection = useListingSelection(query);
+  const bulkActions = useBulkActions(selection);
+  const isDealer = Boolean(useProfile().data?.dealer);
 
   const createListing = () => navigation.navigate('ListingEditor', createNewListingParams());
   const closeSheet = () => setSheet(null);
@@ -63,7 +73,23 @@ function SellerListings() {
       title={TITLE}
       subtitle={counts && !searchText ? `${formatNumber(counts.active)} for sale` : undefined}
       actions={
-        <IconButton variant="primary" icon="add" label="New listing" onPress={createListing} />
+        <>
+          {listings.length > 1 && (
+            <IconButton icon="checkbox-outline" label="Select listings" onPress={selection.start} />
+          )}
+          {isDealer && (
+            <IconButton
+              icon="cloud-upload-outline"
+              label="Import and export stock"
+              onPress={() => navigation.navigate('StockImports')}
+            />
+          )}
+          <IconButton variant="primary" icon="add" label="New listing" onPress={createListing} />
+        </>
+      }
+      {...(selection.isActive && getSelectionTopBar(selection))}
+      footer={
+        selection.isActive && <BulkActionBar listings={selection.listings} actions={bulkActions} />
       }
     >
       <QueryList
@@ -74,6 +100,7 @@ function SellerListings() {
         header={
           <>
             <OutboxRefusals resourceKeyPrefix={LISTING_RESOURCE_PREFIX} />
+            {!hasNoStock && <YardStatsCard />}
             {!hasNoStock && (
               <Stack gap="sm">
                 <SearchInput
@@ -89,6 +116,7 @@ function SellerListings() {
         renderItem={(listing) => (
           <OwnListingRow
             listing={listing}
+            selection={selection}
             onOpenActions={() => setSheet({ type: 'actions', listingId: listing.id })}
           />
         )}
@@ -108,6 +136,9 @@ function SellerListings() {
           )
         }
       />
+      {bulkActions.report && (
+        <BulkReportSheet report={bulkActions.report} onClose={bulkActions.dismissReport} />
+      )}
       {sheetListing && sheet?.type === 'actions' && (
         <ListingActionsSheet
           listing={sheetListing}

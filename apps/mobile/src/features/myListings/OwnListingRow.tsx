@@ -1,14 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
 
 import { isOpen, type LocalListing } from './ownListing';
 import { ListingRow } from '../../components/listing/ListingRow';
 import { Badge } from '../../components/ui/Badge';
+import { SelectionMark } from '../../components/ui/Checkbox';
 import { IconButton } from '../../components/ui/IconButton';
 import { Row } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
-import type { ColorName, Tone } from '../../theme/theme';
+import { type ColorName, spacing, type Tone, tones } from '../../theme/theme';
 import { useHasUnsavedValues } from '../listingEditor/form/unsavedValues';
 import { useUploadProgress } from '../media/useListingMedia';
+import { ListingFigures } from '../yard/ListingFigures';
+import type { ListingSelection } from '../yard/useListingSelection';
 
 const STATUS_BADGES: Record<LocalListing['status'], { label: string; tone: Tone }> = {
   active: { label: 'Active', tone: 'success' },
@@ -41,18 +45,28 @@ function describePendingWork(
   return hasUnsavedValues && isOpen(listing) ? { text: 'Unsaved changes', color: 'warning' } : null;
 }
 
-type OwnListingRowProps = { listing: LocalListing; onOpenActions: () => void };
+type OwnListingRowProps = {
+  listing: LocalListing;
+  selection: ListingSelection;
+  onOpenActions: () => void;
+};
 
-export function OwnListingRow({ listing, onOpenActions }: OwnListingRowProps) {
+export function OwnListingRow({ listing, selection, onOpenActions }: OwnListingRowProps) {
   const navigation = useNavigation();
   const uploads = useUploadProgress(listing.id);
   const pendingWork = describePendingWork(listing, uploads, useHasUnsavedValues(listing.id));
+  const isSelected = selection.isSelected(listing.id);
+  const toggleSelection = () => selection.toggle(listing);
+  const openEditor = () => navigation.navigate('ListingEditor', { listingId: listing.id });
 
   return (
     <ListingRow
       listing={{ ...listing, photo_url: listing.photo_url ?? uploads?.coverUri }}
       dimmed={!isOpen(listing) || (!listing.price && !listing.poa)}
-      onPress={() => navigation.navigate('ListingEditor', { listingId: listing.id })}
+      onPress={selection.isActive ? toggleSelection : openEditor}
+      onLongPress={toggleSelection}
+      {...(selection.isActive && { role: 'checkbox', 'aria-checked': isSelected })}
+      style={isSelected && styles.selected}
       priceSuffix={
         listing.stock_number !== '' && (
           <Text variant="caption" color="secondary" numberOfLines={1}>
@@ -61,16 +75,23 @@ export function OwnListingRow({ listing, onOpenActions }: OwnListingRowProps) {
         )
       }
       action={
-        <IconButton
-          icon="ellipsis-horizontal"
-          color="secondary"
-          label={`Actions for ${listing.title}`}
-          onPress={onOpenActions}
-        />
+        selection.isActive ? (
+          <View style={styles.mark}>
+            <SelectionMark checked={isSelected} />
+          </View>
+        ) : (
+          <IconButton
+            icon="ellipsis-horizontal"
+            color="secondary"
+            label={`Actions for ${listing.title}`}
+            onPress={onOpenActions}
+          />
+        )
       }
     >
       <Row wrap gap="xs">
         <ListingStatusBadge listing={listing} />
+        {!pendingWork && <ListingFigures stats={listing.stats} />}
         {pendingWork && (
           <Text variant="caption" color={pendingWork.color}>
             {pendingWork.text}
@@ -80,3 +101,8 @@ export function OwnListingRow({ listing, onOpenActions }: OwnListingRowProps) {
     </ListingRow>
   );
 }
+
+const styles = StyleSheet.create({
+  selected: { borderColor: tones.accent.border, backgroundColor: tones.accent.background },
+  mark: { padding: spacing.md, pointerEvents: 'none' },
+});

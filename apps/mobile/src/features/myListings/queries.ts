@@ -6,7 +6,7 @@ import { pageNumberOptions } from '../../services/query/pagination';
 
 export type StatusFilter = 'all' | OwnListing['status'];
 
-const LIVE_TOPIC = 'listings';
+export const OWN_LISTINGS_TOPIC = 'listings';
 /** 100 drafts. The stored query cache is one AsyncStorage entry, which Android limits to 2 MB. */
 const MAX_STORED_DRAFT_PAGE_COUNT = 5;
 
@@ -19,7 +19,7 @@ export const ownListingKeys = {
 } as const;
 
 function getListMeta(searchText: string) {
-  return { liveTopic: LIVE_TOPIC, persist: searchText ? undefined : ('recent' as const) };
+  return { liveTopic: OWN_LISTINGS_TOPIC, persist: searchText ? undefined : ('recent' as const) };
 }
 
 type ListOptions = {
@@ -59,7 +59,7 @@ export function getOwnListingOptions(listingId: string) {
     queryFn: ({ signal }) =>
       api.get('/me/listings/{listing_id}', { path: { listing_id: listingId }, signal }),
     refetchOnMount: 'always',
-    meta: { liveTopic: LIVE_TOPIC, persist: 'recent' },
+    meta: { liveTopic: OWN_LISTINGS_TOPIC, persist: 'recent' },
   });
 }
 

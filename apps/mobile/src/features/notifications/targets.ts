@@ -13,6 +13,7 @@ const TARGET_OPENERS: Partial<Record<TargetType, (targetId: string) => void>> = 
   enquiries: (listingId) => navigationRef.navigate('ListingEnquiries', { listingId }),
   saved_search: (savedSearchId) => navigationRef.navigate('SavedSearch', { savedSearchId }),
   want_to_buy: (requestId) => navigationRef.navigate('WantToBuyDetail', { requestId }),
+  stock_import: (stockImportId) => navigationRef.navigate('StockImport', { stockImportId }),
   order: (orderId) => navigationRef.navigate('Order', { orderId }),
 };
 

@@ -87,6 +87,6 @@ export function useStockExport() {
         content: new Uint8Array(buffer),
       });
     },
-    onError: (error) => showToast({ message: describeError(error) }),
+    onError: (error) => showToast({ tone: 'error', message: describeError(error) }),
   });
 }

@@ -20,13 +20,14 @@ export function describeRow(row: { sheet: string; row: number | null; identifier
   return joinDetails([row.row !== null && `Row ${row.row}`, row.identifier, row.sheet]);
 }
 
-export function describeStatus({
-  status,
-  commit_requested_at,
-}: Schema<'StockImportHead'>): { label: string; tone: Tone } {
+export function describeStatus({ status, commit_requested_at }: Schema<'StockImportHead'>): {
+  label: string;
+  tone: Tone;
+} {
   if (status === 'committed') return { label: 'Imported', tone: 'success' };
   if (status === 'ready') return { label: 'To review', tone: 'warning' };
-  if (status === 'failed') return { label: commit_requested_at ? 'Failed' : 'Expired', tone: 'neutral' };
+  if (status === 'failed')
+    return { label: commit_requested_at ? 'Failed' : 'Expired', tone: 'neutral' };
   return { label: commit_requested_at ? 'Importing' : 'Checking', tone: 'info' };
 }
 

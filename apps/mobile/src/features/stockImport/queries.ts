@@ -77,7 +77,7 @@ function useImportMutation<Variables = void>(
       queryClient.setQueryData(queryKey, stockImport);
     },
     onError(error) {
-      showToast({ message: describeError(error) });
+      showToast({ tone: 'error', message: describeError(error) });
       // The request may have arrived, or the import may have expired.
       void queryClient.invalidateQueries({ queryKey });
     },
@@ -107,6 +107,6 @@ export function useDiscardImport(id: string) {
   return useMutation({
     mutationFn: () =>
       api.delete('/me/stock-imports/{stock_import_id}', { path: { stock_import_id: id } }),
-    onError: (error) => showToast({ message: describeError(error) }),
+    onError: (error) => showToast({ tone: 'error', message: describeError(error) }),
   });
 }

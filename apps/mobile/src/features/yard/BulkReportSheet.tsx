@@ -9,8 +9,16 @@ import { formatCount } from '../../formatting/numbers';
 export function BulkReportSheet({ report, onClose }: { report: BulkReport; onClose: () => void }) {
   const { summary, failures } = report;
   return (
-    <Sheet visible title={summary} onClose={onClose} footer={<Button label="Done" onPress={onClose} />}>
-      <Banner tone="warning" message={`We couldn’t change ${formatCount(failures.length, 'listing')}.`} />
+    <Sheet
+      visible
+      title={summary}
+      onClose={onClose}
+      footer={<Button label="Done" onPress={onClose} />}
+    >
+      <Banner
+        tone="warning"
+        message={`We couldn’t change ${formatCount(failures.length, 'listing')}.`}
+      />
       <RowGroup>
         {failures.map(({ listing_id, title, message }) => (
           <ListRow key={listing_id} title={title || 'Untitled listing'} subtitle={message} />

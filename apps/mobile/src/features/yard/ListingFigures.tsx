@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { STAT_FIGURES } from './statFigures';
 import { Icon } from '../../components/ui/Icon';
 import { Row } from '../../components/ui/Stack';
@@ -10,7 +12,7 @@ export function ListingFigures({ stats }: { stats: Schema<'ListingStats'> }) {
   const figures = STAT_FIGURES.filter(({ name }) => stats[name] > 0);
   if (figures.length === 0) return null;
   return (
-    <Row wrap style={{ rowGap: 0, flexShrink: 1 }}>
+    <Row wrap style={styles.figures}>
       {figures.map(({ name, label, icon }) => (
         <Row key={name} accessible aria-label={`${label}: ${formatNumber(stats[name])}`} gap="xs">
           <Icon name={icon} size={14} color="secondary" />
@@ -22,3 +24,5 @@ export function ListingFigures({ stats }: { stats: Schema<'ListingStats'> }) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ figures: { rowGap: 0, flexShrink: 1 } });

@@ -8,12 +8,10 @@ import { Text } from '../../components/ui/Text';
 import { formatNumber } from '../../formatting/numbers';
 import { api } from '../../services/api/client';
 
-export const RECENT_STATS_QUERY_KEY = ['ownListings', 'recentStats'];
-
 /** The seller's totals for the last 30 days. A figure is a dash until it has loaded. */
 export function YardStatsCard() {
   const { data: stats } = useQuery({
-    queryKey: RECENT_STATS_QUERY_KEY,
+    queryKey: ['listingStats', 'recent'],
     queryFn: ({ signal }) => api.get('/me/listing-stats', { signal }),
     subscribed: useIsFocused(),
     meta: { persist: 'recent' },

@@ -57,7 +57,7 @@ export function useBulkActions(selection: ListingSelection) {
         body: { action, listing_ids: selection.listings.map(({ id }) => id) },
       }),
     onSuccess: (result, action) => finish(result, ACTION_TEXTS[action].participle),
-    onError: (error) => showToast({ message: describeError(error) }),
+    onError: (error) => showToast({ tone: 'error', message: describeError(error) }),
   });
 
   const confirmAndApply = async (action: BulkAction) => {
@@ -73,7 +73,10 @@ export function useBulkActions(selection: ListingSelection) {
 
   const reprice = async (adjustment: PriceAdjustment) => {
     const listings = selection.listings.map(({ id, price }) => ({ id, price }));
-    finish(await api.post('/me/listings/reprice', { body: { listings, ...adjustment } }), 'repriced');
+    finish(
+      await api.post('/me/listings/reprice', { body: { listings, ...adjustment } }),
+      'repriced',
+    );
   };
 
   return {

@@ -54,7 +54,7 @@ export function useListingSelection(query: UseInfiniteQueryResult<InfiniteData<P
     }
     setIsSelectingAll(false);
     if (result.isError && result.hasNextPage) {
-      showToast({ message: describeError(result.error) });
+      showToast({ tone: 'error', message: describeError(result.error) });
       return;
     }
     if (result.hasNextPage) showLimit();

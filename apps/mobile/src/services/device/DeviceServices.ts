@@ -1,6 +1,7 @@
 import { type ComponentType, createContext, use } from 'react';
 
 import type { Connectivity } from './connectivity';
+import type { Documents } from './documents';
 import type { FileStorage } from './fileStorage';
 import type { FileUploader } from './fileUploader';
 import type { LinkOpener } from './linkOpener';
@@ -16,6 +17,7 @@ import type { DatePickerProps } from './datePicker';
 export type DeviceServices = {
   connectivity: Connectivity;
   DatePicker: ComponentType<DatePickerProps>;
+  documents: Documents;
   fileStorage: FileStorage;
   fileUploader: FileUploader;
   linkOpener: LinkOpener;

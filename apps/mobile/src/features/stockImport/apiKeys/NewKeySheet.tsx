@@ -14,7 +14,9 @@ import { Stack } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';
 import { getServerUrl } from '../../../services/api/client';
 
-const validationSchema = object({ name: string().trim().required('Name the system that will use it') });
+const validationSchema = object({
+  name: string().trim().required('Name the system that will use it'),
+});
 
 function buildUploadCommand(secret: string): string {
   return `curl --fail-with-body -H "Authorization: Api-Key ${secret}" -F file=@stock.csv ${getServerUrl()}/api/v1/me/stock-imports`;

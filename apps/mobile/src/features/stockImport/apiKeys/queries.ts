@@ -32,7 +32,7 @@ export function useRevokeApiKey() {
     mutationFn: (keyId: string) =>
       api.delete('/me/stock-import-keys/{key_id}', { path: { key_id: keyId } }),
     onSuccess: () => showToast({ message: 'Key revoked' }),
-    onError: (error) => showToast({ message: describeError(error) }),
+    onError: (error) => showToast({ tone: 'error', message: describeError(error) }),
     onSettled: () => queryClient.invalidateQueries({ queryKey: API_KEYS_QUERY_KEY }),
   });
 }

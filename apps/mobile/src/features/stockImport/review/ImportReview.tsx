@@ -68,7 +68,11 @@ export function ImportReview({ stockImport, subtitle, banner }: StepProps) {
     >
       {banner}
       <SummaryTiles stockImport={stockImport} />
-      <Questions questions={stockImport.questions} disabled={isBusy} onAnswer={(key, value) => update.mutate({ answers: { [key]: value } })} />
+      <Questions
+        questions={stockImport.questions}
+        disabled={isBusy}
+        onAnswer={(key, value) => update.mutate({ answers: { [key]: value } })}
+      />
       <RowErrors stockImport={stockImport} />
       <ImportOptions stockImport={stockImport} disabled={isBusy} onChange={update.mutate} />
       <ColumnSummary stockImport={stockImport} />

@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 
 import { expoConnectivity } from './connectivity';
+import { expoDocuments } from './documents';
 import { expoFileStorage } from './fileStorage';
 import { expoFileUploader } from './fileUploader';
 import { expoLinkOpener } from './linkOpener';
@@ -20,6 +21,7 @@ const canShowMap = Platform.OS !== 'android' || getBuildSettings().hasAndroidMap
 export const expoServices: DeviceServices = {
   connectivity: expoConnectivity,
   DatePicker: NativeDatePicker,
+  documents: expoDocuments,
   fileStorage: expoFileStorage,
   fileUploader: expoFileUploader,
   linkOpener: expoLinkOpener,
