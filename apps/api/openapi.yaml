@@ -8307,7 +8307,7 @@ components:
         field_options:
           type: array
           items:
-            $ref: '#/components/schemas/StockImportOption'
+            $ref: '#/components/schemas/StockImportFieldOption'
           readOnly: true
         questions:
           type: array
@@ -8393,6 +8393,16 @@ components:
       - message
       - row
       - sheet
+      - value
+    StockImportFieldOption:
+      type: object
+      properties:
+        value:
+          $ref: '#/components/schemas/ImportField'
+        label:
+          type: string
+      required:
+      - label
       - value
     StockImportHead:
       type: object

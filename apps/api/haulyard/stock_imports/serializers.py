@@ -73,6 +73,10 @@ class StockImportOptionSerializer(serializers.Serializer[Any]):
     label = serializers.CharField()  # type: ignore[assignment]  # Shadows Field.label.
 
 
+class StockImportFieldOptionSerializer(StockImportOptionSerializer):
+    value = serializers.ChoiceField(ImportField.choices)  # type: ignore[assignment]  # Narrowed.
+
+
 class StockImportQuestionSerializer(serializers.Serializer[Any]):
     key = serializers.CharField()
     prompt = serializers.CharField()
@@ -203,7 +207,7 @@ class StockImportSerializer(StockImportHeadSerializer):
             {**count_photos(stock_import), "failures": failures}
         ).data
 
-    @extend_schema_field(StockImportOptionSerializer(many=True))
+    @extend_schema_field(StockImportFieldOptionSerializer(many=True))
     def get_field_options(self, stock_import: StockImport) -> list[dict[str, str]]:
         return [{"value": field.value, "label": str(field.label)} for field in ImportField]
 

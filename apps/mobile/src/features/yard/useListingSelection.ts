@@ -36,7 +36,10 @@ export function useListingSelection(query: UseInfiniteQueryResult<InfiniteData<P
   const listings = selected ?? [];
   const isSelected = (listingId: string) => listings.some(({ id }) => id === listingId);
   const showLimit = () =>
-    showToast({ message: `You can change up to ${MAX_SELECTION_COUNT} listings at a time.` });
+    showToast({
+      tone: 'error',
+      message: `You can change up to ${MAX_SELECTION_COUNT} listings at a time.`,
+    });
 
   const toggle = (listing: OwnListing) => {
     if (isSelected(listing.id)) setSelected(listings.filter(({ id }) => id !== listing.id));
