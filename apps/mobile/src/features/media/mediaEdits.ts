@@ -24,7 +24,10 @@ const useAcceptedEntries = create<OutboxEntry[]>()(() => []);
 const getEdit = (entry: OutboxEntry) => (entry.context as EditContext | undefined)?.mediaEdit;
 
 /** The server may have the item even if its upload seemed not to start; a 404 counts as done. */
-export async function deleteMediaItem(listingId: string, { id, type }: MediaItem): Promise<void> {
+export async function deleteMediaItem(
+  listingId: string,
+  { id, type }: Pick<MediaItem, 'id' | 'type'>,
+): Promise<void> {
   removeUploads((upload) => upload.id === id);
   await enqueueRequest({
     resourceKey: getResourceKey(listingId),
