@@ -10,6 +10,7 @@ const ACCENT_COLOR = '#FF6B00';
 const HAULYARD_SERVER_URL = process.env.HAULYARD_SERVER_URL;
 const SENTRY_DSN = process.env.SENTRY_DSN;
 const GOOGLE_MAPS_ANDROID_API_KEY = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
+const GOOGLE_SERVICES_FILE = process.env.GOOGLE_SERVICES_FILE;
 
 if (HAULYARD_SERVER_URL && !HAULYARD_SERVER_URL.startsWith('https://')) {
   throw new Error(`HAULYARD_SERVER_URL must start with https://, got ${HAULYARD_SERVER_URL}`);
@@ -37,6 +38,8 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
   android: {
     package: APP_ID,
+    // FCM's configuration. Without it an Android build gets no push token.
+    googleServicesFile: GOOGLE_SERVICES_FILE,
     adaptiveIcon: {
       foregroundImage: getAssetPath('adaptive-icon.png'),
       monochromeImage: getAssetPath('adaptive-icon.png'),

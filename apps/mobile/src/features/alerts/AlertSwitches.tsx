@@ -3,7 +3,9 @@ import { Stack } from '../../components/ui/Stack';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { useRequestPushPermission } from '../notifications/pushRegistration';
 
-export function AlertSwitches({ search }: { search: SavedSearch }) {
+type AlertSwitchesProps = { search: SavedSearch; showDescriptions?: boolean };
+
+export function AlertSwitches({ search, showDescriptions }: AlertSwitchesProps) {
   const requestPushPermission = useRequestPushPermission();
   const setInstantPush = (isOn: boolean) => {
     void enqueueSavedSearchChange(search, { instant_push: isOn });
@@ -11,16 +13,16 @@ export function AlertSwitches({ search }: { search: SavedSearch }) {
   };
 
   return (
-    <Stack gap="xs">
+    <Stack gap={showDescriptions ? 'sm' : 'none'}>
       <SwitchRow
         label="Instant push"
-        description="As soon as it’s listed, at most hourly"
+        description={showDescriptions ? 'As soon as it’s listed, at most hourly' : undefined}
         value={search.instant_push}
         onChange={setInstantPush}
       />
       <SwitchRow
         label="Weekly digest"
-        description="By email on Monday morning"
+        description={showDescriptions ? 'By email on Monday morning' : undefined}
         value={search.weekly_digest}
         onChange={(isOn) => void enqueueSavedSearchChange(search, { weekly_digest: isOn })}
       />

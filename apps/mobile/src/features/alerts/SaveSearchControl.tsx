@@ -70,7 +70,7 @@ function SavedConfirmation({ title, savedSearch, onClose }: SavedConfirmationPro
   const search = searches.find(({ id }) => id === savedSearch.id) ?? savedSearch;
   return (
     <SavedSearchSheet title={title} search={search} onClose={onClose}>
-      <AlertSwitches search={search} />
+      <AlertSwitches showDescriptions search={search} />
       {search.instant_push && <PushPermissionNote />}
     </SavedSearchSheet>
   );

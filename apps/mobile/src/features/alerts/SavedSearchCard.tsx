@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { AlertSwitches } from './AlertSwitches';
 import type { SavedSearch } from './queries';
+import { DrawingTile } from '../../components/art/DrawingTile';
 import { Badge } from '../../components/ui/Badge';
 import { Card } from '../../components/ui/Card';
 import { IconButton } from '../../components/ui/IconButton';
@@ -11,7 +12,7 @@ import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
 import { formatCount } from '../../formatting/numbers';
 import { joinDetails } from '../../formatting/text';
-import { sizes, spacing } from '../../theme/theme';
+import { spacing } from '../../theme/theme';
 
 type SavedSearchCardProps = {
   search: SavedSearch;
@@ -21,6 +22,7 @@ type SavedSearchCardProps = {
 };
 
 export function SavedSearchCard({ search, isWaitingToSync, onOpen, onEdit }: SavedSearchCardProps) {
+  const { category, subcategory } = search.filters;
   const summary = joinDetails(search.filter_labels) || 'Everything for sale';
   const hasNewMatches = search.new_match_count > 0;
   const matchLabel = hasNewMatches
@@ -28,36 +30,39 @@ export function SavedSearchCard({ search, isWaitingToSync, onOpen, onEdit }: Sav
     : 'No new matches';
 
   return (
-    <Card testID="saved-search" style={styles.card}>
-      <Row align="flex-start">
-        <Touchable
-          aria-label={`${search.name}, ${matchLabel}, ${summary}`}
-          accessibilityHint="Opens the results"
-          onPress={onOpen}
-          style={styles.summary}
-        >
-          <Stack gap="xs">
-            <Text variant="subheading">{search.name}</Text>
-            <Text variant="caption" color="secondary" numberOfLines={3}>
+    <Card style={styles.card}>
+      <Touchable
+        aria-label={`${search.name}, ${matchLabel}, ${summary}`}
+        accessibilityHint="Opens the results"
+        onPress={onOpen}
+        style={styles.summary}
+      >
+        <Row gap="md" align="flex-start">
+          <DrawingTile category={category?.[0] ?? 'trucks'} subcategory={subcategory?.[0]} />
+          <Stack fill gap="xs">
+            <Text variant="subheading" style={styles.name}>
+              {search.name}
+            </Text>
+            <Text variant="caption" color="secondary" numberOfLines={4}>
               {summary}
             </Text>
           </Stack>
-          <Row wrap>
-            <Badge label={matchLabel} tone={hasNewMatches ? 'accent' : 'neutral'} />
-            {isWaitingToSync && <Badge label="Waiting to sync" tone="warning" />}
-            <Text variant="captionStrong" color="link">
-              See results
-            </Text>
-          </Row>
-        </Touchable>
-        <IconButton
-          icon="create-outline"
-          color="secondary"
-          label={`Rename or delete ${search.name}`}
-          onPress={onEdit}
-          style={styles.editButton}
-        />
-      </Row>
+        </Row>
+        <Row wrap>
+          <Badge label={matchLabel} tone={hasNewMatches ? 'accent' : 'neutral'} />
+          {isWaitingToSync && <Badge label="Waiting to sync" tone="warning" />}
+          <Text variant="captionStrong" color="link" style={styles.resultsLink}>
+            See results
+          </Text>
+        </Row>
+      </Touchable>
+      <IconButton
+        icon="ellipsis-vertical"
+        color="secondary"
+        label={`Rename or delete ${search.name}`}
+        onPress={onEdit}
+        style={styles.editButton}
+      />
       <Divider />
       <AlertSwitches search={search} />
     </Card>
@@ -65,7 +70,9 @@ export function SavedSearchCard({ search, isWaitingToSync, onOpen, onEdit }: Sav
 }
 
 const styles = StyleSheet.create({
-  card: { paddingBottom: spacing.md },
-  summary: { flex: 1, minHeight: sizes.touchTarget, gap: spacing.sm },
-  editButton: { marginTop: -spacing.md, marginRight: -spacing.md },
+  card: { gap: spacing.xs, paddingBottom: spacing.xs },
+  summary: { gap: spacing.md, paddingBottom: spacing.sm },
+  name: { paddingRight: spacing.xxl },
+  resultsLink: { marginLeft: 'auto' },
+  editButton: { position: 'absolute', top: spacing.xs, right: 0 },
 });

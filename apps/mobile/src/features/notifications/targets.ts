@@ -7,7 +7,7 @@ type TargetType = Schema<'NotificationTarget'>;
 
 export type NotificationLink = Pick<Schema<'Notification'>, 'id' | 'target_type' | 'target_id'>;
 
-const TARGET_OPENERS: Partial<Record<TargetType, (targetId: string) => void>> = {
+const TARGET_OPENERS: Record<TargetType, (targetId: string) => void> = {
   listing: (listingId) => navigationRef.navigate('ListingDetail', { listingId }),
   own_listing: (listingId) => navigationRef.navigate('ListingEditor', { listingId }),
   enquiries: (listingId) => navigationRef.navigate('ListingEnquiries', { listingId }),
@@ -31,7 +31,6 @@ export function parsePushData(data: unknown): NotificationLink | null {
 
 export function openNotificationTarget({ target_type, target_id }: NotificationLink): void {
   // A newer server may name a target that this version has no screen for.
-  const openTarget = TARGET_OPENERS[target_type];
-  if (openTarget) openTarget(target_id);
+  if (target_type in TARGET_OPENERS) TARGET_OPENERS[target_type](target_id);
   else navigationRef.navigate('Notifications');
 }

@@ -46,7 +46,8 @@ export function ResultsScreen({ navigation, route }: StackScreenProps<'Results'>
     label: isMapShown ? 'List' : 'Map',
     onPress: () => setIsMapShown(!isMapShown),
   };
-  const canToggleView = MapView && (isMapShown || Boolean(query.data?.pages[0]?.count));
+  // Shown while loading too, so that Save search does not move when the results arrive.
+  const canToggleView = MapView && (isMapShown || query.data?.pages[0]?.count !== 0);
 
   return (
     <Screen

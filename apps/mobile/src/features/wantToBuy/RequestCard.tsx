@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { describeCriteria, type RequestSummary } from './requestText';
-import { BodyTypeDrawing } from '../../components/art/BodyTypeDrawing';
+import { DrawingTile } from '../../components/art/DrawingTile';
 import { Card } from '../../components/ui/Card';
 import { Row, Stack } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
-import { colors, radii, spacing } from '../../theme/theme';
 
 type RequestCardProps = {
   request: RequestSummary;
@@ -19,9 +17,11 @@ export function RequestCard({ request, onPress, children }: RequestCardProps) {
   return (
     <Card onPress={onPress}>
       <Row gap="md">
-        <View style={[styles.drawing, request.status !== 'open' && styles.dimmed]}>
-          <BodyTypeDrawing category={request.category} subcategory={request.subcategory} />
-        </View>
+        <DrawingTile
+          category={request.category}
+          subcategory={request.subcategory}
+          dimmed={request.status !== 'open'}
+        />
         <Stack fill gap="xs">
           <Text variant="subheading" numberOfLines={2}>
             {request.title}
@@ -42,15 +42,3 @@ export function RequestCard({ request, onPress, children }: RequestCardProps) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  drawing: {
-    width: 88,
-    height: 60,
-    justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
-    borderRadius: radii.photo,
-    backgroundColor: colors.divider,
-  },
-  dimmed: { opacity: 0.5 },
-});

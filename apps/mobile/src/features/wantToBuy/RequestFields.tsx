@@ -16,14 +16,14 @@ import {
 const NOTES_MAX_LENGTH = 1000;
 
 function useRequestForm() {
-  const { values, setValues } = useFormikContext<RequestFormValues>();
-  const changeValues = (changes: Partial<RequestFormValues>) =>
-    void setValues((currentValues) => ({ ...currentValues, ...changes }));
-  return { values, changeValues };
+  const { values, setFieldValue } = useFormikContext<RequestFormValues>();
+  const clearFields = (...names: (keyof RequestFormValues)[]) =>
+    names.forEach((name) => void setFieldValue(name, '', false));
+  return { values, clearFields };
 }
 
 export function ProductFields({ catalog }: { catalog: Catalog }) {
-  const { values, changeValues } = useRequestForm();
+  const { values, clearFields } = useRequestForm();
   const isPart = values.category === 'parts';
   const subcategories = findCategory(catalog, values.category)?.subcategories ?? [];
 
@@ -34,7 +34,7 @@ export function ProductFields({ catalog }: { catalog: Catalog }) {
           name="category"
           label="Category"
           options={catalog.categories.map(({ slug, label }) => ({ value: slug, label }))}
-          onValueChange={() => changeValues({ subcategory: '', model: '' })}
+          onValueChange={() => clearFields('subcategory', 'model')}
         />
         <PickerField
           name="subcategory"
@@ -48,7 +48,7 @@ export function ProductFields({ catalog }: { catalog: Catalog }) {
           label="Make"
           clearLabel="Any make"
           options={listMakeOptions(catalog, isPart ? undefined : values.category)}
-          onValueChange={() => !isPart && changeValues({ model: '' })}
+          onValueChange={() => !isPart && clearFields('model')}
         />
         {isPart ? (
           <TextField
@@ -91,7 +91,7 @@ export function ProductFields({ catalog }: { catalog: Catalog }) {
 }
 
 export function BudgetAndRegionFields({ catalog }: { catalog: Catalog }) {
-  const { values, changeValues } = useRequestForm();
+  const { values, clearFields } = useRequestForm();
   const regions = catalog.countries.find(({ value }) => value === values.country)?.regions ?? [];
 
   return (
@@ -112,7 +112,7 @@ export function BudgetAndRegionFields({ catalog }: { catalog: Catalog }) {
           name="country"
           label="Country"
           options={catalog.countries}
-          onValueChange={() => changeValues({ region: '' })}
+          onValueChange={() => clearFields('region')}
         />
         {regions.length > 0 ? (
           <PickerField
