@@ -11,7 +11,7 @@ function exportBundles() {
   const platformArguments = PLATFORMS.flatMap((platform) => ['--platform', platform]);
   execFileSync('npx', ['expo', 'export', '--source-maps', ...platformArguments], {
     cwd: APP_DIRECTORY,
-    env: { ...process.env, EXPO_PUBLIC_API_ORIGIN: 'https://haulyard.example' },
+    env: { ...process.env, HAULYARD_SERVER_URL: 'https://haulyard.example' },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
 }

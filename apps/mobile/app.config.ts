@@ -19,6 +19,10 @@ if (HAULYARD_SERVER_URL && !HAULYARD_SERVER_URL.startsWith('https://')) {
 /** Absolute, because dev/app.config.ts extends this file from another directory. */
 const getAssetPath = (fileName: string) => path.join(__dirname, 'assets', fileName);
 
+// The website's listing and dealer addresses open the app. The server publishes the matching files.
+const linkHosts = HAULYARD_SERVER_URL ? [new URL(HAULYARD_SERVER_URL).hostname] : [];
+const LINKED_PATH_PREFIXES = ['/listings/', '/dealers/'];
+
 const settings: BuildSettings = {
   serverUrl: HAULYARD_SERVER_URL,
   sentryDsn: SENTRY_DSN,
@@ -35,7 +39,11 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'dark',
   backgroundColor: PAGE_COLOR,
   icon: getAssetPath('icon.png'),
-  ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
+    config: { usesNonExemptEncryption: false },
+  },
   android: {
     package: APP_ID,
     // FCM's configuration. Without it an Android build gets no push token.
@@ -45,6 +53,12 @@ const config: ExpoConfig = {
       monochromeImage: getAssetPath('adaptive-icon.png'),
       backgroundColor: ACCENT_COLOR,
     },
+    intentFilters: linkHosts.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: LINKED_PATH_PREFIXES.map((pathPrefix) => ({ scheme: 'https', host, pathPrefix })),
+    })),
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
   plugins: [

@@ -12,4 +12,6 @@ os.environ["VAR_DIRECTORY_NAME"] = "e2e"
 from dev.settings import *
 
 DATABASES["default"]["NAME"] += "_e2e"
+# Serves the real 404 and 500 pages.
+DEBUG = False
 EMAIL_BACKEND = "django.core.mail.backends.filebased.EmailBackend"

@@ -6,6 +6,7 @@ from dev.payments.views import show_test_card_page
 from dev.push import list_pushes
 from dev.staging import receive_upload
 from dev.views import serve_media
+from haulyard.urls import handler404 as handler404
 
 urlpatterns = [
     re_path(r"^media/(?P<key>.+)$", serve_media),

@@ -29,3 +29,5 @@ urlpatterns = [
     path("", include("haulyard.orders.page_urls")),
     path("", include("haulyard.website.urls")),
 ]
+
+handler404 = "haulyard.website.views.pages.show_not_found"

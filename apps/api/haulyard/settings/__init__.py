@@ -12,3 +12,4 @@ from haulyard.settings.push import *
 from haulyard.settings.security import *
 from haulyard.settings.stock_imports import *
 from haulyard.settings.storage import *
+from haulyard.settings.website import *
