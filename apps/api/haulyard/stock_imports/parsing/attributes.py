@@ -36,13 +36,23 @@ _TRANSMISSION_BY_KEY = {
 } | {
     "auto": Transmission.AUTOMATIC.value,
     "at": Transmission.AUTOMATIC.value,
+    "man": Transmission.MANUAL_SYNCHROMESH.value,
     "mt": Transmission.MANUAL_SYNCHROMESH.value,
     "synchro": Transmission.MANUAL_SYNCHROMESH.value,
 }
+_CONDITION_OPTIONS = tuple(Option(*choice) for choice in Condition.choices)
+_PARTS_CONDITION_QUESTION = Question(
+    key="parts_condition",
+    prompt="The file doesn’t say: are these parts new or used?",
+    options=_CONDITION_OPTIONS,
+    default=Condition.USED.value,
+)
 
 
 def read_condition(row: Row) -> None:
     cell = row.cells.get(ImportField.CONDITION)
+    if cell is None and row.listing is None and row.values.get("category") == Category.PARTS:
+        row.values["condition"] = row.questionnaire.ask(_PARTS_CONDITION_QUESTION)
     if cell is None or not cell.text:
         return
     key = build_lookup_key(cell.text)
@@ -58,7 +68,7 @@ def read_condition(row: Row) -> None:
             Question(
                 key=f"condition:{key}",
                 prompt=f"Is {cell.header} {cell.quoted_text} new or used?",
-                options=tuple(Option(*choice) for choice in Condition.choices),
+                options=_CONDITION_OPTIONS,
                 default=Condition.USED.value,
             )
         )
@@ -107,7 +117,7 @@ def read_axle_configuration(row: Row) -> None:
     if configuration or not cell.text:
         row.values["axle_configuration"] = configuration
     else:
-        row.specs["Axles"] = cell.text
+        row.specs["Axles" if is_trailer else "Drive"] = cell.text
 
 
 def read_transmission(row: Row) -> None:

@@ -4,24 +4,23 @@ import re
 from collections.abc import Collection
 from functools import lru_cache
 
-from haulyard.catalog.choices import Category
+from haulyard.catalog.choices import Category, DutyClass
 from haulyard.catalog.models import Subcategory
 from haulyard.catalog.selectors import (
     find_make,
     find_model,
     find_subcategories,
     get_subcategory,
-    list_singular_keys,
     list_subcategories,
 )
 from haulyard.catalog.snapshot import Catalog, get_catalog
 from haulyard.core.text import build_lookup_key
 from haulyard.stock_imports.parsing.cells import Row
-from haulyard.stock_imports.parsing.names import is_part_row
+from haulyard.stock_imports.parsing.parts import build_category_question, find_groups, is_part_row
 from haulyard.stock_imports.parsing.phrases import list_phrase_keys
 from haulyard.stock_imports.questions import Option, Question
 from haulyard.stock_imports.reading.fields import ImportField
-from haulyard.stock_imports.reading.vocabulary import CATEGORIES
+from haulyard.stock_imports.reading.vocabulary import BODY_ABBREVIATIONS, CATEGORIES
 
 # Dealers leave these off: a HiLux "tray" is a tray ute, and a Drake "float" a float trailer.
 _IMPLIED_NOUNS = ("", "truck", "trailer", "ute", "van")
@@ -96,15 +95,12 @@ def _match_phrase(catalog: Catalog, key: str) -> list[Subcategory]:
     """`catalog` is the cache key that drops these results after staff edit it."""
     if not key or key in CATEGORIES:
         return []
-    matches = [item for noun in _IMPLIED_NOUNS for item in find_subcategories(key + noun)]
-    # A parts group is known by either half of its label: "Electrical" of "Electrical & Lighting".
-    matches += [
-        item
-        for item in list_subcategories(Category.PARTS)
-        for half in item.label.split("&")
-        if key in list_singular_keys(build_lookup_key(half))
-    ]
-    return list(dict.fromkeys(matches))
+    key = BODY_ABBREVIATIONS.get(key, key)
+    matches = [item for noun in _IMPLIED_NOUNS for item in find_groups(key + noun)]
+    if matches and key.endswith("trailer"):
+        # A "flat deck trailer" is the name of the light one, but may well be the heavy one.
+        matches += find_subcategories(key.removesuffix("trailer"), category=Category.TRAILERS)
+    return sorted(dict.fromkeys(matches), key=lambda item: item.duty_class == DutyClass.LIGHT)
 
 
 def _narrow_categories(row: Row, categories: Collection[str]) -> list[str]:
@@ -140,12 +136,13 @@ def _choose_subcategory(row: Row, text: str, candidates: list[Subcategory]) -> N
     slug: str | None = chosen[0].slug
     if not is_decided:
         make = row.get_value("make")
+        subject = text if make in text else f"{make} {text}"
         slug = row.questionnaire.ask(
             Question(
                 key=f"body:{build_lookup_key(make)}:{build_lookup_key(text)}",
-                prompt=f"Which body type is the {make} “{text}”?",
+                prompt=f"Which body type is “{subject}”?",
                 options=tuple(map(_build_option, candidates)),
-                default=named[0].slug if named else None,
+                default=slug if named or len(categories) == 1 else None,
             )
         )
     row.values.update(category=chosen[0].category, subcategory="")
@@ -162,17 +159,14 @@ def _ask_for_body_type(row: Row, body_texts: list[str], categories: list[str]) -
         )
         if row.listing and row.listing.category != row.values["category"]:
             row.values["subcategory"] = ""
+    elif row.get_value("make") or row.get_value("model"):
+        question = build_category_question(row)
     else:
-        name = f"{row.get_value('make')} {row.get_value('model')}".strip()
-        if not name:
-            return
-        question = Question(
-            key=f"category:{build_lookup_key(name)}",
-            prompt=f"Where should buyers find the {name[:60]}?",
-            options=tuple(Option(*choice) for choice in Category.choices),
-            default=categories[0],
-        )
-    _apply_answer(row, row.questionnaire.ask(question))
+        return
+    answer = row.questionnaire.ask(question)
+    # One answer covers the whole file, so it yields to what a row's own make rules out.
+    if body_texts or answer in categories:
+        _apply_answer(row, answer)
 
 
 def _apply_answer(row: Row, answer: str | None) -> None:

@@ -1,13 +1,16 @@
 import re
 from datetime import date, datetime
 
+from django.utils import timezone
+
+from haulyard.catalog.choices import Condition
 from haulyard.stock_imports.parsing.cells import Cell, InvalidCellError, Row
 from haulyard.stock_imports.questions import Option, Question
 from haulyard.stock_imports.reading.fields import ImportField
 from haulyard.stock_imports.reading.text import fold_text
 
 _YEAR = re.compile(r"(?:my ?|circa |c\.? ?)?(\d)[,. ]?(\d{3})(?:[.,]0+|/\d\d| model| ?my ?\d\d)?")
-_MODEL_YEAR = re.compile(r"(?:my ?|['’])(\d\d)(?:\.5)?")
+_TWO_DIGIT_YEAR = re.compile(r"(?:my ?|['’])?(\d\d)(?:\.[05])?")
 _TIME_OF_DAY = re.compile(r"[ t]\d{1,2}:\d\d.*")
 _NO_REGISTRATION = re.compile(r"expired|unreg(istered)?|no( rego)?|on hold")
 
@@ -26,7 +29,10 @@ _DATE_ORDER_QUESTION = Question(
 
 
 def read_year(row: Row) -> None:
-    if cell := row.cells.get(ImportField.YEAR):
+    cell = row.cells.get(ImportField.YEAR)
+    if cell and cell.text.lower() == Condition.NEW:
+        row.values["condition"] = Condition.NEW.value
+    elif cell:
         # Dealer systems write 0 for a year that nobody entered.
         year = _parse_year(cell) if cell.text not in {"", "0"} else None
         if year or "year" not in row.values:
@@ -37,11 +43,11 @@ def _parse_year(cell: Cell) -> int:
     text = fold_text(cell.text)
     if match := _YEAR.fullmatch(text):
         return int(match[1] + match[2])
-    if match := _MODEL_YEAR.fullmatch(text):
-        parsed = _parse_date(match[1], ["%y"])
-    else:
-        formats = _NAMED_MONTH_FORMATS + _DAY_FIRST_FORMATS + _MONTH_FIRST_FORMATS + _MONTH_FORMATS
-        parsed = _parse_date(text, formats)
+    if match := _TWO_DIGIT_YEAR.fullmatch(text):
+        year = 2000 + int(match[1])
+        return year if year <= timezone.now().year + 1 else year - 100
+    formats = _NAMED_MONTH_FORMATS + _DAY_FIRST_FORMATS + _MONTH_FIRST_FORMATS + _MONTH_FORMATS
+    parsed = _parse_date(text, formats)
     if parsed is None:
         raise InvalidCellError(cell, "isn’t a year. Write it like 2019.")
     return parsed.year

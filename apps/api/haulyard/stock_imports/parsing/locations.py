@@ -38,6 +38,7 @@ _TRAILING_COUNTRY = re.compile(r"[\s,]+(australia|aus|au|new zealand|nz)$")
 _TRAILING_POSTCODE = re.compile(r"(?:^|[\s,])(\d{4}|[289]\d\d)(?=(?:[\s,]+[a-z]{2,3})?$)")
 _POSTCODE = re.compile(r"'?(\d[, ]?\d{3}|\d{3})(?:\.0+)?")
 _SITE_WORDS = re.compile(r"\b(yard|branch|depot|dealership|site|store|office|showroom|lot)\b ?\d*")
+_ABBREVIATIONS = {"mt": "mount", "pt": "port", "nth": "north", "sth": "south", "ck": "creek"}
 _YARD_KEYS = frozenset({"", "main", "head", "ho", "our", "on", "onsite", "front", "back", "here"})
 
 
@@ -162,7 +163,8 @@ def _parse_address(row: Row) -> Address:
         if trailing_region and (len(words) > word_count or trailing_region.country == Country.AU):
             region, words = trailing_region, words[:-word_count]
             break
-    place = _SITE_WORDS.sub("", " ".join(words)).strip(" ,-")
+    spelt_out = " ".join(_ABBREVIATIONS.get(word.rstrip("."), word) for word in words)
+    place = _SITE_WORDS.sub("", spelt_out).strip(" ,-")
     return Address(
         country=country or (region.country if region else ""),
         region=region.value if region else "",

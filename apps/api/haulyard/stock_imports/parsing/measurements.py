@@ -16,6 +16,7 @@ _ONE = Decimal(1)
 _KM_PER_UNIT = dict.fromkeys(
     ["km", "kms", "klm", "klms", "ks", "kilometres", "kilometers"], _ONE
 ) | dict.fromkeys(["mi", "mile", "miles", "mls"], KM_PER_MILE)
+_MILLION_UNITS = {"m", "mil", "million"}
 _HOURS_PER_UNIT = dict.fromkeys(["h", "hr", "hrs", "hour", "hours"], _ONE)
 _KG_PER_UNIT = dict.fromkeys(["kg", "kgs"], _ONE) | dict.fromkeys(
     ["t", "ton", "tons", "tonne", "tonnes"], Decimal(1000)
@@ -25,7 +26,7 @@ _HP_PER_UNIT = {"hp": _ONE, "bhp": _ONE, "kw": HP_PER_KW, "ps": HP_PER_PS}
 _MEASUREMENT = re.compile(rf"(?P<number>{NUMBER_PATTERN}) ?(?P<unit>[a-z]*)\.?")
 _QUALIFIERS = re.compile(
     r"\b(approx(imately)?|about|circa|showing|only|genuine|indicated|original|hubo?|rated)\b\.?"
-    r"|[~*()]|(?<=km)['’]"
+    r"|\((?:rebuil|recon|new |on |since )[^)]*\)|[~*()]|(?<=km)['’]"
 )
 _MEASUREMENT_SEPARATOR = re.compile(r"[/&;]|(?<=[a-z]), ")
 _NO_READING = re.compile(r"new|(delivery|low|demo)( k[a-z]*)?|exempt|not shown|tmu")
@@ -45,6 +46,8 @@ def read_odometer(row: Row) -> None:
     readings: dict[str, int] = {}
     for text in _MEASUREMENT_SEPARATOR.split(fold_text(cell.text)):
         amount, unit = _parse_measurement(row, cell, text)
+        if unit in _MILLION_UNITS and amount < 10:
+            amount, unit = amount * 1_000_000, ""
         unit = unit or default_unit
         name = "hours" if unit in _HOURS_PER_UNIT else "odometer_km"
         if name in readings:

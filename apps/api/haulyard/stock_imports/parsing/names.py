@@ -5,13 +5,13 @@ import textwrap
 from functools import lru_cache
 
 from django.utils import timezone
+from rapidfuzz.distance import OSA
 
 from haulyard.catalog.choices import Category
 from haulyard.catalog.selectors import (
     TitleParts,
     find_make,
     find_model,
-    find_subcategories,
     split_model,
     split_title,
 )
@@ -19,14 +19,15 @@ from haulyard.catalog.snapshot import Catalog, get_catalog
 from haulyard.core.text import build_lookup_key, collapse_whitespace
 from haulyard.stock_imports.parsing.attributes import is_same_text
 from haulyard.stock_imports.parsing.cells import Row
+from haulyard.stock_imports.parsing.parts import is_part_row
 from haulyard.stock_imports.reading.fields import ImportField
-from haulyard.stock_imports.reading.vocabulary import CATEGORIES
+from haulyard.stock_imports.reading.text import split_words
 
 # A title often runs on into sales copy, which the variant has no room for.
 MAX_TITLE_VARIANT_LENGTH = 60
 MAX_MODEL_PREFIX_WORD_COUNT = 3
-# Shorter model names, such as "FM" and "300", are used by several makes and for other things.
-MIN_DISTINCTIVE_MODEL_LENGTH = 4
+# Shorter names, such as "FM" and "MAN", are also parts of other words and names.
+MIN_DISTINCTIVE_LENGTH = 4
 
 _NAME_FIELDS = {
     ImportField.MAKE: "make",
@@ -38,24 +39,6 @@ _TITLE_YEAR = re.compile(
     r"(?<![\w$/.-])\(?(?:\d{1,2}/)?(19[5-9]\d|20\d\d)\)?(?![\w/.]| ?(?:kg|km|l|litre|hrs?)\b)[,-]?",
     re.IGNORECASE,
 )
-
-
-def is_part_row(row: Row) -> bool:
-    """A part is named whole: "X15 turbo" is not the model X15 with the variant "turbo"."""
-    part_fields = (ImportField.PART_NAME, ImportField.PART_NUMBER, ImportField.FITS_MAKES)
-    groups = [cell.text for cell in row.multi_cells.get(ImportField.BODY, [])]
-    return any(row.get_text(field) for field in part_fields) or any(
-        _is_parts_group(get_catalog(), text) for text in [*groups, row.source.sheet_name] if text
-    )
-
-
-@lru_cache(maxsize=1024)
-def _is_parts_group(catalog: Catalog, text: str) -> bool:
-    """`catalog` is the cache key that drops these results after staff edit it."""
-    categories = {subcategory.category for subcategory in find_subcategories(text)}
-    return CATEGORIES.get(build_lookup_key(text)) == Category.PARTS or categories == {
-        Category.PARTS
-    }
 
 
 def read_names(row: Row) -> None:
@@ -74,9 +57,17 @@ def read_names(row: Row) -> None:
         names.update(make=parts.make, model=parts.model)
         if parts.variant and parts.variant not in names.get("variant", ""):
             names["variant"] = f"{parts.variant} {names.get('variant', '')}".strip()
-    elif make := find_make(names.get("make", "")):
-        names["make"] = make.name
     row.values.update(names)
+    _name_part_after_its_group(row)
+
+
+def _name_part_after_its_group(row: Row) -> None:
+    """A wrecker gives the donor's make and model, and the part only as its group: "Door LH"."""
+    groups = [cell.text for cell in row.multi_cells.get(ImportField.BODY, []) if cell.text]
+    if groups and not row.get_text(ImportField.VARIANT) and row.get_text(ImportField.MODEL):
+        model = find_model(row.get_value("make"), row.get_value("model"))
+        if model and Category.PARTS not in model.categories and is_part_row(row):
+            row.values.update(variant=groups[-1], fits_makes=[model.make.name])
 
 
 def _read_title(row: Row, title: str, names: dict[str, str]) -> dict[str, str]:
@@ -92,7 +83,8 @@ def _read_title(row: Row, title: str, names: dict[str, str]) -> dict[str, str]:
 
     parts = split_title(title)
     make = names.get("make", "")
-    if find_make(parts.make) or build_lookup_key(parts.make) == build_lookup_key(make):
+    names_make = find_make(_correct_make(parts.make, parts.model))
+    if names_make or build_lookup_key(parts.make) == build_lookup_key(make):
         parts = _split_model(parts.make, f"{parts.model} {parts.variant}")
     elif make or _find_distinctive_model(title):
         parts = _split_model(make, title)
@@ -108,12 +100,36 @@ def _split_model(make: str, text: str) -> TitleParts:
     """Extend `split_model` to a missing make, and to a family or make before the model."""
     if not make and (parts := _find_distinctive_model(text)):
         return parts
+    make = _correct_make(make, text)
     words = text.split()
     for word_count in range(min(MAX_MODEL_PREFIX_WORD_COUNT, len(words) - 1), 0, -1):
         parts = split_model(make, " ".join(words[word_count:]))
         if _is_model_prefix(" ".join(words[:word_count]), parts):
             return parts
     return split_model(make, text)
+
+
+def _correct_make(make: str, model_text: str) -> str:
+    """Read "Kenwoth" or "M-Benz" as a catalog make, but only if that make has the model."""
+    if find_make(make):
+        return make
+    for candidate in _list_similar_makes(get_catalog(), make):
+        parts = split_model(candidate, model_text)
+        if find_model(parts.make, parts.model):
+            return candidate
+    return make
+
+
+@lru_cache(maxsize=1024)
+def _list_similar_makes(catalog: Catalog, text: str) -> list[str]:
+    key = build_lookup_key(text)
+    word_keys = {word for word in split_words(text) if len(word) >= MIN_DISTINCTIVE_LENGTH}
+    return [
+        makes[0].name
+        for make_key, makes in catalog.makes_by_key.items()
+        if make_key in word_keys
+        or (len(key) >= MIN_DISTINCTIVE_LENGTH and OSA.distance(key, make_key) == 1)
+    ]
 
 
 def _is_model_prefix(prefix: str, parts: TitleParts) -> bool:
@@ -137,6 +153,6 @@ def _find_distinctive_model(text: str) -> TitleParts | None:
 def _index_makes_by_model(catalog: Catalog) -> dict[str, list[str]]:
     makes_by_model: dict[str, list[str]] = {}
     for make_name, model_key in catalog.models_by_key:
-        if len(model_key) >= MIN_DISTINCTIVE_MODEL_LENGTH and not model_key.isdigit():
+        if len(model_key) >= MIN_DISTINCTIVE_LENGTH and not model_key.isdigit():
             makes_by_model.setdefault(model_key, []).append(make_name)
     return makes_by_model

@@ -30,7 +30,8 @@ def parse_decimal(text: str, cell: Cell, questionnaire: Questionnaire) -> Decima
     exponent = 3 if parts["thousands"] else int(parts["exponent"] or 0)
     decimal_marks = list(_DIGITS_BY_DECIMAL_MARK)
     if not exponent and _AMBIGUOUS_DIGITS.fullmatch(digits):
-        decimal_marks = [questionnaire.ask(_build_decimal_mark_question(cell)) or "."]
+        answer = questionnaire.ask(_build_decimal_mark_question(cell))
+        decimal_marks = [answer] if answer else decimal_marks
     for decimal_mark in decimal_marks:
         if _DIGITS_BY_DECIMAL_MARK[decimal_mark].fullmatch(digits):
             amount = parse_number(re.sub("['’]", "", digits), decimal_separator=decimal_mark)

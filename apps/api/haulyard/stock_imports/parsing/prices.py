@@ -16,6 +16,7 @@ from haulyard.stock_imports.reading.vocabulary import (
     GST_INCLUDED,
     GST_NONE,
     GST_TREATMENTS,
+    NOT_FOR_SALE,
     SALE_STATUSES,
     SOLD,
     YES,
@@ -35,7 +36,7 @@ _CURRENCY_MARKS = {
 _SALE_TERMS = re.compile(
     r"(?:\+|plus|excl?\.?|incl?\.?|&|and)? ?\b(?:orcs?|on[ -]?roads?(?: costs)?)\b"
     r"|(?<![a-z])(?:o\.?n\.?o\.?|or near(?:est)? offer|neg(?:otiable)?\.?|firm|drive ?away|d/a|dap"
-    r"|egc|each|ea|as is|now|only|dollars)(?![a-z])|[$()*]|[.,]-$"
+    r"|egc|each|ea|(?:the )?(?:pair|set)|as is|now|only|dollars)(?![a-z])|[$()*]|[.,]-$"
 )
 _AMOUNT = re.compile(rf"(?P<number>{NUMBER_PATTERN})(?P<suffix>\D*)")
 _ZERO_AS_DASH = re.compile(r"\$ *-+")
@@ -56,8 +57,8 @@ def read_price(row: Row) -> None:
     elif not cell.text:
         # A POA listing has no price to clear.
         row.values["price"] = None
-    elif SALE_STATUSES.get(build_lookup_key(cell.text)) == SOLD:
-        row.sale_status = SOLD
+    elif (sale_status := SALE_STATUSES.get(build_lookup_key(cell.text))) in {SOLD, NOT_FOR_SALE}:
+        row.sale_status = sale_status
     else:
         _read_amount(row, cell)
 

@@ -11,7 +11,8 @@ HEADER_ALIASES: dict[ImportField, tuple[str, str]] = {
         "stock number, stock id, stock code, stock ref, stk, stk number, sku, unit number",
         "stock, id, ref, ref number, reference, reference number, our ref, code, item code,"
         " item number, product code, fleet number, asset number, asset id, plant number,"
-        " lot, lot number, inventory number, inventory id, listing id",
+        " lot, lot number, inventory number, inventory id, listing id, tag, tag number,"
+        " number, variant sku",
     ),
     ImportField.VIN: (
         "vin, vin number, vin chassis, vin chassis number, chassis vin, vin serial,"
@@ -33,7 +34,7 @@ HEADER_ALIASES: dict[ImportField, tuple[str, str]] = {
     ),
     ImportField.BODY: (
         "body, body type, body style, category, subcategory, sub type, type, group, class,"
-        " product group, product type, part type, part group, part category, categories",
+        " body desc, body description, product group, product type, part type, part group, part category, categories",
         "style, section, department, segment",
     ),
     ImportField.CONDITION: (
@@ -60,7 +61,7 @@ HEADER_ALIASES: dict[ImportField, tuple[str, str]] = {
     ImportField.HOURS: ("hours, hrs, engine hours, engine hrs, hour meter", ""),
     ImportField.LOCATION: (
         "suburb, town, city, locality, suburb town, town city, address city",
-        "location, loc, located, located at, branch, yard, depot, site, address, store code",
+        "location, loc, located, located at, branch, yard, depot, site, address, where",
     ),
     ImportField.POSTCODE: ("postcode, postal code, pcode, zip, zip code, address postal code", ""),
     ImportField.REGION: ("state, region, state region, province, address region", ""),
@@ -69,7 +70,7 @@ HEADER_ALIASES: dict[ImportField, tuple[str, str]] = {
         "description, long description, full description, web description, ad text, ad copy,"
         " advert text, advertising comments, web comments, dealer comments, seller comments",
         "desc, comments, comment, notes, details, remarks, features, info, information,"
-        " short description, specs, specifications",
+        " short description, sales description, body html, specs, specifications",
     ),
     ImportField.GVM: ("gvm, gvw, gvwr, gross vehicle mass", ""),
     ImportField.GCM: ("gcm, gcw, gcwr, gross combination mass", ""),
@@ -106,7 +107,7 @@ SPECIFICATION_ALIASES = {
     "Fuel": "fuel, fuel type",
     "Colour": "colour, color, exterior colour, exterior color",
     "Cab": "cab, cab type, cabin",
-    "Suspension": "suspension, rear suspension",
+    "Suspension": "suspension, susp, rear suspension",
     "Tare (kg)": "tare, tare kg, tare weight, tare mass",
     "Emission standard": "emissions, emission standard, euro, euro rating",
     "Wheelbase": "wheelbase",
@@ -119,7 +120,8 @@ SPECIFICATION_ALIASES = {
     "Tail lift": "tail lift",
     "Hydraulics": "hydraulics",
     "Roadworthy": "roadworthy, rwc",
-    "CoF/WoF expiry": "cof, cof expiry, wof, wof expiry, cof wof",
+    "CoF/WoF expiry": "cof, cof exp, cof expiry, wof, wof exp, wof expiry, cof wof",
+    "GVM/GCM": "gvm gcm",
     "Warranty": "warranty",
 }
 
@@ -127,11 +129,11 @@ SPECIFICATION_ALIASES = {
 PRIVATE_PHRASES = (
     "cost, costs, costing, cogs, wholesale, whsl, wsale, w sale, margin, margins, profit, gp,"
     " markup, mark up, floorplan, floor plan, bailment, stand in, siv, book value, book price,"
-    " wdv, written down, purchase, purchased, bought, buy price, buy in, buying, paid, owes, owing,"
+    " wdv, written down, purchase, purchases, purchased, bought, buy price, buy in, buying, paid, owes, owing,"
     " payout, invoice, landed, recon, reconditioning, commission, reserve, trade price,"
     " trade value, trade in, trade ex, trade inc, dealer price, ws price, w s price, floor price,"
     " min price, minimum price, bottom line, lowest price, customer, buyer, owner name, supplier,"
     " consignor, internal, private, confidential"
 )
-# These are private only as a whole name: "Gross vehicle mass" is not.
-PRIVATE_NAMES = "gross, trade, buy, book, ws, floor, net, nett, owner, vendor"
+# These are private only as a whole name: "Floor length" is not.
+PRIVATE_NAMES = "trade, buy, book, ws, floor, net, nett, owner"

@@ -24,13 +24,17 @@ _NUMBER = re.compile(r"\$?\d[\d,. ]*")
 class HeaderRow:
     names: list[str]
     first_data_index: int
-    field_count: int
+    fields: set[ImportField]
 
 
 def count_fields(row: list[str]) -> int:
-    """Count the distinct fields that the cells of `row` would name if it were the header."""
+    return len(_list_fields(row))
+
+
+def _list_fields(row: list[str]) -> set[ImportField]:
+    """Return the base fields that the cells of `row` would name if it were the header."""
     matches = (match_header(cell) for cell in row if 0 < len(cell) <= MAX_HEADER_LENGTH)
-    return len({match.field for match in matches if match})
+    return {get_base_field(match.field) for match in matches if match}
 
 
 def find_header_row(rows: list[list[str]]) -> HeaderRow | None:
@@ -56,7 +60,7 @@ def find_header_row(rows: list[list[str]]) -> HeaderRow | None:
     return HeaderRow(
         names=[" ".join(name.split())[:MAX_HEADER_LENGTH] for name in names],
         first_data_index=first_data_index,
-        field_count=count_fields(names),
+        fields=_list_fields(names),
     )
 
 

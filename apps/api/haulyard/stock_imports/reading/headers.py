@@ -39,6 +39,7 @@ _PRICE_NAME = re.compile(
 _NOT_AN_AMOUNT_WORDS = frozenset(
     {"date", "changed", "updated", "was", "old", "previous", "original", "week", "weekly", "month"}
     | {"monthly", "hire", "rental", "rent", "sold", "notes", "comment", "level", "code", "000"}
+    | {"compare"}
 )
 _EX_GST = re.compile(r"(ex|exc|excl|excluding|exclusive(of)?|plus|before|pre)(gst|tax)|gstex")
 _PHOTO_NAME = re.compile(
@@ -69,7 +70,8 @@ _SPECIFICATION_NAME_BY_KEY = {
 _LONG_KEYS = [key for key in _MATCH_BY_KEY if len(key) >= MIN_TYPO_LENGTH]
 _PRIVATE_KEYS = frozenset(_split_aliases(PRIVATE_NAMES))
 _PRIVATE_PHRASE = re.compile(
-    r"\b({})\b|cost(price|ex|inc)|(unit|total|avg|dealer)cost|wholesale|margin".format(
+    r"\b({})\b|cost(price|ex|inc)|(unit|total|avg|dealer)cost|wholesale|margin"
+    r"|\bgross\b(?! (vehicle|combin|train|trailer|mass|weight))".format(
         "|".join(" ".join(split_words(phrase)) for phrase in PRIVATE_PHRASES.split(","))
     )
 )

@@ -4,7 +4,7 @@ from collections import defaultdict
 from dataclasses import dataclass
 from itertools import combinations, islice, permutations
 
-from haulyard.catalog.selectors import find_make, split_title
+from haulyard.catalog.selectors import find_make, find_subcategories, split_title
 from haulyard.core.text import build_lookup_key
 from haulyard.stock_imports.questions import Option, Question, Questionnaire
 from haulyard.stock_imports.reading.fields import MULTI_COLUMN_FIELDS, ImportField, get_base_field
@@ -90,6 +90,11 @@ def _check_against_samples(field: ImportField, samples: list[str]) -> ImportFiel
             return ImportField.IGNORED
         case ImportField.GST if not is_boolean and all(key.isdigit() for key in keys):
             return ImportField.IGNORED
+        case ImportField.PRICE if is_boolean and not keys <= {"0", "1"}:
+            return ImportField.IGNORED
+        # A truck's "Application" is its body type, and a part's is the make that it fits.
+        case ImportField.FITS_MAKES if all(find_subcategories(key) for key in keys):
+            return ImportField.BODY
         # "Stock" also names a quantity on hand, whose few values repeat.
         case ImportField.STOCK_NUMBER if _is_quantity(samples):
             return ImportField.IGNORED

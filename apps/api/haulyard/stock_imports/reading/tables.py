@@ -8,12 +8,15 @@ from typing import Any, NamedTuple, Self
 
 from haulyard.stock_imports.limits import MAX_COLUMN_COUNT, MAX_ROW_COUNT
 from haulyard.stock_imports.reading.errors import TooManyRowsError, UnreadableFileError
+from haulyard.stock_imports.reading.fields import ImportField
 from haulyard.stock_imports.reading.header_row import MIN_FIELD_COUNT, HeaderRow, find_header_row
 from haulyard.stock_imports.reading.headers import is_private_header
 from haulyard.stock_imports.reading.sheets import Sheet, read_sheets
 
 MAX_HEADING_LENGTH = 60
 
+# A sheet with none of these lists something else, such as contacts.
+_STOCK_FIELDS = {ImportField.MAKE, ImportField.MODEL, ImportField.PART_NUMBER, ImportField.PRICE}
 _TOTAL_LABEL = re.compile(
     r"(sub|grand)?[ -]?totals?( (stock|units|value|retail|for|of)\b.*)?[:\s\d$,.]*"
     r"|.* (sub[ -]?)?totals?:?|(average|count|sum):?",
@@ -76,7 +79,11 @@ def _find_stock_sheets(sheets: list[Sheet]) -> list[tuple[Sheet, HeaderRow]]:
             "This file has no column names. Add a row at the top with names such as Stock number,"
             " Make, Model and Price.",
         )
-    recognised = [pair for pair in found if pair[1].field_count >= MIN_FIELD_COUNT]
+    recognised = [
+        (sheet, header)
+        for sheet, header in found
+        if len(header.fields) >= MIN_FIELD_COUNT and header.fields & _STOCK_FIELDS
+    ]
     return recognised or [max(found, key=lambda pair: len(pair[0].rows))]
 
 

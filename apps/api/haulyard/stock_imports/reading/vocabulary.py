@@ -38,7 +38,8 @@ SALE_STATUSES = _index_words(
         FOR_SALE: "for sale, available, avail, in stock, stock, active, live, current, draft,"
         " listed, advertised, in yard, on hand, unsold",
         SOLD: "sold, delivered, invoiced, settled",
-        NOT_FOR_SALE: "not for sale, nfs, not available, unavailable, withdrawn, out of stock",
+        NOT_FOR_SALE: "not for sale, nfs, not available, unavailable, withdrawn, out of stock,"
+        " under offer, on hold, reserved, deposit taken, deposit paid",
     }
 )
 
@@ -61,6 +62,17 @@ CATEGORIES = _index_words(
         Category.TRAILERS: "trailer, trailers, semi trailer, semi trailers, dog trailer,"
         " pig trailer, b double, b train",
         Category.LIGHT_COMMERCIAL: "light commercial, light commercials, lcv, utes and vans",
-        Category.PARTS: "part, parts, spare, spares, spare parts, truck parts",
+        Category.PARTS: "part, parts, spare, spares, spare parts, truck parts, vehicle parts",
+    }
+)
+
+# Dealer systems shorten body types to fit a column. The catalog holds the words that buyers use.
+BODY_ABBREVIATIONS = _index_words(
+    {
+        "primemover": "pm, p mover, p mvr, prm mvr",
+        "cabchassis": "c chassis, c chas, cab chas",
+        "curtainsider": "c sider, curt, t liner",
+        "tipper": "tip, tipr",
+        "refrigerated": "refrig, fridge",
     }
 )

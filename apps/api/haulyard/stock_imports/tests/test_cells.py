@@ -81,7 +81,7 @@ def test_new_zealand_dealer_prices_in_nzd(create_client):
         ("Kms", "lots"),
         ("Kms", "120,000 / 4,500"),
         ("Kms", "99999999999"),
-        ("Year", "19"),
+        ("Year", "late model"),
         ("Year", "1066"),
         ("Postcode", "0001"),
         ("GVM", "12 pallets"),
@@ -102,6 +102,7 @@ def test_unreadable_cell_is_an_error_that_names_it(client, header, text):
         ({"Kms": "612,400kms"}, (612_400, None)),
         ({"Kms": "approx. 301k km"}, (301_000, None)),
         ({"Kms": "100,000 miles"}, (160_934, None)),
+        ({"Kms": "1.2m"}, (1_200_000, None)),
         ({"Miles": "100000"}, (160_934, None)),
         ({"Odometer (mi)": "100000"}, (160_934, None)),
         ({"mileage.value": "100000", "mileage.unit": "MI"}, (160_934, None)),
@@ -114,7 +115,9 @@ def test_odometer_and_hours(client, seller, cells, expected_values):
     assert import_cells(client, seller, cells, "odometer_km", "hours") == expected_values
 
 
-@pytest.mark.parametrize("text", ["2019.0", "2,019", "MY19", "03/2019", "Mar-19", "2019-03-01"])
+@pytest.mark.parametrize(
+    "text", ["2019.0", "2,019", "19", "MY19", "03/2019", "Mar-19", "2019-03-01"]
+)
 def test_year(client, seller, text):
     assert import_cells(client, seller, {"Year": text}, "year") == (2019,)
 
@@ -154,6 +157,8 @@ def test_cell_fills_its_field(client, seller, cells, field_name, expected_value)
         ("2015 Mitsubishi Canter 515", (2015, "Fuso", "Canter", "515")),
         ("2022 HiLux SR5", (2022, "Toyota", "HiLux", "SR5")),
         ("Volvo FH540 2020", (2020, "Volvo", "FH", "540")),
+        ("2005 Kenwoth T404", (2005, "Kenworth", "T404", "")),
+        ("2020 M-Benz Actros 2653", (2020, "Mercedes-Benz", "Actros", "2653")),
         ("2001 Smithco Tri-axle", (2001, "Smithco", "Tri-axle", "")),
     ],
 )
@@ -174,9 +179,10 @@ def test_title_is_split(client, seller, title, expected_values):
         ("Toyota", "HiLux", "Tray", "cab_chassis_ute"),
         ("Vawdrey", "Tri-axle", "Tautliner", "curtainsider_trailer"),
         ("Hamelex White", "Quad dog", "Tipper", "tipper_trailer"),
+        ("Domett", "5 axle", "Flat deck trailer", "flat_top_trailer"),
         ("Smithco", "Tri-axle", "Side Tipper", "side_tipper_trailer"),
         ("Smithco", "Tri-axle", "Tipper Trailer", "tipper_trailer"),
-        ("Kenworth", "T909", "Primemovers", "prime_mover"),
+        ("Kenworth", "T909", "P/Mover", "prime_mover"),
     ],
 )
 def test_body_type_in_trade_words(client, seller, make, model, body, expected_subcategory):
@@ -185,10 +191,27 @@ def test_body_type_in_trade_words(client, seller, make, model, body, expected_su
     assert import_cells(client, seller, cells, "subcategory") == (expected_subcategory,)
 
 
+def test_application_column_of_body_types_is_not_read_as_fitment(client, seller):
+    values = import_cells(
+        client, seller, {"Application": "Prime Mover"}, "subcategory", "fits_makes"
+    )
+
+    assert values == ("prime_mover", [])
+
+
+def test_wreckers_part_is_named_after_its_donor_and_group(client, seller):
+    cells = {"Make": "Isuzu", "Model": "FRR", "Part Type": "Door LH"}
+
+    values = import_cells(client, seller, cells, "subcategory", "model", "variant", "fits_makes")
+
+    assert values == ("cabs_panels", "FRR", "Door LH", ["Isuzu"])
+
+
 @pytest.mark.parametrize(
     ("cells", "expected_values"),
     [
         ({"Location": "Wagga Wagga"}, ("Wagga Wagga", "NSW")),
+        ({"Location": "Mt Isa"}, ("Mount Isa", "QLD")),
         ({"Location": "PERTH"}, ("Perth", "WA")),
         ({"Location": "Tamworth Branch"}, ("Tamworth", "NSW")),
         ({"Location": "Richmond (VIC)"}, ("Richmond", "VIC")),

@@ -107,6 +107,7 @@ def test_sheets_with_different_columns_are_imported_together(client, seller):
     workbook = build_workbook(
         {
             "Cover": [["Central West Trucks"]],
+            "Contacts": [["Name", "Suburb", "State"], ["Jo Bloggs", "Dubbo", "NSW"]],
             "Trucks": [HEADER, [1, "Hino", "FS", 90_000]],
             "Trailers": [["Stock No", "Make", "Type", "Asking"], [2, "Smithco", "Tipper", 40_000]],
         }
@@ -170,7 +171,16 @@ def test_cost_named_in_the_row_above_the_header_is_dropped(client, seller):
 
 @pytest.mark.parametrize(
     "header",
-    ["Unit Cost", "price_wholesale", "GP %", "Stand In Value", "Purchase Price", "TradePrice"],
+    [
+        "Unit Cost",
+        "price_wholesale",
+        "GP %",
+        "Stand In Value",
+        "Purchase Price",
+        "TradePrice",
+        "Est. Gross",
+        "PurchasesUnitPrice",
+    ],
 )
 def test_private_column_is_dropped(client, header):
     preview = preview_file(client, f"Stock,Make,{header}\n1,Hino,77777\n")

@@ -114,6 +114,17 @@ def test_unknown_body_type_imports_without_one_until_answered(client, seller):
     assert list_values(seller, "category", "subcategory") == [("trucks", "")]
 
 
+def test_one_answer_says_that_a_file_holds_parts(client, seller):
+    preview = preview_file(client, "Code,Name,Price\n1,Holset HX55 turbo,900\n2,Kenworth door,50\n")
+
+    commit_import(client, answer_question(client, preview, "parts"))
+
+    assert list_values(seller, "category", "model") == [
+        ("parts", "Holset HX55 turbo"),
+        ("parts", "Kenworth door"),
+    ]
+
+
 def test_unknown_place_is_invalid_until_answered(client):
     preview = preview_file(client, build_csv(build_truck_row(Location="Workshop")))
 

@@ -1,0 +1,110 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { createDealerProfile } from '../../testing/accounts';
+import { createPage, mockApi } from '../../testing/mockApi';
+import { createOwnListing, mockOwnListings } from '../../testing/ownListingFixtures';
+import { renderWithProviders } from '../../testing/renderWithProviders';
+
+const stats = { view_count: 412, call_count: 0, enquiry_count: 6, watcher_count: 0 };
+const active = createOwnListing({ title: '2019 Kenworth T909', status: 'active', stats });
+const draft = createOwnListing({ title: '2018 Hino FS' });
+
+async function renderMyListings() {
+  const { user } = await renderWithProviders(
+    { name: 'MyListings' },
+    { signedInAs: createDealerProfile() },
+  );
+  await screen.findByText(active.title);
+  const press = async (name: string | RegExp, role = 'button') =>
+    user.press((await screen.findAllByRole(role, { name })).at(-1)!);
+  const selectAll = async () => {
+    await press('Select listings');
+    await press('Select all');
+    await screen.findByText(/^\d+ selected$/);
+  };
+  return { user, press, selectAll };
+}
+
+function getSentBodies(url: string) {
+  return mockApi.history.post
+    .filter((sent) => sent.url === url)
+    .map(({ data }) => JSON.parse(data));
+}
+
+beforeEach(() => mockOwnListings([active, draft]));
+
+it('shows the totals of the last 30 days and the figures of each listing', async () => {
+  mockApi.onGet('/me/listing-stats').reply(200, { ...stats, view_count: 8214 });
+
+  await renderMyListings();
+
+  expect(await screen.findByLabelText('Views: 8,214')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Views: 412')).toBeOnTheScreen();
+});
+
+it('offers only the actions that the selected listing can take', async () => {
+  const { user } = await renderMyListings();
+
+  await user.longPress(screen.getByText(active.title));
+
+  expect(screen.getByRole('button', { name: 'Mark sold' })).toBeEnabled();
+  expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled();
+});
+
+it('selects the listings of pages that have not been shown', async () => {
+  mockApi
+    .onGet('/me/listings')
+    .reply(({ params }) => [
+      200,
+      params.page === 1
+        ? createPage([active, draft], { next: '?page=2' })
+        : createPage([createOwnListing()]),
+    ]);
+  const { selectAll } = await renderMyListings();
+
+  await selectAll();
+
+  expect(await screen.findByText('3 selected')).toBeOnTheScreen();
+});
+
+it('names the listings that could not be published', async () => {
+  const failure = { listing_id: draft.id, title: draft.title, message: 'Add at least one photo' };
+  mockApi.onPost('/me/listings/bulk').reply(200, { succeeded_count: 1, failures: [failure] });
+  const { press, selectAll } = await renderMyListings();
+  await selectAll();
+
+  await press('Publish');
+  await press('Publish');
+
+  expect(await screen.findByText('Add at least one photo')).toBeOnTheScreen();
+  expect(screen.getByText('1 listing published')).toBeOnTheScreen();
+});
+
+it('keeps the selection when the request fails', async () => {
+  mockApi.onPost('/me/listings/bulk').networkError();
+  const { press, selectAll } = await renderMyListings();
+  await selectAll();
+
+  await press('Delete');
+  await press('Delete');
+
+  expect(await screen.findByText(/We can’t reach Haulyard/)).toBeOnTheScreen();
+  expect(screen.getByText('2 selected')).toBeOnTheScreen();
+});
+
+it('sends a reduction with the prices that the seller saw', async () => {
+  mockApi.onPost('/me/listings/reprice').reply(200, { succeeded_count: 1, failures: [] });
+  const { user, press } = await renderMyListings();
+  await user.longPress(screen.getByText(active.title));
+
+  await press('Reprice');
+  await press('Amount', 'radio');
+  await user.paste(screen.getByLabelText('Dollars on each price'), '2.5k');
+  await press('Reduce prices');
+
+  await waitFor(() =>
+    expect(getSentBodies('/me/listings/reprice')).toEqual([
+      { listings: [{ id: active.id, price: active.price }], amount: '-2500.00' },
+    ]),
+  );
+});

@@ -1,0 +1,38 @@
+import { expect, type Page } from '@playwright/test';
+
+import { API_ORIGIN } from './environment';
+import { createEmailAddress, signIn } from './signIn';
+
+export function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).filter({ visible: true });
+}
+
+/** Signs in as a dealer with no stock, so that an import's counts depend on no other spec. */
+export async function signInAsNewDealer(page: Page) {
+  const { access_token } = await signIn(page, createEmailAddress());
+  const response = await page.request.put(`${API_ORIGIN}/api/v1/me/dealer`, {
+    headers: { Authorization: `Bearer ${access_token}` },
+    data: {
+      business_name: 'Orana Truck Sales',
+      phone: '02 5550 1234',
+      categories: ['trucks'],
+      country: 'AU',
+      postcode: '2830',
+    },
+  });
+  expect(response.ok(), await response.text()).toBe(true);
+}
+
+/** Picks a file on the "Import and export" screen. */
+export async function chooseFile(page: Page, name: string, content: string | Buffer) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, 'Choose a file').click();
+  await (await fileChooser).setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(content) });
+}
+
+export async function importFile(page: Page, name: string, content: string) {
+  await page.goto('/stock-imports');
+  await chooseFile(page, name, content);
+  await getButton(page, /^Import \d+ changes?$/).click();
+  await expect(page.getByText('Import complete')).toBeVisible();
+}
