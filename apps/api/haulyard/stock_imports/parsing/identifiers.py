@@ -8,14 +8,19 @@ from haulyard.stock_imports.reading.text import clean_text, fold_text
 
 IDENTIFIER_FIELDS = (ImportField.STOCK_NUMBER, ImportField.VIN, ImportField.PART_NUMBER)
 
-_SCIENTIFIC_NOTATION = re.compile(r"\d([.,]\d+)?e\+\d+", re.IGNORECASE)
+_SCIENTIFIC_NOTATION = re.compile(r"(\d)(?:[.,](\d+))?e\+(\d{1,3})", re.IGNORECASE)
 # A whole number that a spreadsheet has formatted: "1042.0", "1,042", "'0012".
-_FORMATTED_INTEGER = re.compile(r"'?(\d+|[1-9]\d{0,2}(?:,\d{3})+)(?:\.00?)?")
+_FORMATTED_INTEGER = re.compile(r"'?(\d+|[1-9]\d{0,2}(?:,\d{3})+)(?:[.,]00?)?")
+# Kept as written, because "26.001" may be the first stock of 2026, but matched without separators.
+_GROUPED_INTEGER = re.compile(r"[1-9]\d{0,2}([. ]\d{3})+")
 
 
 def parse_identifier(cell: Cell) -> str:
     text = collapse_whitespace(unicodedata.normalize("NFKC", cell.text))
-    if _SCIENTIFIC_NOTATION.fullmatch(text):
+    if match := _SCIENTIFIC_NOTATION.fullmatch(text):
+        digits = match[1] + (match[2] or "")
+        if len(digits) == int(match[3]) + 1:
+            return digits
         raise InvalidCellError(
             cell,
             "was shortened by a spreadsheet and has lost digits. Format the column as text and"
@@ -31,7 +36,7 @@ def build_identifier_key(field: ImportField, identifier: str) -> str:
     Separators tell stock numbers apart ("1-12", "11-2"), but not VINs or part numbers.
     """
     key = collapse_whitespace(fold_text(clean_text(identifier)))
-    if field != ImportField.STOCK_NUMBER:
+    if field != ImportField.STOCK_NUMBER or _GROUPED_INTEGER.fullmatch(key):
         key = build_lookup_key(key) or key
     return key.lstrip("0") or key
 

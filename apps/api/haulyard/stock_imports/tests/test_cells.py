@@ -126,6 +126,8 @@ def test_year(client, seller, text):
     ("cells", "field_name", "expected_value"),
     [
         ({"Stock": "1042.0"}, "stock_number", "1042"),
+        ({"Stock": "1042,0"}, "stock_number", "1042"),
+        ({"Stock": "1.042E+03"}, "stock_number", "1042"),
         ({"Stock": '="0012"'}, "stock_number", "0012"),
         ({"GVM": "26.5t"}, "gvm_kg", 26_500),
         ({"GCM": "90"}, "gcm_kg", 90_000),

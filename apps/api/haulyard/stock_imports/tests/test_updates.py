@@ -109,6 +109,7 @@ def test_row_obeys_the_deposit_rule(client, seller):
     ("fields", "cells"),
     [
         ({"stock_number": "T-12a"}, {"Stock": "t-12A"}),
+        ({"stock_number": "1042"}, {"Stock": "1 042"}),
         ({"stock_number": "0012"}, {"Stock": "12"}),
         ({"vin": "6F5000000KA123456"}, {"Stock": "", "VIN": "6f5000000ka123456"}),
         ({"vin": "6F5000000KA123456"}, {"Stock": "77", "VIN": "6F5000000KA123456"}),
