@@ -17,7 +17,11 @@ export async function signInAsNewDealer(page: Page) {
       phone: '02 5550 1234',
       categories: ['trucks'],
       country: 'AU',
+      region: 'NSW',
+      locality: 'Dubbo',
       postcode: '2830',
+      lat: -32.25,
+      lng: 148.6,
     },
   });
   expect(response.ok(), await response.text()).toBe(true);

@@ -3,6 +3,7 @@ from pathlib import Path
 from django.db import transaction
 from django.utils import timezone
 
+from dev.demo.activity import create_activity
 from dev.demo.galleries import create_galleries
 from dev.demo.sellers import create_sellers
 from dev.demo.stock import StockGenerator
@@ -46,4 +47,5 @@ def load_demo_data(photo_directory: Path | None = None) -> int:
         for listing in listings
         for order, asset in enumerate(galleries[listing.id].assets)
     )
+    create_activity(listings)
     return len(listings)
