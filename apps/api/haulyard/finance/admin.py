@@ -2,12 +2,13 @@ from django.contrib import admin
 from django.db.models import QuerySet
 from django.http import HttpRequest
 
+from haulyard.core.admin import RecordAdmin
 from haulyard.finance.models import FinanceApplication
 from haulyard.finance.services import retry_failed_applications
 
 
 @admin.register(FinanceApplication)
-class FinanceApplicationAdmin(admin.ModelAdmin[FinanceApplication]):
+class FinanceApplicationAdmin(RecordAdmin[FinanceApplication]):
     list_display = [
         "reference",
         "created_at",
@@ -25,9 +26,6 @@ class FinanceApplicationAdmin(admin.ModelAdmin[FinanceApplication]):
     search_fields = ["=reference"]
     readonly_fields = [field.name for field in FinanceApplication._meta.fields]
     actions = ["retry_forwarding"]
-
-    def has_add_permission(self, request: HttpRequest) -> bool:
-        return False
 
     @admin.action(
         description="Send failed applications to the partner again", permissions=["change"]

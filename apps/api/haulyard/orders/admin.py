@@ -9,6 +9,7 @@ from django.http import HttpRequest, HttpResponse
 from django.template.response import TemplateResponse
 from rest_framework.exceptions import ValidationError
 
+from haulyard.core.admin import RecordAdmin
 from haulyard.orders.choices import OrderStatus, PaymentMethod
 from haulyard.orders.gateways import PaymentConfirmation
 from haulyard.orders.models import DuePayout, DueRefund, Order
@@ -27,19 +28,13 @@ class BankReceiptForm(forms.Form):
     transaction_id = forms.CharField(label="Bank's transaction ID", max_length=100)
 
 
-class BaseOrderAdmin(admin.ModelAdmin[Order]):
+class BaseOrderAdmin(RecordAdmin[Order]):
     """Orders change only through actions, which take the listing's lock."""
 
     list_select_related = ["listing"]
     search_fields = ["=payment_ref"]
     search_help_text = "The full reference"
     readonly_fields = [field.name for field in Order._meta.fields]
-
-    def has_add_permission(self, request: HttpRequest) -> bool:
-        return False
-
-    def has_delete_permission(self, request: HttpRequest, obj: Order | None = None) -> bool:
-        return False
 
     def save_model(self, request: HttpRequest, obj: Order, form: Any, change: bool) -> None:
         """Write nothing: saving the read-only form would overwrite a concurrent transition."""

@@ -18,11 +18,13 @@ import {
   EmailField,
   NumberField,
   PhoneField,
+  SelectField,
   TextField,
 } from '../../components/ui/form/fields';
 import { FormScreen } from '../../components/ui/form/FormScreen';
 import { useForm } from '../../components/ui/form/useForm';
 import { Section } from '../../components/ui/Section';
+import { Row } from '../../components/ui/Stack';
 import { getCurrencySymbol } from '../../formatting/prices';
 import { useDeviceServices } from '../../services/device/DeviceServices';
 
@@ -63,8 +65,16 @@ export function FinanceForm({ listing, initialValues, initialErrors = {} }: Fina
             prefix={currencySymbol}
             hint="The total to finance, before your deposit"
           />
-          <NumberField name="deposit" label="Deposit" prefix={currencySymbol} placeholder="0" />
-          <ChoiceField name="term_months" label="Term in months" options={TERM_OPTIONS} />
+          <Row gap="md">
+            <NumberField
+              fill
+              name="deposit"
+              label="Deposit"
+              prefix={currencySymbol}
+              placeholder="0"
+            />
+            <SelectField fill name="term_months" label="Term" options={TERM_OPTIONS} />
+          </Row>
         </Section>
       </Card>
       <RepaymentEstimate values={form.values} currency={currency} />

@@ -57,7 +57,11 @@ async function renderAfterRestart() {
     listingTitle: listing.title,
     currency: 'AUD',
   });
-  return renderWithProviders(route, { services });
+  services.connectivity.setOnline(false);
+  const result = await renderWithProviders(route, { services });
+  await screen.findByText('Waiting to send');
+  await act(async () => services.connectivity.setOnline(true));
+  return result;
 }
 
 const changeField = (label: string, text: string) =>
@@ -190,7 +194,6 @@ it('deletes a waiting application that the user discards', async () => {
 it('deletes a waiting application with the account’s other data', async () => {
   onPostApplication().networkError();
   const { services } = await renderAfterRestart();
-  await screen.findByText('Waiting to send');
 
   await act(() => Promise.all(accountStores.map((store) => store.clear(services.secureStorage))));
 

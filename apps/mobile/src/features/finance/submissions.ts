@@ -95,8 +95,9 @@ export async function discardSubmission(storage: SecureStorage, listingId: strin
 }
 
 export async function clearSubmissions(storage: SecureStorage): Promise<void> {
-  for (const submission of getSubmissions()) {
-    await discardSubmission(storage, getListingId(submission));
+  useSubmissionStore.setState({ submissions: [] });
+  for (const application of await readApplications(storage)) {
+    await discardSubmission(storage, getListingId(application));
   }
 }
 

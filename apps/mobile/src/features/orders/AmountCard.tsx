@@ -30,7 +30,7 @@ export function AmountCard({ kind, terms, showBalance = true }: AmountCardProps)
           <Divider />
           <KeyValueRow label="Price" value={formatPrice(price, currency)} />
           <KeyValueRow
-            label="Balance to the seller"
+            label="Balance at handover"
             value={formatPrice(calculateBalance(terms), currency)}
           />
         </>

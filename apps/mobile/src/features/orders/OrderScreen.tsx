@@ -15,7 +15,7 @@ function OrderSkeleton() {
   return (
     <SkeletonGroup>
       <Stack align="center" style={{ paddingVertical: spacing.lg }}>
-        <Skeleton width={72} height={72} radius={radii.sheet} />
+        <Skeleton width={60} height={60} radius={radii.card} />
         <Skeleton width="50%" height={22} />
         <Skeleton width="75%" />
       </Stack>
