@@ -45,3 +45,13 @@ it('recovers from a rendering error', async () => {
   expect(screen.getByText('Recovered')).toBeOnTheScreen();
   consoleError.mockRestore();
 });
+
+it('opens a screen from the drawer, whose items are hidden while it is closed', async () => {
+  const { user } = await renderWithProviders({ name: 'Browse' });
+  expect(screen.queryByRole('button', { name: 'Home' })).not.toBeOnTheScreen();
+
+  await user.press(screen.getByRole('button', { name: 'Open menu' }));
+  await user.press(screen.getByRole('button', { name: 'Home' }));
+
+  expect(await screen.findByText('Recently added')).toBeOnTheScreen();
+});

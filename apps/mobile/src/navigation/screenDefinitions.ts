@@ -14,7 +14,7 @@ import type { IconName } from '../components/ui/Icon';
 type Link = string | Pick<PathConfig<object>, 'path' | 'alias' | 'parse' | 'stringify'>;
 
 export type StackScreenDefinitions = {
-  [Name in Exclude<keyof StackParamList, 'Main'>]?: {
+  [Name in Exclude<keyof StackParamList, 'Main'>]: {
     component: ComponentType<StackScreenProps<Name>>;
     link?: Link;
     options?: NativeStackNavigationOptions;
