@@ -24,7 +24,7 @@ class FilePushBackend:
 
 
 def get_push_log_path() -> Path:
-    return settings.VAR_DIRECTORY / "pushes.jsonl"
+    return Path(settings.VAR_DIRECTORY, "pushes.jsonl")
 
 
 def read_pushes(token: str) -> list[dict[str, Any]]:

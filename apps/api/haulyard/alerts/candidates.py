@@ -4,8 +4,12 @@ A key pairs a make with a type, such as "kenworth|prime_mover" or "*|trucks". A 
 listing that matches it always share a key. The reverse need not hold: matching.py decides.
 """
 
+from collections.abc import Iterable
 from itertools import product
 
+from django.db.models import QuerySet
+
+from haulyard.alerts.models import SavedSearch
 from haulyard.core.text import build_lookup_key
 from haulyard.listings.choices import ListingKind
 from haulyard.listings.models import Listing
@@ -23,7 +27,12 @@ def build_search_keys(filters: SearchFilters) -> list[str]:
     return _combine_keys(make_keys or [ANY_MAKE], type_keys)
 
 
-def build_listing_keys(listing: Listing) -> list[str]:
+def select_candidates(listings: Iterable[Listing]) -> QuerySet[SavedSearch]:
+    listing_keys = {key for listing in listings for key in _build_listing_keys(listing)}
+    return SavedSearch.objects.filter(candidate_keys__overlap=list(listing_keys))
+
+
+def _build_listing_keys(listing: Listing) -> list[str]:
     make_keys = [ANY_MAKE, listing.make_key, f"{listing.make_key}:{listing.model_key}"]
     type_keys = [listing.subcategory, listing.category]
     if listing.kind != ListingKind.PART:

@@ -1,16 +1,19 @@
 """Records which saved searches newly published listings match.
 
-The meaning of each filter comes from search.matching.filter_listings. Filters are ANDed, so a
-search is split into clauses, and a clause that many searches share is queried once.
+The meaning of each filter comes from search.matching.filter_listings. A search is split into
+terms of one value each, such as one make or one price limit, and each term is queried once
+however many searches share it.
 """
 
-import json
-from collections import defaultdict
 from collections.abc import Collection, Iterator
+from itertools import chain
+from typing import Any
 from uuid import UUID
 
-from haulyard.alerts.candidates import build_listing_keys
-from haulyard.alerts.models import MatchBatch, SavedSearch
+from django.db.models.expressions import RawSQL
+
+from haulyard.alerts.candidates import select_candidates
+from haulyard.alerts.models import MatchBatch
 from haulyard.alerts.tasks import send_due_alerts
 from haulyard.core.tasks import enqueue_on_commit
 from haulyard.listings.choices import ListingStatus
@@ -21,30 +24,26 @@ from haulyard.search.parameters import BOX_FIELDS, SearchFilters, is_parts_searc
 
 INSERT_BATCH_SIZE = 1000
 
+MAKE_NAMES = ("make", "make_model")
 RADIUS_NAMES = ("radius_km", "lat", "lng")
-# Filters that have a meaning only together. Every other filter is a clause by itself.
-CLAUSE_GROUPS = [
-    ("make", "make_model"),
-    ("price_min", "price_currency"),
-    ("price_max", "price_currency"),
-    BOX_FIELDS,
-]
-GROUPED_NAMES = {*RADIUS_NAMES, *(name for group in CLAUSE_GROUPS for name in group)}
+# Filters that form one term together.
+COMPOUND_TERMS = [("price_min", "price_currency"), ("price_max", "price_currency"), BOX_FIELDS]
+GROUPED_NAMES = {*MAKE_NAMES, *RADIUS_NAMES, *chain.from_iterable(COMPOUND_TERMS)}
 
 
 def record_matches(listing_ids: set[UUID]) -> None:
     """Record the matches of newly published listings, and queue their alerts."""
     listings = list(Listing.objects.filter(id__in=listing_ids, status=ListingStatus.ACTIVE))
-    listing_keys = {key for listing in listings for key in build_listing_keys(listing)}
-    candidates = SavedSearch.objects.filter(candidate_keys__overlap=list(listing_keys))
-
+    candidates = select_candidates(listings).values_list("id", "filters", "instant_push")
     matcher = ListingMatcher(listings)
     batches = [
-        MatchBatch(saved_search_id=search_id, listing_ids=list(ids), is_alert_pending=instant_push)
-        for search_id, filters, instant_push in candidates.values_list(
-            "id", "filters", "instant_push"
-        ).iterator()
-        if (ids := matcher.find_matches(filters))
+        MatchBatch(
+            saved_search_id=search_id,
+            listing_ids=[listing.id for listing in matches],
+            is_alert_pending=instant_push,
+        )
+        for search_id, filters, instant_push in candidates
+        if (matches := matcher.find_matches(filters))
     ]
     if batches:
         MatchBatch.objects.bulk_create(batches, batch_size=INSERT_BATCH_SIZE)
@@ -55,48 +54,60 @@ class ListingMatcher:
     """Finds which of a few listings each of many searches returns."""
 
     def __init__(self, listings: Collection[Listing]) -> None:
-        self._listing_ids = {listing.id for listing in listings}
-        self._ids_by_clause: dict[str, set[UUID]] = {}
-        self._ids_by_position: dict[tuple[float, float], set[UUID]] = defaultdict(set)
-        for listing in listings:
-            if listing.lat is not None and listing.lng is not None:
-                self._ids_by_position[listing.lat, listing.lng].add(listing.id)
+        self._listings_by_id = {listing.id: listing for listing in listings}
+        self._matches_by_term: dict[str, set[Listing]] = {}
 
-    def find_matches(self, filters: SearchFilters) -> set[UUID]:
-        ids = self._find_within_radius(filters) if "radius_km" in filters else self._listing_ids
-        for clause in _split_clauses(filters):
-            if not ids:
-                break
-            ids = ids & self._find_clause_matches(clause)
-        return ids
-
-    def _find_clause_matches(self, clause: SearchFilters) -> set[UUID]:
-        clause_key = json.dumps(clause)
-        if clause_key not in self._ids_by_clause:
-            listings = filter_listings(clause).filter(id__in=self._listing_ids)
-            self._ids_by_clause[clause_key] = set(listings.values_list("id", flat=True))
-        return self._ids_by_clause[clause_key]
-
-    def _find_within_radius(self, filters: SearchFilters) -> set[UUID]:
-        """Few searches share a centre, so this uses the Python form of search's SQL distance."""
-        return set().union(
-            *(
-                ids
-                for (lat, lng), ids in self._ids_by_position.items()
-                if calculate_distance_km(filters["lat"], filters["lng"], lat, lng)
-                <= filters["radius_km"]
+    def find_matches(self, filters: SearchFilters) -> Collection[Listing]:
+        # The parts category changes what the other filters search, so every term carries it.
+        scope = {"category": filters["category"]} if is_parts_search(filters) else {}
+        matches = self._find_term_matches(scope)
+        for terms in _split_filters(filters):
+            matches = set().union(
+                *(matches & self._find_term_matches(scope | term) for term in terms)
             )
-        )
+            if not matches:
+                break
+        if "radius_km" in filters:
+            return [listing for listing in matches if _is_within_radius(listing, filters)]
+        return matches
+
+    def _find_term_matches(self, term: SearchFilters) -> set[Listing]:
+        cache_key = repr(term)
+        if cache_key not in self._matches_by_term:
+            # One array parameter compiles several times faster than a placeholder for each id.
+            batch_ids = RawSQL("SELECT unnest(%s::uuid[])", [list(self._listings_by_id)])
+            ids = filter_listings(term).filter(id__in=batch_ids).values_list("id", flat=True)
+            self._matches_by_term[cache_key] = {
+                self._listings_by_id[listing_id] for listing_id in ids
+            }
+        return self._matches_by_term[cache_key]
 
 
-def _split_clauses(filters: SearchFilters) -> Iterator[SearchFilters]:
-    """Yield searches whose results intersect to those of filters, apart from the radius."""
-    # The parts category changes what the other filters search, so every clause carries it.
-    scope = {"category": filters["category"]} if is_parts_search(filters) else {}
-    yield scope
-    for name in filters:
+def _split_filters(filters: SearchFilters) -> Iterator[list[SearchFilters]]:
+    """Yield lists of terms. A match meets one term of every list, and the radius."""
+    if make_terms := [
+        term for name in MAKE_NAMES for term in _list_terms(name, filters.get(name, []))
+    ]:
+        yield make_terms
+    for name, value in filters.items():
         if name not in GROUPED_NAMES:
-            yield {**scope, name: filters[name]}
-    for group in CLAUSE_GROUPS:
-        if clause := {name: filters[name] for name in group if name in filters}:
-            yield {**scope, **clause}
+            yield _list_terms(name, value)
+    for names in COMPOUND_TERMS:
+        if names[0] in filters:
+            yield [{name: filters[name] for name in names if name in filters}]
+
+
+def _list_terms(name: str, value: Any) -> list[SearchFilters]:
+    if isinstance(value, list):
+        return [{name: [item]} for item in value]
+    return [{name: value}]
+
+
+def _is_within_radius(listing: Listing, filters: SearchFilters) -> bool:
+    """Few searches share a centre, so this uses the Python form of search's SQL distance."""
+    if listing.lat is None or listing.lng is None:
+        return False
+    radius_km: int = filters["radius_km"]
+    return (
+        calculate_distance_km(filters["lat"], filters["lng"], listing.lat, listing.lng) <= radius_km
+    )

@@ -4,9 +4,9 @@ from decimal import Decimal
 import pytest
 
 from haulyard.accounts.tests.factories import DealerUserFactory, UserFactory
-from haulyard.alerts.candidates import build_listing_keys
+from haulyard.alerts.candidates import select_candidates
 from haulyard.alerts.matching import record_matches
-from haulyard.alerts.models import MatchBatch, SavedSearch
+from haulyard.alerts.models import MatchBatch
 from haulyard.alerts.tests.factories import SavedSearchFactory
 from haulyard.listings.tests.factories import ListingFactory
 from haulyard.search.matching import filter_listings
@@ -137,9 +137,7 @@ def test_recorded_matches_equal_each_searchs_results():
 def test_search_for_another_make_or_type_is_not_a_candidate(filters):
     SavedSearchFactory(filters=filters)
 
-    listing_keys = build_listing_keys(ListingFactory())
-
-    assert not SavedSearch.objects.filter(candidate_keys__overlap=listing_keys).exists()
+    assert not select_candidates([ListingFactory()]).exists()
 
 
 def test_many_listings_and_searches_take_few_queries_and_one_row_per_search(
