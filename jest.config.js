@@ -22,6 +22,16 @@ module.exports = {
       ...sharedConfig,
       displayName: 'android',
       preset: 'jest-expo/android',
+      // Unlike the default preset, this one names no Babel preset, and the app has no Babel config.
+      transform: {
+        '\\.[jt]sx?$': [
+          'babel-jest',
+          {
+            presets: ['expo/internal/babel-preset'],
+            caller: { name: 'metro', bundler: 'jest', platform: 'android' },
+          },
+        ],
+      },
       testMatch: ['**/*.test.tsx'],
     },
   ],
