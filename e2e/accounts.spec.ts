@@ -11,7 +11,7 @@ test('a new user registers with the emailed code and returns to the same screen'
   page.on('request', (request) => requestedUrls.push(request.url()));
   page.on('websocket', (socket) => requestedUrls.push(socket.url()));
   await page.goto('/profile');
-  await page.getByRole('button', { name: 'Sign in or register' }).first().click();
+  await page.getByRole('button', { name: 'Sign in or register' }).last().click();
 
   await page.getByLabel('Email').fill(email);
   await page.getByRole('button', { name: 'Email me a code' }).click();
@@ -26,7 +26,7 @@ test('a new user registers with the emailed code and returns to the same screen'
 
 test('going back from the sign-in page leaves the user a guest', async ({ page }) => {
   await page.goto('/profile');
-  await page.getByRole('button', { name: 'Sign in or register' }).first().click();
+  await page.getByRole('button', { name: 'Sign in or register' }).last().click();
   await page.waitForURL(`${API_ORIGIN}/accounts/sign-in`);
 
   await page.goBack();
@@ -39,7 +39,7 @@ test('a buyer becomes a dealer', async ({ page }) => {
   await page.goto('/profile');
   await page.getByRole('button', { name: /^Become a dealer/ }).click();
 
-  await page.getByLabel('Business name').fill('Orana Truck Sales');
+  await page.getByRole('textbox', { name: 'Business name' }).fill('Orana Truck Sales');
   await page.getByLabel('Sales phone').fill('0255501234');
   await page.getByRole('checkbox', { name: 'Trailers' }).click();
   await page.getByRole('button', { name: /^Suburb or town/ }).click();

@@ -13,7 +13,7 @@ import { createEmailAddress, signIn } from '../support/signIn';
 const PROFILE_PATH = /\/me$/;
 
 const clickButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name }).first().click();
+  page.getByRole('button', { name }).last().click();
 
 async function captureWhenVisible(page: Page, text: string | RegExp, name: string) {
   await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
@@ -54,7 +54,7 @@ test('buyer’s profile', async ({ page }) => {
   await signIn(page, 'dev-buyer');
   await page.goto('/profile/details');
   await captureWhenVisible(page, 'You sign in with this email', 'profile-details');
-  await page.getByLabel('Phone').fill('1234');
+  await page.getByRole('textbox', { name: 'Phone' }).fill('1234');
   await clickButton(page, 'Save');
   await captureWhenVisible(page, /with its area code/, 'profile-details-invalid');
   await page.goto('/profile/dealer');
@@ -85,8 +85,8 @@ test('profile with an unsynced change', async ({ page }) => {
   await page.goto('/profile');
   await clickButton(page, /^Your details/);
   await dropRequests(page);
-  await page.getByLabel('Name').fill('Sam Taylor');
-  await page.getByLabel('Phone').fill('1234');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Sam Taylor');
+  await page.getByRole('textbox', { name: 'Phone' }).fill('1234');
   await clickButton(page, 'Save');
   await captureWhenVisible(page, 'Waiting to sync', 'profile-offline');
   await clickButton(page, 'Sign out');
