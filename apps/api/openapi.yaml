@@ -4755,13 +4755,15 @@ components:
           readOnly: true
           nullable: true
         axle_configuration:
-          allOf:
+          readOnly: true
+          oneOf:
           - $ref: '#/components/schemas/AxleConfiguration'
-          readOnly: true
+          - $ref: '#/components/schemas/BlankEnum'
         transmission:
-          allOf:
-          - $ref: '#/components/schemas/Transmission'
           readOnly: true
+          oneOf:
+          - $ref: '#/components/schemas/Transmission'
+          - $ref: '#/components/schemas/BlankEnum'
         part_number:
           type: string
           readOnly: true
@@ -5045,13 +5047,15 @@ components:
           readOnly: true
           nullable: true
         axle_configuration:
-          allOf:
+          readOnly: true
+          oneOf:
           - $ref: '#/components/schemas/AxleConfiguration'
-          readOnly: true
+          - $ref: '#/components/schemas/BlankEnum'
         transmission:
-          allOf:
-          - $ref: '#/components/schemas/Transmission'
           readOnly: true
+          oneOf:
+          - $ref: '#/components/schemas/Transmission'
+          - $ref: '#/components/schemas/BlankEnum'
         part_number:
           type: string
           readOnly: true
@@ -5817,13 +5821,15 @@ components:
           readOnly: true
           nullable: true
         axle_configuration:
-          allOf:
+          readOnly: true
+          oneOf:
           - $ref: '#/components/schemas/AxleConfiguration'
-          readOnly: true
+          - $ref: '#/components/schemas/BlankEnum'
         transmission:
-          allOf:
-          - $ref: '#/components/schemas/Transmission'
           readOnly: true
+          oneOf:
+          - $ref: '#/components/schemas/Transmission'
+          - $ref: '#/components/schemas/BlankEnum'
         part_number:
           type: string
           readOnly: true
@@ -5937,9 +5943,10 @@ components:
           readOnly: true
           nullable: true
         country:
-          allOf:
-          - $ref: '#/components/schemas/Country'
           readOnly: true
+          oneOf:
+          - $ref: '#/components/schemas/Country'
+          - $ref: '#/components/schemas/BlankEnum'
         postcode:
           type: string
           readOnly: true
@@ -6108,13 +6115,15 @@ components:
           readOnly: true
           nullable: true
         axle_configuration:
-          allOf:
+          readOnly: true
+          oneOf:
           - $ref: '#/components/schemas/AxleConfiguration'
-          readOnly: true
+          - $ref: '#/components/schemas/BlankEnum'
         transmission:
-          allOf:
-          - $ref: '#/components/schemas/Transmission'
           readOnly: true
+          oneOf:
+          - $ref: '#/components/schemas/Transmission'
+          - $ref: '#/components/schemas/BlankEnum'
         part_number:
           type: string
           readOnly: true
@@ -6228,9 +6237,10 @@ components:
           readOnly: true
           nullable: true
         country:
-          allOf:
-          - $ref: '#/components/schemas/Country'
           readOnly: true
+          oneOf:
+          - $ref: '#/components/schemas/Country'
+          - $ref: '#/components/schemas/BlankEnum'
         postcode:
           type: string
           readOnly: true
@@ -7341,13 +7351,15 @@ components:
           readOnly: true
           nullable: true
         axle_configuration:
-          allOf:
+          readOnly: true
+          oneOf:
           - $ref: '#/components/schemas/AxleConfiguration'
-          readOnly: true
+          - $ref: '#/components/schemas/BlankEnum'
         transmission:
-          allOf:
-          - $ref: '#/components/schemas/Transmission'
           readOnly: true
+          oneOf:
+          - $ref: '#/components/schemas/Transmission'
+          - $ref: '#/components/schemas/BlankEnum'
         part_number:
           type: string
           readOnly: true
@@ -8079,13 +8091,15 @@ components:
           readOnly: true
           nullable: true
         axle_configuration:
-          allOf:
+          readOnly: true
+          oneOf:
           - $ref: '#/components/schemas/AxleConfiguration'
-          readOnly: true
+          - $ref: '#/components/schemas/BlankEnum'
         transmission:
-          allOf:
-          - $ref: '#/components/schemas/Transmission'
           readOnly: true
+          oneOf:
+          - $ref: '#/components/schemas/Transmission'
+          - $ref: '#/components/schemas/BlankEnum'
         part_number:
           type: string
           readOnly: true

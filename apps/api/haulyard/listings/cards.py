@@ -1,6 +1,7 @@
 from django.db.models import QuerySet
 from rest_framework import serializers
 
+from haulyard.catalog.choices import AxleConfiguration, Transmission
 from haulyard.core.storage import build_media_url
 from haulyard.listings.choices import SellerType
 from haulyard.listings.models import Listing
@@ -11,6 +12,11 @@ class ListingCardSerializer(serializers.ModelSerializer[Listing]):
 
     title = serializers.CharField(read_only=True)
     seller_type = serializers.ChoiceField(SellerType.choices, read_only=True)
+    # Declared, because a generated read-only field leaves the blank value out of the schema.
+    axle_configuration = serializers.ChoiceField(
+        AxleConfiguration.choices, allow_blank=True, read_only=True
+    )
+    transmission = serializers.ChoiceField(Transmission.choices, allow_blank=True, read_only=True)
     is_verified = serializers.SerializerMethodField()
     photo_url = serializers.SerializerMethodField()
     placeholder = serializers.CharField(source="cover_placeholder", read_only=True)

@@ -3,6 +3,7 @@ from typing import Any
 
 from rest_framework import serializers
 
+from haulyard.core.choices import Country
 from haulyard.core.links import build_public_url
 from haulyard.listing_stats.serializers import ListingStatsSerializer
 from haulyard.listings.cards import ListingCardSerializer
@@ -43,6 +44,7 @@ class OwnListingSerializer(ListingCardSerializer):
     """A card, with every field that the editor changes."""
 
     kind = serializers.ChoiceField(ListingKind.choices, read_only=True)
+    country = serializers.ChoiceField(Country.choices, allow_blank=True, read_only=True)
     price_ex_gst = serializers.DecimalField(11, 2, read_only=True, allow_null=True)
     fits_makes = serializers.ListField(child=serializers.CharField(), read_only=True)
     specs = serializers.DictField(child=serializers.CharField(), read_only=True)

@@ -14,9 +14,10 @@ LOGGING: dict[str, Any] = {
     "loggers": {
         "django": {"level": "ERROR"},
         "haulyard": {"level": env.str("LOG_LEVEL", default="INFO")},
-        # uvicorn's own access log holds the client's address and the query string.
+        # At INFO, uvicorn logs the client's address and the query string.
+        "uvicorn": {"level": "WARNING", "propagate": True},
         "uvicorn.access": {"level": "WARNING"},
-        "uvicorn": {"level": "INFO", "propagate": True},
+        "uvicorn.error": {"level": "WARNING"},
     },
 }
 CELERY_WORKER_HIJACK_ROOT_LOGGER = False

@@ -1,17 +1,23 @@
 from django.contrib.sitemaps import views as sitemap_views
-from django.urls import path, re_path
+from django.urls import path, register_converter
+from django.urls.converters import StringConverter
 
 from haulyard.catalog.choices import Category
 from haulyard.website.sitemaps import SITEMAPS
 from haulyard.website.views import account, app_links, home, listings, pages, results
 
-CATEGORY_PATTERN = "|".join(category.replace("_", "-") for category in Category.values)
+
+class CategoryConverter(StringConverter):
+    regex = "|".join(category.replace("_", "-") for category in Category.values)
+
+
+register_converter(CategoryConverter, "category")
 
 urlpatterns = [
     path("", home.show_home),
     path("listings", results.show_results),
-    re_path(rf"^(?P<category>{CATEGORY_PATTERN})$", results.show_results),
-    re_path(rf"^(?P<category>{CATEGORY_PATTERN})/(?P<subcategory>[a-z-]+)$", results.show_results),
+    path("<category:category>", results.show_results),
+    path("<category:category>/<slug:subcategory>", results.show_results),
     path("listings/<uuid:listing_id>", listings.show_listing),
     path("listings/<slug:slug>/<uuid:listing_id>", listings.show_listing),
     path("dealers/<uuid:dealer_id>", listings.show_dealer),

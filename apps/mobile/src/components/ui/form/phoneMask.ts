@@ -2,6 +2,8 @@ import { formatWithMask, type Mask } from 'react-native-mask-input';
 
 /** The first matching prefix wins. Each layout has spare digits, so no number is cut short. */
 const PHONE_LAYOUTS: [prefix: RegExp, layout: string][] = [
+  [/^\+61[2378]/, '+## # #### #######'],
+  [/^\+64[34679]/, '+## # ### #######'],
   [/^\+6[14]/, '+## ### ### ######'],
   [/^\+/, '+###############'],
   [/^(04|1[38]00|0800|0508)/, '#### ### ######'],
