@@ -1,6 +1,6 @@
+import { createDealerProfile } from './accounts';
 import { createCatalog } from './catalogFactory';
 import { createListingCard } from './listingFactory';
-import { createDealerProfile } from './accounts';
 import { createMedia } from './mediaFixtures';
 import { createPage, mockApi } from './mockApi';
 import { createEmptyDraft } from '../features/listingEditor/emptyDraft';

@@ -126,6 +126,18 @@ describe('a draft', () => {
     );
   });
 
+  it('drops the values of a refused write that is discarded', async () => {
+    const { fill, press } = await openListing({ stock_number: 'K0' });
+    const errorBody = createValidationError({ stock_number: 'K1 is in use' });
+    mockApi.onPatch(/^\/me\/listings\/[\w-]+$/).reply(400, errorBody);
+    await fill('Stock number', 'K1');
+
+    await press('Discard');
+    await press('Discard change');
+
+    expect(await screen.findByDisplayValue('K0')).toBeOnTheScreen();
+  });
+
   it('queues the device position without a connection', async () => {
     const { services, openStep, press } = await openListing();
     const coordinates = { lat: -27.56, lng: 151.95 };

@@ -92,14 +92,20 @@ export function useListingForm(options: ListingFormOptions) {
     const touchedFields = toTouchedFields(findRejectedFields(form.values));
     void form.setTouched({ ...form.touched, ...touchedFields }, true);
   }
-  const handleRefusalChange = useEffectEvent(revealRejectedFields);
+
+  function loadListing(unsavedValues: Partial<ListingFormValues> = {}) {
+    savedValues.current = toFormValues(listing);
+    const values = { ...savedValues.current, ...unsavedValues };
+    form.resetForm({ values, touched: toTouchedFields(findRejectedFields(values)) });
+    void form.validateForm(values);
+  }
+
+  // An emptied outbox means that a refused write was discarded, and its values go with it.
+  const handleRefusalChange = useEffectEvent(() =>
+    entries.length > 0 ? revealRejectedFields() : loadListing(getUnsavedValues(listing.id)),
+  );
   const refusalCount = entries.filter((entry) => entry.refusal).length;
   useEffect(() => handleRefusalChange(), [refusalCount]);
-
-  function loadListing() {
-    savedValues.current = toFormValues(listing);
-    form.resetForm({ values: savedValues.current });
-  }
 
   // The form opens on a stored version. It takes a newer one until the seller starts typing.
   const handleListingChange = useEffectEvent(() => {
@@ -114,6 +120,6 @@ export function useListingForm(options: ListingFormOptions) {
     errors: findErrors(form.values),
     saveDraft,
     revealRejectedFields,
-    discardChanges: loadListing,
+    discardChanges: () => loadListing(),
   };
 }

@@ -4,6 +4,7 @@ import { NumberTextField } from './NumberTextField';
 import { ChoiceField, SwitchField } from '../../../components/ui/form/fields';
 import type { Option } from '../../../components/ui/types';
 import { formatPrice, getCurrencySymbol } from '../../../formatting/prices';
+import type { Catalog } from '../../../services/catalog';
 import {
   calculateDepositRange,
   calculateTotalPrice,
@@ -12,7 +13,6 @@ import {
   subtractGst,
 } from '../form/amounts';
 import type { ListingFormValues } from '../form/values';
-import type { Catalog } from '../../../services/catalog';
 
 const GST_OPTIONS: Option<GstTreatment>[] = [
   { value: 'included', label: 'Inc GST' },

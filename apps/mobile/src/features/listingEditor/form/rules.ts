@@ -1,10 +1,10 @@
 /** The server's listing rules that the form must state at once and offline. */
 import { calculateDepositRange } from './amounts';
 import { type FieldName, type ListingFormValues, toPriceValues, toRequestValues } from './values';
-import type { Catalog } from '../../../services/catalog';
 import { INVALID_NUMBER_MESSAGE } from '../../../components/ui/NumberInput';
 import { formatNumber } from '../../../formatting/numbers';
 import { formatPrice } from '../../../formatting/prices';
+import type { Catalog } from '../../../services/catalog';
 
 export type ListingErrors = Partial<Record<FieldName | 'media', string>>;
 
