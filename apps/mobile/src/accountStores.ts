@@ -1,9 +1,9 @@
-import { clearUploads, countUnfinishedUploads } from './features/media/queue/uploadStore';
 import { clearSubmissions, countUnsentSubmissions } from './features/finance/submissions';
+import { unsavedValuesAccountStore } from './features/listingEditor/form/unsavedValues';
+import { clearUploads, countUnfinishedUploads } from './features/media/queue/uploadStore';
+import { clearStoredDetails } from './features/watchlist/storedDetails';
 import { clearOutbox, getOutboxEntries } from './services/outbox/outbox';
 import type { AccountStore } from './services/session/sessionController';
-import { unsavedValuesAccountStore } from './features/listingEditor/form/unsavedValues';
-import { clearStoredDetails } from './features/watchlist/storedDetails';
 
 /** What sign-out clears besides the query cache, and counts when it warns about unsynced changes. */
 export const accountStores: AccountStore[] = [
