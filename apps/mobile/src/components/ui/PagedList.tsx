@@ -1,7 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, type Ref, useMemo } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Banner } from './Banner';
@@ -46,6 +46,8 @@ export function QueryList<Item>({
 }: QueryListProps<Item>) {
   const refreshControl = useRefreshControl(query.refetch);
   const paddingBottom = useSafeAreaInsets().bottom + spacing.lg + bottomClearance;
+  // FlashList ignores `flexGrow` on its content, so a centred message needs a height.
+  const fallbackHeight = useWindowDimensions().height / 2;
   const isLoaded = query.data !== undefined;
 
   return (
@@ -61,7 +63,7 @@ export function QueryList<Item>({
         </View>
       }
       ListEmptyComponent={
-        <View style={styles.fallback}>
+        <View style={{ minHeight: fallbackHeight }}>
           {isLoaded ? empty : <QueryFallback query={query} skeleton={skeleton} />}
         </View>
       }
@@ -118,6 +120,5 @@ export function PagedList<Item extends { id: string }>({ query, ...props }: Page
 const styles = StyleSheet.create({
   header: { gap: spacing.md },
   item: { paddingBottom: spacing.md },
-  fallback: { minHeight: 460 },
   spinner: { padding: spacing.lg },
 });

@@ -62,7 +62,7 @@ export function BrowseLevelScreen({
   const subcategoryLabel = findSubcategory(useCatalog().data, path.subcategory)?.plural_label;
   const labels = [categoryLabel, subcategoryLabel, path.make].filter(Boolean);
   const drawing = (
-    <BodyTypeDrawing category={path.category} subcategory={path.subcategory} width={180} />
+    <BodyTypeDrawing category={path.category} subcategory={path.subcategory} width="58%" />
   );
 
   const openChild = (level: BrowsePage['level'], { value, count }: BrowseChild) => {

@@ -22,7 +22,6 @@ export function BrowseScreen({ navigation }: DrawerScreenProps<'Browse'>) {
   return (
     <Screen
       title="Browse"
-      subtitle="By category, type, make and model"
       actions={
         <IconButton
           icon="search-outline"

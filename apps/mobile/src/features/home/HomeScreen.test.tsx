@@ -13,13 +13,11 @@ const SYDNEY_ORIGIN = { lat: -33.87, lng: 151.21, label: 'Sydney, NSW', source: 
 const getButton = (name: string | RegExp) => screen.getByRole('button', { name });
 
 beforeEach(() => {
-  mockApi
-    .onGet('/browse')
-    .reply(200, {
-      count: 7912,
-      level: 'category',
-      children: [{ value: 'trucks', label: 'Trucks', count: 7912 }],
-    });
+  mockApi.onGet('/browse').reply(200, {
+    count: 7912,
+    level: 'category',
+    children: [{ value: 'trucks', label: 'Trucks', count: 7912 }],
+  });
   mockApi
     .onGet('/listings')
     .reply(({ params }) => [

@@ -5,6 +5,7 @@ import { NearYouSection } from './NearYouSection';
 import { SectionFallback } from './SectionFallback';
 import { ListingRow, ListingRowSkeleton } from '../../components/listing/ListingRow';
 import { HeroCard } from '../../components/ui/Card';
+import { IconButton } from '../../components/ui/IconButton';
 import { QueryBanner } from '../../components/ui/QueryView';
 import { Screen } from '../../components/ui/Screen';
 import { Section } from '../../components/ui/Section';
@@ -12,15 +13,14 @@ import { Stack } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { Wordmark } from '../../components/ui/Wordmark';
 import { formatNumber } from '../../formatting/numbers';
+import { openDrawerScreen } from '../../navigation/navigationRef';
 import type { DrawerScreenProps } from '../../navigation/routes';
 import { useCatalog } from '../../services/catalog';
 import { useBrowsePage } from '../browse/queries';
+import { NotificationsButton } from '../notifications/NotificationsButton';
 import { useListingPreview } from '../search/queries';
 import { SearchButton } from '../search/SearchButton';
-import { NotificationsButton } from '../notifications/NotificationsButton';
 import { WatchButton } from '../watchlist/WatchButton';
-import { IconButton } from '../../components/ui/IconButton';
-import { openDrawerScreen } from '../../navigation/navigationRef';
 
 const RECENT_LISTING_COUNT = 8;
 

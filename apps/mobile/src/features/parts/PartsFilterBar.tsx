@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { CONDITION_LABELS } from '../../components/listing/listingText';
 import { Button } from '../../components/ui/Button';
 import { Chip, ChipScroller } from '../../components/ui/Chip';
+import { Icon } from '../../components/ui/Icon';
 import { OptionSheet } from '../../components/ui/OptionSheet';
 import { SearchInput } from '../../components/ui/SearchInput';
 import type { Option } from '../../components/ui/types';
@@ -10,7 +11,6 @@ import { findCategory, useCatalog } from '../../services/catalog';
 import { toggleValue } from '../search/filters/filterEdits';
 import type { FilterProps } from '../search/filters/types';
 import { updateParams } from '../search/searchParams';
-import { Icon } from '../../components/ui/Icon';
 
 export function PartsFilterBar({ params, onChange }: FilterProps) {
   const catalog = useCatalog().data;

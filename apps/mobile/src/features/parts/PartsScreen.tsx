@@ -10,6 +10,8 @@ import { Stack } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { createMatchKey, joinDetails } from '../../formatting/text';
 import { useSearchOrigin } from '../../store/searchOrigin';
+import { SaveSearchControl } from '../alerts/SaveSearchControl';
+import { FLOATING_ACTIONS_CLEARANCE, FloatingActions } from '../search/FloatingActions';
 import { NoResults } from '../search/NoResults';
 import { getCurrentPage, useSearchResults } from '../search/queries';
 import { ResultsList } from '../search/ResultsList';
@@ -22,8 +24,6 @@ import {
   updateParams,
 } from '../search/searchParams';
 import { SortButton } from '../search/SortButton';
-import { SaveSearchControl } from '../alerts/SaveSearchControl';
-import { FLOATING_ACTIONS_CLEARANCE, FloatingActions } from '../search/FloatingActions';
 import { WatchButton } from '../watchlist/WatchButton';
 
 const DEBOUNCE_MS = 300;

@@ -10,7 +10,10 @@ import type { SearchParams } from '../searchParams';
 function createFacets({ make }: SearchParams): Facets {
   return {
     count: make ? 9 : 23,
-    subcategories: [],
+    subcategories: [
+      { value: 'tipper', label: 'Tipper', count: 20 },
+      { value: 'tipper_trailer', label: 'Tipper', count: 3 },
+    ],
     makes: [
       { value: 'Volvo', label: 'Volvo', count: 14 },
       { value: 'Kenworth', label: 'Kenworth', count: 9 },
@@ -83,4 +86,11 @@ it('resets the filters but not the sort', async () => {
   await user.press(await findShowButton());
 
   expect(getLastResultsQuery()).toEqual({ sort: 'year', price_currency: 'AUD', page: 1 });
+});
+
+it('tells a trailer body from the truck body of the same name', async () => {
+  await renderFilters();
+
+  expect(await findChip('Tipper, 20')).toBeOnTheScreen();
+  expect(await findChip('Tipper trailer, 3')).toBeOnTheScreen();
 });

@@ -6,6 +6,7 @@ import { FilterGroup } from './FilterGroup';
 import { ListFilter } from './ListFilter';
 import { MakeModelFilter } from './MakeModelFilter';
 import { RangeFilter } from './RangeFilter';
+import { distinguishTrailerOptions } from './subcategoryOptions';
 import type { Facets, FilterProps } from './types';
 import { formatAxleConfiguration } from '../../../components/listing/listingText';
 import { Banner } from '../../../components/ui/Banner';
@@ -122,7 +123,7 @@ function FilterSections({ catalog, facets, ...filterProps }: FilterSectionsProps
       <ListFilter
         name="subcategory"
         title={isVehicleSearch ? 'Body type' : 'Type'}
-        options={facets?.subcategories}
+        options={facets && distinguishTrailerOptions(facets.subcategories, catalog)}
         {...filterProps}
       />
       <MakeModelFilter facets={facets} {...filterProps} />

@@ -9,10 +9,10 @@ import { Row } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';
 import { formatCount } from '../../../formatting/numbers';
 import { colors, radii, shadows, spacing } from '../../../theme/theme';
+import { WatchButton } from '../../watchlist/WatchButton';
 import { FLOATING_ACTIONS_CLEARANCE } from '../FloatingActions';
 import { usePinListings } from '../queries';
 import type { SearchRequest } from '../searchParams';
-import { WatchButton } from '../../watchlist/WatchButton';
 
 const UNAVAILABLE_MESSAGE = 'This stock is no longer for sale.';
 

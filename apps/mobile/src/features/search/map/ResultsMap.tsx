@@ -3,8 +3,8 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createOriginMarker, createPinMarker, getPinKey } from './markers';
-import { canSplitPin, mergeOverlappingPins, type Pin } from './pins';
 import { PinCard, YardPanel } from './PinListings';
+import { canSplitPin, mergeOverlappingPins, type Pin } from './pins';
 import { convertRegionToBounds, fitBounds, getSearchRegion, hasMovedFrom } from './regions';
 import { Badge } from '../../../components/ui/Badge';
 import { Chip } from '../../../components/ui/Chip';

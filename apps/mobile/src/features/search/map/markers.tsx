@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
+import { canSplitPin, type Pin } from './pins';
 import { Text } from '../../../components/ui/Text';
 import { formatCount, formatNumber } from '../../../formatting/numbers';
 import { formatCompactPrice } from '../../../formatting/prices';
-import { canSplitPin, type Pin } from './pins';
 import type { Coordinates } from '../../../services/device/location';
 import type { MapMarker } from '../../../services/device/map';
 import { applyOpacity, colors, radii, sizes, spacing } from '../../../theme/theme';
