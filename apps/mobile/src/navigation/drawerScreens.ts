@@ -1,16 +1,16 @@
 import type { DrawerScreenDefinitions } from './screenDefinitions';
 import { ProfileScreen } from '../features/account/ProfileScreen';
+import { AlertsScreen } from '../features/alerts/AlertsScreen';
 import { BrowseScreen } from '../features/browse/BrowseScreen';
 import { EnquiriesScreen } from '../features/enquiries/EnquiriesScreen';
 import { useUnreadEnquiryCount } from '../features/enquiries/queries';
 import { HomeScreen } from '../features/home/HomeScreen';
+import { MyListingsScreen } from '../features/myListings/MyListingsScreen';
 import { OrdersScreen } from '../features/orders/OrdersScreen';
 import { PartsScreen } from '../features/parts/PartsScreen';
-import { AlertsScreen } from '../features/alerts/AlertsScreen';
-import { WantToBuyScreen } from '../features/wantToBuy/WantToBuyScreen';
 import { BuyerRequestsScreen } from '../features/wantToBuy/BuyerRequestsScreen';
 import { useIsDealer, useUnansweredRequestCount } from '../features/wantToBuy/dealerQueries';
-import { MyListingsScreen } from '../features/myListings/MyListingsScreen';
+import { WantToBuyScreen } from '../features/wantToBuy/WantToBuyScreen';
 import { WatchListScreen } from '../features/watchlist/WatchListScreen';
 
 /** The drawer lists each section's screens in this order. */

@@ -3,8 +3,8 @@ import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigat
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { SearchParams } from '../features/search/searchParams';
-import type { Category } from '../services/catalog';
 import type { Schema } from '../services/api/types';
+import type { Category } from '../services/catalog';
 
 /** The screens listed in the drawer. Register each in drawerScreens.ts. */
 export type DrawerParamList = {

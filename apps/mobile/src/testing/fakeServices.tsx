@@ -1,6 +1,8 @@
 import { Pressable, View } from 'react-native';
 
 import { createFakeMediaServices } from './fakeMediaServices';
+import { createFakePushGateway } from './fakePushGateway';
+import type { DatePickerProps } from '../services/device/datePicker';
 import type { DeviceServices } from '../services/device/DeviceServices';
 import type { Documents } from '../services/device/documents';
 import type { LinkOpener } from '../services/device/linkOpener';
@@ -8,8 +10,6 @@ import type { LocationService } from '../services/device/location';
 import type { MapProps } from '../services/device/map';
 import type { SecureStorage } from '../services/device/secureStorage';
 import type { SignInBrowser } from '../services/device/signInBrowser';
-import { createFakePushGateway } from './fakePushGateway';
-import type { DatePickerProps } from '../services/device/datePicker';
 
 export function createFakeConnectivity(isInitiallyOnline = true) {
   const listeners = new Set<(isOnline: boolean) => void>();

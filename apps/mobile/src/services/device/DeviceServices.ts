@@ -1,6 +1,7 @@
 import { type ComponentType, createContext, use } from 'react';
 
 import type { Connectivity } from './connectivity';
+import type { DatePickerProps } from './datePicker';
 import type { Documents } from './documents';
 import type { FileStorage } from './fileStorage';
 import type { FileUploader } from './fileUploader';
@@ -8,10 +9,9 @@ import type { LinkOpener } from './linkOpener';
 import type { LocationService } from './location';
 import type { MapProps } from './map';
 import type { MediaPicker } from './mediaPicker';
+import type { PushGateway } from './push';
 import type { SecureStorage } from './secureStorage';
 import type { SignInBrowser } from './signInBrowser';
-import type { PushGateway } from './push';
-import type { DatePickerProps } from './datePicker';
 
 /** What the app needs from the device. Each entry point passes its own set to `<App>`. */
 export type DeviceServices = {

@@ -7,13 +7,13 @@ import { expoFileUploader } from './fileUploader';
 import { expoLinkOpener } from './linkOpener';
 import { expoLocation } from './location';
 import { expoMediaPicker } from './mediaPicker';
+import { NativeDatePicker } from './NativeDatePicker';
 import { NativeMap } from './NativeMap';
 import { getBuildSettings } from '../../settings';
 import type { DeviceServices } from '../DeviceServices';
+import { expoPush } from './push';
 import { expoSecureStorage } from './secureStorage';
 import { expoSignInBrowser } from './signInBrowser';
-import { expoPush } from './push';
-import { NativeDatePicker } from './NativeDatePicker';
 
 // On Android, MapView crashes without a Google Maps key (react-native-maps#5611).
 const canShowMap = Platform.OS !== 'android' || getBuildSettings().hasAndroidMapsKey === true;
