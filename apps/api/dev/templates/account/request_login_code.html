@@ -4,7 +4,7 @@
   <p class="sign-in-divider">Test accounts (development only)</p>
   <form class="stack" method="post" action="{% url 'sign_in_test_account' %}">
     {% for token, account in test_accounts.items %}
-      <button class="button button-secondary" name="account" value="{{ token }}">{{ account.dealer_fields.business_name|default:account.name }} ({{ token }})</button>
+      <button class="button button-secondary" name="account" value="{{ token }}">{{ account.name }} ({{ token }})</button>
     {% endfor %}
   </form>
 {% endblock %}

@@ -21,8 +21,8 @@ import { useForm } from '../../components/ui/form/useForm';
 import { Section } from '../../components/ui/Section';
 import { useToast } from '../../components/ui/Toast';
 import { api } from '../../services/api/client';
-import { DealerLogoPicker } from '../media/DealerLogoPicker';
 import { useCatalog } from '../../services/catalog';
+import { DealerLogoPicker } from '../media/DealerLogoPicker';
 
 const TITLE = 'Dealer profile';
 

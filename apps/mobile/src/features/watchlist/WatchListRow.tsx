@@ -12,11 +12,18 @@ import { Icon } from '../../components/ui/Icon';
 import { IconButton } from '../../components/ui/IconButton';
 import { Row } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
+import { TextButton } from '../../components/ui/TextButton';
 import { Touchable } from '../../components/ui/Touchable';
 import { formatListingPrice } from '../../formatting/prices';
 import { colors, radii, spacing } from '../../theme/theme';
 
 const REMOVE_ACTION_WIDTH = 96;
+
+/** A screen reader can neither swipe the row nor reach a link inside it. */
+const ACCESSIBILITY_ACTIONS = [
+  { name: 'remove', label: 'Remove from watch list' },
+  { name: 'findSimilar', label: 'Find similar' },
+];
 
 function getBadge({ listing, price_change }: WatchItem, isQueued: boolean): BadgeProps | null {
   if (isQueued) return { tone: 'warning', label: 'Waiting to sync' };
@@ -68,8 +75,10 @@ export function WatchListRow({ item, isQueued, onRemove }: WatchListRowProps) {
         dimmed={!isForSale}
         aria-label={label.filter(Boolean).join(', ')}
         onPress={() => !isSwiped && openListing(listing.id)}
-        accessibilityActions={[{ name: 'remove', label: 'Remove from watch list' }]}
-        onAccessibilityAction={onRemove}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) =>
+          nativeEvent.actionName === 'remove' ? onRemove() : findSimilar()
+        }
         priceSuffix={
           earlierPrice && (
             <Text variant="caption" color="secondary" style={styles.earlierPrice}>
@@ -78,27 +87,20 @@ export function WatchListRow({ item, isQueued, onRemove }: WatchListRowProps) {
           )
         }
         action={
-          <Row gap="none">
-            {!isForSale && (
-              <IconButton
-                icon="search-outline"
-                color="link"
-                label={`Find similar to ${listing.title}`}
-                onPress={findSimilar}
-              />
-            )}
-            <IconButton
-              icon="heart"
-              color="accentText"
-              label={`Stop watching ${listing.title}`}
-              onPress={onRemove}
-            />
-          </Row>
+          <IconButton
+            icon="heart"
+            color="accentText"
+            label={`Stop watching ${listing.title}`}
+            onPress={onRemove}
+          />
         }
       >
         {badge && (
-          <Row>
+          <Row wrap>
             <Badge {...badge} />
+            {!isForSale && (
+              <TextButton inline role="link" label="Find similar" onPress={findSimilar} />
+            )}
           </Row>
         )}
       </ListingRow>

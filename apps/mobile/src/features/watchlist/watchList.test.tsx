@@ -145,6 +145,19 @@ describe('WatchListScreen', () => {
     expect(screen.queryByText('Price drop')).toBeNull();
   });
 
+  it('searches for the same make and type from a sold listing', async () => {
+    serveWatchList([createItem({ listing: { ...listing, status: 'sold' } })]);
+    const { user } = await renderWatchList();
+
+    await user.press(await screen.findByText('Find similar'));
+
+    await waitFor(() =>
+      expect(mockApi.history.get.map(({ params }) => params)).toContainEqual(
+        expect.objectContaining({ make: ['Kenworth'], subcategory: ['prime_mover'] }),
+      ),
+    );
+  });
+
   it('loads every page', async () => {
     const otherItem = createWatchItem(createListingCard());
     mockApi
@@ -176,7 +189,9 @@ describe('WatchListScreen', () => {
     serveWatchList([createItem()]);
     await renderWatchList();
 
-    fireEvent(await screen.findByTestId('listing-row'), 'accessibilityAction');
+    fireEvent(await screen.findByTestId('listing-row'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'remove' },
+    });
 
     await waitFor(() => expect(mockApi.history.delete).toMatchObject([{ url: itemUrl }]));
   });
