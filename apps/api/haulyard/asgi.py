@@ -2,7 +2,7 @@
 
 import os
 
-from channels.routing import ProtocolTypeRouter, URLRouter
+from channels.routing import ProtocolTypeRouter
 from django.core.asgi import get_asgi_application
 
 from haulyard.operations.asgi import limit_request_bodies, log_requests
@@ -13,8 +13,6 @@ os.environ.setdefault("DATABASE_POOL_SIZE", "10")
 
 http_application = log_requests(limit_request_bodies(get_asgi_application()))
 
-from haulyard.accounts.routing import websocket_urlpatterns  # noqa: E402 (needs Django set up)
+from haulyard.accounts.routing import websocket_application  # noqa: E402 (needs Django set up)
 
-application = ProtocolTypeRouter(
-    {"http": http_application, "websocket": URLRouter(websocket_urlpatterns)}
-)
+application = ProtocolTypeRouter({"http": http_application, "websocket": websocket_application})

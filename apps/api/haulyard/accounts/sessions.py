@@ -1,7 +1,7 @@
 """Starts, refreshes and ends device sessions."""
 
 import uuid
-from datetime import datetime
+from datetime import datetime, timedelta
 
 from django.db import transaction
 from django.db.models import QuerySet
@@ -22,7 +22,8 @@ SESSIONS_TOPIC = "sessions"
 
 
 def calculate_session_expiry() -> datetime:
-    return timezone.now() + RefreshToken.lifetime
+    lifetime: timedelta = RefreshToken.lifetime
+    return timezone.now() + lifetime
 
 
 def start_session(*, user: User) -> DeviceSession:

@@ -1,6 +1,7 @@
 """The first and last steps of a hosted sign-in. allauth's pages run between them."""
 
 import logging
+from typing import cast
 from urllib.parse import urlencode, urlsplit
 
 from allauth.account.views import RequestLoginCodeView
@@ -34,14 +35,12 @@ class EmailView(RequestLoginCodeView):  # type: ignore[misc]  # allauth has no t
     def form_valid(self, form: EmailForm) -> HttpResponse:
         if self.request.user.is_authenticated:
             logout(self.request)
-        response: HttpResponse
         try:
-            response = super().form_valid(form)
+            return cast(HttpResponse, super().form_valid(form))
         except (OSError, AnymailError) as error:
             logger.error("The login code was not sent: %s", type(error).__name__)
             form.add_error("email", "We couldn’t send the email. Try again in a minute.")
-            response = self.form_invalid(form)
-        return response
+            return cast(HttpResponse, self.form_invalid(form))
 
 
 @require_GET
