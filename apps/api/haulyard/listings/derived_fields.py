@@ -13,7 +13,8 @@ def set_derived_fields(listing: Listing, exchange_rates: dict[str, Decimal]) -> 
     listing.make_key = build_lookup_key(listing.make)
     listing.model_key = build_lookup_key(listing.model)
     listing.part_number_key = build_lookup_key(listing.part_number)
-    listing.fits_make_keys = [build_lookup_key(make) for make in listing.fits_makes]
+    # Folding can lengthen text, and an index row with this column is limited to 2,700 bytes.
+    listing.fits_make_keys = [build_lookup_key(make)[: len(make)] for make in listing.fits_makes]
     listing.price_aud = (
         None
         if listing.price is None

@@ -10,76 +10,80 @@ IS_ACTIVE = Q(status=ListingStatus.ACTIVE)
 IS_ACTIVE_PART = IS_ACTIVE & Q(category=Category.PARTS)
 IS_ACTIVE_VEHICLE = IS_ACTIVE & ~Q(category=Category.PARTS)
 
-# Each btree carries these columns, so that a filtered page or count never reads the table.
+FACET_COLUMNS = ["subcategory", "make_key", "condition", "region"]
+# What the other common filters read.
 FILTER_COLUMNS = [
-    "id",
-    "seller",
-    "published_at",
-    "category",
-    "subcategory",
-    "make_key",
-    "model_key",
-    "condition",
-    "country",
-    "region",
-    "year",
-    "odometer_km",
-    "price_aud",
-    "lat",
-    "lng",
+    *("category", "model_key", "country", "year", "odometer_km", "price_aud", "lat", "lng"),
+    *("axle_configuration", "transmission", "gvm_kg", "power_hp", "dealer"),
 ]
-SPECIFICATION_COLUMNS = ["dealer", "axle_configuration", "transmission", "gvm_kg", "power_hp"]
+PAGE_COLUMNS = ["id", "published_at", "seller", *FACET_COLUMNS, *FILTER_COLUMNS]
 
 
-def build_covering_index(
-    name: str, condition: Q, *fields: str, extra: list[str] | None = None
-) -> Index:
-    key_columns = {field.lstrip("-") for field in fields}
-    include = [column for column in FILTER_COLUMNS + (extra or []) if column not in key_columns]
-    return Index(name=name, fields=fields, include=include, condition=condition)
+def build_page_index(name: str, *columns: str) -> Index:
+    """Carries every column of a filtered page, so that its ids come from the index alone.
 
-
-def build_descending_index(name: str, column: str, *tie_breakers: F) -> Index:
-    return Index(
-        F(column).desc(nulls_last=True),
-        *tie_breakers,
-        name=name,
-        include=[name for name in FILTER_COLUMNS if name not in (column, "id")],
-        condition=IS_ACTIVE_VEHICLE,
-    )
+    A leading "-" sorts the column in descending order with nulls last.
+    """
+    keys = [
+        F(column[1:]).desc(nulls_last=True) if column[0] == "-" else F(column) for column in columns
+    ]
+    key_columns = {column.removeprefix("-") for column in columns}
+    include = [column for column in PAGE_COLUMNS if column not in key_columns]
+    return Index(*keys, name=name, include=include, condition=IS_ACTIVE_VEHICLE)
 
 
 SEARCH_INDEXES = [
-    build_covering_index(
-        "vehicle_newest", IS_ACTIVE_VEHICLE, "-published_at", "id", extra=SPECIFICATION_COLUMNS
+    Index(
+        name="vehicle_newest",
+        fields=["-published_at", "id"],
+        include=["seller", *FACET_COLUMNS, *FILTER_COLUMNS],
+        condition=IS_ACTIVE_VEHICLE,
     ),
-    build_covering_index("vehicle_price_asc", IS_ACTIVE_VEHICLE, "price_aud", "id"),
-    build_descending_index("vehicle_price_desc", "price_aud", F("id")),
-    build_descending_index("vehicle_year", "year", F("id")),
-    build_covering_index(
-        "vehicle_position", IS_ACTIVE_VEHICLE, "lat", "lng", extra=SPECIFICATION_COLUMNS
+    build_page_index("vehicle_price_asc", "price_aud", "id"),
+    build_page_index("vehicle_price_desc", "-price_aud", "id"),
+    build_page_index("vehicle_year", "-year", "-published_at", "id"),
+    build_page_index("vehicle_position", "lat", "lng"),
+    build_page_index("vehicle_make_model", "make_key", "model_key"),
+    build_page_index("vehicle_region", "region", "published_at"),
+    # Smaller than the page indexes, so the planner prefers it for a count over every vehicle.
+    Index(
+        name="vehicle_facets",
+        fields=FACET_COLUMNS,
+        include=FILTER_COLUMNS,
+        condition=IS_ACTIVE_VEHICLE,
     ),
-    build_covering_index("vehicle_make_model", IS_ACTIVE_VEHICLE, "make_key", "model_key"),
-    build_covering_index(
-        "vehicle_facets",
-        IS_ACTIVE_VEHICLE,
-        *("subcategory", "make_key", "condition", "region"),
-        extra=SPECIFICATION_COLUMNS,
+    # These serve the commonest counts. Without included columns they are many times smaller.
+    Index(
+        name="vehicle_region_counts",
+        fields=["region", "subcategory", "make_key", "condition", "category", "country"],
+        condition=IS_ACTIVE_VEHICLE,
     ),
-    Index(name="vehicle_model", fields=["model_key"], condition=IS_ACTIVE_VEHICLE),
+    Index(
+        name="vehicle_position_counts",
+        fields=["lat", "lng", "category", "condition"],
+        condition=IS_ACTIVE_VEHICLE,
+    ),
+    Index(
+        name="vehicle_model_counts", fields=["model_key", "make_key"], condition=IS_ACTIVE_VEHICLE
+    ),
     Index(
         name="listing_browse",
         fields=["category", "subcategory", "make_key", "model_key"],
         condition=IS_ACTIVE,
     ),
     Index(name="listing_dealer_stock", fields=["dealer", "category"], condition=IS_ACTIVE),
+    # The further columns (btree_gin) discard keyword matches before their rows are read.
+    GinIndex(
+        name="vehicle_keywords",
+        fields=["search_vector", "make_key", "model_key", "subcategory", "region"],
+        condition=IS_ACTIVE_VEHICLE,
+    ),
     Index(
         name="part_newest",
         fields=["-published_at", "id"],
-        include=["seller", "subcategory", "condition", "fits_make_keys", "price_aud"],
+        include=["seller", "subcategory", "condition", "fits_make_keys", "price_aud", "lat", "lng"],
         condition=IS_ACTIVE_PART,
     ),
-    GinIndex(name="vehicle_keywords", fields=["search_vector"], condition=IS_ACTIVE_VEHICLE),
     GinIndex(name="part_keywords", fields=["search_vector"], condition=IS_ACTIVE_PART),
     GinIndex(
         name="part_number_trigrams",

@@ -105,6 +105,7 @@ class Listing(BaseModel):
     class Meta:
         indexes = [
             models.Index(name="listing_seller_created", fields=["seller", "-created_at", "id"]),
+            models.Index(name="listing_created", fields=["-created_at", "-id"]),
             *SEARCH_INDEXES,
         ]
         constraints = [

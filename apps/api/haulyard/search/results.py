@@ -1,5 +1,6 @@
 """Orders a search's matches and serves them a page at a time."""
 
+import math
 from functools import cached_property
 from typing import Any
 from uuid import UUID
@@ -10,9 +11,9 @@ from haulyard.accounts.models import User
 from haulyard.core.text import build_lookup_key
 from haulyard.listings.cards import select_card_columns
 from haulyard.listings.models import Listing
-from haulyard.locations.geometry import DistanceKm
+from haulyard.locations.geometry import DistanceKm, build_enclosing_box_condition
 from haulyard.search.choices import ListingSort
-from haulyard.search.filtersets import Listings, filter_by_radius
+from haulyard.search.filtersets import Listings
 from haulyard.search.keywords import build_preferred_condition
 from haulyard.search.matching import filter_listings
 from haulyard.search.parameters import SearchFilters, is_parts_search
@@ -20,7 +21,7 @@ from haulyard.search.parameters import SearchFilters, is_parts_search
 MAX_EXACT_COUNT = 10_000
 # A distance sort tries these circles in turn until one holds the page, so that it sorts the
 # nearest rows instead of every match.
-WIDENING_RADII_KM = (10, 40, 160, 640)
+WIDENING_RADII_KM = (2, 10, 50, 250, 1250)
 # Sorting this many matches costs less than the extra queries of widening.
 MAX_DIRECT_SORT_COUNT = 3_000
 
@@ -29,7 +30,11 @@ ORDERINGS: dict[str, list[Any]] = {
     ListingSort.NEWEST: ["-published_at", "id"],
     ListingSort.PRICE_ASC: [F("price_aud").asc(), "id"],
     ListingSort.PRICE_DESC: [F("price_aud").desc(nulls_last=True), "id"],
-    ListingSort.YEAR: [F("year").desc(nulls_last=True), "id"],
+    ListingSort.YEAR: [
+        F("year").desc(nulls_last=True),
+        F("published_at").desc(nulls_last=True),
+        "id",
+    ],
 }
 
 
@@ -70,7 +75,8 @@ class SearchResults:
         if self.sort == ListingSort.DISTANCE:
             ids = self._select_nearest_ids(start, stop)
         else:
-            ids = _select_ids(self.listings, self._build_ordering(), start, stop)
+            ordered_listings = self.listings.order_by(*self._build_ordering())
+            ids = list(ordered_listings.values_list("id", flat=True)[start:stop])
         listings_by_id = select_card_columns(Listing.objects.all()).in_bulk(ids)
         return [listings_by_id[listing_id] for listing_id in ids if listing_id in listings_by_id]
 
@@ -90,18 +96,19 @@ class SearchResults:
 
     def _select_nearest_ids(self, start: int, stop: int) -> list[UUID]:
         lat, lng = self.filters["lat"], self.filters["lng"]
-        ordering = [DistanceKm(lat, lng), "id"]
+        nearest_rows = (
+            self.listings.annotate(distance_km=DistanceKm(lat, lng))
+            .order_by("distance_km", "id")
+            .values_list("id", "distance_km")
+        )
         radii_km = WIDENING_RADII_KM if len(self) > MAX_DIRECT_SORT_COUNT else ()
         for radius_km in radii_km:
-            if radius_km >= self.filters.get("radius_km", float("inf")):
+            if radius_km >= self.filters.get("radius_km", math.inf):
                 break
-            ids = _select_ids(
-                filter_by_radius(self.listings, lat, lng, radius_km), ordering, start, stop
+            rows = list(
+                nearest_rows.filter(build_enclosing_box_condition(lat, lng, radius_km))[start:stop]
             )
-            if len(ids) == stop - start:
-                return ids
-        return _select_ids(self.listings, ordering, start, stop)
-
-
-def _select_ids(listings: Listings, ordering: list[Any], start: int, stop: int) -> list[UUID]:
-    return list(listings.order_by(*ordering).values_list("id", flat=True)[start:stop])
+            # A row in the box's corner may be farther than one just outside its side.
+            if len(rows) == stop - start and rows[-1][1] <= radius_km:
+                return [listing_id for listing_id, _ in rows]
+        return [listing_id for listing_id, _ in nearest_rows[start:stop]]

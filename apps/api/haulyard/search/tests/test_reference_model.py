@@ -161,7 +161,8 @@ def build_sort_key(listing, sort, filters):
         "year": listing.year and -listing.year,
         "distance": calculate_reference_distance_km(listing, filters),
     }[sort]
-    return value is None, value or 0, listing.id
+    tie_breaker = -listing.published_at.timestamp() if sort == "year" else 0
+    return value is None, value or 0, tie_breaker, listing.id
 
 
 def fetch_all_results(get_json, **parameters):
