@@ -73,7 +73,7 @@ export function FinanceForm({ listing, initialValues, initialErrors = {} }: Fina
               prefix={currencySymbol}
               placeholder="0"
             />
-            <SelectField fill name="term_months" label="Term" options={TERM_OPTIONS} />
+            <SelectField fill name="term_months" label="Term in months" options={TERM_OPTIONS} />
           </Row>
         </Section>
       </Card>

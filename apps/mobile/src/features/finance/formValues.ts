@@ -27,7 +27,7 @@ const BUSINESS_NUMBER_PATTERN = /^(\d{11}|\d{13})?$/;
 
 export const TERM_OPTIONS = [12, 24, 36, 48, 60, 72, 84].map((months) => ({
   value: months,
-  label: `${months} months`,
+  label: String(months),
 }));
 
 export const BUSINESS_TYPE_OPTIONS = [

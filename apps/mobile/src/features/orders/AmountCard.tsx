@@ -30,7 +30,7 @@ export function AmountCard({ kind, terms, showBalance = true }: AmountCardProps)
           <Divider />
           <KeyValueRow label="Price" value={formatPrice(price, currency)} />
           <KeyValueRow
-            label="Balance at handover"
+            label="Balance owing"
             value={formatPrice(calculateBalance(terms), currency)}
           />
         </>
