@@ -29,15 +29,19 @@ def list_subcategories(category: str) -> list[Subcategory]:
 def find_subcategories(text: str, *, category: str = "") -> list[Subcategory]:
     """Returns the subcategories that a slug, label or trade word can mean, best match first."""
     keys = set(list_singular_keys(build_lookup_key(text)))
-    candidates = sorted(
-        (item for item in get_catalog().subcategories.values() if category in ("", item.category)),
-        key=lambda item: (build_lookup_key(item.slug) not in keys, item.category != "trucks"),
+    index = get_catalog().subcategories_by_key
+    matches = {
+        item for key in keys for item in index.get(key, []) if category in ("", item.category)
+    }
+    return sorted(
+        matches,
+        key=lambda item: (
+            build_lookup_key(item.slug) not in keys,
+            item.category != "trucks",
+            item.position,
+            item.slug,
+        ),
     )
-    return [
-        item
-        for item in candidates
-        if keys & {*map(build_lookup_key, [*item.names, *item.text_aliases, *item.related_terms])}
-    ]
 
 
 def list_singular_keys(key: str) -> list[str]:

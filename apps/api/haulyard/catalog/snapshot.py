@@ -26,6 +26,17 @@ class Catalog:
     spec_suggestions: list[SpecSuggestion]
 
     @cached_property
+    def subcategories_by_key(self) -> dict[str, list[Subcategory]]:
+        """Keyed by the lookup key of each name, alias and related term."""
+        index: dict[str, list[Subcategory]] = {}
+        for item in self.subcategories.values():
+            for key in {
+                *map(build_lookup_key, [*item.names, *item.text_aliases, *item.related_terms])
+            }:
+                index.setdefault(key, []).append(item)
+        return index
+
+    @cached_property
     def makes_by_key(self) -> dict[str, list[Make]]:
         """The make with that name first, then the makes that have it as an alias."""
         index = {build_lookup_key(make.name): [make] for make in self.makes}

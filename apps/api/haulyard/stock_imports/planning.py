@@ -10,7 +10,6 @@ from rest_framework.exceptions import APIException
 
 from haulyard.listings.changes import ListingChange, ListingChangeBuilder
 from haulyard.listings.choices import ListingStatus
-from haulyard.listings.inputs import ListingInputSerializer
 from haulyard.listings.models import OPEN_STATUSES, Listing
 from haulyard.media.limits import MAX_PHOTO_COUNT
 from haulyard.stock_imports.descriptions import (
@@ -30,6 +29,7 @@ from haulyard.stock_imports.reading.mapping import map_columns
 from haulyard.stock_imports.reading.tables import Table
 from haulyard.stock_imports.reading.vocabulary import NO, NOT_FOR_SALE, SOLD, YES
 from haulyard.stock_imports.selectors import get_dealer
+from haulyard.stock_imports.validation import ValueValidator
 
 # The rows that are held in memory, and that one transaction of a commit locks and saves.
 BATCH_SIZE = 500
@@ -69,7 +69,7 @@ class ImportPlanner:
         self._matches = [
             self._matcher.match_row(self._parser.build_row(source)) for source in self.table.rows
         ]
-        self._input_serializer = ListingInputSerializer(partial=True)
+        self._validator = ValueValidator()
         self._change_builder = ListingChangeBuilder(stock_import.seller)
 
     def plan_rows(self, positions: Sequence[int], listings: QuerySet[Listing]) -> list[RowPlan]:
@@ -161,13 +161,11 @@ class ImportPlanner:
             merged_specs = row.get_value("specs", {}) | row.specs
             values["specs"] = {name: text for name, text in merged_specs.items() if text}
         if row.listing is None:
-            return self._change_builder.build_creation(
-                self._input_serializer.run_validation(values)
-            )
+            return self._change_builder.build_creation(self._validator.validate_values(values))
         if all(getattr(row.listing, name) == value for name, value in values.items()):
             return ListingChange(row.listing, is_new=False, changed_fields=frozenset())
         return self._change_builder.build_update(
-            row.listing, self._input_serializer.run_validation(values)
+            row.listing, self._validator.validate_values(values)
         )
 
 

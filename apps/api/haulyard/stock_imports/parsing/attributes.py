@@ -25,6 +25,7 @@ from haulyard.stock_imports.reading.vocabulary import (
     SOLD,
 )
 
+_AXLE_CONFIGURATIONS = frozenset(AxleConfiguration.values)
 _AXLE_CONFIGURATION = re.compile(r"(?<![\d.])(\d{1,2}) ?[x×*] ?(\d)(?![\d.])")
 _LIST_SEPARATOR = re.compile(r"[,;|/\n&]| and ")
 # A comma or semicolon ends a URL only before another URL: image servers use both in paths.
@@ -102,7 +103,7 @@ def read_sale_status(row: Row) -> None:
 def find_axle_configuration(text: str) -> str:
     match = _AXLE_CONFIGURATION.search(fold_text(text))
     configuration = f"{match[1]}x{match[2]}" if match else ""
-    if configuration in AxleConfiguration.values:
+    if configuration in _AXLE_CONFIGURATIONS:
         return configuration
     return _find_synonym_value(text, "axle_configurations")
 

@@ -24,6 +24,7 @@ from haulyard.stock_imports.reading.vocabulary import BODY_ABBREVIATIONS, CATEGO
 
 # Dealers leave these off: a HiLux "tray" is a tray ute, and a Drake "float" a float trailer.
 _IMPLIED_NOUNS = ("", "truck", "trailer", "ute", "van")
+_CATEGORIES = Category.values
 _MOTORISED_CATEGORIES = (Category.TRUCKS, Category.LIGHT_COMMERCIAL)
 _VEHICLE_CATEGORIES = (*_MOTORISED_CATEGORIES, Category.TRAILERS)
 # What follows is equipment: a "tray with crane" is a tray.
@@ -115,7 +116,7 @@ def _narrow_categories(row: Row, categories: Collection[str]) -> list[str]:
         make.categories if make else [],
         _MOTORISED_CATEGORIES if row.get_value("odometer_km", None) else [],
     ]
-    remaining = [category for category in Category.values if category in categories]
+    remaining = [category for category in _CATEGORIES if category in categories]
     for possible_categories in evidence:
         remaining = [item for item in remaining if item in possible_categories] or remaining
     return remaining
@@ -171,7 +172,7 @@ def _ask_for_body_type(row: Row, body_texts: list[str], categories: list[str]) -
 
 def _apply_answer(row: Row, answer: str | None) -> None:
     """`answer` is a category or the slug of a subcategory."""
-    if answer in Category.values:
+    if answer in _CATEGORIES:
         row.values["category"] = answer
     elif answer and (subcategory := get_subcategory(answer)):
         row.values.update(category=subcategory.category, subcategory=subcategory.slug)

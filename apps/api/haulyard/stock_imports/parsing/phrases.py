@@ -1,3 +1,5 @@
+from functools import lru_cache
+
 from haulyard.stock_imports.reading.text import split_words
 
 MAX_PHRASE_WORD_COUNT = 4
@@ -5,11 +7,12 @@ MAX_PHRASE_WORD_COUNT = 4
 MAX_WORD_COUNT = 24
 
 
-def list_phrase_keys(text: str) -> list[str]:
+@lru_cache(maxsize=1024)
+def list_phrase_keys(text: str) -> tuple[str, ...]:
     """Return the lookup key of each run of words in `text`: longest first, then last first."""
     words = split_words(text)[:MAX_WORD_COUNT]
-    return [
+    return tuple(
         "".join(words[start : start + length])
         for length in range(min(MAX_PHRASE_WORD_COUNT, len(words)), 0, -1)
         for start in range(len(words) - length, -1, -1)
-    ]
+    )

@@ -34,7 +34,8 @@ HEADER_ALIASES: dict[ImportField, tuple[str, str]] = {
     ),
     ImportField.BODY: (
         "body, body type, body style, category, subcategory, sub type, type, group, class,"
-        " body desc, body description, product group, product type, part type, part group, part category, categories",
+        " body desc, body description, product group, product type,"
+        " part type, part group, part category, categories",
         "style, section, department, segment",
     ),
     ImportField.CONDITION: (
@@ -129,7 +130,8 @@ SPECIFICATION_ALIASES = {
 PRIVATE_PHRASES = (
     "cost, costs, costing, cogs, wholesale, whsl, wsale, w sale, margin, margins, profit, gp,"
     " markup, mark up, floorplan, floor plan, bailment, stand in, siv, book value, book price,"
-    " wdv, written down, purchase, purchases, purchased, bought, buy price, buy in, buying, paid, owes, owing,"
+    " wdv, written down, purchase, purchases, purchased, bought,"
+    " buy price, buy in, buying, paid, owes, owing,"
     " payout, invoice, landed, recon, reconditioning, commission, reserve, trade price,"
     " trade value, trade in, trade ex, trade inc, dealer price, ws price, w s price, floor price,"
     " min price, minimum price, bottom line, lowest price, customer, buyer, owner name, supplier,"

@@ -3,6 +3,7 @@
 import csv
 import datetime
 import io
+import math
 import re
 import zipfile
 import zlib
@@ -73,7 +74,7 @@ def _build_unsupported_format_error() -> UnreadableFileError:
 
 def _read_csv(content: bytes) -> list[list[str]]:
     matches = charset_normalizer.from_bytes(
-        content, cp_isolation=ENCODINGS, threshold=1, preemptive_behaviour=False
+        content, cp_isolation=ENCODINGS, threshold=math.inf, preemptive_behaviour=False
     )
     # best() can prefer cp1252 for a short UTF-8 file, which garbles its symbols.
     decoded = min(matches, key=lambda match: ENCODINGS.index(match.encoding), default=None)
