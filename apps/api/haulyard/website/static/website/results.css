@@ -16,8 +16,8 @@
 
 .sort-links {
   display: flex;
-  gap: 18px;
-  overflow-x: auto;
+  flex-wrap: wrap;
+  gap: 0 18px;
 }
 
 .sort-links a {
