@@ -1,4 +1,4 @@
-import { type DrawerContentComponentProps, useDrawerStatus } from '@react-navigation/drawer';
+import type { DrawerContentComponentProps } from '@react-navigation/drawer';
 import { LinearGradient } from 'expo-linear-gradient';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,7 +16,6 @@ import { applyOpacity, colors, radii, sizes, spacing, tones } from '../theme/the
 
 export function DrawerMenu({ state, navigation }: DrawerContentComponentProps) {
   const insets = useSafeAreaInsets();
-  const isOpen = useDrawerStatus() === 'open';
   const activeName = state.routes[state.index]?.name;
 
   const openScreen = (name: string) => {
@@ -39,9 +38,6 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps) {
   return (
     <ScrollView
       role="navigation"
-      // A closed drawer is only moved off the screen, where a screen reader can still reach it.
-      accessibilityElementsHidden={!isOpen}
-      importantForAccessibility={isOpen ? 'auto' : 'no-hide-descendants'}
       contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
     >
       <LinearGradient
