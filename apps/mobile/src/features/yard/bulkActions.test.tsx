@@ -7,7 +7,7 @@ import { renderWithProviders } from '../../testing/renderWithProviders';
 
 const stats = { view_count: 412, call_count: 0, enquiry_count: 6, watcher_count: 0 };
 const active = createOwnListing({ title: '2019 Kenworth T909', status: 'active', stats });
-const draft = createOwnListing({ title: '2018 Hino FS' });
+const draft = createOwnListing({ title: '2019 Hino FS', make: 'Hino', model: 'FS' });
 
 async function renderMyListings() {
   const { user } = await renderWithProviders(
@@ -58,7 +58,7 @@ it('selects the listings of pages that have not been shown', async () => {
       200,
       params.page === 1
         ? createPage([active, draft], { next: '?page=2' })
-        : createPage([createOwnListing()]),
+        : createPage([createOwnListing({ model: 'K200' })]),
     ]);
   const { selectAll } = await renderMyListings();
 
