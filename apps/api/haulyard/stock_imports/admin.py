@@ -8,8 +8,14 @@ from haulyard.stock_imports.models import StockImport, StockImportKey
 class StockImportAdmin(admin.ModelAdmin[StockImport]):
     """Shows what happened to an import. The file's cells are private to the dealer."""
 
-    fields = ["seller", "file_name", "status", "failure_message", "row_count", "created_at"]
-    readonly_fields = fields
+    readonly_fields = fields = [
+        "seller",
+        "file_name",
+        "status",
+        "failure_message",
+        "row_count",
+        "created_at",
+    ]
     list_display = ["file_name", "seller", "status", "row_count", "created_at"]
     list_filter = ["status"]
     search_fields = ["seller__email"]
@@ -22,8 +28,7 @@ class StockImportAdmin(admin.ModelAdmin[StockImport]):
 class StockImportKeyAdmin(admin.ModelAdmin[StockImportKey]):
     """Staff revoke a leaked key by deleting it."""
 
-    fields = ["seller", "name", "prefix", "created_at", "last_used_at"]
-    readonly_fields = fields
+    readonly_fields = fields = ["seller", "name", "prefix", "created_at", "last_used_at"]
     list_display = ["name", "prefix", "seller", "last_used_at"]
     search_fields = ["prefix", "seller__email"]
 

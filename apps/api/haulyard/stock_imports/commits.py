@@ -97,7 +97,7 @@ def _apply_next_batch(stock_import: StockImport, planner: ImportPlanner) -> None
 
 def _save_plans(plans: list[RowPlan], locked_listings: QuerySet[Listing]) -> None:
     save_listing_changes([plan.change for plan in plans if plan.change])
-    sold_ids = [plan.report.listing_id for plan in plans if plan.is_sold]
+    sold_ids = [plan.report.listing_id for plan in plans if plan.is_sold and plan.report.listing_id]
     mark_listings_sold(list(locked_listings.filter(id__in=sold_ids)))
     RowFingerprint.objects.bulk_create(
         RowFingerprint(listing=plan.change.listing, value=plan.fingerprint)
@@ -116,7 +116,9 @@ def _save_plans(plans: list[RowPlan], locked_listings: QuerySet[Listing]) -> Non
 
 
 def _remove_missing_listings(batch: list[StockImportRow], listings: QuerySet[Listing]) -> None:
-    missing_rows = {row.listing_id: row for row in batch if row.action == RowAction.MISSING}
+    missing_rows = {
+        row.listing_id: row for row in batch if row.action == RowAction.MISSING and row.listing_id
+    }
     removable = list(
         listings.filter(id__in=missing_rows, status__in=OPEN_STATUSES, deposit_paid=False)
     )

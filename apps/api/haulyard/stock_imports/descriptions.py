@@ -114,7 +114,7 @@ def describe_rule_errors(row: Row, error: APIException) -> list[RowError]:
     row_errors = []
     for name, detail in error.detail.items():
         message = get_first_message(detail).rstrip(".") + "."
-        cell = _find_source_cell(row, name)
+        cell = _find_source_cell(row, str(name))
         if cell is None:
             row_errors.append(RowError(column="", value="", message=message))
         else:

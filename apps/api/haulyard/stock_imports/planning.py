@@ -74,7 +74,7 @@ class ImportPlanner:
 
     def plan_rows(self, positions: Sequence[int], listings: QuerySet[Listing]) -> list[RowPlan]:
         """`listings` is the seller's queryset to read from, which a commit makes a locking one."""
-        matched_ids = {self._matches[position].listing_id for position in positions} - {None}
+        matched_ids = set(filter(None, (self._matches[index].listing_id for index in positions)))
         listings_by_id = {item.id: item for item in listings.filter(id__in=matched_ids)}
         known_photos = set(
             ImportedPhoto.objects.filter(listing_id__in=matched_ids).values_list(

@@ -33,7 +33,11 @@ MAX_INLINE_ROW_COUNT = 500
 
 
 def create_import(
-    *, seller: User, api_key: StockImportKey | None, file: UploadedFile, options: dict[str, bool]
+    *,
+    seller: User,
+    api_key: StockImportKey | None,
+    file: "UploadedFile[bytes]",
+    options: dict[str, bool],
 ) -> StockImport:
     table = _read_upload(file)
     with transaction.atomic():
@@ -54,7 +58,7 @@ def create_import(
     return stock_import
 
 
-def _read_upload(file: UploadedFile) -> Table:
+def _read_upload(file: "UploadedFile[bytes]") -> Table:
     try:
         check_file_size(file.size or 0)
         return read_table(file.read())

@@ -55,7 +55,9 @@ class Table:
 
     @classmethod
     def from_json(cls, data: dict[str, Any]) -> Self:
-        return cls(**data | {"rows": [TableRow(*row) for row in data["rows"]]})
+        table = cls(**data)
+        table.rows = [TableRow(*row) for row in data["rows"]]
+        return table
 
 
 def read_table(content: bytes) -> Table:
