@@ -170,7 +170,7 @@ test('figures and bulk actions', async ({ page }) => {
   await captureScreen(page, 'yard-selection');
   await getButton(page, 'Reprice').click();
   await captureScreen(page, 'yard-reprice');
-  await getButton(page, 'Close').click();
+  await getButton(page, 'Close').last().click();
   const failures = [{ listing_id: '1', title: '2018 Hino FS', message: 'Add at least one photo' }];
   await answerRequests(page, /\/bulk$/, { succeeded_count: 6, failures });
   await getButton(page, 'Publish').click();

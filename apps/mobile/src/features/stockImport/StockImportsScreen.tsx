@@ -60,7 +60,7 @@ function StockTools() {
       <ListRow
         icon="share-outline"
         title="Export your stock"
-        subtitle="Edit it as a spreadsheet, then import it back"
+        subtitle="As a CSV file that imports back"
         disabled={stockExport.isPending}
         trailing={stockExport.isPending ? <ActivityIndicator color={colors.accent} /> : undefined}
         onPress={() => stockExport.mutate()}

@@ -1,5 +1,5 @@
 import type { StepProps } from './stepProps';
-import { SummaryTilesSkeleton } from './SummaryTiles';
+import { SummaryTiles, SummaryTilesSkeleton } from './SummaryTiles';
 import { Banner } from '../../../components/ui/Banner';
 import { HeroCard } from '../../../components/ui/Card';
 import { ProgressBar } from '../../../components/ui/ProgressBar';
@@ -32,6 +32,7 @@ export function ImportProgress({ stockImport, subtitle, banner }: StepProps) {
         <ProgressBar label="Import progress" progress={progress} />
         <Text color="secondary">You can leave this screen. The import carries on without you.</Text>
       </HeroCard>
+      <SummaryTiles stockImport={stockImport} />
     </Screen>
   );
 }
