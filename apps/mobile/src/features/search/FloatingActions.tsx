@@ -19,7 +19,8 @@ export function FloatingActions({ actions }: { actions: FloatingAction[] }) {
   return (
     <View style={[styles.pill, { bottom: insets.bottom + spacing.lg }]}>
       {actions.map(({ icon, label, onPress }, index) => (
-        <Fragment key={index}>
+        // Keyed from the end, so that the last action stays mounted when an earlier one is hidden.
+        <Fragment key={actions.length - index}>
           {index > 0 && <View style={styles.divider} />}
           <Touchable aria-label={label} onPress={onPress} style={styles.action}>
             <Icon name={icon} color="onAccent" />
