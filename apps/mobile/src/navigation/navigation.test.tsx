@@ -51,7 +51,7 @@ it('opens a screen from the drawer', async () => {
 
   await user.press(screen.getByRole('button', { name: 'Open menu' }));
   // The drawer reveals itself through animated props, which do not update in Jest.
-  await user.press(screen.getByRole('button', { name: 'Home', includeHiddenElements: true }));
+  await user.press(screen.getByLabelText('Home', { includeHiddenElements: true }));
 
   expect(await screen.findByText('Recently added')).toBeOnTheScreen();
 });
