@@ -45,6 +45,20 @@ def find_locality(
     return localities.order_by(first_ordering, "-population", "-is_main", "postcode").first()
 
 
+def find_city(
+    name_keys: list[str], min_population: int, preferred_country: str = ""
+) -> Locality | None:
+    """Returns the town with the longest of `name_keys` among those of at least `min_population`."""
+    cities = Locality.objects.filter(
+        name_key__in=name_keys, population__gte=min_population, is_suggested=True
+    )
+    return max(
+        cities,
+        key=lambda city: (len(city.name_key), city.country == preferred_country, city.population),
+        default=None,
+    )
+
+
 def find_nearest_locality(lat: float, lng: float) -> Locality | None:
     """Returns None for a position outside Australia and New Zealand."""
     for radius_km in NEAREST_SEARCH_RADII_KM:

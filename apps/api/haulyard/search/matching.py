@@ -52,7 +52,7 @@ def resolve_search(query: str, filters: SearchFilters) -> ResolvedSearch:
     is_parts = is_parts_search(filters)
     vocabulary = get_vocabulary(is_parts=is_parts)
 
-    place = extract_place(query, filters)
+    place = extract_place(query, filters, vocabulary)
     text, range_filters = extract_ranges(
         collapse_whitespace(place.remaining_text), is_parts=is_parts
     )

@@ -5,18 +5,22 @@ from dataclasses import dataclass
 
 from haulyard.catalog.choices import Currency
 from haulyard.core.choices import Country
+from haulyard.core.text import build_lookup_key
 from haulyard.locations.models import Locality
 from haulyard.locations.regions import find_region
-from haulyard.locations.selectors import match_locality_prefix
-from haulyard.search.parameters import MAX_RADIUS_KM, SearchFilters
+from haulyard.locations.selectors import find_city, match_locality_prefix
+from haulyard.search.parameters import MAX_RADIUS_KM, SearchFilters, is_parts_search
+from haulyard.search.query.vocabulary import Vocabulary
 
 DEFAULT_RADIUS_KM = 250
+# Smaller towns need "near", because many are ordinary words: Sale, Young, Cargo.
+MIN_CITY_POPULATION = 25_000
 # Only New Zealand lies east of this longitude or beyond the 180th meridian.
 TASMAN_SEA_LNG = 162
 
 _PREPOSITION_PATTERN = re.compile(
     r"(?<!\S)(?:(?:within )?(?P<radius_km>[0-9]{1,5}) ?kms? (?:of|from)"
-    r"|(?P<near>near|around|close to)|(?P<in>in|at)) ",
+    r"|near|close to|(?P<around>around)|(?P<in>in|at)) ",
     re.IGNORECASE,
 )
 
@@ -28,27 +32,60 @@ class PlacePhrase:
     locality: Locality | None = None
 
 
-def extract_place(text: str, given_filters: SearchFilters) -> PlacePhrase:
+def extract_place(text: str, given_filters: SearchFilters, vocabulary: Vocabulary) -> PlacePhrase:
     for match in _PREPOSITION_PATTERN.finditer(text):
-        before, words = text[: match.start()], text[match.end() :].split()
-        default_radius_km = given_filters.get("radius_km", DEFAULT_RADIUS_KM)
-        radius_km = min(max(int(match["radius_km"] or default_radius_km), 1), MAX_RADIUS_KM)
-        if words[0].lower() in ("me", "here"):
-            filters: SearchFilters = {"radius_km": radius_km} if "lat" in given_filters else {}
-            return PlacePhrase(before + " ".join(words[1:]), filters)
+        if phrase := _read_place_after(match, given_filters):
+            return phrase
+    return _read_trailing_city(text, given_filters, vocabulary) or PlacePhrase(text, {})
 
-        locality, word_count = match_locality_prefix(words, _guess_country(given_filters))
-        # "in Victoria" means the state, which the vocabulary reads.
-        region_word_count = next(
-            (count for count in (3, 2, 1) if find_region(" ".join(words[:count]))), 0
-        )
-        is_city = locality and locality.name == locality.region and not match["in"]
-        if region_word_count and region_word_count >= word_count and not is_city:
-            return PlacePhrase(before + " ".join(words), {})
-        if locality:
-            filters = {"lat": locality.lat, "lng": locality.lng, "radius_km": radius_km}
-            return PlacePhrase(before + " ".join(words[word_count:]), filters, locality)
-    return PlacePhrase(text, {})
+
+def _read_place_after(match: re.Match[str], given_filters: SearchFilters) -> PlacePhrase | None:
+    leading_text, words = match.string[: match.start()], match.string[match.end() :].split()
+    radius_km = _choose_radius_km(given_filters, match["radius_km"])
+    if words[0].lower() in ("me", "here"):
+        filters = {"radius_km": radius_km} if "lat" in given_filters else {}
+        return PlacePhrase(leading_text + " ".join(words[1:]), filters)
+    # "built in 2018" and "around 2018" name a year, although it is a postcode too.
+    if words[0].isdigit() and (match["in"] or match["around"]):
+        return None
+
+    locality, word_count = match_locality_prefix(words, _guess_country(given_filters))
+    region_word_count = next(
+        (count for count in (3, 2, 1) if find_region(" ".join(words[:count]))), 0
+    )
+    # "in Auckland" and "near Victoria" mean the region, which the vocabulary reads.
+    means_city = locality and locality.name == locality.region and not match["in"]
+    if region_word_count and region_word_count >= word_count and not means_city:
+        return PlacePhrase(leading_text + " ".join(words), {})
+    if locality is None:
+        return None
+    return _build_phrase(leading_text + " ".join(words[word_count:]), locality, radius_km)
+
+
+def _read_trailing_city(
+    text: str, given_filters: SearchFilters, vocabulary: Vocabulary
+) -> PlacePhrase | None:
+    """Reads "tipper brisbane". A part's name is too often a town's too: Reservoir."""
+    words = text.split()
+    last_key = build_lookup_key(words[-1])
+    if is_parts_search(given_filters) or not last_key.isalpha() or last_key in vocabulary.meanings:
+        return None
+    word_counts = {build_lookup_key("".join(words[-count:])): count for count in (2, 1)}
+    city = find_city(list(word_counts), MIN_CITY_POPULATION, _guess_country(given_filters))
+    if city is None:
+        return None
+    remaining_text = " ".join(words[: -word_counts[city.name_key]])
+    return _build_phrase(remaining_text, city, _choose_radius_km(given_filters))
+
+
+def _choose_radius_km(given_filters: SearchFilters, typed_radius_km: str | None = None) -> int:
+    radius_km = int(typed_radius_km or given_filters.get("radius_km", DEFAULT_RADIUS_KM))
+    return min(max(radius_km, 1), MAX_RADIUS_KM)
+
+
+def _build_phrase(remaining_text: str, locality: Locality, radius_km: int) -> PlacePhrase:
+    filters = {"lat": locality.lat, "lng": locality.lng, "radius_km": radius_km}
+    return PlacePhrase(remaining_text, filters, locality)
 
 
 def _guess_country(filters: SearchFilters) -> str:

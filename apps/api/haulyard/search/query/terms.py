@@ -7,7 +7,10 @@ from haulyard.listings.search_text import split_tokens
 from haulyard.search.query.vocabulary import Meaning, Vocabulary
 
 MAX_PHRASE_TOKEN_COUNT = 6
-STOP_WORDS = {"a", "an", "and", "for", "in", "of", "or", "sale", "suit", "the", "to", "with"}
+STOP_WORDS = {
+    *("a", "an", "and", "for", "in", "of", "on", "or", "the", "to", "with"),
+    *("about", "around", "built", "buy", "cheap", "near", "nearby", "sale", "suit", "year"),
+}
 
 
 @dataclass(frozen=True)

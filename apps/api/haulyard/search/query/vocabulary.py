@@ -5,7 +5,7 @@ from collections.abc import Iterable
 from dataclasses import dataclass, field
 from functools import lru_cache
 
-from haulyard.catalog.choices import AxleConfiguration, Category, Condition
+from haulyard.catalog.choices import AxleConfiguration, Category, Condition, DutyClass
 from haulyard.catalog.models import Make, MakeModel, Subcategory, Synonym
 from haulyard.catalog.snapshot import Catalog, get_catalog
 from haulyard.core.text import build_lookup_key
@@ -32,6 +32,10 @@ _CATEGORY_PHRASES = {
     "truck": Category.TRUCKS,
     "trailer": Category.TRAILERS,
     "light commercial": Category.LIGHT_COMMERCIAL,
+}
+_DUTY_CLASS_PHRASES: dict[str, list[str]] = {
+    DutyClass.HEAVY: ["semi trailer", "heavy trailer", "truck trailer"],
+    DutyClass.LIGHT: ["light trailer", "light duty trailer"],
 }
 
 
@@ -117,6 +121,9 @@ def _add_subcategory(vocabulary: Vocabulary, subcategory: Subcategory) -> None:
         meaning.subcategories.append(subcategory)
     for alias in subcategory.text_aliases:
         vocabulary.register([alias])[0].texts.append(alias)
+    for meaning in vocabulary.register(_DUTY_CLASS_PHRASES.get(subcategory.duty_class, [])):
+        meaning.subcategories.append(subcategory)
+        meaning.is_family = True
     for term in subcategory.related_terms:
         vocabulary.words.update(split_tokens(term))
 

@@ -51,6 +51,8 @@ def test_full_phrase_becomes_filters_sorted_by_distance(get_json):
         ("2018 150k", {"year_min": 2018, "year_max": 2018, "price_max": "150000.00"}),
         ("from 2018 600hp", {"year_min": 2018, "power_hp_min": 600}),
         ("under 4.5t gvm", {"gvm_kg_max": 4500}),
+        ("built in 2018", {"year_min": 2018, "year_max": 2018}),
+        ("around 150k", {"price_max": "150000.00"}),
         ("1949", {"keywords": "1949"}),
         ("45-155", {"keywords": "45-155"}),
         ("12m", {"keywords": "12m"}),
@@ -72,6 +74,8 @@ def test_phrase_becomes_filters(query, expected_filters):
     [
         ("within 100km of 2830", {}, "Dubbo, NSW", 100),
         ("near wagga wagga tipper", {}, "Wagga Wagga, NSW", 250),
+        ("tipper brisbane", {}, "Brisbane, QLD", 250),
+        ("ute palmerston north", {}, "Palmerston North, Manawatū-Whanganui", 250),
         ("near perth tas", {}, "Perth, TAS", 250),
         ("near auckland", {}, "Auckland", 250),
         ("near hamilton", {}, "Hamilton, Waikato", 250),

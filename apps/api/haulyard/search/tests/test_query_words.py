@@ -77,6 +77,7 @@ def test_spelling_finds_its_model(search_models, query, expected_models):
         ("reefers", {"Canter"}),
         ("tip truck", {"T610SAR"}),
         ("KW tippers", {"T610SAR"}),
+        ("semi trailers", {"Crate", "A Trailer", "Quad-axle", "195"}),
         ("merc", {"Actros"}),
         ("auto", {"T610", "FH16"}),
         ("bogie drive", {"T909"}),
