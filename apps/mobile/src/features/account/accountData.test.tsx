@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { enqueueProfileChanges } from './queries';
+import { openDrawerScreen } from '../../navigation/navigationRef';
 import { getOutboxEntries } from '../../services/outbox/outbox';
 import { SESSION_STORAGE_KEY } from '../../services/session/tokenManager';
 import { getIsSignedIn } from '../../store/session';
@@ -46,6 +47,19 @@ describe('sign-out', () => {
     expect(await screen.findByText('Your free account')).toBeOnTheScreen();
     expect(await services.secureStorage.getItem(SESSION_STORAGE_KEY)).toBeNull();
     expect(await readAllStoredValues()).not.toMatch(/alex@example.com|Queued Name/);
+  });
+
+  it('loads the public queries again, and no private one', async () => {
+    const { user } = await renderWithProviders({ name: 'Home' }, { signedInAs: createProfile() });
+    await act(async () => openDrawerScreen('Profile'));
+    await user.press(await findButton('Sign out'));
+    mockApi.resetHistory();
+
+    await user.press(await findButton('Yes, sign out'));
+
+    const getFetchedUrls = () => mockApi.history.get.map(({ url }) => url);
+    await waitFor(() => expect(getFetchedUrls()).toContain('/catalog'));
+    expect(getFetchedUrls().filter((url) => url?.startsWith('/me'))).toEqual([]);
   });
 
   it('ends the session on the server', async () => {

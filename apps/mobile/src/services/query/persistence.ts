@@ -63,10 +63,13 @@ export function createPersistOptions(): Omit<PersistQueryClientOptions, 'queryCl
   };
 }
 
-/** Drops all cached data, in memory and on the device. The queries on screen then load again. */
+/** Drops all cached data, in memory and on the device. It starts no refetch. */
 export async function clearCache(queryClient: QueryClient): Promise<void> {
   queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
-  void queryClient.resetQueries();
+  queryClient
+    .getQueryCache()
+    .getAll()
+    .forEach((query) => query.reset());
   // This also cancels the throttled writes that still hold the old data.
   await persister.removeClient();
 }

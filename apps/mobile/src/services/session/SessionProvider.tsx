@@ -8,6 +8,7 @@ import {
   type SessionController,
 } from './sessionController';
 import { useToast } from '../../components/ui/Toast';
+import { useAccountId } from '../../store/session';
 import { describeError } from '../api/errors';
 import { reportError } from '../crashReports';
 import { useDeviceServices } from '../device/DeviceServices';
@@ -51,6 +52,12 @@ export function SessionProvider({ accountStores, children }: SessionProviderProp
       .then(() => setIsRestored(true));
     return installAuthInterceptors(controller.tokenManager);
   }, [controller]);
+
+  // Sign-out empties the cache. A parent's effect runs last, once the private queries are disabled.
+  const isGuest = useAccountId() === null;
+  useEffect(() => {
+    if (isGuest) void queryClient.refetchQueries({ type: 'active' });
+  }, [isGuest, queryClient]);
 
   return <SessionContext value={controller}>{isRestored && children}</SessionContext>;
 }
