@@ -13,6 +13,15 @@ SIMPLE_JWT = {
 # The hosted pages return to the app only at these exact addresses.
 SIGN_IN_REDIRECT_URIS = ["app.haulyard://sign-in"]
 
+# Only staff have a password, which opens the admin.
+AUTH_PASSWORD_VALIDATORS = [
+    {
+        "NAME": "django.contrib.auth.password_validation.MinimumLengthValidator",
+        "OPTIONS": {"min_length": 15},
+    },
+    {"NAME": "django.contrib.auth.password_validation.CommonPasswordValidator"},
+]
+
 LOGIN_URL = "account_login"
 LOGIN_REDIRECT_URL = "complete_authorization"
 
@@ -29,8 +38,11 @@ ACCOUNT_LOGIN_BY_CODE_FORMAT = {"numeric": True, "length": 6, "dashed": False}
 ACCOUNT_LOGIN_BY_CODE_SUPPORTS_RESEND = True
 # The sign-in page and the mail state this duration.
 ACCOUNT_LOGIN_BY_CODE_TIMEOUT = 10 * 60
-# A code allows 3 attempts, so the daily limit holds guessing to 60 in a million per address.
-ACCOUNT_RATE_LIMITS = {"request_login_code": "20/m/ip,3/m/key,20/d/key"}
+ACCOUNT_RATE_LIMITS = {
+    # A code allows 3 attempts, so the daily limit holds guessing to 60 in a million per address.
+    "request_login_code": "20/m/ip,3/m/key,20/d/key",
+    "staff_login": "10/m/ip,10/15m/key",
+}
 ALLAUTH_TRUSTED_PROXY_COUNT = env.int("TRUSTED_PROXY_COUNT", default=0)
 
 SOCIALACCOUNT_ADAPTER = "haulyard.accounts.sign_in.adapters.SocialAccountAdapter"

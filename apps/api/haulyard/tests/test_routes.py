@@ -21,6 +21,7 @@ PUBLIC_ROUTES = {
     "accounts/provider-error",
     "accounts/sign-in",
     "accounts/unavailable",
+    "admin/login/",
     "api/v1/auth/exchange",
     "api/v1/auth/refresh",
     "api/v1/auth/sign-out",
