@@ -1,6 +1,7 @@
 from typing import Any
 
 import sentry_sdk
+from sentry_sdk.integrations.django import DjangoIntegration
 from sentry_sdk.types import Event, Hint
 
 from haulyard.operations.logs import current_request_id
@@ -37,6 +38,9 @@ def start_crash_reports(*, dsn: str, **options: Any) -> None:
             "queues": False,
             "stack_frame_variables": False,
         },
+        # Cache keys hold client addresses. sentry-sdk 3.1's cache wrapper also raises TypeError
+        # once its client is closed.
+        integrations=[DjangoIntegration(cache_spans=False)],
         max_breadcrumbs=0,
         before_send=scrub_event,
         **options,
