@@ -1,5 +1,6 @@
 """Tells a user's connected devices which of their data changed, so that they fetch it again."""
 
+import asyncio
 from collections.abc import Iterable
 from uuid import UUID
 
@@ -7,6 +8,9 @@ from asgiref.sync import async_to_sync
 from channels import DEFAULT_CHANNEL_LAYER
 from channels.layers import channel_layers
 from django.db import transaction
+
+# The channel layer's own socket timeout is as long as the app's timeout for the whole request.
+SEND_TIMEOUT_SECONDS = 1
 
 
 def get_user_group_name(user_id: UUID) -> str:
@@ -20,7 +24,9 @@ def publish_change(*, user_ids: Iterable[UUID], topic: str) -> None:
     async def send_to_groups() -> None:
         channel_layer = channel_layers[DEFAULT_CHANNEL_LAYER]
         for group_name in group_names:
-            await channel_layer.group_send(group_name, {"type": "topic.changed", "topic": topic})
+            message = {"type": "topic.changed", "topic": topic}
+            async with asyncio.timeout(SEND_TIMEOUT_SECONDS):
+                await channel_layer.group_send(group_name, message)
 
     def send_change() -> None:
         async_to_sync(send_to_groups)()

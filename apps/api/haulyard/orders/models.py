@@ -8,7 +8,13 @@ from haulyard.core.models import BaseModel
 from haulyard.core.references import generate_reference
 from haulyard.listings.models import Listing
 from haulyard.listings.prices import format_price
-from haulyard.orders.choices import OrderFailureReason, OrderKind, OrderStatus, PaymentMethod
+from haulyard.orders.choices import (
+    OrderFailureReason,
+    OrderKind,
+    OrderRole,
+    OrderStatus,
+    PaymentMethod,
+)
 
 # A pending order holds its listing and a paid order locks it.
 EXCLUSIVE_STATUSES = [OrderStatus.PENDING, OrderStatus.PAID]
@@ -92,6 +98,16 @@ class Order(BaseModel):
     @property
     def formatted_amount(self) -> str:
         return format_price(self.amount, self.currency)
+
+
+class PendingReceipt(BaseModel):
+    """A receipt that one side of a paid order has yet to be mailed. Mailing it deletes the row."""
+
+    order = models.ForeignKey(Order, on_delete=models.CASCADE, related_name="pending_receipts")
+    role = models.CharField(max_length=10, choices=OrderRole)
+
+    def __str__(self) -> str:
+        return f"Receipt for the {self.role} of {self.order_id}"
 
 
 class DueRefund(Order):

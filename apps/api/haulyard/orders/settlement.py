@@ -115,7 +115,8 @@ def complete_order(order: Order) -> None:
         set_deposit_paid(order.listing, deposit_paid=True)
     announce_order_change(order, ORDER_PAID)
     for role in OrderRole.values:
-        enqueue_on_commit(send_receipt, str(order.id), role)
+        receipt = order.pending_receipts.create(role=role)
+        enqueue_on_commit(send_receipt, str(receipt.id))
 
 
 @transaction.atomic

@@ -7,6 +7,11 @@ CELERY_BROKER_URL = REDIS_URL
 CELERY_BROKER_TRANSPORT_OPTIONS: dict[str, Any] = {
     "global_keyprefix": f"{REDIS_NAMESPACE}:celery:",
     "socket_connect_timeout": 1,
+    # Without it, a request that queues a task waits for as long as Redis does not reply.
+    "socket_timeout": 2,
+    # Otherwise each task that a request queues retries its connection for 6 s while Redis is down.
+    # The worker's and beat's reconnection follows CELERY_BROKER_CONNECTION_MAX_RETRIES instead.
+    "max_retries": 0,
 }
 CELERY_BROKER_CONNECTION_RETRY_ON_STARTUP = True
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
@@ -35,6 +40,7 @@ CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
         ("haulyard.alerts.tasks.delete_expired_matches", timedelta(days=1)),
         ("haulyard.finance.tasks.retry_confirmation_mails", timedelta(minutes=15)),
         ("haulyard.finance.tasks.retry_due_applications", timedelta(minutes=1)),
+        ("haulyard.orders.tasks.retry_pending_receipts", timedelta(minutes=2)),
         ("haulyard.orders.tasks.expire_overdue_orders", timedelta(minutes=1)),
     ]
 }
