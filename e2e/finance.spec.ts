@@ -5,7 +5,7 @@ import path from 'node:path';
 import { publishListing } from './support/api';
 import { MAIL_DIRECTORY } from './support/environment';
 import { fillFinanceForm, sendFinanceForm } from './support/payments';
-import { dropRequests } from './support/screenshots';
+import { dropRequests } from './support/interception';
 
 const PARTNER_DIRECTORY = path.join(MAIL_DIRECTORY, '../finance-applications');
 

@@ -1,7 +1,7 @@
 import { expect, type Page, test } from '@playwright/test';
 
 import { callApi, publishListing, type Schemas } from './support/api';
-import { dropRequests } from './support/screenshots';
+import { dropRequests } from './support/interception';
 
 const KM_PER_DEGREE_OF_LATITUDE = 111.195;
 /** No demo stock is within 100 km of Birdsville. */

@@ -9,7 +9,7 @@ import {
   uploadPhoto,
 } from './support/api';
 import { addPhotos, chooseOption, openStep, setOnline } from './support/editor';
-import { dropRequests, stallRequests } from './support/screenshots';
+import { dropRequests, stallRequests } from './support/interception';
 import { createEmailAddress, signIn } from './support/signIn';
 
 const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });

@@ -1,7 +1,7 @@
 import { expect, type Page, test } from '@playwright/test';
 
 import { callApi, publishListing } from './support/api';
-import { dropRequests } from './support/screenshots';
+import { dropRequests } from './support/interception';
 import { chooseTestAccount, createEmailAddress, signIn } from './support/signIn';
 import { getWatchListRow, swipeLeft, watchListing } from './support/watchList';
 

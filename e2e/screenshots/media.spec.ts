@@ -2,7 +2,7 @@ import { expect, type Page, test } from '@playwright/test';
 
 import { callApi, createDraft, PHOTO_PATH, type Schemas } from '../support/api';
 import { chooseFiles, openPhotosStep, UPLOAD_URL_PATTERN, VIDEO_PATH } from '../support/media';
-import { captureScreen } from '../support/screenshots';
+import { captureScreen, captureWhenVisible } from '../support/screenshots';
 import { signIn } from '../support/signIn';
 
 const ACCOUNT = 'dev-dealer';
@@ -37,8 +37,7 @@ test('failed and uploading', async ({ page }) => {
   await page.route(UPLOAD_URL_PATTERN, (route) => route.abort());
   await openDraftWithPhotos(page);
   await chooseFiles(page, 'Library', PHOTO_PATH);
-  await expect(page.getByText('Upload failed')).toBeVisible();
-  await captureScreen(page, 'media-failed');
+  await captureWhenVisible(page, 'Upload failed', 'media-failed');
 
   await page.route(UPLOAD_URL_PATTERN, () => {});
   await chooseFiles(page, 'Library', PHOTO_PATH);
@@ -51,8 +50,7 @@ test('offline', async ({ page, context }) => {
   await expect(page.getByText('Cover', { exact: true })).toBeVisible();
   await context.setOffline(true);
   await chooseFiles(page, 'Library', PHOTO_PATH);
-  await expect(page.getByText('Waiting for signal')).toBeVisible();
-  await captureScreen(page, 'media-offline');
+  await captureWhenVisible(page, 'Waiting for signal', 'media-offline');
 });
 
 test('video, and moving a photo without a drag', async ({ page }) => {
@@ -67,6 +65,5 @@ test('video, and moving a photo without a drag', async ({ page }) => {
 
 test('dealer logo', async ({ page }) => {
   await page.goto('/profile/dealer');
-  await expect(page.getByText('Logo', { exact: true })).toBeVisible();
-  await captureScreen(page, 'media-dealer-logo');
+  await captureWhenVisible(page, 'Logo', { exact: true }, 'media-dealer-logo');
 });

@@ -1,4 +1,4 @@
-import { type Page, test } from '@playwright/test';
+import { expect, type Page, test } from '@playwright/test';
 import path from 'node:path';
 
 import { REPOSITORY_ROOT } from './environment';
@@ -15,33 +15,15 @@ export async function captureScreen(page: Page, name: string) {
   });
 }
 
-function matchApiPath(pathPattern: RegExp) {
-  return (url: URL) => url.pathname.startsWith('/api/v1/') && pathPattern.test(url.pathname);
+export async function captureWhenVisible(page: Page, text: string | RegExp, name: string) {
+  await expect(page.getByText(text).filter({ visible: true }).last()).toBeVisible();
+  await captureScreen(page, name);
 }
 
-/** Leaves matching API requests unanswered, for a loading state. */
-export async function stallRequests(page: Page, pathPattern: RegExp) {
-  await page.route(matchApiPath(pathPattern), () => {});
-}
-
-/** Fails matching API requests as an unreachable server does, for an offline state. */
-export async function dropRequests(page: Page, pathPattern = /./) {
-  await page.route(matchApiPath(pathPattern), (route) => route.abort('internetdisconnected'));
-}
-
-export async function answerRequests(page: Page, pathPattern: RegExp, json: unknown, status = 200) {
-  await page.route(matchApiPath(pathPattern), (route) =>
-    route.fulfill({ status, json, headers: { 'Access-Control-Allow-Origin': '*' } }),
-  );
-}
-
-/** Answers matching API requests with a 500, for an error state. */
-export async function failRequests(page: Page, pathPattern: RegExp) {
-  const errors = [{ code: 'error', detail: 'Server Error (500)', attr: null }];
-  await answerRequests(page, pathPattern, { type: 'server_error', errors }, 500);
-}
-
-/** Answers matching API requests with an empty page, for an empty state. */
-export async function emptyRequests(page: Page, pathPattern: RegExp) {
-  await answerRequests(page, pathPattern, { count: 0, next: null, previous: null, results: [] });
+export async function scrollToText(page: Page, text: string, block: ScrollLogicalPosition) {
+  await page
+    .getByText(text, { exact: true })
+    .filter({ visible: true })
+    .last()
+    .evaluate((element, position) => element.scrollIntoView({ block: position }), block);
 }
