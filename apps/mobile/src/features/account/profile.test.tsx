@@ -66,7 +66,7 @@ it('sends notification switches changed offline as one request on reconnect', as
   await screen.findByText('Price drops');
   await act(async () => connectivity.setOnline(false));
   for (const name of ['Price drops', 'Dealer responses']) {
-    await act(async () => fireEvent(screen.getByRole('switch', { name }), 'valueChange', false));
+    await act(async () => fireEvent(screen.getByLabelText(name), 'valueChange', false));
   }
 
   await act(async () => connectivity.setOnline(true));

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Profiler } from 'react';
 
 import { WatchButton } from './WatchButton';
@@ -230,7 +230,9 @@ describe('WatchListScreen', () => {
     await waitFor(async () =>
       expect((await AsyncStorage.getAllKeys()).join()).toContain(listing.id),
     );
-    await act(async () => {});
+    await waitFor(async () =>
+      expect(await AsyncStorage.getItem('haulyard.query-cache')).toContain('price_at_add'),
+    );
     killApp();
     const twoYearsLater = Date.now() + 2 * 365 * 24 * 60 * 60 * 1000;
     const dateSpy = jest.spyOn(Date, 'now').mockReturnValue(twoYearsLater);
