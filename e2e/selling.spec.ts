@@ -10,7 +10,7 @@ import {
 } from './support/api';
 import { addPhotos, chooseOption, openStep, setOnline } from './support/editor';
 import { dropRequests, stallRequests } from './support/interception';
-import { createEmailAddress, signIn } from './support/signIn';
+import { chooseTestAccount, createEmailAddress, signIn } from './support/signIn';
 
 const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const getInput = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
@@ -135,6 +135,69 @@ test('a draft submitted during its uploads goes live only after them', async ({ 
   await expect
     .poll(() => getOwnListing('dev-dealer', draft.id), { timeout: 30_000 })
     .toMatchObject({ status: 'active', photo_count: 2 });
+});
+
+test('Keep as a draft cancels a publication that waits for uploads', async ({ page }) => {
+  const draft = await createDraft('dev-dealer', { variant: 'Deferred' });
+  await signIn(page, 'dev-dealer');
+  await stallRequests(page, /upload-url$/);
+  await page.goto(`/my-listings/${draft.id}`);
+  await openStep(page, 'Photos');
+  await addPhotos(page, 1);
+  await waitForStoredText(page, 'haulyard.uploads', '"stored"');
+  await openStep(page, 'Review');
+  await getButton(page, 'Publish when ready').click();
+  await expect(page.getByText('Goes live after its uploads')).toBeVisible();
+
+  await page.goto('/my-listings');
+  await getButton(page, `Actions for ${draft.title}`).click();
+  await page.getByRole('button', { name: /^Keep as a draft/ }).click();
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await page.goto(`/my-listings/${draft.id}`);
+
+  await expect
+    .poll(() => getOwnListing('dev-dealer', draft.id), { timeout: 30_000 })
+    .toMatchObject({ photo_count: 1 });
+  await openStep(page, 'Review');
+  await expect(getButton(page, 'Publish')).toBeVisible();
+  await expect(page.getByText('Draft saved')).toBeVisible();
+  expect((await getOwnListing('dev-dealer', draft.id)).status).toBe('draft');
+});
+
+test('a seller overseas publishes from their position and a typed town', async ({
+  page,
+  context,
+}) => {
+  const draft = await createDraft('dev-seller');
+  await uploadPhoto('dev-seller', draft.id);
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation({ latitude: -18.14, longitude: 178.44 });
+  await signIn(page, 'dev-seller');
+  await page.goto(`/my-listings/${draft.id}`);
+
+  await openStep(page, 'Price');
+  await getButton(page, 'Use current location').click();
+  await getInput(page, 'Town or city').fill('Suva');
+  await getInput(page, 'Region and country').fill('Fiji');
+  await openStep(page, 'Review');
+  await getButton(page, 'Publish').click();
+
+  await expect(page.getByText('Your listing is live')).toBeVisible();
+  expect(await getOwnListing('dev-seller', draft.id)).toMatchObject({
+    country: 'other',
+    locality: 'Suva',
+    region: 'Fiji',
+    lat: -18.14,
+  });
+});
+
+test('Sell yours takes a guest through sign-in to a new listing', async ({ page }) => {
+  await page.goto('/');
+
+  await getButton(page, 'Sell yours').click();
+  await chooseTestAccount(page, 'dev-seller');
+
+  await expect(page.getByText('What are you selling?')).toBeVisible();
 });
 
 test('a draft whose sync was cut off by the app being killed is created once', async ({ page }) => {

@@ -11,6 +11,7 @@ import { watchListing } from '../support/watchList';
 const SELLER = 'dev-dealer-2';
 const PORTRAIT_PHOTO_PATH = path.join(REPOSITORY_ROOT, 'e2e/fixtures/truck-portrait.jpg');
 const MAX_PHOTO_COUNT = 40;
+const SETUP_TIMEOUT_MS = 240_000;
 const PRICE_TEXT = /4,999,999/;
 
 let listingId: string;
@@ -18,6 +19,7 @@ let listingId: string;
 test.slow();
 
 test.beforeAll(async () => {
+  test.setTimeout(SETUP_TIMEOUT_MS);
   const draft = await createDraft(SELLER, {
     make: 'Mercedes-Benz',
     model: 'Actros',
@@ -39,9 +41,9 @@ test.beforeAll(async () => {
   });
   listingId = draft.id;
   await uploadPhoto(SELLER, listingId, PORTRAIT_PHOTO_PATH);
-  await Promise.all(
-    Array.from({ length: MAX_PHOTO_COUNT - 1 }, () => uploadPhoto(SELLER, listingId)),
-  );
+  for (let photoCount = 1; photoCount < MAX_PHOTO_COUNT; photoCount++) {
+    await uploadPhoto(SELLER, listingId);
+  }
   await callApi(SELLER, 'POST', `/me/listings/${listingId}/publish`);
 });
 

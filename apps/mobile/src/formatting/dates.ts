@@ -17,9 +17,10 @@ export function formatDate(date: DateInput): string {
   });
 }
 
-/** "9:41 am". */
+/** "9:41 am", with a no-break space. */
 export function formatTime(date: DateInput): string {
-  return new Date(date).toLocaleTimeString(LOCALE, { hour: 'numeric', minute: '2-digit' });
+  const time = new Date(date).toLocaleTimeString(LOCALE, { hour: 'numeric', minute: '2-digit' });
+  return time.replace(/\s/, '\u00A0');
 }
 
 /** "9:41 am" today, and "10 Jan 2027, 9:41 am" on another day. */

@@ -30,21 +30,6 @@ export const drawerScreens: DrawerScreenDefinitions = {
     icon: 'construct-outline',
     section: 'buying',
   },
-  MyListings: {
-    component: MyListingsScreen,
-    link: 'my-listings',
-    label: 'My listings',
-    icon: 'pricetags-outline',
-    section: 'selling',
-  },
-  Enquiries: {
-    component: EnquiriesScreen,
-    link: 'enquiries',
-    label: 'Enquiries',
-    icon: 'mail-outline',
-    section: 'selling',
-    useBadgeCount: useUnreadEnquiryCount,
-  },
   WatchList: {
     component: WatchListScreen,
     link: 'watch-list',
@@ -72,6 +57,21 @@ export const drawerScreens: DrawerScreenDefinitions = {
     label: 'Orders',
     icon: 'receipt-outline',
     section: 'buying',
+  },
+  MyListings: {
+    component: MyListingsScreen,
+    link: 'my-listings',
+    label: 'My listings',
+    icon: 'pricetags-outline',
+    section: 'selling',
+  },
+  Enquiries: {
+    component: EnquiriesScreen,
+    link: 'enquiries',
+    label: 'Enquiries',
+    icon: 'mail-outline',
+    section: 'selling',
+    useBadgeCount: useUnreadEnquiryCount,
   },
   BuyerRequests: {
     component: BuyerRequestsScreen,

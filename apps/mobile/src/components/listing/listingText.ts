@@ -27,7 +27,8 @@ export function formatAxleConfiguration(axleConfiguration: string): string {
   return axleConfiguration.replace('x', '×');
 }
 
-function describeUsage({ odometer_km, hours }: ListingCardData): string | null {
+/** "612,400 km", or the hours when there is no odometer reading. */
+export function describeUsage({ odometer_km, hours }: ListingCardData): string | null {
   if (odometer_km) return formatKilometres(odometer_km);
   return hours ? formatCount(hours, 'hour') : null;
 }

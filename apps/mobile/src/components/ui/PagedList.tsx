@@ -1,7 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
-import { type ReactElement, type ReactNode, type Ref, useMemo } from 'react';
-import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ReactElement, type ReactNode, type Ref, useMemo, useState } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Banner } from './Banner';
@@ -47,7 +47,9 @@ export function QueryList<Item>({
   const refreshControl = useRefreshControl(query.refetch);
   const paddingBottom = useSafeAreaInsets().bottom + spacing.lg + bottomClearance;
   // FlashList ignores `flexGrow` on its content, so a centred message needs a height.
-  const fallbackHeight = useWindowDimensions().height / 2;
+  const [listHeight, setListHeight] = useState(0);
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const fallbackHeight = Math.max(0, listHeight - headerHeight - paddingBottom);
   const isLoaded = query.data !== undefined;
 
   return (
@@ -56,7 +58,10 @@ export function QueryList<Item>({
       keyExtractor={getKey}
       renderItem={({ item, index }) => <View style={styles.item}>{renderItem(item, index)}</View>}
       ListHeaderComponent={
-        <View style={styles.header}>
+        <View
+          style={styles.header}
+          onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
+        >
           <QueryBanner query={query} subject={subject} />
           {header}
           <View />
@@ -68,6 +73,7 @@ export function QueryList<Item>({
         </View>
       }
       ListFooterComponent={<>{footer}</>}
+      onLayout={(event) => setListHeight(event.nativeEvent.layout.height)}
       refreshControl={refreshControl}
       // The default keeps the old first item in view, which hides an item added above it.
       maintainVisibleContentPosition={{ disabled: true }}
@@ -118,7 +124,7 @@ export function PagedList<Item extends { id: string }>({ query, ...props }: Page
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.md },
+  header: { gap: spacing.md, paddingTop: spacing.xs },
   item: { paddingBottom: spacing.md },
   spinner: { padding: spacing.lg },
 });

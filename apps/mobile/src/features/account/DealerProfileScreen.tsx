@@ -11,14 +11,13 @@ import { ProfileBoundary } from './ProfileBoundary';
 import { type Profile, profileQueryOptions } from './queries';
 import { YardFields } from './YardFields';
 import { Banner } from '../../components/ui/Banner';
-import { Card } from '../../components/ui/Card';
 import { Chip, ChipGroup } from '../../components/ui/Chip';
 import { FieldFrame } from '../../components/ui/FieldFrame';
+import { FieldCard } from '../../components/ui/form/FieldCard';
 import { PhoneField, TextField } from '../../components/ui/form/fields';
 import { FormField } from '../../components/ui/form/FormField';
 import { FormScreen } from '../../components/ui/form/FormScreen';
 import { useForm } from '../../components/ui/form/useForm';
-import { Section } from '../../components/ui/Section';
 import { useToast } from '../../components/ui/Toast';
 import { api } from '../../services/api/client';
 import { useCatalog } from '../../services/catalog';
@@ -69,24 +68,20 @@ function DealerForm({ profile }: { profile: Profile }) {
           logoUrl={profile.dealer.logo_url}
         />
       )}
-      <Section variant="label" title="Business">
-        <Card>
-          <TextField
-            name="business_name"
-            label="Business name"
-            autoComplete="organization"
-            autoCapitalize="words"
-            maxLength={100}
-          />
-          <PhoneField name="phone" label="Sales phone" />
-          <CategoriesField />
-        </Card>
-      </Section>
-      <Section variant="label" title="Yard">
-        <Card>
-          <YardFields />
-        </Card>
-      </Section>
+      <FieldCard title="Business">
+        <TextField
+          name="business_name"
+          label="Business name"
+          autoComplete="organization"
+          autoCapitalize="words"
+          maxLength={100}
+        />
+        <PhoneField name="phone" label="Sales phone" />
+        <CategoriesField />
+      </FieldCard>
+      <FieldCard title="Yard">
+        <YardFields />
+      </FieldCard>
     </FormScreen>
   );
 }

@@ -57,7 +57,7 @@ export function SavedSearchCard({ search, isWaitingToSync, onOpen, onEdit }: Sav
         </Row>
       </Touchable>
       <IconButton
-        icon="ellipsis-vertical"
+        icon="ellipsis-horizontal"
         color="secondary"
         label={`Rename or delete ${search.name}`}
         onPress={onEdit}

@@ -11,7 +11,7 @@ import {
 import { RepaymentEstimate } from './RepaymentEstimate';
 import { submitApplication } from './submissions';
 import { ListingRow, type ListingRowData } from '../../components/listing/ListingRow';
-import { Card } from '../../components/ui/Card';
+import { FieldCard } from '../../components/ui/form/FieldCard';
 import {
   CheckboxField,
   ChoiceField,
@@ -23,7 +23,6 @@ import {
 } from '../../components/ui/form/fields';
 import { FormScreen } from '../../components/ui/form/FormScreen';
 import { useForm } from '../../components/ui/form/useForm';
-import { Section } from '../../components/ui/Section';
 import { Row } from '../../components/ui/Stack';
 import { getCurrencySymbol } from '../../formatting/prices';
 import { useDeviceServices } from '../../services/device/DeviceServices';
@@ -57,48 +56,44 @@ export function FinanceForm({ listing, initialValues, initialErrors = {} }: Fina
   return (
     <FormScreen form={form} title={FINANCE_TITLE} submitLabel="Send application">
       <ListingRow listing={listing} onPress={null} />
-      <Card>
-        <Section title="Your loan">
+      <FieldCard title="Your loan">
+        <NumberField
+          name="amount"
+          label="Loan amount"
+          prefix={currencySymbol}
+          hint="The total to finance, before your deposit"
+        />
+        <Row gap="md">
           <NumberField
-            name="amount"
-            label="Loan amount"
+            fill
+            name="deposit"
+            label="Deposit"
             prefix={currencySymbol}
-            hint="The total to finance, before your deposit"
+            placeholder="0"
           />
-          <Row gap="md">
-            <NumberField
-              fill
-              name="deposit"
-              label="Deposit"
-              prefix={currencySymbol}
-              placeholder="0"
-            />
-            <SelectField fill name="term_months" label="Term in months" options={TERM_OPTIONS} />
-          </Row>
-        </Section>
-      </Card>
+          <SelectField fill name="term_months" label="Term in months" options={TERM_OPTIONS} />
+        </Row>
+      </FieldCard>
       <RepaymentEstimate values={form.values} currency={currency} />
-      <Card>
-        <Section title="About you">
-          <TextField
-            name="name"
-            label="Full name"
-            autoComplete="name"
-            autoCapitalize="words"
-            maxLength={100}
-          />
-          <PhoneField name="phone" label="Phone" />
-          <EmailField name="email" label="Email" />
-          <ChoiceField name="business_type" label="Business type" options={BUSINESS_TYPE_OPTIONS} />
-          <TextField
-            optional
-            name="business_number"
-            label="ABN or NZBN"
-            inputMode="numeric"
-            maxLength={20}
-          />
-        </Section>
-      </Card>
+      <FieldCard title="About you">
+        <TextField
+          name="name"
+          label="Full name"
+          autoComplete="name"
+          autoCapitalize="words"
+          maxLength={100}
+        />
+        <PhoneField name="phone" label="Phone" />
+        <EmailField name="email" label="Email" />
+        <ChoiceField name="business_type" label="Business type" options={BUSINESS_TYPE_OPTIONS} />
+        <TextField
+          optional
+          name="business_number"
+          label="ABN or NZBN"
+          inputMode="numeric"
+          maxLength={20}
+        />
+      </FieldCard>
       <CheckboxField
         name="consent"
         label="I agree that Haulyard can send these details to its finance partner, who may contact me about this application."

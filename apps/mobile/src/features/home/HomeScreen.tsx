@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 
 import { CategoryTiles } from './CategoryTiles';
 import { NearYouSection } from './NearYouSection';
+import { PromptCard } from './PromptCard';
 import { SectionFallback } from './SectionFallback';
 import { ListingRow, ListingRowSkeleton } from '../../components/listing/ListingRow';
 import { HeroCard } from '../../components/ui/Card';
@@ -16,7 +17,9 @@ import { formatNumber } from '../../formatting/numbers';
 import { openDrawerScreen } from '../../navigation/navigationRef';
 import type { DrawerScreenProps } from '../../navigation/routes';
 import { useCatalog } from '../../services/catalog';
+import { useSignInAction } from '../../services/session/useSignInAction';
 import { useBrowsePage } from '../browse/queries';
+import { createNewListingParams } from '../myListings/useListingActions';
 import { NotificationsButton } from '../notifications/NotificationsButton';
 import { useListingPreview } from '../search/queries';
 import { SearchButton } from '../search/SearchButton';
@@ -29,6 +32,9 @@ export function HomeScreen({ navigation }: DrawerScreenProps<'Home'>) {
   const totalCount = useBrowsePage({}).data?.count;
   const recentQuery = useListingPreview({ sort: 'newest' });
   const recentListings = recentQuery.data?.results.slice(0, RECENT_LISTING_COUNT) ?? [];
+  const createListing = useSignInAction('createListing', () =>
+    navigation.navigate('ListingEditor', createNewListingParams()),
+  );
   // Loaded here so that filters and the editor have it when they are first opened offline.
   useCatalog();
 
@@ -67,6 +73,12 @@ export function HomeScreen({ navigation }: DrawerScreenProps<'Home'>) {
         <CategoryTiles />
       </Stack>
       <NearYouSection />
+      <PromptCard
+        icon="pricetags-outline"
+        title="Sell yours"
+        message="List a truck, trailer, ute or part"
+        onPress={() => createListing()}
+      />
       <Section
         title="Recently added"
         action={{ label: 'See all', onPress: () => navigation.navigate('Results') }}

@@ -1,18 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { PromptCard } from './PromptCard';
 import { SectionFallback } from './SectionFallback';
 import { ListingCarousel, ListingCarouselSkeleton } from '../../components/listing/ListingCarousel';
 import { Button } from '../../components/ui/Button';
-import { Card } from '../../components/ui/Card';
-import { Icon } from '../../components/ui/Icon';
-import { IconTile } from '../../components/ui/IconTile';
 import { Section } from '../../components/ui/Section';
-import { Stack } from '../../components/ui/Stack';
-import { Text } from '../../components/ui/Text';
 import { TextButton } from '../../components/ui/TextButton';
 import { type SearchOrigin, useSearchOrigin } from '../../store/searchOrigin';
-import { colors } from '../../theme/theme';
 import { useOriginPrompt } from '../location/useOriginPrompt';
 import { useListingPreview } from '../search/queries';
 import { WatchButton } from '../watchlist/WatchButton';
@@ -42,25 +36,13 @@ export function NearYouSection() {
           <NearestListings origin={origin} />
         </Section>
       ) : (
-        <Card
-          aria-label="Near you"
-          aria-busy={isLocating}
+        <PromptCard
+          icon="navigate-outline"
+          title="Near you"
+          message="See what’s for sale close by"
+          busy={isLocating}
           onPress={locateDevice}
-          style={styles.prompt}
-        >
-          <IconTile icon="navigate-outline" size={44} />
-          <Stack fill gap="none">
-            <Text variant="subheading">Near you</Text>
-            <Text variant="caption" color="secondary">
-              See what’s for sale close by
-            </Text>
-          </Stack>
-          {isLocating ? (
-            <ActivityIndicator aria-hidden color={colors.accent} />
-          ) : (
-            <Icon name="chevron-forward" size={18} color="secondary" />
-          )}
-        </Card>
+        />
       )}
       {sheet}
     </>
@@ -88,5 +70,3 @@ function NearestListings({ origin: { lat, lng } }: { origin: SearchOrigin }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ prompt: { flexDirection: 'row', alignItems: 'center' } });

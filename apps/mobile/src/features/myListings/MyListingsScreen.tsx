@@ -62,6 +62,7 @@ function SellerListings() {
   const isDealer = Boolean(useProfile().data?.dealer);
 
   const createListing = () => navigation.navigate('ListingEditor', createNewListingParams());
+  const openStockImports = () => navigation.navigate('StockImports');
   const closeSheet = () => setSheet(null);
   const isLoaded = listings.length > 0 || (query.data && (isOffline || !query.isPlaceholderData));
   const hasNoStock = counts?.all === 0 && listings.length === 0 && !typedText && !searchText;
@@ -71,7 +72,7 @@ function SellerListings() {
     <Screen
       scroll={false}
       title={TITLE}
-      subtitle={counts && !searchText ? `${formatNumber(counts.active)} for sale` : undefined}
+      subtitle={counts?.all && !searchText ? `${formatNumber(counts.active)} for sale` : undefined}
       actions={
         <>
           {listings.length > 1 && (
@@ -81,7 +82,7 @@ function SellerListings() {
             <IconButton
               icon="cloud-upload-outline"
               label="Import and export stock"
-              onPress={() => navigation.navigate('StockImports')}
+              onPress={openStockImports}
             />
           )}
           <IconButton variant="primary" icon="add" label="New listing" onPress={createListing} />
@@ -127,6 +128,7 @@ function SellerListings() {
             searchText={searchText}
             onClearSearch={() => setTypedText('')}
             onCreate={createListing}
+            onImport={isDealer && hasNoStock ? openStockImports : undefined}
           />
         }
         onEndReached={canLoadNextPage ? () => void query.fetchNextPage() : undefined}

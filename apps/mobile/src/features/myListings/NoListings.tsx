@@ -1,6 +1,7 @@
 import type { StatusFilter } from './queries';
 import { BodyTypeDrawing } from '../../components/art/BodyTypeDrawing';
 import { StatusMessage } from '../../components/ui/StatusMessage';
+import { TextButton } from '../../components/ui/TextButton';
 
 const EMPTY_TEXTS: Record<StatusFilter, { title: string; message: string }> = {
   all: {
@@ -18,9 +19,17 @@ type NoListingsProps = {
   searchText: string;
   onClearSearch: () => void;
   onCreate: () => void;
+  /** Set for a dealer who has no stock yet. */
+  onImport?: () => void;
 };
 
-export function NoListings({ status, searchText, onClearSearch, onCreate }: NoListingsProps) {
+export function NoListings({
+  status,
+  searchText,
+  onClearSearch,
+  onCreate,
+  onImport,
+}: NoListingsProps) {
   if (searchText) {
     return (
       <StatusMessage
@@ -36,6 +45,10 @@ export function NoListings({ status, searchText, onClearSearch, onCreate }: NoLi
       {...EMPTY_TEXTS[status]}
       art={<BodyTypeDrawing category="trucks" width={220} />}
       action={{ label: 'Create a listing', onPress: onCreate }}
-    />
+    >
+      {onImport && (
+        <TextButton icon="cloud-upload-outline" label="Import a spreadsheet" onPress={onImport} />
+      )}
+    </StatusMessage>
   );
 }

@@ -40,7 +40,7 @@ export function NoResults({ params, relaxations, onRelax, onClear }: NoResultsPr
             {relaxations.map((relaxation) => (
               <ListRow
                 key={relaxation.label}
-                title={`${formatResultCount(relaxation)} ${relaxation.label}`}
+                title={`See ${formatResultCount(relaxation)} ${relaxation.label}`}
                 onPress={() => onRelax(relaxation.filters)}
               />
             ))}

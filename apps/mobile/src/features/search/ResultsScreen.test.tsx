@@ -107,7 +107,7 @@ it('offers a wider search when nothing matches', async () => {
   mockApi.onGet('/listings').reply(200, createSearchPage([], { relaxations: [relaxation] }));
   const { user } = await renderResults({ make: ['Volvo'], year_min: 2020 });
 
-  await user.press(await findButton('12 without “Volvo”'));
+  await user.press(await findButton('See 12 without “Volvo”'));
 
   expect(getLastResultsQuery()).toEqual({ year_min: 2020, price_currency: 'AUD', page: 1 });
 });

@@ -4,6 +4,7 @@ import { useDebounce } from 'use-debounce';
 
 import { useRankedListings } from './dealerQueries';
 import { ListingRow, ListingRowSkeleton } from '../../components/listing/ListingRow';
+import { describeUsage } from '../../components/listing/listingText';
 import { Badge } from '../../components/ui/Badge';
 import { Banner } from '../../components/ui/Banner';
 import { SelectionMark } from '../../components/ui/Checkbox';
@@ -14,6 +15,7 @@ import { Section } from '../../components/ui/Section';
 import { Sheet } from '../../components/ui/Sheet';
 import { Row } from '../../components/ui/Stack';
 import { StatusMessage } from '../../components/ui/StatusMessage';
+import { Text } from '../../components/ui/Text';
 import { formatNumber } from '../../formatting/numbers';
 import type { Schema } from '../../services/api/types';
 import { colors, spacing } from '../../theme/theme';
@@ -129,6 +131,11 @@ function OfferRow({ listing, isSelected, onPress }: OfferRowProps) {
       aria-checked={isSelected}
       listing={listing}
       onPress={onPress}
+      priceSuffix={
+        <Text variant="caption" color="secondary">
+          {describeUsage(listing)}
+        </Text>
+      }
       style={isSelected && styles.selected}
     >
       <Row justify="space-between">

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { FormField } from './FormField';
 import { formatPhoneInput } from './phoneMask';
 import { Checkbox } from '../Checkbox';
@@ -119,7 +121,7 @@ type ChoiceFieldProps<Value extends string | number> = Bound<FieldFrameProps> & 
   onValueChange?: (value: Value) => void;
 };
 
-/** One of a few options, as chips. */
+/** One of a few options, as chips that share the row's width. */
 export function ChoiceField<Value extends string | number>({
   name,
   fill,
@@ -138,6 +140,7 @@ export function ChoiceField<Value extends string | number>({
                 role="radio"
                 label={option.label}
                 selected={option.value === value}
+                style={styles.choice}
                 onPress={() => {
                   setValue(option.value);
                   if (option.value !== value) onValueChange?.(option.value);
@@ -174,3 +177,5 @@ export function CheckboxField({ name, label }: { name: string; label: string }) 
     </FormField>
   );
 }
+
+const styles = StyleSheet.create({ choice: { flexGrow: 1 } });

@@ -1,10 +1,10 @@
 import { useFormikContext } from 'formik';
 
+import { CategoryChoice } from '../../../components/listing/CategoryChoice';
+import { FieldCard } from '../../../components/ui/form/FieldCard';
 import { ChoiceField, TextField } from '../../../components/ui/form/fields';
 import { Row } from '../../../components/ui/Stack';
 import type { Catalog } from '../../../services/catalog';
-import { CategoryField } from '../fields/CategoryField';
-import { FieldCard } from '../fields/FieldCard';
 import { FitsMakesField } from '../fields/FitsMakesField';
 import { IdentityPickers } from '../fields/IdentityPickers';
 import { NumberTextField } from '../fields/NumberTextField';
@@ -13,12 +13,18 @@ import { VariantField } from '../fields/VariantField';
 import type { ListingFormValues } from '../form/values';
 
 export function DetailsStep({ catalog }: { catalog: Catalog }) {
-  const { category } = useFormikContext<ListingFormValues>().values;
+  const { values, setValues } = useFormikContext<ListingFormValues>();
+  const { category } = values;
   const isPart = category === 'parts';
 
   return (
     <>
-      <CategoryField catalog={catalog} />
+      <CategoryChoice
+        catalog={catalog}
+        value={category}
+        subcategory={values.subcategory}
+        onChange={(slug) => void setValues({ ...values, category: slug, subcategory: '' })}
+      />
       <FieldCard title="What are you selling?">
         <IdentityPickers catalog={catalog} />
         {isPart ? <PartFields catalog={catalog} /> : <VehicleFields catalog={catalog} />}

@@ -1,11 +1,11 @@
 import { useFormikContext } from 'formik';
 
 import { Card } from '../../../components/ui/Card';
+import { FieldCard } from '../../../components/ui/form/FieldCard';
 import { ChoiceField } from '../../../components/ui/form/fields';
 import { SwitchRow } from '../../../components/ui/SwitchRow';
 import type { Catalog } from '../../../services/catalog';
 import type { Profile } from '../../account/queries';
-import { FieldCard } from '../fields/FieldCard';
 import { LocationFields } from '../fields/LocationFields';
 import { DepositField, PriceFields } from '../fields/PriceFields';
 import type { ListingFormValues } from '../form/values';

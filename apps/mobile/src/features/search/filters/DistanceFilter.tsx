@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import type { FilterProps } from './types';
 import { Button } from '../../../components/ui/Button';
 import { Chip, ChipGroup } from '../../../components/ui/Chip';
@@ -27,6 +29,7 @@ export function DistanceFilter({ params, onChange }: FilterProps) {
     <Chip
       key={radiusKm ?? 'any'}
       role="radio"
+      style={styles.chip}
       label={radiusKm ? formatKilometres(radiusKm) : 'Any distance'}
       selected={radiusKm === params.radius_km}
       onPress={() =>
@@ -57,3 +60,6 @@ export function DistanceFilter({ params, onChange }: FilterProps) {
     </Section>
   );
 }
+
+// Three equal columns.
+const styles = StyleSheet.create({ chip: { flexGrow: 1, minWidth: '30%' } });

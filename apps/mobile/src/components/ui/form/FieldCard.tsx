@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 
-import { Card } from '../../../components/ui/Card';
-import { Section } from '../../../components/ui/Section';
-import { Stack } from '../../../components/ui/Stack';
-import { Text } from '../../../components/ui/Text';
+import { Card } from '../Card';
+import { Section } from '../Section';
+import { Stack } from '../Stack';
+import { Text } from '../Text';
 
 type FieldCardProps = { title: string; optional?: boolean; children: ReactNode };
 
+/** A titled group of a form's fields. */
 export function FieldCard({ title, optional, children }: FieldCardProps) {
   const optionalLabel = optional && (
     <Text variant="caption" color="secondary">

@@ -1,22 +1,30 @@
-import { useFormikContext } from 'formik';
 import { StyleSheet } from 'react-native';
 
-import { BodyTypeDrawing } from '../../../components/art/BodyTypeDrawing';
-import { Row } from '../../../components/ui/Stack';
-import { Text } from '../../../components/ui/Text';
-import { Touchable } from '../../../components/ui/Touchable';
-import type { Catalog } from '../../../services/catalog';
-import { colors, radii, spacing, tones } from '../../../theme/theme';
-import type { ListingFormValues } from '../form/values';
+import type { Catalog } from '../../services/catalog';
+import { colors, radii, spacing, tones } from '../../theme/theme';
+import { BodyTypeDrawing } from '../art/BodyTypeDrawing';
+import { Row } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 
-export function CategoryField({ catalog }: { catalog: Catalog }) {
-  const { values, setValues } = useFormikContext<ListingFormValues>();
+type Category = Catalog['categories'][number]['slug'];
+
+type CategoryChoiceProps = {
+  catalog: Catalog;
+  value: Category;
+  /** The selected tile draws this body type. */
+  subcategory: string;
+  onChange: (category: Category) => void;
+};
+
+/** One of the categories, as a row of drawn tiles. */
+export function CategoryChoice({ catalog, value, subcategory, onChange }: CategoryChoiceProps) {
   return (
     <Row role="radiogroup" aria-label="Category" align="stretch" style={styles.tiles}>
       {catalog.categories.map(({ slug, label: catalogLabel }) => {
         // The catalog's label is too long for a quarter of a small phone's width.
         const label = slug === 'light_commercial' ? 'Utes, vans' : catalogLabel;
-        const isSelected = slug === values.category;
+        const isSelected = slug === value;
         return (
           <Touchable
             key={slug}
@@ -24,13 +32,13 @@ export function CategoryField({ catalog }: { catalog: Catalog }) {
             aria-label={label}
             aria-checked={isSelected}
             onPress={() => {
-              if (!isSelected) void setValues({ ...values, category: slug, subcategory: '' });
+              if (!isSelected) onChange(slug);
             }}
             style={[styles.tile, isSelected && styles.selectedTile]}
           >
             <BodyTypeDrawing
               category={slug}
-              subcategory={isSelected ? values.subcategory : undefined}
+              subcategory={isSelected ? subcategory : undefined}
               width="90%"
             />
             <Text
