@@ -4,7 +4,6 @@ from django.urls import include, path
 api_patterns = [
     path("", include("haulyard.accounts.urls")),
     path("", include("haulyard.alerts.urls")),
-    path("", include("haulyard.catalog.urls")),
     path("", include("haulyard.enquiries.urls")),
     path("", include("haulyard.finance.urls")),
     path("", include("haulyard.listing_stats.urls")),

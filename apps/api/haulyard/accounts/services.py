@@ -7,6 +7,7 @@ from django.db import transaction
 from django.db.models import Q
 
 from haulyard.accounts.models import Dealer, SellerBlock, User
+from haulyard.accounts.selectors import lock_user
 from haulyard.accounts.sessions import end_sessions
 from haulyard.core.realtime import publish_change
 
@@ -35,7 +36,7 @@ def update_profile(*, user: User, changes: dict[str, Any]) -> None:
 def save_dealer_profile(*, user: User, fields: dict[str, Any]) -> None:
     """Create or update user.dealer."""
     # The lock makes a concurrent request find this one's dealer instead of creating another.
-    user.refresh_from_db(from_queryset=User.objects.select_for_update(no_key=True))
+    lock_user(user)
     user.dealer, _ = Dealer.objects.update_or_create(id=user.dealer_id or uuid4(), defaults=fields)
     user.save(update_fields=["dealer"])
     publish_change(user_ids=[user.id], topic=PROFILE_TOPIC)

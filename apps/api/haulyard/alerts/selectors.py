@@ -3,19 +3,16 @@ from collections.abc import Collection, Iterable
 from uuid import UUID
 
 from django.db.models import F, QuerySet
-from rest_framework.exceptions import NotFound
 
 from haulyard.accounts.models import SellerBlock
 from haulyard.alerts.models import MatchBatch, SavedSearch
+from haulyard.core.selectors import get_row_or_404
 from haulyard.listings.choices import ListingStatus
 from haulyard.listings.models import Listing
 
 
 def get_saved_search_or_404(searches: QuerySet[SavedSearch], search_id: UUID) -> SavedSearch:
-    try:
-        return searches.get(id=search_id)
-    except SavedSearch.DoesNotExist:
-        raise NotFound("We couldn't find that saved search.") from None
+    return get_row_or_404(searches, search_id, noun="saved search")
 
 
 def get_available_matches(

@@ -8,12 +8,13 @@ from django.utils import timezone
 from rest_framework.exceptions import ValidationError
 
 from haulyard.accounts.models import User
+from haulyard.accounts.selectors import lock_user
 from haulyard.alerts.candidates import build_search_keys
 from haulyard.alerts.models import SavedSearch
 from haulyard.alerts.naming import suggest_name
 from haulyard.alerts.selectors import get_saved_search_or_404
 from haulyard.alerts.topics import LIVE_TOPIC
-from haulyard.core.errors import ConflictError
+from haulyard.core.idempotency import find_existing_row
 from haulyard.core.realtime import publish_change
 from haulyard.locations.selectors import find_nearest_locality
 from haulyard.search.matching import resolve_search
@@ -41,11 +42,13 @@ def save_search(
     fingerprint = calculate_fingerprint(filters)
 
     # The lock makes concurrent requests of one user count each other.
-    User.objects.select_for_update(no_key=True).get(id=user.id)
-    if existing_search := user.saved_searches.filter(fingerprint=fingerprint).first():
+    lock_user(user)
+    repeated_search = find_existing_row(SavedSearch, search_id, user_id=user.id)
+    if (
+        existing_search := repeated_search
+        or user.saved_searches.filter(fingerprint=fingerprint).first()
+    ):
         return existing_search, False
-    if SavedSearch.objects.filter(id=search_id).exists():
-        raise ConflictError
     if user.saved_searches.count() >= MAX_SAVED_SEARCH_COUNT:
         raise ValidationError(
             f"You can save up to {MAX_SAVED_SEARCH_COUNT} searches. Delete one first.",

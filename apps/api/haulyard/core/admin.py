@@ -32,3 +32,13 @@ class RecordAdmin(admin.ModelAdmin[ModelType]):
 
     def has_delete_permission(self, request: HttpRequest, obj: ModelType | None = None) -> bool:
         return False
+
+
+class ActionOnlyAdmin(RecordAdmin[ModelType]):
+    """Rows change only through actions, which need the model's change permission.
+
+    The form is read-only, because saving it would bypass the services and their row locks.
+    """
+
+    def has_change_permission(self, request: HttpRequest, obj: ModelType | None = None) -> bool:
+        return obj is None and super().has_change_permission(request)

@@ -6,13 +6,13 @@ from django.db import transaction
 from django.db.models import Q
 
 from haulyard.accounts.models import User
-from haulyard.core.errors import ConflictError
+from haulyard.core.idempotency import find_existing_row
 from haulyard.core.realtime import publish_change
 from haulyard.core.tasks import enqueue_on_commit
 from haulyard.enquiries.models import Enquiry
 from haulyard.enquiries.tasks import mail_enquiry
-from haulyard.listings.choices import ListingStatus
 from haulyard.listings.models import Listing
+from haulyard.listings.selectors import ensure_listing_is_for_sale
 from haulyard.notifications.choices import NotificationKind, NotificationTarget
 from haulyard.notifications.services import notify_user
 
@@ -22,22 +22,10 @@ LIVE_TOPIC = "enquiries"
 @transaction.atomic
 def create_enquiry(*, listing: Listing, from_user: User | None, values: dict[str, Any]) -> None:
     """Take EnquiryInputSerializer's values. A repeat of the same id changes nothing."""
-    enquiry, is_new = Enquiry.objects.get_or_create(
-        id=values["id"],
-        defaults={
-            **values,
-            "listing": listing,
-            "seller_id": listing.seller_id,
-            "from_user": from_user,
-        },
-    )
-    if enquiry.listing_id != listing.id:
-        raise ConflictError(f"id {enquiry.id} is already in use.", code="id_in_use")
-    if not is_new:
+    if find_existing_row(Enquiry, values["id"], listing_id=listing.id):
         return
-    if listing.status != ListingStatus.ACTIVE:
-        raise ConflictError("This listing is no longer for sale.", code="listing_unavailable")
-
+    ensure_listing_is_for_sale(listing)
+    enquiry = listing.enquiries.create(seller_id=listing.seller_id, from_user=from_user, **values)
     notify_user(
         user_id=listing.seller_id,
         kind=NotificationKind.ENQUIRY,

@@ -2,13 +2,13 @@ from django.contrib import admin
 from django.db.models import QuerySet
 from django.http import HttpRequest
 
-from haulyard.core.admin import RecordAdmin
+from haulyard.core.admin import ActionOnlyAdmin
 from haulyard.finance.models import FinanceApplication
 from haulyard.finance.services import retry_failed_applications
 
 
 @admin.register(FinanceApplication)
-class FinanceApplicationAdmin(RecordAdmin[FinanceApplication]):
+class FinanceApplicationAdmin(ActionOnlyAdmin[FinanceApplication]):
     list_display = [
         "reference",
         "created_at",
@@ -24,7 +24,6 @@ class FinanceApplicationAdmin(RecordAdmin[FinanceApplication]):
     ordering = ["-created_at"]
     # A search term is part of the URL, which proxies log, so no personal field is searchable.
     search_fields = ["=reference"]
-    readonly_fields = [field.name for field in FinanceApplication._meta.fields]
     actions = ["retry_forwarding"]
 
     @admin.action(

@@ -1,3 +1,4 @@
+import uuid
 from decimal import Decimal
 from typing import Any
 
@@ -19,7 +20,7 @@ TERM_MESSAGE = f"Choose a term from {MIN_TERM_MONTHS} to {MAX_TERM_MONTHS} month
 
 
 class FinanceApplicationCreateSerializer(serializers.Serializer[Any]):
-    id = serializers.UUIDField(required=False)
+    id = serializers.UUIDField(default=uuid.uuid4)
     listing_id = serializers.UUIDField()
     name = serializers.CharField(max_length=100)
     phone = serializers.CharField(max_length=PHONE_INPUT_MAX_LENGTH)

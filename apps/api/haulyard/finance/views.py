@@ -25,6 +25,6 @@ class FinanceApplicationsView(APIView):
     def post(self, request: Request) -> Response:
         fields = validate_input(FinanceApplicationCreateSerializer, request.data)
         application = submit_application(
-            user=get_optional_user(request), application_id=fields.pop("id", None), **fields
+            user=get_optional_user(request), application_id=fields.pop("id"), **fields
         )
         return Response(FinanceReceiptSerializer(application).data, status.HTTP_201_CREATED)

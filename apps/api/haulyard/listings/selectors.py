@@ -2,10 +2,12 @@ from decimal import Decimal
 from uuid import UUID
 
 from django.db.models import QuerySet
-from rest_framework.exceptions import NotFound
 
 from haulyard.accounts.models import User
 from haulyard.catalog.choices import Currency
+from haulyard.core.errors import ConflictError
+from haulyard.core.selectors import get_row_or_404
+from haulyard.listings.choices import ListingStatus
 from haulyard.listings.models import OPEN_STATUSES, ExchangeRate, Listing
 
 
@@ -15,10 +17,7 @@ def get_public_listings() -> QuerySet[Listing]:
 
 
 def get_listing_or_404(listings: QuerySet[Listing], listing_id: UUID) -> Listing:
-    try:
-        return listings.get(id=listing_id)
-    except Listing.DoesNotExist:
-        raise NotFound("We couldn't find that listing.") from None
+    return get_row_or_404(listings, listing_id, noun="listing")
 
 
 def get_public_listing(listing_id: UUID) -> Listing:
@@ -42,3 +41,12 @@ def is_stock_number_in_use(listing: Listing) -> bool:
     return bool(listing.stock_number) and (
         open_listings.filter(stock_number=listing.stock_number).exists()
     )
+
+
+def is_listing_for_sale(listing: Listing) -> bool:
+    return listing.status == ListingStatus.ACTIVE and listing.seller.is_active
+
+
+def ensure_listing_is_for_sale(listing: Listing) -> None:
+    if not is_listing_for_sale(listing):
+        raise ConflictError("This listing is no longer for sale.", code="listing_unavailable")

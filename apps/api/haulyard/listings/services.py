@@ -11,7 +11,8 @@ from django.utils import timezone
 from rest_framework.exceptions import ValidationError
 
 from haulyard.accounts.models import User
-from haulyard.core.errors import ConflictError
+from haulyard.accounts.selectors import lock_user
+from haulyard.core.idempotency import find_existing_row
 from haulyard.listings.changes import ListingChange, ListingChangeBuilder
 from haulyard.listings.choices import ListingEventKind, ListingStatus
 from haulyard.listings.events import announce_changes
@@ -60,15 +61,12 @@ def save_listing_change(change: ListingChange) -> Listing:
 @transaction.atomic
 def create_listing(*, seller: User, listing_id: UUID, values: dict[str, Any]) -> Listing:
     """Create a draft. A repeat with the same listing_id applies its values to that draft."""
-    # Concurrent repeats wait here, so the later one finds the earlier one's row.
-    User.objects.select_for_update(no_key=True).get(id=seller.id)
-    existing = Listing.objects.filter(id=listing_id).first()
+    lock_user(seller)
+    existing = find_existing_row(Listing, listing_id, seller_id=seller.id)
     if existing is None:
         change = ListingChangeBuilder(seller).build_creation(values)
         change.listing.id = listing_id
         return save_listing_change(change)
-    if existing.seller_id != seller.id:
-        raise ConflictError(f"id {listing_id} is already in use.", code="id_in_use")
     if existing.status != ListingStatus.DRAFT:
         return existing
     return update_listing(seller=seller, listing_id=listing_id, values=values)

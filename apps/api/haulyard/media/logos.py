@@ -3,15 +3,8 @@ from django.db import transaction
 from haulyard.accounts.models import Dealer, User
 from haulyard.accounts.services import PROFILE_TOPIC
 from haulyard.core.realtime import publish_change
-from haulyard.media.models import Media, MediaAsset, MediaType, UploadState
+from haulyard.media.models import Media, MediaAsset
 from haulyard.media.selectors import lock_dealer
-
-
-@transaction.atomic
-def set_dealer_logo(*, dealer: Dealer, asset: MediaAsset) -> None:
-    lock_dealer(dealer.id)
-    logo = dealer.logos.create(type=MediaType.LOGO, upload_state=UploadState.UPLOADED, asset=asset)
-    activate_logo(dealer=dealer, logo=logo)
 
 
 @transaction.atomic

@@ -1,13 +1,11 @@
 from uuid import UUID
 
 from django.db.models import Q, QuerySet
-from rest_framework.exceptions import NotFound
 
 from haulyard.accounts.models import Dealer, User
+from haulyard.core.selectors import get_row_or_404
 from haulyard.listings.models import Listing
 from haulyard.media.models import Media, UploadState
-
-NOT_FOUND_MESSAGE = "We couldn’t find that photo or video."
 
 
 def get_public_media(listing: Listing) -> list[Media]:
@@ -18,17 +16,12 @@ def get_public_media(listing: Listing) -> list[Media]:
 def get_own_media(*, user: User, media_id: UUID) -> Media:
     """Return the user's item. Another user's is a 404."""
     own_media = Media.objects.filter(Q(listing__seller=user) | Q(dealer__user=user))
-    media = own_media.filter(id=media_id).first()
-    if media is None:
-        raise NotFound(NOT_FOUND_MESSAGE)
-    return media
+    return get_row_or_404(own_media, media_id, noun="photo or video")
 
 
 def lock_own_media(*, user: User, media_id: UUID) -> Media:
-    media = lock_media(get_own_media(user=user, media_id=media_id))
-    if media is None:
-        raise NotFound(NOT_FOUND_MESSAGE)
-    return media
+    lock_media(get_own_media(user=user, media_id=media_id))
+    return get_own_media(user=user, media_id=media_id)
 
 
 def lock_media(media: Media) -> Media | None:

@@ -5,10 +5,11 @@ from uuid import UUID
 
 from django.db import transaction
 from django.utils import timezone
-from rest_framework.exceptions import NotFound, PermissionDenied
+from rest_framework.exceptions import PermissionDenied
 
 from haulyard.accounts.models import User
 from haulyard.core.errors import ConflictError
+from haulyard.core.idempotency import find_existing_row
 from haulyard.core.tasks import enqueue_on_commit
 from haulyard.listings.changes import ensure_listing_is_open
 from haulyard.listings.selectors import lock_own_listing
@@ -16,7 +17,7 @@ from haulyard.media.capacity import check_capacity, get_next_order
 from haulyard.media.failures import FailureCode
 from haulyard.media.models import Media, MediaType, UploadState
 from haulyard.media.processing import save_failure
-from haulyard.media.selectors import NOT_FOUND_MESSAGE, get_own_media, lock_dealer, lock_own_media
+from haulyard.media.selectors import get_own_media, lock_dealer, lock_own_media
 from haulyard.media.staging import UploadTarget, generate_staging_key, get_staging_storage
 from haulyard.media.tasks import process_upload
 
@@ -89,9 +90,8 @@ def _get_or_build_listing_media(
 ) -> Media:
     listing = lock_own_listing(seller=user, listing_id=listing_id)
     ensure_listing_is_open(listing)
-    if media := listing.media.filter(id=media_id, type=media_type).first():
+    if media := find_existing_row(Media, media_id, listing_id=listing.id, type=media_type):
         return media
-    _check_id_is_unused(media_id)
     check_capacity(listing, media_type)
     order = get_next_order(listing, media_type) if order is None else order
     return Media(id=media_id, listing=listing, type=media_type, order=order)
@@ -101,14 +101,8 @@ def _get_or_build_logo(user: User, media_id: UUID) -> Media:
     if user.dealer_id is None:
         raise PermissionDenied("Set up your dealer profile before you add a logo.")
     dealer = lock_dealer(user.dealer_id)
-    if media := dealer.logos.filter(id=media_id).first():
+    if media := find_existing_row(Media, media_id, dealer_id=dealer.id):
         return media
-    _check_id_is_unused(media_id)
     # The newest choice wins. The current logo stays until this one is processed.
     dealer.logos.exclude(upload_state=UploadState.UPLOADED).delete()
     return Media(id=media_id, dealer=dealer, type=MediaType.LOGO)
-
-
-def _check_id_is_unused(media_id: UUID) -> None:
-    if Media.objects.filter(id=media_id).exists():
-        raise NotFound(NOT_FOUND_MESSAGE)

@@ -1,4 +1,5 @@
 from collections.abc import Collection
+from typing import Any
 from uuid import UUID
 
 from django.db import transaction
@@ -8,6 +9,7 @@ from rest_framework.exceptions import NotFound, ValidationError
 
 from haulyard.accounts.models import Dealer, SellerBlock, User
 from haulyard.accounts.sessions import end_sessions
+from haulyard.core.idempotency import find_existing_row
 from haulyard.core.realtime import publish_change
 from haulyard.listings.choices import ListingStatus
 from haulyard.listings.models import Listing
@@ -37,6 +39,13 @@ def block_seller(*, blocker: User, seller_id: UUID) -> SellerBlock:
 def unblock_seller(*, blocker: User, block_id: UUID) -> None:
     blocker.seller_blocks.filter(id=block_id).delete()
     publish_change(user_ids=[blocker.id], topic=BLOCKS_TOPIC)
+
+
+@transaction.atomic
+def report_listing(*, listing: Listing, reporter: User | None, values: dict[str, Any]) -> None:
+    """Take ListingReportSerializer's values. A repeat of the same id changes nothing."""
+    if not find_existing_row(ListingReport, values["id"], listing_id=listing.id):
+        listing.reports.create(reporter=reporter, **values)
 
 
 def resolve_reports(reports: QuerySet[ListingReport]) -> None:

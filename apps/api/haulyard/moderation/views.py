@@ -13,13 +13,12 @@ from haulyard.accounts.models import SellerBlock
 from haulyard.accounts.requests import get_optional_user, get_signed_in_user
 from haulyard.core.validation import validate_input
 from haulyard.listings.selectors import get_public_listing
-from haulyard.moderation.models import ListingReport
 from haulyard.moderation.serializers import (
     ListingReportSerializer,
     SellerBlockInputSerializer,
     SellerBlockSerializer,
 )
-from haulyard.moderation.services import block_seller, unblock_seller
+from haulyard.moderation.services import block_seller, report_listing, unblock_seller
 
 
 class ListingReportsView(APIView):
@@ -29,11 +28,8 @@ class ListingReportsView(APIView):
     @extend_schema(request=ListingReportSerializer, responses={201: ListingReportSerializer})
     def post(self, request: Request, listing_id: UUID) -> Response:
         values = validate_input(ListingReportSerializer, request.data)
-        report = ListingReport(
-            listing=get_public_listing(listing_id), reporter=get_optional_user(request), **values
-        )
-        # A repeat of the same id inserts nothing.
-        ListingReport.objects.bulk_create([report], ignore_conflicts=True)
+        listing = get_public_listing(listing_id)
+        report_listing(listing=listing, reporter=get_optional_user(request), values=values)
         return Response(values, status.HTTP_201_CREATED)
 
 

@@ -1,12 +1,16 @@
 import logging
+from datetime import timedelta
 
 from celery import shared_task
+from django.utils import timezone
 
 from haulyard.notifications.delivery import BATCH_SIZE, send_push_batch
+from haulyard.notifications.models import Notification
 from haulyard.notifications.push import PushUnavailableError
-from haulyard.notifications.retention import delete_expired_notifications
 
 logger = logging.getLogger(__name__)
+
+RETENTION_PERIOD = timedelta(days=90)
 
 
 @shared_task
@@ -19,5 +23,5 @@ def send_pending_pushes() -> None:
 
 
 @shared_task
-def purge_notifications() -> None:
-    delete_expired_notifications()
+def delete_expired_notifications() -> None:
+    Notification.objects.filter(created_at__lt=timezone.now() - RETENTION_PERIOD).delete()

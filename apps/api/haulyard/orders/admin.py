@@ -1,5 +1,4 @@
 from collections.abc import Callable
-from typing import Any
 from uuid import UUID
 
 from django import forms
@@ -9,7 +8,7 @@ from django.http import HttpRequest, HttpResponse
 from django.template.response import TemplateResponse
 from rest_framework.exceptions import ValidationError
 
-from haulyard.core.admin import RecordAdmin
+from haulyard.core.admin import ActionOnlyAdmin
 from haulyard.orders.choices import OrderStatus, PaymentMethod
 from haulyard.orders.gateways import PaymentConfirmation
 from haulyard.orders.models import DuePayout, DueRefund, Order
@@ -28,16 +27,11 @@ class BankReceiptForm(forms.Form):
     transaction_id = forms.CharField(label="Bank's transaction ID", max_length=100)
 
 
-class BaseOrderAdmin(RecordAdmin[Order]):
-    """Orders change only through actions, which take the listing's lock."""
-
+class BaseOrderAdmin(ActionOnlyAdmin[Order]):
     list_select_related = ["listing"]
     search_fields = ["=payment_ref"]
     search_help_text = "The full reference"
     readonly_fields = [field.name for field in Order._meta.fields]
-
-    def save_model(self, request: HttpRequest, obj: Order, form: Any, change: bool) -> None:
-        """Write nothing: saving the read-only form would overwrite a concurrent transition."""
 
     @admin.display(description="Listing status")
     def get_listing_status(self, order: Order) -> str:

@@ -2,16 +2,22 @@
 
 from datetime import timedelta
 from decimal import Decimal
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from django.db import transaction
 from django.http import HttpRequest
 from django.utils import timezone
 
 from haulyard.accounts.models import User
+from haulyard.accounts.selectors import lock_user
 from haulyard.core.errors import ConflictError
+from haulyard.core.idempotency import find_existing_row
 from haulyard.listings.models import Listing
-from haulyard.listings.selectors import get_listing_or_404, get_public_listings
+from haulyard.listings.selectors import (
+    ensure_listing_is_for_sale,
+    get_listing_or_404,
+    get_public_listings,
+)
 from haulyard.orders.announcements import ORDER_PLACED, announce_order_change
 from haulyard.orders.cancellation import fail_pending_orders
 from haulyard.orders.choices import OrderFailureReason, OrderStatus
@@ -22,8 +28,6 @@ from haulyard.orders.selectors import (
     get_exclusive_order,
     get_overdue_orders,
     get_payment_terms,
-    get_user_order,
-    is_listing_for_sale,
 )
 
 # A hold costs nothing, so these limits keep one buyer from taking stock off the market.
@@ -36,7 +40,7 @@ COOLDOWN_REASONS = [OrderFailureReason.EXPIRED, OrderFailureReason.CANCELLED_BY_
 def place_order(
     *,
     buyer: User,
-    order_id: UUID | None,
+    order_id: UUID,
     listing_id: UUID,
     kind: str,
     request: HttpRequest,
@@ -46,9 +50,9 @@ def place_order(
 ) -> Order:
     """Create a pending order, or return the one that an earlier identical request created."""
     # The buyer's lock guards MAX_PENDING_ORDER_COUNT, and the listing's lock guards the hold.
-    User.objects.select_for_update(no_key=True).get(id=buyer.id)
-    if order_id and Order.objects.filter(id=order_id).exists():
-        return get_user_order(user=buyer, order_id=order_id)
+    lock_user(buyer)
+    if existing_order := find_existing_row(Order, order_id, buyer_id=buyer.id):
+        return existing_order
     listing = get_listing_or_404(get_public_listings().select_for_update(no_key=True), listing_id)
     fail_pending_orders(get_overdue_orders().filter(listing=listing), OrderFailureReason.EXPIRED)
 
@@ -69,7 +73,7 @@ def place_order(
 
     gateway = get_payment_gateway()
     order = Order(
-        id=order_id or uuid4(),
+        id=order_id,
         listing=listing,
         buyer=buyer,
         seller_id=listing.seller_id,
@@ -95,8 +99,7 @@ def build_hold_conflict(exclusive_order: Order, buyer: User) -> ConflictError:
 
 
 def get_terms_or_409(listing: Listing, kind: str) -> PaymentTerms:
-    if not is_listing_for_sale(listing):
-        raise ConflictError("This listing is no longer for sale.", code="listing_unavailable")
+    ensure_listing_is_for_sale(listing)
     terms = get_payment_terms(listing, kind)
     if terms is None:
         raise ConflictError("This listing doesn't take this payment online.", code="not_payable")

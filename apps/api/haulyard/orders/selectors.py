@@ -5,10 +5,9 @@ from uuid import UUID
 from django.conf import settings
 from django.db.models import Q, QuerySet
 from django.utils import timezone
-from rest_framework.exceptions import NotFound
 
 from haulyard.accounts.models import User
-from haulyard.listings.choices import ListingStatus
+from haulyard.core.selectors import get_row_or_404
 from haulyard.listings.models import Listing
 from haulyard.orders.choices import OrderKind, OrderStatus
 from haulyard.orders.models import EXCLUSIVE_STATUSES, Order
@@ -31,10 +30,7 @@ def get_user_orders(user: User) -> QuerySet[Order]:
 
 
 def get_user_order(*, user: User, order_id: UUID) -> Order:
-    try:
-        return get_user_orders(user).get(id=order_id)
-    except Order.DoesNotExist:
-        raise NotFound("We couldn't find that order.") from None
+    return get_row_or_404(get_user_orders(user), order_id, noun="order")
 
 
 def get_overdue_orders() -> QuerySet[Order]:
@@ -44,10 +40,6 @@ def get_overdue_orders() -> QuerySet[Order]:
 def get_exclusive_order(listing: Listing) -> Order | None:
     """Return the order that holds or locks the listing."""
     return listing.orders.filter(status__in=EXCLUSIVE_STATUSES).first()
-
-
-def is_listing_for_sale(listing: Listing) -> bool:
-    return listing.status == ListingStatus.ACTIVE and listing.seller.is_active
 
 
 def get_payment_terms(listing: Listing, kind: str) -> PaymentTerms | None:

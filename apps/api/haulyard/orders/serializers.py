@@ -1,3 +1,4 @@
+import uuid
 from decimal import Decimal
 from typing import Any
 
@@ -13,7 +14,7 @@ from haulyard.orders.models import Order
 
 
 class OrderCreateSerializer(serializers.Serializer[Any]):
-    id = serializers.UUIDField(required=False)
+    id = serializers.UUIDField(default=uuid.uuid4)
     listing_id = serializers.UUIDField()
     kind = serializers.ChoiceField(OrderKind.choices)
     expected_amount = serializers.DecimalField(

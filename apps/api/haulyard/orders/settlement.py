@@ -9,6 +9,7 @@ from django.utils import timezone
 from rest_framework.exceptions import NotFound, PermissionDenied, ValidationError
 
 from haulyard.core.tasks import enqueue_on_commit
+from haulyard.listings.selectors import is_listing_for_sale
 from haulyard.listings.transitions import mark_listing_sold, reopen_sold_listing, set_deposit_paid
 from haulyard.orders.announcements import (
     ORDER_PAID,
@@ -30,7 +31,6 @@ from haulyard.orders.selectors import (
     get_exclusive_order,
     get_overdue_orders,
     get_payment_terms,
-    is_listing_for_sale,
     lock_order,
 )
 from haulyard.orders.tasks import send_receipt

@@ -44,7 +44,7 @@ class OrdersView(ListAPIView[Order]):
         fields = validate_input(OrderCreateSerializer, request.data)
         order = place_order(
             buyer=get_signed_in_user(request),
-            order_id=fields.pop("id", None),
+            order_id=fields.pop("id"),
             request=request,
             **fields,
         )

@@ -3,7 +3,9 @@ from uuid import UUID
 from django.db import transaction
 
 from haulyard.accounts.models import User
+from haulyard.accounts.selectors import lock_user
 from haulyard.core.errors import ConflictError
+from haulyard.core.idempotency import find_existing_row
 from haulyard.listings.choices import ListingStatus
 from haulyard.listings.inputs import ListingInputSerializer
 from haulyard.listings.models import Listing
@@ -19,8 +21,9 @@ IDENTIFYING_FIELDS = ["stock_number", "vin", "registration_expires_on"]
 @transaction.atomic
 def copy_listing(*, seller: User, source_id: UUID, copy_id: UUID) -> Listing:
     """Relist a sold listing, or duplicate an open one, as a new draft with the same media."""
+    lock_user(seller)
     source = lock_own_listing(seller=seller, listing_id=source_id)
-    if existing_copy := seller.listings.filter(id=copy_id).first():
+    if existing_copy := find_existing_row(Listing, copy_id, seller_id=seller.id):
         return existing_copy
     if source.status == ListingStatus.REMOVED:
         raise ConflictError("A removed listing can't be listed again.", code="listing_removed")

@@ -2,9 +2,9 @@ from uuid import UUID
 
 from django.db.models import Case, Count, Exists, OuterRef, Q, QuerySet, When
 from django.utils import timezone
-from rest_framework.exceptions import NotFound
 
 from haulyard.accounts.models import Dealer, User
+from haulyard.core.selectors import get_row_or_404
 from haulyard.want_to_buy.models import WantToBuyRequest, WantToBuyResponse
 
 
@@ -13,10 +13,7 @@ def build_open_condition() -> Q:
 
 
 def get_request_or_404(requests: QuerySet[WantToBuyRequest], request_id: UUID) -> WantToBuyRequest:
-    try:
-        return requests.get(id=request_id)
-    except WantToBuyRequest.DoesNotExist:
-        raise NotFound("We couldn't find that request.") from None
+    return get_row_or_404(requests, request_id, noun="request")
 
 
 def get_visible_responses(buyer: User) -> QuerySet[WantToBuyResponse]:

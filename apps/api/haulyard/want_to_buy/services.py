@@ -7,7 +7,9 @@ from django.utils import timezone
 from rest_framework.exceptions import ValidationError
 
 from haulyard.accounts.models import Dealer, SellerBlock, User
+from haulyard.accounts.selectors import lock_user
 from haulyard.core.errors import ConflictError
+from haulyard.core.idempotency import find_existing_row
 from haulyard.core.realtime import publish_change
 from haulyard.core.tasks import enqueue_on_commit
 from haulyard.listings.choices import ListingStatus
@@ -32,10 +34,8 @@ MAX_RESPONSE_COUNT_PER_DEALER = 3
 def create_request(*, user: User, request_id: UUID, criteria: dict[str, Any]) -> WantToBuyRequest:
     """Create a request. Repeating request_id returns the existing one."""
     # The lock makes concurrent requests of one user count each other.
-    User.objects.select_for_update(no_key=True).get(id=user.id)
-    if existing_request := WantToBuyRequest.objects.filter(id=request_id).first():
-        if existing_request.user_id != user.id:
-            raise ConflictError
+    lock_user(user)
+    if existing_request := find_existing_row(WantToBuyRequest, request_id, user_id=user.id):
         return existing_request
     if user.want_to_buy_requests.filter(build_open_condition()).count() >= MAX_OPEN_REQUEST_COUNT:
         raise ValidationError(
@@ -67,9 +67,9 @@ def create_response(
     request = get_request_or_404(
         get_dealer_requests(dealer).select_for_update(of=["self"]), request_id
     )
-    if existing_response := WantToBuyResponse.objects.filter(id=response_id).first():
-        if (existing_response.dealer_id, existing_response.request_id) != (dealer.id, request.id):
-            raise ConflictError
+    if existing_response := find_existing_row(
+        WantToBuyResponse, response_id, dealer_id=dealer.id, request_id=request.id
+    ):
         return existing_response
     if request.status != WantToBuyStatus.OPEN:
         raise ConflictError("This request is no longer open.", code="request_not_open")

@@ -4,6 +4,7 @@ from uuid import UUID
 from django.db import transaction
 
 from haulyard.accounts.models import User
+from haulyard.accounts.selectors import lock_user
 from haulyard.core.errors import ConflictError
 from haulyard.core.realtime import publish_change
 from haulyard.listings.selectors import get_public_listing
@@ -19,7 +20,7 @@ def watch_listing(*, user: User, listing_id: UUID, overrides: dict[str, Any]) ->
     """Add the listing at its current price, or with overrides. A repeat changes nothing."""
     listing = get_public_listing(listing_id)
     # Concurrent requests wait here, so each one counts the others' items.
-    User.objects.select_for_update(no_key=True).get(id=user.id)
+    lock_user(user)
     if existing_item := user.watch_items.filter(listing=listing).first():
         return existing_item
     if user.watch_items.count() >= MAX_WATCH_ITEM_COUNT:

@@ -183,3 +183,9 @@ def test_deleting_account_deletes_its_applications(create_client):
     client.delete("/api/v1/me")
 
     assert str(FinanceApplication.objects.get().id) == guest_application_id
+
+
+def test_id_of_another_listings_application_is_refused(guest_client):
+    application_id = post_application(guest_client).json()["id"]
+
+    assert post_application(guest_client, id=application_id).status_code == 409

@@ -11,7 +11,7 @@ from django.template.response import TemplateResponse
 from django.utils.html import format_html
 
 from haulyard.accounts.models import User
-from haulyard.core.admin import RecordAdmin
+from haulyard.core.admin import ActionOnlyAdmin
 from haulyard.listings.models import Listing
 from haulyard.moderation.models import ListingReport
 from haulyard.moderation.services import remove_listings_for_reason, resolve_reports
@@ -44,15 +44,8 @@ def confirm_removal(
     return TemplateResponse(request, "moderation/confirm_removal.html", context)
 
 
-class ActionOnlyAdmin(RecordAdmin[Any]):
-    """Rows change only through actions, which need the model's change permission."""
-
-    def has_change_permission(self, request: HttpRequest, obj: Any = None) -> bool:
-        return obj is None and super().has_change_permission(request)
-
-
 @admin.register(Listing)
-class ListingAdmin(ActionOnlyAdmin):
+class ListingAdmin(ActionOnlyAdmin[Listing]):
     list_display = ["title", "status", "price", "currency", "locality", "seller", "created_at"]
     list_filter = ["status", "category"]
     list_select_related = ["seller"]
@@ -89,7 +82,7 @@ class ListingAdmin(ActionOnlyAdmin):
 
 
 @admin.register(ListingReport)
-class ListingReportAdmin(ActionOnlyAdmin):
+class ListingReportAdmin(ActionOnlyAdmin[ListingReport]):
     """The queue: open reports, oldest first."""
 
     list_display = ["reason", "get_listing_link", "details", "reporter", "created_at"]

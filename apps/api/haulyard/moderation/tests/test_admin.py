@@ -10,6 +10,7 @@ from haulyard.accounts.tests.helpers import create_authenticated_client
 from haulyard.listings.models import Listing
 from haulyard.listings.tests.factories import ListingFactory
 from haulyard.moderation.models import ListingReport
+from haulyard.want_to_buy.tests.factories import WantToBuyRequestFactory
 
 LISTINGS_URL = "/admin/listings/listing/"
 REPORTS_URL = "/admin/moderation/listingreport/"
@@ -141,3 +142,12 @@ def test_markup_stays_text(staff_client):
     pages = [staff_client.get(url).text for url in urls]
 
     assert all("&lt;script&gt;" in page and MARKUP not in page for page in pages)
+
+
+def test_staff_close_want_to_buy_request(staff_client):
+    request = WantToBuyRequestFactory()
+
+    run_action(staff_client, "/admin/want_to_buy/wanttobuyrequest/", "close_requests", request)
+
+    request.refresh_from_db()
+    assert request.status == "closed"

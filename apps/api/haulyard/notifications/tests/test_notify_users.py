@@ -5,8 +5,8 @@ from django.utils import timezone
 
 from haulyard.accounts.tests.factories import UserFactory
 from haulyard.notifications.models import BODY_MAX_LENGTH, Notification
-from haulyard.notifications.retention import delete_expired_notifications
 from haulyard.notifications.services import notify_users
+from haulyard.notifications.tasks import delete_expired_notifications
 from haulyard.notifications.tests.factories import NotificationFactory
 
 pytestmark = pytest.mark.django_db
