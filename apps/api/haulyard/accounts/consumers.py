@@ -21,7 +21,7 @@ def parse_access_token(text: str | None) -> str:
     """Return `access_token` from a JSON message, or "" when the message has none."""
     try:
         return str(json.loads(text or "")["access_token"])
-    except (ValueError, KeyError, TypeError):
+    except (ValueError, KeyError, TypeError, RecursionError):
         return ""
 
 

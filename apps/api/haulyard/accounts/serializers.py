@@ -8,7 +8,11 @@ from haulyard.accounts.models import Dealer, Role, User
 from haulyard.catalog.choices import Category
 from haulyard.core.choices import Country
 from haulyard.core.fields import CoordinateField
-from haulyard.core.phones import PHONE_INPUT_MAX_LENGTH, normalize_phone_number
+from haulyard.core.phones import (
+    PHONE_INPUT_MAX_LENGTH,
+    normalize_phone_field,
+    normalize_phone_number,
+)
 from haulyard.core.storage import build_media_url
 from haulyard.locations.regions import find_region
 
@@ -84,10 +88,7 @@ class DealerProfileInputSerializer(serializers.ModelSerializer[Dealer]):
         return [category for category in Category.values if category in categories]
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
-        try:
-            attrs["phone"] = normalize_phone_number(attrs["phone"], country=attrs["country"])
-        except serializers.ValidationError as error:
-            raise serializers.ValidationError({"phone": error.detail}) from None
+        attrs = normalize_phone_field(attrs, country=attrs["country"])
         if attrs["country"] != Country.OTHER:
             region = find_region(attrs["region"])
             if region is None or region.country != attrs["country"]:

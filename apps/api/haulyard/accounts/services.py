@@ -7,7 +7,6 @@ from django.db import transaction
 from django.db.models import Q
 
 from haulyard.accounts.models import Dealer, SellerBlock, User
-from haulyard.accounts.selectors import lock_user
 from haulyard.accounts.sessions import end_sessions
 from haulyard.core.realtime import publish_change
 
@@ -32,14 +31,13 @@ def update_profile(*, user: User, changes: dict[str, Any]) -> None:
     publish_change(user_ids=[user.id], topic=PROFILE_TOPIC)
 
 
-@transaction.atomic
-def save_dealer_profile(*, user: User, fields: dict[str, Any]) -> None:
-    """Create or update user.dealer."""
-    # The lock makes a concurrent request find this one's dealer instead of creating another.
-    lock_user(user)
-    user.dealer, _ = Dealer.objects.update_or_create(id=user.dealer_id or uuid4(), defaults=fields)
+def save_dealer_profile(*, user: User, fields: dict[str, Any]) -> Dealer:
+    """Create or update user.dealer. Needs the user's row lock."""
+    dealer, _ = Dealer.objects.update_or_create(id=user.dealer_id or uuid4(), defaults=fields)
+    user.dealer = dealer
     user.save(update_fields=["dealer"])
     publish_change(user_ids=[user.id], topic=PROFILE_TOPIC)
+    return dealer
 
 
 @transaction.atomic

@@ -1,3 +1,5 @@
+from typing import Any
+
 import phonenumbers
 from rest_framework.exceptions import ValidationError
 
@@ -17,3 +19,11 @@ def normalize_phone_number(text: str, *, country: str = Country.AU) -> str:
         if phonenumbers.is_valid_number(number):
             return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)
     raise ValidationError("Enter a phone number with its area code.", code="invalid_phone")
+
+
+def normalize_phone_field(values: dict[str, Any], *, country: str) -> dict[str, Any]:
+    """Return a serializer's values with `phone` in E.164 form, or raise that field's error."""
+    try:
+        return {**values, "phone": normalize_phone_number(values["phone"], country=country)}
+    except ValidationError as error:
+        raise ValidationError({"phone": error.detail}) from None

@@ -4,7 +4,10 @@ from typing import Any
 
 from rest_framework import serializers
 
-from haulyard.core.phones import PHONE_INPUT_MAX_LENGTH, normalize_phone_number
+from haulyard.core.phones import (
+    PHONE_INPUT_MAX_LENGTH,
+    normalize_phone_field,
+)
 from haulyard.finance.business_numbers import normalize_business_number
 from haulyard.finance.models import (
     MAX_AMOUNT,
@@ -14,6 +17,7 @@ from haulyard.finance.models import (
     BusinessType,
     FinanceApplication,
 )
+from haulyard.listings.selectors import get_public_listing
 
 AMOUNT_MESSAGE = f"Enter an amount from {MIN_AMOUNT:,} to {MAX_AMOUNT:,}."
 TERM_MESSAGE = f"Choose a term from {MIN_TERM_MONTHS} to {MAX_TERM_MONTHS} months."
@@ -42,9 +46,6 @@ class FinanceApplicationCreateSerializer(serializers.Serializer[Any]):
     )
     consent = serializers.BooleanField()
 
-    def validate_phone(self, phone: str) -> str:
-        return normalize_phone_number(phone)
-
     def validate_business_number(self, business_number: str) -> str:
         return normalize_business_number(business_number) if business_number else ""
 
@@ -58,7 +59,8 @@ class FinanceApplicationCreateSerializer(serializers.Serializer[Any]):
             raise serializers.ValidationError(
                 {"deposit": "The deposit can't be more than the loan amount."}
             )
-        return attrs
+        # Some national numbers are valid in both countries; the listing's country decides.
+        return normalize_phone_field(attrs, country=get_public_listing(attrs["listing_id"]).country)
 
 
 class FinanceReceiptSerializer(serializers.ModelSerializer[FinanceApplication]):

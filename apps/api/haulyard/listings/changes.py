@@ -17,7 +17,7 @@ from haulyard.listings.choices import ListingStatus
 from haulyard.listings.derived_fields import set_derived_fields
 from haulyard.listings.location_changes import LocationResolver
 from haulyard.listings.models import OPEN_STATUSES, Listing
-from haulyard.listings.prices import GST_RATES, add_gst
+from haulyard.listings.prices import GST_RATES, MAX_PRICE, add_gst
 from haulyard.listings.rules import find_contradictions, find_missing_fields
 from haulyard.listings.selectors import get_exchange_rates
 
@@ -129,6 +129,8 @@ def resolve_price_values(listing: Listing, values: dict[str, Any]) -> dict[str, 
         if currency not in GST_RATES:
             raise ValidationError({"price_ex_gst": "GST applies to AUD and NZD prices only"})
         price = add_gst(values["price_ex_gst"], currency)
+        if price > MAX_PRICE:
+            raise ValidationError({"price_ex_gst": f"With GST, this is over ${MAX_PRICE:,}"})
         return {"price": price, "includes_gst": True, "poa": False}
     if values.get("price") is not None:
         return {"poa": False}

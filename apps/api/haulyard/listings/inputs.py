@@ -18,7 +18,7 @@ MAX_SPEC_COUNT = 40
 MAX_SPEC_NAME_LENGTH = 60
 # No check digit is verified: older trucks have short chassis numbers, and VINs issued outside
 # North America need not carry one.
-VIN_PATTERN = re.compile(r"[A-Z0-9][A-Z0-9./-]{2,}")
+VIN_PATTERN = re.compile(r"[A-Za-z0-9][A-Za-z0-9./-]{2,}")
 SINGLE_LINE_FIELDS = ["make", "model", "variant", "stock_number", "part_number", "street_address"]
 
 AMOUNT_OPTIONS: dict[str, Any] = {
@@ -111,10 +111,10 @@ class ListingInputSerializer(serializers.ModelSerializer[Listing]):
         return year
 
     def validate_vin(self, text: str) -> str:
-        vin = "".join(text.split()).upper()
+        vin = "".join(text.split())
         if vin and not VIN_PATTERN.fullmatch(vin):
             raise serializers.ValidationError("Enter the VIN or chassis number as it is stamped.")
-        return vin
+        return vin.upper()
 
     def validate_specs(self, specs: dict[str, str]) -> dict[str, str]:
         if len(specs) > MAX_SPEC_COUNT:

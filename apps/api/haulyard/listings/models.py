@@ -38,6 +38,8 @@ class Listing(BaseModel):
     status = models.CharField(max_length=10, choices=ListingStatus, default=ListingStatus.DRAFT)
     # Set when staff removed the listing; the seller sees it.
     removal_reason = models.CharField(max_length=500, blank=True)
+    # The seller has since deleted it from their list.
+    is_removal_dismissed = models.BooleanField(default=False, db_default=False)
     updated_at = models.DateTimeField(default=timezone.now)
     # Null until first published. A listing is public exactly when this is set.
     published_at = models.DateTimeField(null=True, blank=True)

@@ -1,6 +1,7 @@
 """Creating and editing listings. Status changes are in transitions.py."""
 
 from collections.abc import Collection
+from dataclasses import asdict
 from typing import Any
 from uuid import UUID
 
@@ -16,8 +17,10 @@ from haulyard.core.idempotency import find_existing_row
 from haulyard.listings.changes import ListingChange, ListingChangeBuilder
 from haulyard.listings.choices import ListingEventKind, ListingStatus
 from haulyard.listings.events import announce_changes
-from haulyard.listings.models import Listing
-from haulyard.listings.selectors import get_exchange_rates, lock_own_listing
+from haulyard.listings.location_changes import Location
+from haulyard.listings.models import OPEN_STATUSES, Listing
+from haulyard.listings.selectors import get_exchange_rates, lock_listings, lock_own_listing
+from haulyard.listings.transitions import apply_transition
 
 SAVE_BATCH_SIZE = 500
 
@@ -80,7 +83,24 @@ def update_listing(*, seller: User, listing_id: UUID, values: dict[str, Any]) ->
 
 def assign_listings_to_dealer(*, seller: User) -> None:
     """Show a private seller's existing listings as the stock of their new dealer profile."""
-    seller.listings.filter(dealer=None).update(dealer=seller.dealer)
+    listings = lock_listings(seller.listings.filter(dealer=None))
+    apply_transition(listings, ListingEventKind.UPDATED, dealer=seller.dealer)
+
+
+def move_yard_listings(*, seller: User, previous_yard: Location) -> None:
+    """Give the open listings that were in the dealer's yard its current address and position."""
+    listings = seller.listings.filter(status__in=OPEN_STATUSES, **asdict(previous_yard))
+    builder = ListingChangeBuilder(seller)
+    # A blank locality means the yard.
+    save_listing_changes(
+        [builder.build_update(listing, {"locality": ""}) for listing in lock_listings(listings)]
+    )
+
+
+def erase_seller_listings(*, seller: User) -> None:
+    """Delete the drafts, and erase the free text of the listings that watch lists still show."""
+    seller.listings.filter(published_at=None).delete()
+    seller.listings.update(description="", specs={}, street_address="", search_vector="")
 
 
 def refresh_aud_prices(*, currency: str) -> None:

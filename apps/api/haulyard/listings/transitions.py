@@ -31,6 +31,10 @@ def find_publish_blockers(drafts: Collection[Listing]) -> dict[UUID, dict[str, s
     uploading = Listing.objects.filter(id__in=blockers, media__upload_state="pending")
     for listing_id in uploading.values_list("id", flat=True):
         blockers[listing_id]["media"] = "Wait for your uploads to finish"
+    # A stock import publishes in the background, possibly after its dealer was suspended.
+    suspended = Listing.objects.filter(id__in=blockers, seller__is_active=False)
+    for listing_id in suspended.values_list("id", flat=True):
+        blockers[listing_id]["seller"] = "Your account is suspended"
     return {listing_id: errors for listing_id, errors in blockers.items() if errors}
 
 
@@ -73,6 +77,15 @@ def remove_listings(listings: Collection[Listing], *, removal_reason: str = "") 
         status=ListingStatus.REMOVED,
         removal_reason=removal_reason,
     )
+
+
+def delete_own_listings(listings: Collection[Listing]) -> None:
+    """A listing that staff removed keeps its reason, which stops an import from recreating it."""
+    remove_listings(listings)
+    if staff_removed_listings := [listing for listing in listings if listing.removal_reason]:
+        apply_transition(
+            staff_removed_listings, ListingEventKind.UPDATED, is_removal_dismissed=True
+        )
 
 
 def set_deposit_paid(listing: Listing, *, deposit_paid: bool) -> None:

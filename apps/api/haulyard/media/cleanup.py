@@ -10,8 +10,8 @@ from haulyard.listings.choices import ListingStatus
 from haulyard.listings.models import Listing
 from haulyard.media.models import Media, MediaAsset, UploadState
 from haulyard.media.selectors import lock_listing, lock_media
+from haulyard.media.services import delete_listing_media
 from haulyard.media.staging import STAGING_DIRECTORY, get_staging_storage
-from haulyard.media.summaries import refresh_listing_summary
 
 # A phone that was offline for longer still has the file, and uploads it again under the same id.
 ABANDONED_UPLOAD_AGE = timedelta(hours=24)
@@ -32,15 +32,14 @@ def delete_abandoned_uploads() -> None:
 
 
 def delete_media_of_deleted_drafts() -> None:
-    """A listing that was once public keeps its photos, because watch lists still show it."""
+    """A listing that its seller deleted after publication keeps its photos, for watch lists."""
     deleted_drafts = Listing.objects.filter(
         status=ListingStatus.REMOVED, published_at=None, media__isnull=False
     )
     for listing_id in deleted_drafts.values_list("id", flat=True).distinct():
         with transaction.atomic():
-            listing = lock_listing(listing_id)
-            listing.media.all().delete()
-            refresh_listing_summary(listing)
+            lock_listing(listing_id)
+            delete_listing_media([listing_id])
 
 
 def delete_unused_assets() -> None:

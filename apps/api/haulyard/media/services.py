@@ -1,9 +1,10 @@
 """Changes to a listing's set of photos and videos. Uploads are in `uploads.py`."""
 
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from uuid import UUID
 
 from django.db import transaction
+from django.utils import timezone
 from rest_framework.exceptions import ValidationError
 
 from haulyard.accounts.models import User
@@ -15,7 +16,7 @@ from haulyard.media.capacity import check_capacity, get_next_order
 from haulyard.media.logos import refresh_logo_key
 from haulyard.media.models import Media, MediaAsset, MediaType, UploadState
 from haulyard.media.selectors import get_public_media, lock_listing, lock_own_media
-from haulyard.media.summaries import refresh_listing_summary
+from haulyard.media.summaries import get_summary_fields, refresh_listing_summary
 
 
 @transaction.atomic
@@ -62,6 +63,14 @@ def delete_media(*, user: User, media_id: UUID) -> None:
         refresh_listing_summary(media.listing)
     if media.dealer:
         refresh_logo_key(media.dealer)
+
+
+def delete_listing_media(listing_ids: Collection[UUID]) -> None:
+    """Take down the locked listings' photos and videos. The cleanup task deletes the files."""
+    Media.objects.filter(listing_id__in=listing_ids).delete()
+    Listing.objects.filter(id__in=listing_ids).update(
+        **get_summary_fields([]), updated_at=timezone.now()
+    )
 
 
 @transaction.atomic

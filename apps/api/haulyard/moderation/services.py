@@ -12,9 +12,10 @@ from haulyard.accounts.sessions import end_sessions
 from haulyard.core.idempotency import find_existing_row
 from haulyard.core.realtime import publish_change
 from haulyard.listings.choices import ListingStatus
-from haulyard.listings.models import Listing
-from haulyard.listings.selectors import get_public_listings
+from haulyard.listings.models import OPEN_STATUSES, Listing
+from haulyard.listings.selectors import get_public_listings, lock_listings
 from haulyard.listings.transitions import remove_listings
+from haulyard.media.services import delete_listing_media
 from haulyard.moderation.models import ListingReport
 from haulyard.notifications.choices import NotificationKind, NotificationTarget
 from haulyard.notifications.models import Notification
@@ -55,13 +56,11 @@ def resolve_reports(reports: QuerySet[ListingReport]) -> None:
 @transaction.atomic
 def remove_listings_for_reason(*, listing_ids: Collection[UUID], reason: str) -> int:
     """Remove the listings for good, tell their sellers why, and return how many were removed."""
-    listings = list(
-        Listing.objects.filter(id__in=listing_ids)
-        .exclude(status=ListingStatus.REMOVED)
-        .order_by("id")
-        .select_for_update(no_key=True)
-    )
+    locked_listings = lock_listings(Listing.objects.filter(id__in=listing_ids))
+    listings = [listing for listing in locked_listings if listing.status != ListingStatus.REMOVED]
     remove_listings(listings, removal_reason=reason)
+    # A listing that its seller had deleted also shows its cover, on watch lists.
+    delete_listing_media(listing_ids)
     resolve_reports(ListingReport.objects.filter(listing_id__in=listing_ids))
     notify_users(
         [
@@ -84,10 +83,10 @@ def suspend_user(*, user: User) -> None:
     """Sign the user out for good, and withdraw their active listings and pending orders."""
     User.objects.filter(id=user.id).update(is_active=False)
     end_sessions(user.device_sessions.all())
-    active_listings = user.listings.filter(status=ListingStatus.ACTIVE)
-    remove_listings_for_reason(
-        listing_ids=list(active_listings.values_list("id", flat=True)), reason=SUSPENSION_REASON
-    )
+    # Locking the drafts too waits for a publication that is under way.
+    listings = lock_listings(user.listings.filter(status__in=OPEN_STATUSES))
+    active_ids = [listing.id for listing in listings if listing.status == ListingStatus.ACTIVE]
+    remove_listings_for_reason(listing_ids=active_ids, reason=SUSPENSION_REASON)
     cancel_user_orders(user=user)
 
 

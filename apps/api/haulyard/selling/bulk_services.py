@@ -15,8 +15,13 @@ from haulyard.listings.choices import ListingStatus
 from haulyard.listings.inputs import ListingInputSerializer
 from haulyard.listings.models import OPEN_STATUSES, Listing
 from haulyard.listings.prices import round_to_cents
+from haulyard.listings.selectors import lock_listings
 from haulyard.listings.services import save_listing_changes
-from haulyard.listings.transitions import mark_listings_sold, publish_listings, remove_listings
+from haulyard.listings.transitions import (
+    delete_own_listings,
+    mark_listings_sold,
+    publish_listings,
+)
 
 # A percentage of a truck's price is rounded to the dollar, and of a small part's to the cent.
 WHOLE_DOLLAR_PRICE_MIN = Decimal(1000)
@@ -44,7 +49,7 @@ class BulkResult:
 @transaction.atomic
 def apply_bulk_action(*, seller: User, action: str, listing_ids: Collection[UUID]) -> BulkResult:
     """A listing that is already in the requested state counts as succeeded."""
-    listings = _lock_listings(seller, listing_ids)
+    listings = lock_listings(seller.listings.filter(id__in=listing_ids))
     messages: dict[UUID, str] = {}
     if action == BulkAction.PUBLISH:
         for listing_id, blockers in publish_listings(listings).items():
@@ -58,7 +63,7 @@ def apply_bulk_action(*, seller: User, action: str, listing_ids: Collection[UUID
             if listing.status != ListingStatus.SOLD:
                 messages[listing.id] = "Only a published listing can be marked sold"
     else:
-        remove_listings(listings)
+        delete_own_listings(listings)
     return _build_result(listing_ids, listings, messages)
 
 
@@ -74,7 +79,7 @@ def reprice_listings(
 
     A listing whose price is not the expected one is left, so a repeated request changes nothing.
     """
-    listings = _lock_listings(seller, expected_prices)
+    listings = lock_listings(seller.listings.filter(id__in=expected_prices))
     builder, input_serializer = ListingChangeBuilder(seller), ListingInputSerializer()
     changes: list[ListingChange] = []
     messages: dict[UUID, str] = {}
@@ -99,11 +104,6 @@ def calculate_new_price(price: Decimal, *, amount: Decimal, percent: Decimal) ->
     if percent and price >= WHOLE_DOLLAR_PRICE_MIN:
         return new_price.to_integral_value(ROUND_HALF_UP)
     return round_to_cents(new_price)
-
-
-def _lock_listings(seller: User, listing_ids: Collection[UUID]) -> list[Listing]:
-    listings = seller.listings.filter(id__in=listing_ids).order_by("id")
-    return list(listings.select_for_update(no_key=True))
 
 
 def _build_result(

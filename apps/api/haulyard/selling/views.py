@@ -16,7 +16,11 @@ from haulyard.listings.inputs import ListingInputSerializer
 from haulyard.listings.models import Listing
 from haulyard.listings.selectors import get_listing_or_404, lock_own_listing
 from haulyard.listings.services import create_listing, update_listing
-from haulyard.listings.transitions import mark_listing_sold, publish_listing, remove_listings
+from haulyard.listings.transitions import (
+    delete_own_listings,
+    mark_listing_sold,
+    publish_listing,
+)
 from haulyard.selling.selectors import count_listings_by_status, search_own_listings
 from haulyard.selling.serializers import (
     ListingCopySerializer,
@@ -82,7 +86,7 @@ class OwnListingView(APIView):
     @transaction.atomic
     def delete(self, request: Request, listing_id: UUID) -> Response:
         listing = lock_own_listing(seller=get_signed_in_user(request), listing_id=listing_id)
-        remove_listings([listing])
+        delete_own_listings([listing])
         return Response(status=status.HTTP_204_NO_CONTENT)
 
 

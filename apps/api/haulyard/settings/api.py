@@ -6,7 +6,7 @@ REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["haulyard.accounts.authentication.BearerAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
     "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
-    "DEFAULT_PARSER_CLASSES": ["rest_framework.parsers.JSONParser"],
+    "DEFAULT_PARSER_CLASSES": ["haulyard.core.parsers.StrictJSONParser"],
     "DEFAULT_PAGINATION_CLASS": "haulyard.core.pagination.StandardPagination",
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
     "DEFAULT_THROTTLE_CLASSES": ["haulyard.core.throttles.WriteThrottle"],
@@ -26,6 +26,8 @@ REST_FRAMEWORK: dict[str, Any] = {
     # The number of proxies that append to X-Forwarded-For. With 0 the header is ignored.
     "NUM_PROXIES": env.int("TRUSTED_PROXY_COUNT", default=0),
     "TEST_REQUEST_DEFAULT_FORMAT": "json",
+    # An error can echo an unpaired surrogate from the request, which UTF-8 cannot encode.
+    "UNICODE_JSON": False,
     "URL_FORMAT_OVERRIDE": None,
 }
 

@@ -6,7 +6,7 @@ from haulyard.accounts.models import Dealer
 from haulyard.core.text import build_lookup_key
 from haulyard.listings.choices import ListingStatus
 from haulyard.listings.models import Listing
-from haulyard.listings.selectors import get_exchange_rates
+from haulyard.listings.selectors import filter_by_identifying_text, get_exchange_rates
 from haulyard.want_to_buy.models import WantToBuyRequest
 
 
@@ -15,11 +15,9 @@ def rank_dealer_listings(
 ) -> QuerySet[Listing]:
     """Return the dealer's active listings, best fit first, with `is_match` and `is_offered`."""
     criteria = _build_criteria(request)
-    listings = dealer.listings.filter(status=ListingStatus.ACTIVE)
-    for word in search_text.split():
-        listings = listings.filter(
-            Q(make__icontains=word) | Q(model__icontains=word) | Q(stock_number__icontains=word)
-        )
+    listings = filter_by_identifying_text(
+        dealer.listings.filter(status=ListingStatus.ACTIVE), search_text
+    )
     return (
         listings.select_related("dealer")
         .annotate(

@@ -1,12 +1,16 @@
 from django.db import transaction
 
 from haulyard.accounts.models import User
+from haulyard.accounts.selectors import lock_user
 from haulyard.accounts.services import anonymize_user
 from haulyard.alerts.services import delete_user_saved_searches
 from haulyard.enquiries.services import delete_user_enquiries
 from haulyard.finance.services import delete_user_applications
 from haulyard.listings.choices import ListingStatus
+from haulyard.listings.selectors import lock_listings
+from haulyard.listings.services import erase_seller_listings
 from haulyard.listings.transitions import remove_listings
+from haulyard.media.services import delete_listing_media
 from haulyard.moderation.services import detach_user_reports
 from haulyard.notifications.services import delete_user_notifications
 from haulyard.orders.cancellation import cancel_user_orders
@@ -18,10 +22,13 @@ from haulyard.watchlist.services import delete_user_watch_items
 @transaction.atomic
 def delete_account(*, user: User) -> None:
     """Delete the user's data in every feature, withdraw their listings and end their sessions."""
-    user.listings.filter(published_at=None).delete()
-    active_listings = user.listings.filter(status=ListingStatus.ACTIVE).order_by("id")
-    remove_listings(list(active_listings.select_for_update(no_key=True)))
-
+    # First, because an import locks its own row before the user's and the listings'.
+    delete_user_stock_imports(user=user)
+    lock_user(user)
+    listings = lock_listings(user.listings.all())
+    delete_listing_media([listing.id for listing in listings])
+    remove_listings([listing for listing in listings if listing.status == ListingStatus.ACTIVE])
+    erase_seller_listings(seller=user)
     cancel_user_orders(user=user)
     delete_user_applications(user=user)
     delete_user_enquiries(user=user)
@@ -29,7 +36,6 @@ def delete_account(*, user: User) -> None:
     delete_user_requests(user=user)
     delete_user_watch_items(user=user)
     delete_user_notifications(user=user)
-    delete_user_stock_imports(user=user)
     detach_user_reports(user=user)
 
     anonymize_user(user=user)

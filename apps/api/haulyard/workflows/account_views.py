@@ -1,6 +1,5 @@
 """The account endpoints whose effects reach beyond the accounts app."""
 
-from django.db import transaction
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
 from rest_framework.request import Request
@@ -9,11 +8,10 @@ from rest_framework.views import APIView
 
 from haulyard.accounts.requests import get_signed_in_user
 from haulyard.accounts.serializers import DealerProfileInputSerializer, DealerProfileSerializer
-from haulyard.accounts.services import save_dealer_profile
 from haulyard.accounts.views import ProfileView
 from haulyard.core.validation import validate_input
-from haulyard.listings.services import assign_listings_to_dealer
 from haulyard.workflows.account_deletion import delete_account
+from haulyard.workflows.dealer_profile import save_dealer_profile_and_stock
 
 
 class AccountView(ProfileView):
@@ -27,10 +25,11 @@ class AccountView(ProfileView):
 class DealerProfileView(APIView):
     @extend_schema(request=DealerProfileInputSerializer, responses=DealerProfileSerializer)
     def put(self, request: Request) -> Response:
-        """Create or replace the dealer profile. The user's listings become its stock."""
+        """Create or replace the dealer profile. The user's listings become its stock.
+
+        Listings in the yard move with it.
+        """
         user = get_signed_in_user(request)
         fields = validate_input(DealerProfileInputSerializer, request.data)
-        with transaction.atomic():
-            save_dealer_profile(user=user, fields=fields)
-            assign_listings_to_dealer(seller=user)
+        save_dealer_profile_and_stock(user=user, fields=fields)
         return Response(DealerProfileSerializer(user.dealer, context={"request": request}).data)

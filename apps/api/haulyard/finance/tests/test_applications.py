@@ -189,3 +189,10 @@ def test_id_of_another_listings_application_is_refused(guest_client):
     application_id = post_application(guest_client).json()["id"]
 
     assert post_application(guest_client, id=application_id).status_code == 409
+
+
+@pytest.mark.parametrize(("country", "expected"), [("NZ", "+64275550123"), ("AU", "+61275550123")])
+def test_national_phone_number_is_read_in_the_listings_country(guest_client, country, expected):
+    post_application(guest_client, ListingFactory(country=country), phone="027 555 0123")
+
+    assert FinanceApplication.objects.get().phone == expected

@@ -80,6 +80,7 @@ def test_real_vins_and_short_chassis_numbers_are_accepted(dealer_client, vin):
     ("values", "field_name"),
     [
         ({"year": 20020}, "year"),
+        ({"vin": "ß" * 30}, "vin"),
         ({"price": "0"}, "price"),
         ({"odometer_km": -1}, "odometer_km"),
         ({"subcategory": "spaceship"}, "subcategory"),

@@ -57,3 +57,20 @@ def test_query_count_does_not_depend_on_rows(dealer_client, dealer, django_asser
 
     with django_assert_num_queries(expected_query_count):
         dealer_client.get(URL)
+
+
+def test_deleting_a_staff_removed_listing_takes_it_off_the_list(dealer_client, dealer):
+    listing = ListingFactory(seller=dealer, status="removed", removal_reason="Misleading")
+
+    dealer_client.delete(f"{URL}/{listing.id}")
+
+    assert get_result_ids(dealer_client.get(URL)) == []
+
+
+def test_deleting_a_staff_removed_listing_keeps_its_reason(dealer_client, dealer):
+    listing = ListingFactory(seller=dealer, status="removed", removal_reason="Misleading")
+
+    dealer_client.delete(f"{URL}/{listing.id}")
+
+    listing.refresh_from_db()
+    assert listing.removal_reason == "Misleading"

@@ -81,3 +81,13 @@ def test_new_exchange_rate_updates_aud_prices():
     refresh_aud_prices(currency="NZD")
 
     assert Listing.objects.get().price_aud == Decimal(80_000)
+
+
+def test_ex_gst_price_whose_total_exceeds_the_limit_is_refused(dealer_client):
+    response = dealer_client.post(URL, {"price_ex_gst": "99999999"})
+
+    assert list(get_errors(response)) == ["price_ex_gst"]
+
+
+def test_gst_rounds_half_a_cent_up(dealer_client):
+    assert dealer_client.post(URL, {"price_ex_gst": "10.15"}).json()["price"] == "11.17"

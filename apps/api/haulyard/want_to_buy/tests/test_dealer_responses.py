@@ -178,3 +178,11 @@ def test_offered_listings_can_be_searched(dealer_user, dealer_client):
     response = dealer_client.get(f"{URL}/{WantToBuyRequestFactory().id}/listings?q=kenworth k104")
 
     assert get_result_ids(response) == [str(listing.id)]
+
+
+def test_offered_listings_are_found_however_the_model_is_spelt(dealer_user, dealer_client):
+    listing = ListingFactory(seller=dealer_user)
+
+    response = dealer_client.get(f"{URL}/{WantToBuyRequestFactory().id}/listings?q=2019 t-909")
+
+    assert get_result_ids(response) == [str(listing.id)]

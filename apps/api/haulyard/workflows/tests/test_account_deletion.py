@@ -10,6 +10,7 @@ from haulyard.accounts.tests.helpers import (
 )
 from haulyard.listings.models import Listing
 from haulyard.listings.tests.factories import ListingFactory
+from haulyard.media.tests.factories import MediaFactory
 
 pytestmark = pytest.mark.django_db
 
@@ -63,3 +64,39 @@ def test_deletion_deletes_drafts_and_removes_active_listings():
         sold.id: "sold",
         other_listing.id: "active",
     }
+
+
+@pytest.mark.parametrize("status", ["active", "sold", "removed"])
+def test_deletion_erases_what_the_seller_wrote_on_listings(status):
+    listing = ListingFactory(
+        status=status,
+        description="Ring Patricia",
+        specs={"Owner": "Patricia"},
+        street_address="12 Depot Road",
+    )
+
+    delete_account(listing.seller)
+
+    listing.refresh_from_db()
+    assert (listing.description, listing.specs, listing.street_address) == ("", {}, "")
+    assert "patricia" not in listing.search_vector
+
+
+@pytest.mark.parametrize("status", ["active", "sold", "removed"])
+def test_deletion_deletes_listing_photos(status):
+    listing = MediaFactory(listing__status=status).listing
+
+    delete_account(listing.seller)
+
+    listing.refresh_from_db()
+    assert (listing.media.count(), listing.cover_key) == (0, "")
+
+
+def test_request_authenticated_before_deletion_creates_no_draft(create_client):
+    seller = UserFactory()
+    stale_client = create_client(seller)
+    delete_account(seller)
+
+    response = stale_client.post("/api/v1/me/listings", {"make": "Mack"})
+
+    assert (response.status_code, Listing.objects.count()) == (401, 0)

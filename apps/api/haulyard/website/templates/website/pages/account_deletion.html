@@ -11,7 +11,7 @@
     <p>You can delete your Haulyard account in the app, under Profile, or here.</p>
     <ul>
       <li>Your profile, watch list, saved searches, requests, enquiries and drafts are deleted at once.</li>
-      <li>Your active listings are removed, and pending orders are cancelled.</li>
+      <li>Your active listings are removed, and pending orders are cancelled. The photos and descriptions of all your listings are deleted.</li>
       <li>We keep the record of a paid order, so that its refund or payout can be completed.</li>
     </ul>
     <p><a class="button button-secondary" href="/delete-account/confirm">Sign in to continue</a></p>
