@@ -1536,8 +1536,10 @@ paths:
   /me/dealer:
     put:
       operationId: me_dealer_update
-      description: Create or replace the dealer profile. The user's listings become
-        its stock.
+      description: |-
+        Create or replace the dealer profile. The user's listings become its stock.
+
+        Listings in the yard move with it.
       tags:
       - me
       requestBody:

@@ -1,12 +1,11 @@
 import logging
 from datetime import timedelta
 
-from anymail.exceptions import AnymailError
 from django.db import transaction
 from django.db.models import QuerySet
 from django.utils import timezone
 
-from haulyard.core.mail import send_templated_mail
+from haulyard.core.mail import MailError, send_templated_mail
 from haulyard.finance.models import FinanceApplication
 from haulyard.listings.prices import format_price
 
@@ -43,11 +42,8 @@ def mail_confirmation_once(application_id: str) -> None:
                 "term_months": application.term_months,
             },
         )
-    except (OSError, AnymailError) as error:
-        # The exception's message can hold the recipient's address, so only its class is logged.
-        logger.warning(
-            "Finance application %s was not mailed: %s", application.id, type(error).__name__
-        )
+    except MailError as error:
+        logger.warning("Finance application %s was not mailed: %s", application.id, error)
         return
     application.confirmation_mailed_at = timezone.now()
     application.save(update_fields=["confirmation_mailed_at"])

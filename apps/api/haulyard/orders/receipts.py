@@ -1,11 +1,10 @@
 import logging
 from datetime import timedelta
 
-from anymail.exceptions import AnymailError
 from django.db import transaction
 from django.utils import timezone
 
-from haulyard.core.mail import send_templated_mail
+from haulyard.core.mail import MailError, send_templated_mail
 from haulyard.orders.choices import OrderRole
 from haulyard.orders.models import PendingReceipt
 
@@ -25,9 +24,8 @@ def mail_receipt_once(receipt_id: str) -> None:
         return
     try:
         _mail_receipt(receipt)
-    except (OSError, AnymailError) as error:
-        # The exception's message can hold the recipient's address, so only its class is logged.
-        logger.warning("%s was not mailed: %s", receipt, type(error).__name__)
+    except MailError as error:
+        logger.warning("%s was not mailed: %s", receipt, error)
         if receipt.created_at > timezone.now() - MAIL_RETRY_PERIOD:
             return
     receipt.delete()

@@ -6,7 +6,6 @@ from urllib.parse import urlencode, urlsplit
 
 from allauth.account.views import RequestLoginCodeView
 from allauth.decorators import rate_limit
-from anymail.exceptions import AnymailError
 from django.conf import settings
 from django.contrib.auth import logout
 from django.http import HttpRequest, HttpResponse, HttpResponseRedirect
@@ -18,6 +17,7 @@ from django.views.decorators.http import require_GET
 from haulyard.accounts.authorization_codes import create_authorization_code
 from haulyard.accounts.models import User
 from haulyard.accounts.sign_in.forms import AuthorizationRequestForm, EmailForm
+from haulyard.core.mail import MailError
 
 logger = logging.getLogger(__name__)
 
@@ -37,8 +37,8 @@ class EmailView(RequestLoginCodeView):  # type: ignore[misc]  # allauth has no t
             logout(self.request)
         try:
             return cast(HttpResponse, super().form_valid(form))
-        except (OSError, AnymailError) as error:
-            logger.error("The login code was not sent: %s", type(error).__name__)
+        except MailError as error:
+            logger.error("The login code was not sent: %s", error)
             form.add_error("email", "We couldn’t send the email. Try again in a minute.")
             return cast(HttpResponse, self.form_invalid(form))
 

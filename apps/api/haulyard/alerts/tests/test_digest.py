@@ -14,6 +14,7 @@ from haulyard.alerts.models import MatchBatch
 from haulyard.alerts.tasks import delete_expired_matches, enqueue_due_digests, send_user_digest
 from haulyard.alerts.tests.factories import MatchBatchFactory, SavedSearchFactory
 from haulyard.alerts.unsubscribe import build_unsubscribe_url
+from haulyard.core.mail import MailError
 from haulyard.core.tests.helpers import run_concurrently
 from haulyard.listings.tests.factories import ListingFactory
 
@@ -111,7 +112,7 @@ def test_digest_stays_due_after_a_mail_error(search):
     create_match(search)
     with (
         mock.patch.object(mail.EmailMessage, "send", side_effect=SMTPException),
-        pytest.raises(SMTPException),
+        pytest.raises(MailError),
     ):
         enqueue_due_digests()
 

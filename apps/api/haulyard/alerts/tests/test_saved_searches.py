@@ -9,7 +9,7 @@ from haulyard.core.tests.helpers import get_errors, get_result_ids, run_concurre
 from haulyard.listings.tests.factories import ListingFactory
 
 URL = "/api/v1/me/saved-searches"
-DUBBO = {"lat": -32.2431, "lng": 148.6048}
+DUBBO = {"lat": -32.2536, "lng": 148.6149}
 
 
 @pytest.fixture
@@ -56,7 +56,7 @@ def test_name_is_suggested_from_the_filters(buyer_client, filters, expected_name
         ({"filters": {}}, {"filters": {"price_currency": "NZD", **DUBBO}}),
         (
             {"filters": {"radius_km": 50, **DUBBO}},
-            {"filters": {"radius_km": 50, "lat": -32.2432, "lng": 148.6047}},
+            {"filters": {"radius_km": 50, "lat": -32.2537, "lng": 148.6148}},
         ),
     ],
 )
