@@ -47,7 +47,7 @@ test('buyer’s profile', async ({ page }) => {
   await captureWhenVisible(page, /with its area code/, 'profile-details-invalid');
   await page.goto('/profile/dealer');
   await clickButton(page, 'Create dealer profile');
-  await captureWhenVisible(page, 'Enter your business name.', 'dealer-profile-invalid');
+  await captureWhenVisible(page, 'Enter your business name', 'dealer-profile-invalid');
   await page.goto('/profile/notifications');
   await captureWhenVisible(page, 'Price drops', 'notification-settings');
   await page.goto('/profile/privacy');

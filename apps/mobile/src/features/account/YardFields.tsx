@@ -6,9 +6,8 @@ import { LocalityPicker } from '../../components/location/LocalityPicker';
 import { fetchNearestLocality, type Locality } from '../../components/location/localityQueries';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
-import { Chip, ChipGroup } from '../../components/ui/Chip';
 import { FieldFrame } from '../../components/ui/FieldFrame';
-import { TextField } from '../../components/ui/form/fields';
+import { ChoiceField, TextField } from '../../components/ui/form/fields';
 import { FormField } from '../../components/ui/form/FormField';
 import { describeError } from '../../services/api/errors';
 import { useDeviceServices } from '../../services/device/DeviceServices';
@@ -56,21 +55,12 @@ export function YardFields() {
 
   return (
     <>
-      <FieldFrame label="Country">
-        <ChipGroup>
-          {COUNTRY_OPTIONS.map(({ value, label }) => (
-            <Chip
-              key={value}
-              role="radio"
-              label={label}
-              selected={value === values.country}
-              onPress={() =>
-                value !== values.country && updateValues({ ...EMPTY_YARD, country: value })
-              }
-            />
-          ))}
-        </ChipGroup>
-      </FieldFrame>
+      <ChoiceField
+        name="country"
+        label="Country"
+        options={COUNTRY_OPTIONS}
+        onValueChange={() => updateValues(EMPTY_YARD)}
+      />
       <TextField
         optional
         name="street_address"

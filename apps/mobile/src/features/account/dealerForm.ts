@@ -13,12 +13,12 @@ export type DealerFormValues = Required<Omit<DealerRequest, 'lat' | 'lng'>> & {
 };
 
 export const dealerFormSchema = yup.object({
-  business_name: yup.string().trim().required('Enter your business name.'),
-  phone: yup.string().required('Enter the number that buyers should call.'),
-  categories: yup.array().min(1, 'Choose at least one category.'),
-  locality: yup.string().trim().required('Add the suburb or town of your yard.'),
-  region: yup.string().trim().required('Add the state or region of your yard.'),
-  position: yup.mixed().required('Set your yard’s position, so that buyers can find it.'),
+  business_name: yup.string().trim().required('Enter your business name'),
+  phone: yup.string().required('Enter the number that buyers should call'),
+  categories: yup.array().min(1, 'Choose at least one category'),
+  locality: yup.string().trim().required('Add the suburb or town of your yard'),
+  region: yup.string().trim().required('Add the state or region of your yard'),
+  position: yup.mixed().required('Set your yard’s position, so that buyers can find it'),
 });
 
 export function createDealerFormValues({ dealer, phone }: Profile): DealerFormValues {

@@ -87,9 +87,9 @@ describe('dealer profile', () => {
 
     await user.press(await findButton('Create dealer profile'));
 
-    expect(await screen.findByText('Enter your business name.')).toBeOnTheScreen();
-    expect(screen.getByText('Choose at least one category.')).toBeOnTheScreen();
-    expect(screen.getByText('Add the suburb or town of your yard.')).toBeOnTheScreen();
+    expect(await screen.findByText('Enter your business name')).toBeOnTheScreen();
+    expect(screen.getByText('Choose at least one category')).toBeOnTheScreen();
+    expect(screen.getByText('Add the suburb or town of your yard')).toBeOnTheScreen();
     expect(mockApi.history.put).toEqual([]);
   });
 

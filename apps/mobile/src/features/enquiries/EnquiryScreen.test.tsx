@@ -31,7 +31,7 @@ it('sends nothing without a name', async () => {
 
   await submitForm();
 
-  expect(await screen.findByText('Enter your name.')).toBeOnTheScreen();
+  expect(await screen.findByText('Enter your name')).toBeOnTheScreen();
   expect(getSentEnquiries()).toEqual([]);
 });
 

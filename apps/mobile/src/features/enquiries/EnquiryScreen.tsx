@@ -17,9 +17,9 @@ import { type ListingDetail, useListing } from '../listingDetail/queries';
 const TITLE = 'Message the seller';
 
 const validationSchema = object({
-  name: string().trim().required('Enter your name.'),
-  contact: string().trim().required('Enter a phone number or an email address.'),
-  message: string().trim().required('Write a message.'),
+  name: string().trim().required('Enter your name'),
+  contact: string().trim().required('Enter a phone number or an email address'),
+  message: string().trim().required('Write a message'),
 });
 
 function EnquiryForm({ listing, onSent }: { listing: ListingDetail; onSent: () => void }) {

@@ -68,7 +68,7 @@ export function HomeScreen({ navigation }: DrawerScreenProps<'Home'>) {
               parts for sale
             </Text>
           </Stack>
-          <SearchButton placeholder="Try “Kenworth T909 under 400k”" />
+          <SearchButton placeholder="Try “Kenworth under 300k”" />
         </HeroCard>
         <CategoryTiles />
       </Stack>

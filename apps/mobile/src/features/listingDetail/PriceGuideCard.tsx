@@ -35,18 +35,30 @@ function RangeBar({ guide, price }: { guide: PriceGuide; price: string | null })
     span === 0 ? 50 : Math.max(0, Math.min(100, ((Number(amount) - min) / span) * 100));
 
   return (
-    <View aria-hidden style={styles.bar}>
-      <View style={styles.track} />
-      <View
-        style={[
-          styles.middleHalf,
-          {
-            left: `${getPercentage(guide.price_lower_quartile)}%`,
-            right: `${100 - getPercentage(guide.price_upper_quartile)}%`,
-          },
-        ]}
-      />
-      {price && <View style={[styles.marker, { left: `${getPercentage(price)}%` }]} />}
+    <View aria-hidden>
+      {price && (
+        // The two spacers keep the label above its marker and inside the card.
+        <Row gap="none">
+          <View style={{ flexGrow: getPercentage(price) }} />
+          <Text variant="badge" color="accentText">
+            This one, {formatCompactPrice(price, guide.currency)}
+          </Text>
+          <View style={{ flexGrow: 100 - getPercentage(price) }} />
+        </Row>
+      )}
+      <View style={styles.bar}>
+        <View style={styles.track} />
+        <View
+          style={[
+            styles.middleHalf,
+            {
+              left: `${getPercentage(guide.price_lower_quartile)}%`,
+              right: `${100 - getPercentage(guide.price_upper_quartile)}%`,
+            },
+          ]}
+        />
+        {price && <View style={[styles.marker, { left: `${getPercentage(price)}%` }]} />}
+      </View>
     </View>
   );
 }

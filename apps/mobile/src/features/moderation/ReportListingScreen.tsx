@@ -22,7 +22,7 @@ const REASON_OPTIONS: { value: Reason; label: string }[] = [
   { value: 'other', label: 'Something else' },
 ];
 
-const validationSchema = object({ reason: string().required('Choose a reason.') });
+const validationSchema = object({ reason: string().required('Choose a reason') });
 
 export function ReportListingScreen({ navigation, route }: StackScreenProps<'ReportListing'>) {
   const showToast = useToast();
