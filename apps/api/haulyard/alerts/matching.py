@@ -5,7 +5,9 @@ terms of one value each, such as one make or one price limit, and each term is q
 however many searches share it.
 """
 
+from collections import defaultdict
 from collections.abc import Collection, Iterator
+from decimal import Decimal
 from itertools import chain
 from typing import Any
 from uuid import UUID
@@ -56,6 +58,8 @@ class ListingMatcher:
     def __init__(self, listings: Collection[Listing]) -> None:
         self._listings_by_id = {listing.id: listing for listing in listings}
         self._matches_by_term: dict[str, set[Listing]] = {}
+        # Keyed by a term without its bound, such as price_max in NZD.
+        self._matches_by_bound: dict[str, dict[Decimal, set[Listing]]] = defaultdict(dict)
 
     def find_matches(self, filters: SearchFilters) -> Collection[Listing]:
         # The parts category changes what the other filters search, so every term carries it.
@@ -74,13 +78,34 @@ class ListingMatcher:
     def _find_term_matches(self, term: SearchFilters) -> set[Listing]:
         cache_key = repr(term)
         if cache_key not in self._matches_by_term:
-            # One array parameter compiles several times faster than a placeholder for each id.
-            batch_ids = RawSQL("SELECT unnest(%s::uuid[])", [list(self._listings_by_id)])
-            ids = filter_listings(term).filter(id__in=batch_ids).values_list("id", flat=True)
-            self._matches_by_term[cache_key] = {
-                self._listings_by_id[listing_id] for listing_id in ids
-            }
+            bound_name = next((name for name in term if name.endswith(("_min", "_max"))), None)
+            self._matches_by_term[cache_key] = (
+                self._find_bound_matches(term, bound_name)
+                if bound_name
+                else self._query_matches(term)
+            )
         return self._matches_by_term[cache_key]
+
+    def _find_bound_matches(self, term: SearchFilters, name: str) -> set[Listing]:
+        """A bound between two others with equal matches has the same, and needs no query."""
+        bound = Decimal(term[name])
+        matches_by_bound = self._matches_by_bound[repr(term | {name: None})]
+        lower_bound = max((other for other in matches_by_bound if other < bound), default=None)
+        upper_bound = min((other for other in matches_by_bound if other > bound), default=None)
+        if (
+            lower_bound is not None
+            and upper_bound is not None
+            and matches_by_bound[lower_bound] == matches_by_bound[upper_bound]
+        ):
+            return matches_by_bound[lower_bound]
+        matches_by_bound[bound] = self._query_matches(term)
+        return matches_by_bound[bound]
+
+    def _query_matches(self, term: SearchFilters) -> set[Listing]:
+        # One array parameter compiles several times faster than a placeholder for each id.
+        batch_ids = RawSQL("SELECT unnest(%s::uuid[])", [list(self._listings_by_id)])
+        ids = filter_listings(term).filter(id__in=batch_ids).values_list("id", flat=True)
+        return {self._listings_by_id[listing_id] for listing_id in ids}
 
 
 def _split_filters(filters: SearchFilters) -> Iterator[list[SearchFilters]]:

@@ -5,7 +5,7 @@ import pytest
 
 from haulyard.accounts.tests.factories import DealerUserFactory, UserFactory
 from haulyard.alerts.candidates import select_candidates
-from haulyard.alerts.matching import record_matches
+from haulyard.alerts.matching import ListingMatcher, record_matches
 from haulyard.alerts.models import MatchBatch
 from haulyard.alerts.tests.factories import SavedSearchFactory
 from haulyard.listings.tests.factories import ListingFactory
@@ -150,3 +150,16 @@ def test_many_listings_and_searches_take_few_queries_and_one_row_per_search(
         record_matches({listing.id for listing in listings})
 
     assert [len(batch.listing_ids) for batch in MatchBatch.objects.all()] == [30] * 30
+
+
+def test_hundreds_of_price_limits_are_decided_by_a_few_queries(django_assert_max_num_queries):
+    listings = [ListingFactory(price=Decimal(100_000)), ListingFactory(price=Decimal(200_000))]
+    price_limits = random.Random(1).sample(range(0, 300_000, 1000), k=300)
+    matcher = ListingMatcher(listings)
+
+    with django_assert_max_num_queries(50):
+        matches = [matcher.find_matches({"price_max": f"{limit}.00"}) for limit in price_limits]
+
+    assert matches == [
+        {listing for listing in listings if listing.price <= limit} for limit in price_limits
+    ]
