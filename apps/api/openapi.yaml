@@ -8050,7 +8050,7 @@ components:
       - results
     SearchResult:
       type: object
-      description: A card, with its distance from the position in the context's `filters`.
+      description: A card with its distance.
       properties:
         id:
           type: string
@@ -8159,8 +8159,8 @@ components:
         distance_km:
           type: number
           format: double
-          nullable: true
           readOnly: true
+          nullable: true
           description: Null without `lat` and `lng`.
       required:
       - axle_configuration

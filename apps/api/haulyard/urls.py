@@ -2,6 +2,8 @@ from django.contrib import admin
 from django.urls import include, path
 
 api_patterns = [
+    # First, because patterns are tried in order and most requests are searches.
+    path("", include("haulyard.search.urls")),
     path("", include("haulyard.accounts.urls")),
     path("", include("haulyard.alerts.urls")),
     path("", include("haulyard.enquiries.urls")),
@@ -12,7 +14,6 @@ api_patterns = [
     path("", include("haulyard.moderation.urls")),
     path("", include("haulyard.notifications.urls")),
     path("", include("haulyard.orders.urls")),
-    path("", include("haulyard.search.urls")),
     path("", include("haulyard.selling.urls")),
     path("", include("haulyard.stock_imports.urls")),
     path("", include("haulyard.want_to_buy.urls")),

@@ -29,6 +29,10 @@ KINDS_BY_CATEGORY: dict[str, ListingKind] = {
 }
 
 
+def build_title(year: int | None, make: str, model: str, variant: str) -> str:
+    return " ".join(word for word in (str(year or ""), make, model, variant) if word)
+
+
 class Listing(BaseModel):
     seller = models.ForeignKey(User, on_delete=models.PROTECT, related_name="listings")
     # A copy of seller.dealer, so that search filters on it without a join.
@@ -161,8 +165,7 @@ class Listing(BaseModel):
 
     @property
     def title(self) -> str:
-        words = [str(self.year or ""), self.make, self.model, self.variant]
-        return " ".join(word for word in words if word)
+        return build_title(self.year, self.make, self.model, self.variant)
 
     @property
     def kind(self) -> ListingKind:

@@ -7,6 +7,7 @@ from haulyard.core.aggregates import Percentile
 from haulyard.core.text import build_lookup_key
 from haulyard.locations.geometry import DistanceKm, build_enclosing_box_condition
 from haulyard.locations.models import Locality
+from haulyard.locations.names import build_place_key
 from haulyard.locations.regions import REGIONS, Region, find_region
 
 # The last radius spans the emptiest parts of Australia; beyond it a position is overseas.
@@ -37,7 +38,7 @@ def find_locality(
         # Spreadsheets drop the leading zero of 0810.
         localities = localities.filter(postcode=postcode.strip().zfill(4))
     if name:
-        localities = localities.filter(name_key=build_lookup_key(name))
+        localities = localities.filter(name_key=build_place_key(name))
     if region:
         known_region = find_region(region)
         localities = localities.filter(region=known_region.value if known_region else region)
@@ -45,18 +46,9 @@ def find_locality(
     return localities.order_by(first_ordering, "-population", "-is_main", "postcode").first()
 
 
-def find_city(
-    name_keys: list[str], min_population: int, preferred_country: str = ""
-) -> Locality | None:
-    """Returns the town with the longest of `name_keys` among those of at least `min_population`."""
-    cities = Locality.objects.filter(
-        name_key__in=name_keys, population__gte=min_population, is_suggested=True
-    )
-    return max(
-        cities,
-        key=lambda city: (len(city.name_key), city.country == preferred_country, city.population),
-        default=None,
-    )
+def list_towns(name_keys: list[str], *, min_population: int) -> list[Locality]:
+    towns = Locality.objects.filter(name_key__in=name_keys, is_suggested=True)
+    return list(towns.filter(population__gte=min_population))
 
 
 def find_nearest_locality(lat: float, lng: float) -> Locality | None:
@@ -107,7 +99,7 @@ def search_localities(text: str, *, preferred_country: str = "") -> list[Localit
     """Completes a postcode, a town, or both with a region: "28", "dubbo", "Richmond, VIC 3121"."""
     postcode = "".join(re.findall(r"\b[0-9]+\b", text))
     name = re.sub(r"\b[0-9]+\b", "", text)
-    name_key = build_lookup_key(name)
+    name_key = build_place_key(name)
     if not postcode and not name_key:
         return []
 
@@ -127,11 +119,11 @@ def search_localities(text: str, *, preferred_country: str = "") -> list[Localit
 
 
 def _build_name_condition(text: str) -> Q:
-    condition = Q(name_key__startswith=build_lookup_key(text))
+    condition = Q(name_key__startswith=build_place_key(text))
     words = text.replace(",", " ").split()
     for word_count in range(1, min(_MAX_REGION_WORD_COUNT + 1, len(words))):
         if region := find_region(" ".join(words[-word_count:])):
-            name_key = build_lookup_key("".join(words[:-word_count]))
+            name_key = build_place_key(" ".join(words[:-word_count]))
             condition |= Q(name_key__startswith=name_key, region=region.value)
     return condition
 
@@ -144,7 +136,7 @@ def match_locality_prefix(
     The words are a postcode, or a town with an optional region after it.
     """
     word_counts = {
-        build_lookup_key("".join(words[:count])): count
+        build_place_key(" ".join(words[:count])): count
         for count in range(1, min(len(words), _MAX_NAME_WORD_COUNT) + 1)
     }
     is_postcode = re.fullmatch("[0-9]{4}", words[0])

@@ -8,7 +8,7 @@ from pathlib import Path
 from django.apps.registry import Apps
 from django.db import transaction
 
-from haulyard.core.text import build_lookup_key
+from haulyard.locations.names import build_place_key
 
 BUNDLED_TABLE_PATH = Path(__file__).parent / "data" / "localities.csv"
 
@@ -60,5 +60,5 @@ def replace_localities(apps: Apps, rows: list[LocalityRow]) -> None:
     locality_model = apps.get_model("locations", "Locality")
     locality_model.objects.filter(country__in={row.country for row in rows}).delete()
     locality_model.objects.bulk_create(
-        locality_model(name_key=build_lookup_key(row.name), **vars(row)) for row in rows
+        locality_model(name_key=build_place_key(row.name), **vars(row)) for row in rows
     )

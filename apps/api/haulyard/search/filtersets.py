@@ -101,6 +101,8 @@ class ListingFilterSet(FilterSet):
 
 
 def apply_filters(listings: Listings, filters: SearchFilters) -> Listings:
+    if filters.keys().isdisjoint(ListingFilterSet.base_filters):
+        return listings
     filtered_listings: Listings = ListingFilterSet(filters, listings).qs
     return filtered_listings
 

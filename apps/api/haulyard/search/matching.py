@@ -28,6 +28,9 @@ from haulyard.search.query.term_filters import apply_terms
 from haulyard.search.query.terms import split_terms
 from haulyard.search.query.vocabulary import get_vocabulary
 
+_ACTIVE_PARTS = Listing.objects.filter(IS_ACTIVE_PART)
+_ACTIVE_VEHICLES = Listing.objects.filter(IS_ACTIVE_VEHICLE)
+
 
 @dataclass(frozen=True)
 class ResolvedSearch:
@@ -96,7 +99,7 @@ def list_blocked_seller_ids(viewer: User | None) -> list[UUID]:
 
 
 def _get_active_listings(filters: SearchFilters) -> Listings:
-    return Listing.objects.filter(IS_ACTIVE_PART if is_parts_search(filters) else IS_ACTIVE_VEHICLE)
+    return (_ACTIVE_PARTS if is_parts_search(filters) else _ACTIVE_VEHICLES).all()
 
 
 def _tighten_ranges(filters: SearchFilters, range_filters: SearchFilters) -> SearchFilters:

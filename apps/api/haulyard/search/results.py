@@ -43,8 +43,8 @@ def count_up_to_cap(listings: Listings) -> int:
     return listings.values("category")[: MAX_EXACT_COUNT + 1].count()
 
 
-class SearchResults:
-    """The first `MAX_EXACT_COUNT` matches in order, as the sequence that `Paginator` takes.
+class OrderedMatches:
+    """The first `MAX_EXACT_COUNT` matches in order. Its subclasses are sequences for `Paginator`.
 
     A `distance` sort needs `lat` and `lng` in `filters`.
     """
@@ -67,18 +67,16 @@ class SearchResults:
     def __len__(self) -> int:
         return min(self._match_count, MAX_EXACT_COUNT)
 
-    def __getitem__(self, page: slice) -> list[Listing]:
+    def select_ids(self, page: slice) -> list[UUID]:
+        """The ids come from an index alone, so only the page's own rows are read from the table."""
         start, stop, _ = page.indices(len(self))
         if start >= stop:
             return []
-        # The ids come from an index alone, so only the page's own rows are read from the table.
         if self.sort == ListingSort.DISTANCE:
-            ids = self._select_nearest_ids(start, stop)
-        else:
-            ordered_listings = self.listings.order_by(*self._build_ordering())
-            ids = list(ordered_listings.values_list("id", flat=True)[start:stop])
-        listings_by_id = select_card_columns(Listing.objects.all()).in_bulk(ids)
-        return [listings_by_id[listing_id] for listing_id in ids if listing_id in listings_by_id]
+            return self._select_nearest_ids(start, stop)
+        return list(
+            self.listings.order_by(*self._build_ordering()).values_list("id", flat=True)[start:stop]
+        )
 
     def _build_ordering(self) -> list[Any]:
         preferred_condition = self._build_preferred_condition()
@@ -112,3 +110,15 @@ class SearchResults:
             if len(rows) == stop - start and rows[-1][1] <= radius_km:
                 return [listing_id for listing_id, _ in rows]
         return [listing_id for listing_id, _ in nearest_rows[start:stop]]
+
+
+class OrderedMatchIds(OrderedMatches):
+    def __getitem__(self, page: slice) -> list[UUID]:
+        return self.select_ids(page)
+
+
+class SearchResults(OrderedMatches):
+    def __getitem__(self, page: slice) -> list[Listing]:
+        ids = self.select_ids(page)
+        listings_by_id = select_card_columns(Listing.objects.all()).in_bulk(ids)
+        return [listings_by_id[listing_id] for listing_id in ids if listing_id in listings_by_id]

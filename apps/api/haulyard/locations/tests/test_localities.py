@@ -102,6 +102,11 @@ def test_bare_name_means_largest_town_with_its_street_postcode(name, region, exp
     assert find_locality("AU", name=name, region=region).postcode == expected_postcode
 
 
+def test_abbreviated_name_is_found(get_places):
+    assert find_locality("AU", name="Pt. Augusta").name == "Port Augusta"
+    assert get_places(q="mt gamb")[0]["name"] == "Mount Gambier"
+
+
 def test_find_locality_returns_none_when_values_disagree():
     assert find_locality("AU", postcode="2830", name="Perth") is None
 

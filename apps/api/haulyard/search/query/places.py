@@ -7,8 +7,9 @@ from haulyard.catalog.choices import Currency
 from haulyard.core.choices import Country
 from haulyard.core.text import build_lookup_key
 from haulyard.locations.models import Locality
+from haulyard.locations.names import build_place_key
 from haulyard.locations.regions import find_region
-from haulyard.locations.selectors import find_city, match_locality_prefix
+from haulyard.locations.selectors import list_towns, match_locality_prefix
 from haulyard.search.parameters import MAX_RADIUS_KM, SearchFilters, is_parts_search
 from haulyard.search.query.vocabulary import Vocabulary
 
@@ -65,13 +66,22 @@ def _read_place_after(match: re.Match[str], given_filters: SearchFilters) -> Pla
 def _read_trailing_city(
     text: str, given_filters: SearchFilters, vocabulary: Vocabulary
 ) -> PlacePhrase | None:
-    """Reads "tipper brisbane". A part's name is too often a town's too: Reservoir."""
+    """Reads "tipper brisbane" and "tipper sydney nsw". A part's name can be a town's: Reservoir."""
     words = text.split()
+    region = find_region(words[-1]) if len(words) > 1 else None
+    if region:
+        words.pop()
     last_key = build_lookup_key(words[-1])
     if is_parts_search(given_filters) or not last_key.isalpha() or last_key in vocabulary.meanings:
         return None
-    word_counts = {build_lookup_key("".join(words[-count:])): count for count in (2, 1)}
-    city = find_city(list(word_counts), MIN_CITY_POPULATION, _guess_country(given_filters))
+    word_counts = {build_place_key(" ".join(words[-count:])): count for count in (2, 1)}
+    cities = list_towns(list(word_counts), min_population=MIN_CITY_POPULATION)
+    preferred_country = _guess_country(given_filters)
+    city = max(
+        (city for city in cities if region is None or city.region == region.value),
+        key=lambda city: (len(city.name_key), city.country == preferred_country, city.population),
+        default=None,
+    )
     if city is None:
         return None
     remaining_text = " ".join(words[: -word_counts[city.name_key]])

@@ -16,6 +16,7 @@ _MULTIPLIERS = {"k": 1_000, "grand": 1_000, "m": 1_000_000, "million": 1_000_000
 # Each unit's filter, and its size in that filter's unit.
 _UNITS = {
     "km": ("odometer_km", 1),
+    "klm": ("odometer_km", 1),
     "kilometre": ("odometer_km", 1),
     "kilometer": ("odometer_km", 1),
     "hp": ("power_hp", 1),
@@ -124,7 +125,8 @@ def _read_interval(match: re.Match[str]) -> SearchFilters:
     if first.multiplier is None and first.number <= second.number:
         first = _Amount(first.number, second.multiplier, first.quantity)
     quantity = second.quantity or first.quantity or "price"
-    return {f"{quantity}_min": first.value, f"{quantity}_max": second.value}
+    lower, upper = sorted([first.value, second.value])
+    return {f"{quantity}_min": lower, f"{quantity}_max": upper}
 
 
 def _read_bound(match: re.Match[str]) -> SearchFilters:

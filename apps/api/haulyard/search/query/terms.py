@@ -9,7 +9,19 @@ from haulyard.search.query.vocabulary import Meaning, Vocabulary
 MAX_PHRASE_TOKEN_COUNT = 6
 STOP_WORDS = {
     *("a", "an", "and", "for", "in", "of", "on", "or", "the", "to", "with"),
-    *("about", "around", "built", "buy", "cheap", "near", "nearby", "sale", "suit", "year"),
+    *(
+        "about",
+        "around",
+        "built",
+        "buy",
+        "cheap",
+        "model",
+        "near",
+        "nearby",
+        "sale",
+        "suit",
+        "year",
+    ),
 }
 
 

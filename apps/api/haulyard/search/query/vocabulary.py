@@ -22,6 +22,7 @@ _COMMON_FILTER_PHRASES: dict[str, SearchFilters] = {
     "brand new": {"condition": [Condition.NEW]},
     "used": {"condition": [Condition.USED]},
     "second hand": {"condition": [Condition.USED]},
+    "2nd hand": {"condition": [Condition.USED]},
     "private seller": {"seller_type": [SellerType.PRIVATE]},
     "private sale": {"seller_type": [SellerType.PRIVATE]},
     **{name: {"country": [code]} for code, name in COUNTRY_NAMES.items()},

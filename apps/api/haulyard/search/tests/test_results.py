@@ -146,7 +146,10 @@ def test_query_count_does_not_depend_on_row_count(
         get_json("listings")
 
 
-@pytest.mark.parametrize("fields", [{"poa": True}, {"previous_price": Decimal("120000.5")}])
+@pytest.mark.parametrize(
+    "fields",
+    [{"poa": True}, {"previous_price": Decimal("120000.5")}, {"dealer": None, "cover_key": ""}],
+)
 def test_result_is_card_with_distance(create_listing, guest_client, fields):
     listing = create_listing(**fields)
 

@@ -1,19 +1,20 @@
 from typing import Any
+from uuid import UUID
 
+from django.http import JsonResponse
 from drf_spectacular.utils import extend_schema, extend_schema_view
 from rest_framework.exceptions import ValidationError
 from rest_framework.request import Request
-from rest_framework.response import Response
 
 from haulyard.catalog.choices import Category
 from haulyard.core.pagination import PageQuerySerializer, StandardPagination
 from haulyard.core.validation import validate_input
-from haulyard.listings.models import Listing
 from haulyard.search.choices import ListingSort
 from haulyard.search.matching import resolve_search
 from haulyard.search.parameters import ResultsQuerySerializer, SearchFilters
 from haulyard.search.relaxations import find_relaxations
-from haulyard.search.results import SearchResults
+from haulyard.search.result_cards import read_result_cards
+from haulyard.search.results import OrderedMatchIds
 from haulyard.search.serializers.results import SearchPageSerializer
 from haulyard.search.views.base import PublicView
 
@@ -28,7 +29,7 @@ class ListingSearchView(PublicView):
         parameters=[ResultsQuerySerializer, PageQuerySerializer],
         responses=SearchPageSerializer,
     )
-    def get(self, request: Request) -> Response:
+    def get(self, request: Request) -> JsonResponse:
         filters = validate_input(ResultsQuerySerializer, request.query_params) | self.fixed_filters
         query, requested_sort = filters.pop("q", ""), filters.pop("sort", None)
         search = resolve_search(query, filters)
@@ -36,20 +37,24 @@ class ListingSearchView(PublicView):
         if sort == ListingSort.DISTANCE and "lat" not in search.filters:
             raise ValidationError({"sort": "sort=distance requires lat and lng."})
 
-        results: Any = SearchResults(search.filters, sort, viewer=self.viewer)
+        matches: Any = OrderedMatchIds(search.filters, sort, viewer=self.viewer)
         pagination = StandardPagination()
-        listings: list[Listing] | None = pagination.paginate_queryset(results, request)
+        page_ids: list[UUID] = pagination.paginate_queryset(matches, request) or []
         page = {
-            "count": len(results),
-            "is_count_capped": results.is_count_capped,
+            "count": len(matches),
+            "is_count_capped": matches.is_count_capped,
             "next": pagination.get_next_link(),
             "previous": pagination.get_previous_link(),
-            "results": listings,
+            "results": read_result_cards(page_ids, search.filters, request),
             "interpretation": {**vars(search), "sort": sort} if query else None,
-            "relaxations": [] if results else find_relaxations(search.filters, viewer=self.viewer),
+            "relaxations": []
+            if matches
+            else list(map(vars, find_relaxations(search.filters, viewer=self.viewer))),
         }
-        context = {"request": request, "filters": search.filters}
-        return Response(SearchPageSerializer(page, context=context).data)
+        # The page is already JSON. A DRF Response would be rendered after one more thread switch.
+        return JsonResponse(
+            page, json_dumps_params={"separators": (",", ":"), "ensure_ascii": False}
+        )
 
 
 @extend_schema_view(get=extend_schema(operation_id="search_parts"))
