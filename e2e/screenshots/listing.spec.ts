@@ -88,7 +88,7 @@ test('blocked sellers', async ({ page }) => {
   await page.goto('/profile/blocked-sellers');
   await captureWhenVisible(page, seller.name, 'blocked-sellers');
   await page.getByRole('button', { name: /^Unblock/ }).click();
-  await captureWhenVisible(page, 'No blocked sellers', 'blocked-sellers-empty');
+  await captureWhenVisible(page, 'No blocked sellers', 'blocked-sellers-unblocked');
 });
 
 test('inbox', async ({ page }) => {

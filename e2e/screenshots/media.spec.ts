@@ -65,5 +65,5 @@ test('video, and moving a photo without a drag', async ({ page }) => {
 
 test('dealer logo', async ({ page }) => {
   await page.goto('/profile/dealer');
-  await captureWhenVisible(page, 'Logo', { exact: true }, 'media-dealer-logo');
+  await captureWhenVisible(page, /^Logo$/, 'media-dealer-logo');
 });

@@ -99,7 +99,7 @@ test('map', async ({ page }) => {
   await expect(page.getByTestId('listing-row').filter({ visible: true })).toHaveCount(1);
   await captureScreen(page, 'map-card');
 
-  await page.goto('/search?q=within 25 km of dubbo');
+  await page.goto('/search?q=within 25 km of tamworth');
   await pressButton(page, /^Map$/);
   await pressButton(page, /at one yard/);
   await captureWhenVisible(page, /listings in /, 'map-yard');

@@ -33,7 +33,7 @@ function EnquiryGroupCard({ group }: { group: Schema<'EnquiryGroup'> }) {
       <ListingPhoto listing={listing} style={styles.photo} />
       <Stack fill gap="xs">
         <Row>
-          <Text variant="bodyStrong" numberOfLines={1} style={styles.title}>
+          <Text variant="bodyStrong" numberOfLines={2} style={styles.title}>
             {listing.title}
           </Text>
           <CountBadge count={unreadCount} />

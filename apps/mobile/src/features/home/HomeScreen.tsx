@@ -35,6 +35,10 @@ export function HomeScreen({ navigation }: DrawerScreenProps<'Home'>) {
   const createListing = useSignInAction('createListing', () =>
     navigation.navigate('ListingEditor', createNewListingParams()),
   );
+  const hasLoadFailed = !recentQuery.data && (recentQuery.isPaused || recentQuery.isError);
+  const recentFallback = (
+    <SectionFallback query={recentQuery} skeleton={<ListingRowSkeleton count={3} />} />
+  );
   // Loaded here so that filters and the editor have it when they are first opened offline.
   useCatalog();
 
@@ -54,6 +58,8 @@ export function HomeScreen({ navigation }: DrawerScreenProps<'Home'>) {
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
     >
       <QueryBanner query={recentQuery} subject="listings" />
+      {/* The list is below the fold, so its failure is reported at the top. */}
+      {hasLoadFailed && recentFallback}
       <Stack>
         <HeroCard>
           <Stack gap="none">
@@ -79,21 +85,21 @@ export function HomeScreen({ navigation }: DrawerScreenProps<'Home'>) {
         message="List a truck, trailer, ute or part"
         onPress={() => createListing()}
       />
-      <Section
-        title="Recently added"
-        action={{ label: 'See all', onPress: () => navigation.navigate('Results') }}
-      >
-        {recentListings.length === 0 && (
-          <SectionFallback query={recentQuery} skeleton={<ListingRowSkeleton count={3} />} />
-        )}
-        {recentListings.map((listing) => (
-          <ListingRow
-            key={listing.id}
-            listing={listing}
-            action={<WatchButton variant="plain" listing={listing} />}
-          />
-        ))}
-      </Section>
+      {!hasLoadFailed && (
+        <Section
+          title="Recently added"
+          action={{ label: 'See all', onPress: () => navigation.navigate('Results') }}
+        >
+          {recentListings.length === 0 && recentFallback}
+          {recentListings.map((listing) => (
+            <ListingRow
+              key={listing.id}
+              listing={listing}
+              action={<WatchButton variant="plain" listing={listing} />}
+            />
+          ))}
+        </Section>
+      )}
     </Screen>
   );
 }

@@ -21,7 +21,7 @@ const EXAMPLE_QUERIES = [
   'Kenworth T909 under 400k',
   'Tipper near Dubbo',
   'Tautliner trailer',
-  'HiLux under 100000 km',
+  'HiLux under 100,000 km',
 ];
 
 type SearchListProps = { onSelect: (search: RecentSearch) => void };

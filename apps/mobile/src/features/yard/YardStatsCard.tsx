@@ -22,12 +22,12 @@ export function YardStatsCard() {
       <Text variant="label" color="secondary" role="heading">
         Last 30 days
       </Text>
-      <Row wrap justify="space-between" align="flex-start">
+      <Row wrap gap="sm" justify="space-between" align="flex-start">
         {STAT_FIGURES.map(({ name, label }) => {
           const value = stats ? formatNumber(stats[name]) : '–';
           return (
             <Stack key={name} accessible aria-label={`${label}: ${value}`} gap="none">
-              <Text variant="title" color="accentText">
+              <Text variant="heading" color="accentText">
                 {value}
               </Text>
               <Text variant="caption" color="secondary">
