@@ -11,8 +11,9 @@ import { api } from '../../services/api/client';
 import { hasStatus } from '../../services/api/errors';
 import type { Schema } from '../../services/api/types';
 import { reportError } from '../../services/crashReports';
+import { CACHE_KEYS, listStorageKeys } from '../../services/storage';
 
-const KEY_PREFIX = 'haulyard.watched-listing.';
+const KEY_PREFIX = CACHE_KEYS.watchedListings;
 
 type StoredDetail = { detail: Schema<'ListingDetail'>; fetchedAt: number };
 
@@ -20,10 +21,6 @@ const getListingKeyPrefix = (listingId: string) => `${KEY_PREFIX}${listingId}.`;
 
 /** The key holds the listing's version, so the keys alone tell which copies are out of date. */
 const getKey = (item: WatchItem) => getListingKeyPrefix(item.listing.id) + item.listing_updated_at;
-
-async function listKeys(prefix: string): Promise<string[]> {
-  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
-}
 
 async function storeDetail(item: WatchItem, signal: AbortSignal): Promise<void> {
   const path = { listing_id: item.listing.id };
@@ -38,7 +35,7 @@ async function storeDetail(item: WatchItem, signal: AbortSignal): Promise<void> 
 
 /** Stores the missing versions, and only then removes the copies that `items` no longer names. */
 export async function syncStoredDetails(items: WatchItem[], signal: AbortSignal): Promise<void> {
-  const storedKeys = await listKeys(KEY_PREFIX);
+  const storedKeys = await listStorageKeys(KEY_PREFIX);
   for (const item of items) {
     if (!storedKeys.includes(getKey(item))) await storeDetail(item, signal);
   }
@@ -48,11 +45,11 @@ export async function syncStoredDetails(items: WatchItem[], signal: AbortSignal)
 }
 
 export async function clearStoredDetails(): Promise<void> {
-  await AsyncStorage.multiRemove(await listKeys(KEY_PREFIX));
+  await AsyncStorage.multiRemove(await listStorageKeys(KEY_PREFIX));
 }
 
 async function readStoredDetail(listingId: string): Promise<StoredDetail | null> {
-  const latestKey = (await listKeys(getListingKeyPrefix(listingId))).sort().at(-1);
+  const latestKey = (await listStorageKeys(getListingKeyPrefix(listingId))).sort().at(-1);
   return latestKey ? JSON.parse((await AsyncStorage.getItem(latestKey)) ?? 'null') : null;
 }
 

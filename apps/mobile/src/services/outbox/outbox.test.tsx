@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { OutboxRequest } from './entries';
@@ -8,6 +9,7 @@ import { createFakeConnectivity } from '../../testing/fakeServices';
 import { killApp } from '../../testing/killApp';
 import { createValidationError, mockApi } from '../../testing/mockApi';
 import { renderWithProviders } from '../../testing/renderWithProviders';
+import { CACHE_KEYS } from '../storage';
 
 const handleResponse = jest.fn();
 
@@ -104,6 +106,43 @@ it('treats a 404 to a delete as done', async () => {
 
   await waitUntilEmpty();
   expect(mockApi.history.delete).toHaveLength(1);
+});
+
+describe('on a full device', () => {
+  const setItem = jest.mocked(AsyncStorage.setItem);
+  const storeItem = setItem.getMockImplementation()!;
+  afterEach(() => setItem.mockImplementation(storeItem));
+
+  it('evicts cached listings to store an edit', async () => {
+    const cacheKey = `${CACHE_KEYS.watchedListings}listing-1`;
+    await AsyncStorage.setItem(cacheKey, '{}');
+    await renderOutbox({ isOnline: false });
+    setItem.mockImplementation(async (key, value) => {
+      if (await AsyncStorage.getItem(cacheKey)) throw new Error('SQLITE_FULL');
+      await storeItem(key, value);
+    });
+
+    await enqueuePut('/first');
+    killApp();
+    await renderOutbox({ isOnline: false });
+
+    expect(getOutboxEntries()).toMatchObject([{ url: '/first' }]);
+  });
+
+  it('sends an edit although no write succeeds', async () => {
+    mockApi.onPut().reply(204);
+    const { services } = await renderOutbox({ isOnline: false });
+    await enqueuePut('/first');
+    setItem.mockImplementation(async (key, value) => {
+      if (key === 'haulyard.outbox') throw new Error('SQLITE_FULL');
+      await storeItem(key, value);
+    });
+
+    await act(async () => services.connectivity.setOnline(true));
+
+    await waitUntilEmpty();
+    expect(getSentUrls()).toEqual(['/first']);
+  });
 });
 
 describe('a refusal', () => {

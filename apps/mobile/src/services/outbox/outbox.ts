@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useEffectEvent } from 'react';
 import { create } from 'zustand';
@@ -6,8 +5,10 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { appendEntry, mergeEntries, type OutboxEntry, type OutboxRequest } from './entries';
 import { useSessionStore } from '../../store/session';
+import { createDurableStorage } from '../storage';
 
 const STORAGE_KEY = 'haulyard.outbox';
+const storage = createDurableStorage();
 
 export type OutboxResponse = { entry: OutboxEntry; data: unknown };
 type OutboxState = {
@@ -49,12 +50,12 @@ export function useOutboxResponseHandler(handler: (entry: OutboxEntry, data: unk
 async function saveEntries(entries: OutboxEntry[]): Promise<void> {
   useOutboxStore.setState({ entries });
   // A subscriber may have changed the entries again during setState.
-  await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(getOutboxEntries()));
+  await storage.setItem(STORAGE_KEY, JSON.stringify(getOutboxEntries()));
 }
 
 export async function restoreOutbox(): Promise<void> {
-  if (useSessionStore.getState().accountId === null) return AsyncStorage.removeItem(STORAGE_KEY);
-  const storedEntries = await AsyncStorage.getItem(STORAGE_KEY);
+  if (useSessionStore.getState().accountId === null) return storage.removeItem(STORAGE_KEY);
+  const storedEntries = await storage.getItem(STORAGE_KEY);
   if (storedEntries) useOutboxStore.setState({ entries: JSON.parse(storedEntries) });
 }
 

@@ -25,7 +25,8 @@ function isRefusal(error: unknown): error is ApiError {
 
 /** Resolves once the server has accepted or refused `entry`, and rejects when it should be retried. */
 async function sendEntry(entry: OutboxEntry): Promise<void> {
-  await updateOutboxEntry(entry.id, { wasAttempted: true });
+  // On a device that cannot store the entry, sending it is the only way to keep it.
+  await updateOutboxEntry(entry.id, { wasAttempted: true }).catch(reportError);
   const isStillQueued = () => getOutboxEntries().some(({ id }) => id === entry.id);
   if (!isStillQueued()) return;
   try {

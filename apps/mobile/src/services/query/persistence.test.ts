@@ -1,6 +1,11 @@
 import { dehydrate, hydrate, QueryClient } from '@tanstack/react-query';
 
-import { createPersistOptions, MAX_RECENT_QUERY_COUNT, serializeCache } from './persistence';
+import {
+  createPersistOptions,
+  MAX_CACHE_BYTES,
+  MAX_RECENT_QUERY_COUNT,
+  serializeCache,
+} from './persistence';
 import type { QueryMeta } from './queryClient';
 
 const createClient = () => new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
@@ -44,6 +49,25 @@ it('drops the oldest recent query beyond the limit', () => {
 
   expect(restoredClient.getQueryData(['search-0'])).toBeUndefined();
   expect(restoredClient.getQueryData(['search-1'])).toBe(1);
+});
+
+it('drops recent queries before permanent ones to stay within the size limit', () => {
+  const client = createClient();
+  const largeData = 'x'.repeat(MAX_CACHE_BYTES * 0.6);
+  addQuery(client, 'search', { persist: 'recent' }, largeData);
+  addQuery(client, 'drafts', { persist: true }, largeData);
+  addQuery(client, 'home', { persist: 'recent' });
+
+  const restoredQueries = storeAndRestore(client).getQueriesData({});
+
+  expect(restoredQueries.map(([queryKey]) => queryKey)).toEqual([['drafts'], ['home']]);
+});
+
+it('measures the size limit in UTF-8 bytes', () => {
+  const client = createClient();
+  addQuery(client, 'drafts', { persist: true }, 'ā'.repeat(MAX_CACHE_BYTES * 0.6));
+
+  expect(storeAndRestore(client).getQueriesData({})).toEqual([]);
 });
 
 it('stores only the first page of a recent query', () => {

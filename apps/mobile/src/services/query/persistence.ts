@@ -7,8 +7,11 @@ import type {
 } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 
-/** Keeps the stored value well under Android's 2 MB limit for one AsyncStorage entry. */
+import { CACHE_KEYS } from '../storage';
+
 export const MAX_RECENT_QUERY_COUNT = 30;
+/** Android writes a larger AsyncStorage entry, but cannot read one of 2 MB back. */
+export const MAX_CACHE_BYTES = 1_900_000;
 
 type StoredQuery = PersistedClient['clientState']['queries'][number];
 
@@ -31,6 +34,18 @@ function clearError(query: StoredQuery): StoredQuery {
   };
 }
 
+/** Keeps each query, in order, that still fits in MAX_CACHE_BYTES. */
+function limitSize(queries: StoredQuery[]): StoredQuery[] {
+  const encoder = new TextEncoder();
+  let freeBytes = MAX_CACHE_BYTES;
+  return queries.filter((query) => {
+    const byteCount = encoder.encode(JSON.stringify(query)).length;
+    if (byteCount > freeBytes) return false;
+    freeBytes -= byteCount;
+    return true;
+  });
+}
+
 export function serializeCache(client: PersistedClient): string {
   const { queries } = client.clientState;
   const permanentQueries = queries.filter((query) => query.meta?.persist === true);
@@ -39,13 +54,13 @@ export function serializeCache(client: PersistedClient): string {
     .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
     .slice(0, MAX_RECENT_QUERY_COUNT)
     .map(keepFirstPage);
-  const storedQueries = [...permanentQueries, ...recentQueries].map(clearError);
+  const storedQueries = limitSize([...permanentQueries, ...recentQueries].map(clearError));
   return JSON.stringify({ ...client, clientState: { mutations: [], queries: storedQueries } });
 }
 
 const persister = createAsyncStoragePersister({
   storage: AsyncStorage,
-  key: 'haulyard.query-cache',
+  key: CACHE_KEYS.queries,
   serialize: serializeCache,
 });
 

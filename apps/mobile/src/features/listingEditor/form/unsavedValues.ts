@@ -1,18 +1,18 @@
 /** Typing that is not in the outbox: too recent, invalid, or a live listing's before Save. */
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useSyncExternalStore } from 'react';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 import type { FieldName, ListingFormValues } from './values';
 import type { AccountStore } from '../../../services/session/sessionController';
+import { createDurableStorage } from '../../../services/storage';
 
 type ValuesByListingId = Record<string, Partial<ListingFormValues>>;
 
 const useUnsavedValuesStore = create<{ valuesByListingId: ValuesByListingId }>()(
   persist(() => ({ valuesByListingId: {} }), {
     name: 'haulyard.unsaved-listing-values',
-    storage: createJSONStorage(() => AsyncStorage),
+    storage: createJSONStorage(createDurableStorage),
   }),
 );
 

@@ -1,10 +1,10 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 import type { Schema } from '../../../services/api/types';
 import type { PickedFile } from '../../../services/device/mediaPicker';
+import { createDurableStorage } from '../../../services/storage';
 
 /**
  * What has been completed. Every step is safe to repeat, so a restart resumes from the stage.
@@ -40,7 +40,7 @@ type UploadState = {
 export const useUploadStore = create<UploadState>()(
   persist((): UploadState => ({ uploads: [], pickDestination: null }), {
     name: 'haulyard.uploads',
-    storage: createJSONStorage(() => AsyncStorage),
+    storage: createJSONStorage(createDurableStorage),
     skipHydration: true,
   }),
 );
