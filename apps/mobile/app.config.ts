@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, createRunOncePlugin } from 'expo/config-plugins';
 import path from 'node:path';
 
 import type { BuildSettings } from './src/services/settings';
@@ -59,7 +60,11 @@ const config: ExpoConfig = {
       category: ['BROWSABLE', 'DEFAULT'],
       data: LINKED_PATH_PREFIXES.map((pathPrefix) => ({ scheme: 'https', host, pathPrefix })),
     })),
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    // The system's camera app records a video's sound, so this app needs no microphone.
+    blockedPermissions: [
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
   },
   plugins: [
     '@react-native-community/datetimepicker',
@@ -97,4 +102,21 @@ const config: ExpoConfig = {
   extra: settings,
 };
 
-export default config;
+/** Android's default of 6 MB is too small for the offline copies of a full watch list. */
+const withStorageSize = AndroidConfig.BuildProperties.createBuildGradlePropsConfigPlugin(
+  [{ propName: 'AsyncStorage_db_size_in_MB', propValueGetter: () => '64' }],
+  'withStorageSize',
+);
+
+/** Prebuild applies dev/'s hoisted expo-dev-client plugin unless one of that name has run. */
+const withoutDevClient = createRunOncePlugin((appConfig) => appConfig, 'expo-dev-client');
+
+/** What dev/app.config.ts shares with a release. */
+export const sharedConfig = withStorageSize(config);
+
+export default function createReleaseConfig(): ExpoConfig {
+  if (process.env.NODE_ENV === 'production' && !HAULYARD_SERVER_URL) {
+    throw new Error('HAULYARD_SERVER_URL must be set for a release build');
+  }
+  return withoutDevClient(sharedConfig);
+}
