@@ -17,7 +17,7 @@ export const browserLocation: LocationService = {
       ),
     ),
 
-  async hasPermission() {
+  async canLocateWithoutPrompt() {
     const { state } = await navigator.permissions.query({ name: 'geolocation' });
     return state === 'granted';
   },

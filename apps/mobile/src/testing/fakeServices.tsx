@@ -67,7 +67,7 @@ export function createFakeServices() {
     linkOpener: jest.mocked<LinkOpener>({ open: jest.fn().mockResolvedValue(true) }),
     location: jest.mocked<LocationService>({
       requestPosition: jest.fn().mockResolvedValue({ status: 'denied' }),
-      hasPermission: jest.fn().mockResolvedValue(false),
+      canLocateWithoutPrompt: jest.fn().mockResolvedValue(false),
     }),
     MapView: FakeMap as DeviceServices['MapView'],
     push: createFakePushGateway(),

@@ -1,7 +1,10 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { CACHE_KEYS } from '../../services/storage';
 import { getSearchOrigin, setSearchOrigin } from '../../store/searchOrigin';
 import { createFakeServices } from '../../testing/fakeServices';
+import { killApp } from '../../testing/killApp';
 import { createListingCard } from '../../testing/listingFactory';
 import { createPage, mockApi } from '../../testing/mockApi';
 import { renderWithProviders } from '../../testing/renderWithProviders';
@@ -35,6 +38,21 @@ it('shows the category counts and recent listings without asking for the locatio
   expect(services.location.requestPosition).not.toHaveBeenCalled();
 });
 
+it('shows the stored counts and listings before any response', async () => {
+  await renderWithProviders({ name: 'Home' });
+  await waitFor(async () =>
+    expect(await AsyncStorage.getItem(CACHE_KEYS.queries)).toMatch(/7912.*Kenworth/),
+  );
+  killApp();
+  mockApi.reset();
+  mockApi.onGet().reply(() => new Promise(() => {}));
+
+  await renderWithProviders({ name: 'Home' });
+
+  expect(await screen.findByText('7,912 for sale')).toBeOnTheScreen();
+  expect(screen.getByTestId('listing-row')).toBeOnTheScreen();
+});
+
 it('shows the nearest stock after Near you is granted', async () => {
   const { user, services } = await renderWithProviders({ name: 'Home' });
   services.location.requestPosition.mockResolvedValue(GRANTED);
@@ -63,7 +81,7 @@ it('takes a postcode when the location is denied', async () => {
 it('updates a device origin at launch while the permission holds', async () => {
   setSearchOrigin(SYDNEY_ORIGIN);
   const { location } = createFakeServices();
-  location.hasPermission.mockResolvedValue(true);
+  location.canLocateWithoutPrompt.mockResolvedValue(true);
   location.requestPosition.mockResolvedValue(GRANTED);
 
   await renderWithProviders({ name: 'Home' }, { services: { location } });

@@ -24,7 +24,7 @@ export async function createDeviceOrigin(position: Coordinates): Promise<SearchO
 }
 
 async function refreshDeviceOrigin(location: LocationService): Promise<void> {
-  if (!(await location.hasPermission())) return;
+  if (!(await location.canLocateWithoutPrompt())) return;
   const result = await location.requestPosition();
   if (result.status !== 'granted') return;
 

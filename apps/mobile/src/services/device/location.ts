@@ -8,6 +8,6 @@ export type PositionResult =
 export type LocationService = {
   /** Reads the position, showing the permission prompt if needed. Call it only from a tap. */
   requestPosition(): Promise<PositionResult>;
-  /** Never prompts. */
-  hasPermission(): Promise<boolean>;
+  /** True when `requestPosition` would show no permission prompt or settings dialog. */
+  canLocateWithoutPrompt(): Promise<boolean>;
 };

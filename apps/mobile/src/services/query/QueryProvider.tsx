@@ -19,8 +19,9 @@ export function QueryProvider({ client, children }: QueryProviderProps) {
   );
 
   useEffect(() => {
+    // iOS reports `inactive` under a system prompt or Control Centre, which needs no refetch.
     const subscription = AppState.addEventListener('change', (state) =>
-      focusManager.setFocused(state === 'active'),
+      focusManager.setFocused(state !== 'background'),
     );
     return () => subscription.remove();
   }, []);

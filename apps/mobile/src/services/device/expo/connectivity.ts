@@ -1,4 +1,5 @@
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import { AppState } from 'react-native';
 
 import { reportError } from '../../crashReports';
 import type { Connectivity } from '../connectivity';
@@ -8,19 +9,28 @@ const isOnline = (state: NetworkState) => state.isConnected !== false;
 
 export const expoConnectivity: Connectivity = {
   subscribe(listener) {
-    let needsInitialState = true;
-    const subscription = addNetworkStateListener((state) => {
-      needsInitialState = false;
-      listener(isOnline(state));
-    });
+    let isReadCurrent = false;
+    const readState = () => {
+      isReadCurrent = true;
+      getNetworkStateAsync()
+        .then((state) => isReadCurrent && listener(isOnline(state)))
+        .catch(reportError);
+    };
+
+    const subscriptions = [
+      addNetworkStateListener((state) => {
+        isReadCurrent = false;
+        listener(isOnline(state));
+      }),
+      // A suspended app may miss the event that ends an outage.
+      AppState.addEventListener('change', (appState) => appState === 'active' && readState()),
+    ];
     // expo-network sends no initial event.
-    getNetworkStateAsync()
-      .then((state) => needsInitialState && listener(isOnline(state)))
-      .catch(reportError);
+    readState();
 
     return () => {
-      needsInitialState = false;
-      subscription.remove();
+      isReadCurrent = false;
+      subscriptions.forEach((subscription) => subscription.remove());
     };
   },
 };

@@ -1,6 +1,7 @@
 import { openURL } from 'expo-linking';
 import * as Location from 'expo-location';
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
+import { AppState } from 'react-native';
 
 import { expoConnectivity } from './connectivity';
 import { expoLinkOpener } from './linkOpener';
@@ -10,7 +11,9 @@ jest.mock('expo-linking', () => ({ openURL: jest.fn() }));
 jest.mock('expo-location', () => ({
   Accuracy: { Balanced: 3 },
   getCurrentPositionAsync: jest.fn(),
+  getForegroundPermissionsAsync: jest.fn(),
   getLastKnownPositionAsync: async () => null,
+  getProviderStatusAsync: jest.fn(),
   requestForegroundPermissionsAsync: jest.fn(),
 }));
 jest.mock('expo-network', () => ({
@@ -20,10 +23,11 @@ jest.mock('expo-network', () => ({
 
 describe('location', () => {
   const getCurrentPosition = jest.mocked(Location.getCurrentPositionAsync);
-  const setPermission = (granted: boolean) =>
-    jest
-      .mocked(Location.requestForegroundPermissionsAsync)
-      .mockResolvedValue({ granted } as Location.LocationPermissionResponse);
+  const setPermission = (granted: boolean) => {
+    const permission = { granted } as Location.LocationPermissionResponse;
+    jest.mocked(Location.getForegroundPermissionsAsync).mockResolvedValue(permission);
+    jest.mocked(Location.requestForegroundPermissionsAsync).mockResolvedValue(permission);
+  };
 
   afterEach(() => jest.useRealTimers());
 
@@ -52,6 +56,20 @@ describe('location', () => {
     expect(await expoLocation.requestPosition()).toEqual({ status: 'unavailable' });
   });
 
+  it.each([true, false])(
+    'can locate without a prompt only with Android’s network provider (%s)',
+    async (networkAvailable) => {
+      setPermission(true);
+      jest.mocked(Location.getProviderStatusAsync).mockResolvedValue({
+        locationServicesEnabled: true,
+        backgroundModeEnabled: false,
+        networkAvailable,
+      });
+
+      expect(await expoLocation.canLocateWithoutPrompt()).toBe(networkAvailable);
+    },
+  );
+
   it('is unavailable when no fix arrives before the timeout', async () => {
     jest.useFakeTimers();
     setPermission(true);
@@ -75,6 +93,18 @@ describe('connectivity', () => {
     await initialState;
 
     expect(listener.mock.calls).toEqual([[false]]);
+  });
+
+  it('reads the state again when the app returns to the foreground', async () => {
+    const listener = jest.fn();
+    expoConnectivity.subscribe(listener);
+    const resumedState = Promise.resolve({ isConnected: true });
+    jest.mocked(getNetworkStateAsync).mockReturnValue(resumedState);
+
+    jest.mocked(AppState.addEventListener).mock.lastCall?.[1]('active');
+    await resumedState;
+
+    expect(listener).toHaveBeenLastCalledWith(true);
   });
 
   it('ignores an initial state that arrives after a change', async () => {

@@ -1,5 +1,6 @@
 import * as Location from 'expo-location';
 
+import { ensurePermission } from './permissions';
 import type { LocationService } from '../location';
 
 /** `getCurrentPositionAsync` has no timeout and can wait indefinitely indoors. */
@@ -20,8 +21,11 @@ async function readPosition(): Promise<Location.LocationObject | null> {
 
 export const expoLocation: LocationService = {
   async requestPosition() {
-    const { granted } = await Location.requestForegroundPermissionsAsync();
-    if (!granted) return { status: 'denied' };
+    const isGranted = await ensurePermission(
+      Location.getForegroundPermissionsAsync,
+      Location.requestForegroundPermissionsAsync,
+    );
+    if (!isGranted) return { status: 'denied' };
 
     // expo-location rejects when location services are switched off.
     const position = await readPosition().catch(() => null);
@@ -30,8 +34,11 @@ export const expoLocation: LocationService = {
     return { status: 'granted', coordinates: { lat: latitude, lng: longitude } };
   },
 
-  async hasPermission() {
+  async canLocateWithoutPrompt() {
     const { granted } = await Location.getForegroundPermissionsAsync();
-    return granted;
+    if (!granted) return false;
+    // Without its network provider, Android shows a settings dialog before it reads the position.
+    const { locationServicesEnabled, networkAvailable } = await Location.getProviderStatusAsync();
+    return locationServicesEnabled && networkAvailable !== false;
   },
 };

@@ -36,6 +36,7 @@ function createPermission(status: string, canAskAgain = status === 'undetermined
 
 beforeEach(() => {
   jest.clearAllMocks();
+  notifications.getPermissionsAsync.mockResolvedValue(createPermission('undetermined'));
   notifications.requestPermissionsAsync.mockResolvedValue(createPermission('granted'));
   notifications.getDevicePushTokenAsync.mockResolvedValue({ type: 'ios', data: 'device-token' });
   notifications.getLastNotificationResponse.mockReturnValue(null);
@@ -48,6 +49,14 @@ beforeEach(() => {
 describe('register', () => {
   it('resolves to the device token', async () => {
     await expect(expoPush.register()).resolves.toBe('device-token');
+  });
+
+  it('does not request a permission that is already granted', async () => {
+    notifications.getPermissionsAsync.mockResolvedValue(createPermission('granted'));
+
+    await expoPush.register();
+
+    expect(notifications.requestPermissionsAsync).not.toHaveBeenCalled();
   });
 
   it('resolves to null when permission is refused', async () => {

@@ -2,6 +2,7 @@ import { openSettings } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { ensurePermission } from './permissions';
 import { reportError } from '../../crashReports';
 import type { PushEvent, PushGateway } from '../push';
 
@@ -33,8 +34,11 @@ export const expoPush: PushGateway = {
         importance: Notifications.AndroidImportance.HIGH,
       });
     }
-    const { granted } = await Notifications.requestPermissionsAsync();
-    if (!granted) return null;
+    const isGranted = await ensurePermission(
+      Notifications.getPermissionsAsync,
+      Notifications.requestPermissionsAsync,
+    );
+    if (!isGranted) return null;
     try {
       return (await Notifications.getDevicePushTokenAsync()).data;
     } catch (error) {
