@@ -13,8 +13,8 @@ import type { DrawerParamList, StackParamList } from '../navigation/routes';
 import type { Schema } from '../services/api/types';
 import { createQueryClient } from '../services/query/queryClient';
 
-type ParamList = DrawerParamList & StackParamList;
-type Route = {
+export type ParamList = DrawerParamList & StackParamList;
+export type Route = {
   [Name in keyof ParamList]: { name: Name; params?: ParamList[Name] };
 }[keyof ParamList];
 

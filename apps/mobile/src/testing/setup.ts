@@ -3,7 +3,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager, onlineManager } from '@tanstack/react-query';
 import { act, cleanupAsync, configure } from '@testing-library/react-native';
 import { View } from 'react-native';
-import { setUpTests as setUpReanimated } from 'react-native-reanimated';
 import type { StateCreator } from 'zustand';
 
 // Only native modules are mocked here. Tests fake HTTP and the device services, never our modules.
@@ -90,7 +89,8 @@ function ignoreConsoleMessage(method: 'warn' | 'error', pattern: RegExp) {
 ignoreConsoleMessage('warn', /^InteractionManager has been deprecated/);
 ignoreConsoleMessage('error', /not wrapped in act.*(FlashList\)|ViewHolderCollection)$/s);
 
-setUpReanimated();
+// React captures a stack for every element, and Jest raises this limit to 100 frames.
+Error.stackTraceLimit = 10;
 configure({ asyncUtilTimeout: 10_000 });
 notifyManager.setNotifyFunction((notify) => act(notify));
 

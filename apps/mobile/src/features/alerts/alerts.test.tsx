@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { SavedSearch } from './queries';
 import { navigationRef } from '../../navigation/navigationRef';
 import { acceptSignIn, createProfile } from '../../testing/accounts';
+import { createSavedSearch } from '../../testing/alertFactory';
 import { createFakePushGateway } from '../../testing/fakePushGateway';
 import { createPage, mockApi } from '../../testing/mockApi';
 import { renderWithProviders } from '../../testing/renderWithProviders';
@@ -10,23 +11,6 @@ import { renderWithProviders } from '../../testing/renderWithProviders';
 const URL = '/me/saved-searches';
 const signedInAs = createProfile();
 const filters = { make: ['Kenworth'], subcategory: ['prime_mover'] };
-
-function createSavedSearch(overrides: Partial<SavedSearch> = {}): SavedSearch {
-  return {
-    id: 'search-1',
-    name: 'Kenworth prime movers',
-    query: '',
-    filters,
-    filter_labels: ['Kenworth', 'Prime Mover'],
-    locality_name: '',
-    instant_push: true,
-    weekly_digest: true,
-    new_match_count: 0,
-    last_notified_at: null,
-    created_at: '2027-01-10T00:00:00Z',
-    ...overrides,
-  };
-}
 
 /** Serves the list, and applies each create, edit and deletion to it. */
 function serveSavedSearches(searches: SavedSearch[]) {

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import type { Schema } from '../../services/api/types';
 import { createDealerProfile } from '../../testing/accounts';
+import { createEnquiry } from '../../testing/enquiryFactory';
 import { serveListingDetail } from '../../testing/listingDetailFactory';
 import { createListingCard } from '../../testing/listingFactory';
 import { createPage, mockApi } from '../../testing/mockApi';
@@ -9,19 +10,6 @@ import { publishChange } from '../../testing/mockSocket';
 import { renderWithProviders } from '../../testing/renderWithProviders';
 
 const signedInAs = createDealerProfile();
-
-function createEnquiry(overrides: Partial<Schema<'Enquiry'>> = {}): Schema<'Enquiry'> {
-  return {
-    id: 'enquiry-1',
-    listing_id: 'listing-1',
-    name: 'Pat Quinn',
-    contact: '+61491570156',
-    message: 'Still available?',
-    read: false,
-    created_at: '2026-12-01T00:00:00Z',
-    ...overrides,
-  };
-}
 
 async function renderListingEnquiries(enquiry: Schema<'Enquiry'>) {
   const listingId = serveListingDetail().id;

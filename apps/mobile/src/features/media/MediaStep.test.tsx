@@ -142,7 +142,8 @@ describe('reordering', () => {
     await press('Camera');
     await screen.findByText('Waiting for signal');
 
-    await press('Move photo 2');
+    // `user.press` holds for 130 ms of real time, which can overrun into the drag's long press.
+    fireEvent.press(screen.getByRole('button', { name: 'Move photo 2' }));
     await press('Make it the cover');
 
     expect(screen.getAllByTestId('photo-row')[0]).toHaveTextContent(/Cover.*Waiting for signal/);

@@ -4,6 +4,7 @@ import { navigationRef } from '../../navigation/navigationRef';
 import type { Schema } from '../../services/api/types';
 import type { PushEvent } from '../../services/device/push';
 import { createProfile } from '../../testing/accounts';
+import { createNotification } from '../../testing/alertFactory';
 import { createFakePushGateway } from '../../testing/fakePushGateway';
 import { createPage, mockApi } from '../../testing/mockApi';
 import { publishChange } from '../../testing/mockSocket';
@@ -12,16 +13,7 @@ import { renderWithProviders } from '../../testing/renderWithProviders';
 const signedInAs = createProfile();
 const LISTING_ROUTE = { name: 'ListingDetail', params: { listingId: 'listing-1' } };
 
-const notification: Schema<'Notification'> = {
-  id: 'notification-1',
-  kind: 'search_match',
-  title: 'New match: Kenworth prime movers',
-  body: '2019 Kenworth T909',
-  target_type: 'listing',
-  target_id: 'listing-1',
-  is_read: false,
-  created_at: '2027-01-10T00:00:00Z',
-};
+const notification = createNotification();
 
 function createPushEvent(type: PushEvent['type'], targetType = 'listing'): PushEvent {
   const data = {

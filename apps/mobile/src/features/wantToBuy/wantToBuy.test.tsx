@@ -7,42 +7,10 @@ import { createListingCard } from '../../testing/listingFactory';
 import { createPage, mockApi } from '../../testing/mockApi';
 import { publishChange } from '../../testing/mockSocket';
 import { renderWithProviders } from '../../testing/renderWithProviders';
+import { createDealerResponse, createWantToBuyRequest } from '../../testing/wantToBuyFactory';
 
-const request: Schema<'WantToBuyDetail'> = {
-  id: 'request-1',
-  title: 'Kenworth T909',
-  status: 'open',
-  category: 'trucks',
-  subcategory: '',
-  make: 'Kenworth',
-  model: 'T909',
-  year_from: 2015,
-  year_to: 2020,
-  max_price: '400000.00',
-  currency: 'AUD',
-  country: 'AU',
-  region: 'NSW',
-  notes: '',
-  created_at: '2027-01-10T00:00:00Z',
-  expires_at: '2027-03-11T00:00:00Z',
-  response_count: 0,
-  responses: [],
-};
-
-const dealerResponse: Schema<'DealerResponse'> = {
-  id: 'response-1',
-  dealer: {
-    id: 'dealer-1',
-    business_name: 'Central West Trucks',
-    phone: '+61255501042',
-    locality: 'Dubbo',
-    region: 'NSW',
-    is_verified: true,
-  },
-  listing: createListingCard(),
-  note: 'Ready to work.',
-  created_at: '2027-01-10T01:00:00Z',
-};
+const request = createWantToBuyRequest();
+const dealerResponse = createDealerResponse();
 
 const getPostBodies = () => mockApi.history.post.map(({ data }) => JSON.parse(data));
 
