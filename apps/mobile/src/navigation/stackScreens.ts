@@ -33,11 +33,18 @@ import { BuyerRequestScreen } from '../features/wantToBuy/BuyerRequestScreen';
 import { WantToBuyDetailScreen } from '../features/wantToBuy/WantToBuyDetailScreen';
 import { WantToBuyFormScreen } from '../features/wantToBuy/WantToBuyFormScreen';
 
+/** iOS 26 goes back on a swipe from anywhere, which would compete with a screen's own drags. */
+const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
+
 export const stackScreens: StackScreenDefinitions = {
   NotFound: { component: NotFoundScreen, link: '*' },
   BrowseLevel: { component: BrowseLevelScreen, link: 'browse/:category/:subcategory?/:make?' },
   Search: { component: SearchScreen, link: 'search/new', options: { animation: 'fade' } },
-  Results: { component: ResultsScreen, link: { path: 'search', parse: searchParamParsers } },
+  Results: {
+    component: ResultsScreen,
+    link: { path: 'search', parse: searchParamParsers },
+    options: EDGE_SWIPE_ONLY,
+  },
   Filters: {
     component: FiltersScreen,
     link: { path: 'search/filters', parse: searchParamParsers },
@@ -49,7 +56,7 @@ export const stackScreens: StackScreenDefinitions = {
     // The alias is the website's address of the listing.
     link: { path: 'listings/:listingId', alias: ['listings/:slug/:listingId'] },
   },
-  MediaViewer: { component: MediaViewerScreen, options: { animation: 'fade' } },
+  MediaViewer: { component: MediaViewerScreen, options: { animation: 'fade', ...EDGE_SWIPE_ONLY } },
   Enquiry: {
     component: EnquiryScreen,
     link: 'enquire/:listingId',
@@ -81,7 +88,7 @@ export const stackScreens: StackScreenDefinitions = {
   ListingEditor: {
     component: ListingEditorScreen,
     link: 'my-listings/:listingId',
-    options: { animation: 'slide_from_bottom' },
+    options: { animation: 'slide_from_bottom', ...EDGE_SWIPE_ONLY },
   },
   StockImports: { component: StockImportsScreen, link: 'stock-imports' },
   StockImport: { component: StockImportScreen, link: 'stock-imports/:stockImportId' },

@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -19,6 +20,13 @@ type BannerProps = { message: string; tone?: Tone; icon?: IconName; action?: Act
 
 export function Banner({ message, tone = 'info', icon, action }: BannerProps) {
   const { foreground, background } = tones[tone];
+
+  // iOS has no live regions.
+  useEffect(() => {
+    if (tone === 'error' && Platform.OS === 'ios')
+      AccessibilityInfo.announceForAccessibility(message);
+  }, [message, tone]);
+
   return (
     <View
       role={tone === 'error' ? 'alert' : 'status'}

@@ -43,7 +43,8 @@ export function OptionSheet<Value extends string>({
   return (
     <Sheet {...{ visible, title, onClose, footer }} tall={isSearchable}>
       {isSearchable ? (
-        <SearchableOptionList {...listProps} />
+        // One sheet can show several lists in turn, and each starts without search text.
+        <SearchableOptionList key={title} {...listProps} />
       ) : (
         <View>
           {listProps.options.map((option) => (

@@ -1,12 +1,14 @@
 import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StatusBar, StyleSheet } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
 
 import { FieldFrame, type FieldFrameProps, getControlStyle } from './FieldFrame';
 import { Icon } from './Icon';
+import { Picker } from './Picker';
 import { Row } from './Stack';
 import { MAX_FONT_SCALE, Text } from './Text';
 import type { Option } from './types';
+import { useIsScreenReaderEnabled } from './useIsScreenReaderEnabled';
 import { colors, radii, shadows, sizes, typography } from '../../theme/theme';
 
 export type SelectProps<Value extends string | number> = FieldFrameProps & {
@@ -20,7 +22,30 @@ export type SelectProps<Value extends string | number> = FieldFrameProps & {
 };
 
 /** A dropdown for a short list. For a long list use Picker. */
-export function Select<Value extends string | number>({
+export function Select<Value extends string | number>(props: SelectProps<Value>) {
+  // The dropdown's menu is inside one accessible view, so VoiceOver cannot reach its options.
+  const usesVoiceOver = useIsScreenReaderEnabled() && Platform.OS === 'ios';
+  return usesVoiceOver ? <SheetSelect {...props} /> : <DropdownSelect {...props} />;
+}
+
+function SheetSelect<Value extends string | number>({
+  options,
+  value,
+  onChange,
+  ...pickerProps
+}: SelectProps<Value>) {
+  const findValue = (key: string) => options.find((option) => String(option.value) === key)?.value;
+  return (
+    <Picker
+      options={options.map((option) => ({ ...option, value: String(option.value) }))}
+      value={String(value ?? '')}
+      onChange={(key) => onChange(findValue(key) ?? null)}
+      {...pickerProps}
+    />
+  );
+}
+
+function DropdownSelect<Value extends string | number>({
   options,
   value,
   onChange,
@@ -82,6 +107,8 @@ const styles = StyleSheet.create({
   placeholder: { ...typography.body, color: colors.placeholder, paddingVertical: 14 },
   selectedText: { ...typography.body, color: colors.text, paddingVertical: 14 },
   menu: {
+    // The library adds Android's status bar height, which an edge-to-edge position already has.
+    top: -(StatusBar.currentHeight ?? 0),
     overflow: 'hidden',
     borderRadius: radii.control,
     borderWidth: 1,

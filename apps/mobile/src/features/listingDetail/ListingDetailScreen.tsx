@@ -34,7 +34,13 @@ function ListingSkeleton() {
 }
 
 export function ListingDetailScreen({ route }: StackScreenProps<'ListingDetail'>) {
-  const query = useListing(route.params.listingId);
+  // A link or a push can give an open screen another listing, which must start at its top.
+  const { listingId } = route.params;
+  return <ListingPage key={listingId} listingId={listingId} />;
+}
+
+function ListingPage({ listingId }: { listingId: string }) {
+  const query = useListing(listingId);
   const refreshControl = useRefreshControl(query.refetch);
   const [isOverGallery, setIsOverGallery] = useState(true);
   const insets = useSafeAreaInsets();

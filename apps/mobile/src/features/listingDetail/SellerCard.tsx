@@ -55,7 +55,7 @@ function LocationDetails({ listing }: { listing: ListingDetail }) {
   return (
     <>
       {MapView && (
-        <View style={styles.mapFrame}>
+        <View aria-hidden style={styles.mapFrame}>
           <MapView
             interactive={false}
             region={{ ...coordinates, latDelta: MAP_SPAN_DEGREES, lngDelta: MAP_SPAN_DEGREES }}
@@ -82,6 +82,7 @@ function LocationDetails({ listing }: { listing: ListingDetail }) {
 }
 
 const styles = StyleSheet.create({
-  mapFrame: { height: 132, overflow: 'hidden', borderRadius: radii.photo },
+  // A native map takes the drags that should scroll the page, even with its gestures off.
+  mapFrame: { height: 132, overflow: 'hidden', borderRadius: radii.photo, pointerEvents: 'none' },
   address: { flex: 1 },
 });

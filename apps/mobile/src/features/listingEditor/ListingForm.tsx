@@ -8,13 +8,14 @@ import { useHasUnsavedValues } from './form/unsavedValues';
 import { DetailsStep } from './steps/DetailsStep';
 import { PriceStep } from './steps/PriceStep';
 import { ReviewStep } from './steps/ReviewStep';
-import { type ErrorName, getFieldStep, listErrors, type Step } from './steps/steps';
+import { type ErrorName, getFieldStep, listErrors, type Step, STEPS } from './steps/steps';
 import { StepTabs } from './steps/StepTabs';
 import { type ListingEditorOptions, useListingEditor } from './useListingEditor';
 import { Banner } from '../../components/ui/Banner';
 import { FieldRegistryContext, Form, FormError } from '../../components/ui/form/Form';
 import { Screen } from '../../components/ui/Screen';
 import { useToast } from '../../components/ui/Toast';
+import { useHardwareBack } from '../../navigation/useHardwareBack';
 import { OutboxRefusals } from '../../services/outbox/OutboxRefusals';
 import { useIsOnline } from '../../services/query/useIsOnline';
 import { MediaStep } from '../media/MediaStep';
@@ -78,6 +79,9 @@ export function ListingForm(props: ListingEditorOptions & { initialStep: Step })
       showToast({ message: 'Your changes are kept here. Buyers see them once you save.' });
     }
   }
+
+  const previousStep = STEPS[STEPS.indexOf(step) - 1];
+  useHardwareBack(previousStep ? () => openStep(previousStep) : closeEditor);
 
   const notices = <EditorNotices listingId={listing.id} />;
   return (

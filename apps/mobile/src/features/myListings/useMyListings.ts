@@ -45,8 +45,7 @@ export function useMyListings(status: StatusFilter, searchText: string) {
     ownListingKeys.getList('all', ''),
   );
   const serverListings = flattenPages(query.data);
-  const isServerMatch = ({ id }: OwnListing) =>
-    !query.isPlaceholderData && serverListings.some((listing) => listing.id === id);
+  const serverMatchIds = new Set(query.isPlaceholderData ? [] : serverListings.map(({ id }) => id));
   const queuedDrafts = getQueuedDrafts(entries);
   const storedListings = isOffline ? [...storedDrafts, ...flattenPages(storedPages)] : [];
 
@@ -54,7 +53,7 @@ export function useMyListings(status: StatusFilter, searchText: string) {
     .map((listing) => applyQueuedRequests(listing, entries))
     .filter((listing) => !listing.isDeleteQueued)
     .filter((listing) => status === 'all' || listing.status === status)
-    .filter((listing) => isServerMatch(listing) || matchesSearch(listing, searchText));
+    .filter((listing) => serverMatchIds.has(listing.id) || matchesSearch(listing, searchText));
 
   const counts = countsQuery.data;
   const queuedDraftCount = searchText ? 0 : queuedDrafts.length;

@@ -22,6 +22,7 @@ import { SortButton } from './SortButton';
 import { ListingCard, ListingCardSkeleton } from '../../components/listing/ListingCard';
 import { Screen } from '../../components/ui/Screen';
 import type { StackScreenProps } from '../../navigation/routes';
+import { useHardwareBack } from '../../navigation/useHardwareBack';
 import { useDeviceServices } from '../../services/device/DeviceServices';
 import { useSearchOrigin } from '../../store/searchOrigin';
 import { SaveSearchControl } from '../alerts/SaveSearchControl';
@@ -32,6 +33,7 @@ export function ResultsScreen({ navigation, route }: StackScreenProps<'Results'>
   const { MapView } = useDeviceServices();
   const origin = useSearchOrigin();
   const [isMapShown, setIsMapShown] = useState(false);
+  useHardwareBack(isMapShown ? () => setIsMapShown(false) : null);
 
   const routeParams = route.params ?? {};
   const request = createSearchRequest(routeParams, origin);

@@ -1,9 +1,8 @@
-import { useFocusEffect } from '@react-navigation/native';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useCallback, useState } from 'react';
-import { BackHandler } from 'react-native';
+import { useState } from 'react';
 
 import { useToast } from '../../components/ui/Toast';
+import { useHardwareBack } from '../../navigation/useHardwareBack';
 import { describeError } from '../../services/api/errors';
 import { flattenPages, type Page } from '../../services/query/pagination';
 import type { OwnListing } from '../myListings/ownListing';
@@ -20,18 +19,9 @@ export function useListingSelection(query: UseInfiniteQueryResult<InfiniteData<P
   const [selected, setSelected] = useState<OwnListing[] | null>(null);
   const [isSelectingAll, setIsSelectingAll] = useState(false);
   const isActive = selected !== null;
-  const end = useCallback(() => setSelected(null), []);
+  const end = () => setSelected(null);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!isActive) return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        end();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [end, isActive]),
-  );
+  useHardwareBack(isActive ? end : null);
 
   const listings = selected ?? [];
   const isSelected = (listingId: string) => listings.some(({ id }) => id === listingId);

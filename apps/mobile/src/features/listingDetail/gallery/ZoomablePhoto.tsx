@@ -91,6 +91,7 @@ export function ZoomablePhoto({ photo, label, isZoomed, onZoomChange }: Zoomable
             placeholderContentFit="contain"
             contentFit="contain"
             allowDownscaling={false}
+            accessible
             alt={label}
             style={styles.fill}
           />

@@ -78,7 +78,6 @@ export function IdentityPickers({ catalog }: { catalog: Catalog }) {
       {openPicker && (
         <OptionSheet
           visible
-          key={openPicker.name}
           title={openPicker.label}
           options={openPicker.options}
           selectedValues={[values[openPicker.name]]}

@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
+import { View } from 'react-native';
 import MapView, { Circle, Marker } from 'react-native-maps';
 
 import { applyOpacity, colors, tones } from '../../../theme/theme';
@@ -103,7 +104,8 @@ function NativeMarker({ marker }: { marker: MapMarker }) {
       stopPropagation
       onPress={marker.onPress}
     >
-      {marker.content}
+      {/* The marker takes the size of its first native child, which must not be flattened. */}
+      <View collapsable={false}>{marker.content}</View>
     </Marker>
   );
 }

@@ -1,0 +1,25 @@
+import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+
+import { Banner } from './Banner';
+import { Select } from './Select';
+import { renderWithProviders } from '../../testing/renderWithProviders';
+
+it('announces an error banner', async () => {
+  await renderWithProviders(<Banner tone="error" message="We couldn’t save that." />);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('We couldn’t save that.');
+});
+
+it('offers a Select’s options as radio buttons', async () => {
+  jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValueOnce(true);
+  const onChange = jest.fn();
+  const { user } = await renderWithProviders(
+    <Select label="Term" options={[{ value: 60, label: '60' }]} value={null} onChange={onChange} />,
+  );
+
+  await user.press(await screen.findByRole('button', { name: 'Term' }));
+  await user.press(screen.getByRole('radio', { name: '60' }));
+
+  expect(onChange).toHaveBeenCalledWith(60);
+});
