@@ -14,7 +14,7 @@ from haulyard.operations.logs import current_request_id
 Message = dict[str, Any]
 Receive = Callable[[], Awaitable[Message]]
 Send = Callable[[Any], Awaitable[None]]
-Application = Callable[[dict[str, Any], Receive, Send], Awaitable[None]]
+Application = Callable[[Any, Any, Any], Awaitable[None]]
 
 logger = logging.getLogger("haulyard.requests")
 
