@@ -12,12 +12,13 @@ CELERY_BROKER_TRANSPORT_OPTIONS: dict[str, Any] = {
     # Otherwise each task that a request queues retries its connection for 6 s while Redis is down.
     # The worker's and beat's reconnection follows CELERY_BROKER_CONNECTION_MAX_RETRIES instead.
     "max_retries": 0,
+    # With it, a Celery 5.7 worker exits with AttributeError if Redis goes down during a task.
+    # The periodic tasks below pick up a dead worker's tasks instead, and sooner than its hour.
+    "ack_emulation": False,
 }
 CELERY_BROKER_CONNECTION_RETRY_ON_STARTUP = True
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_TASK_IGNORE_RESULT = True
-# Every task is idempotent, so one whose worker died is delivered again.
-CELERY_TASK_ACKS_LATE = True
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 
 # The listings layer queues this task by name, because it cannot import the layers above it.
