@@ -110,7 +110,8 @@ class Media(BaseModel):
                 fields=["updated_at"],
                 condition=~Q(upload_state=UploadState.UPLOADED),
                 name="media_unfinished_idx",
-            )
+            ),
+            models.Index(fields=["-created_at", "-id"], name="media_created"),
         ]
         constraints = [
             models.CheckConstraint(

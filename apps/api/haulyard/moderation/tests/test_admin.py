@@ -9,6 +9,7 @@ from haulyard.accounts.tests.factories import UserFactory
 from haulyard.accounts.tests.helpers import create_authenticated_client
 from haulyard.listings.models import Listing
 from haulyard.listings.tests.factories import ListingFactory
+from haulyard.media.tests.factories import MediaFactory
 from haulyard.moderation.models import ListingReport
 from haulyard.want_to_buy.tests.factories import WantToBuyRequestFactory
 
@@ -123,6 +124,14 @@ def test_listing_is_found_by_its_web_address(staff_client):
     )
 
     assert list(response.context["cl"].result_list) == [listing]
+
+
+def test_media_is_found_by_its_listing(staff_client):
+    media, _ = MediaFactory.create_batch(2)
+
+    response = staff_client.get("/admin/media/media/", {"q": media.listing_id})
+
+    assert list(response.context["cl"].result_list) == [media]
 
 
 def test_new_exchange_rate_reprices_listings(staff_client):
