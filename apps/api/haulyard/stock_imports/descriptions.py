@@ -6,6 +6,7 @@ from rest_framework.exceptions import APIException, ValidationError
 
 from haulyard.catalog.selectors import get_subcategory
 from haulyard.core.errors import get_first_message
+from haulyard.listings.changes import ListingChange
 from haulyard.listings.models import Listing
 from haulyard.listings.prices import format_price
 from haulyard.stock_imports.parsing.cells import Cell, InvalidCellError, Row
@@ -66,8 +67,9 @@ def describe_price(listing: Listing) -> str:
     return format_price(listing.price, listing.currency) if has_price else ""
 
 
-def describe_changes(original: Listing, changed: Listing) -> list[FieldChange]:
-    before, after = _describe_fields(original), _describe_fields(changed)
+def describe_changes(original: Listing, change: ListingChange) -> list[FieldChange]:
+    before = _describe_fields(original, change.changed_fields)
+    after = _describe_fields(change.listing, change.changed_fields)
     return [
         FieldChange(
             label=label,
@@ -79,11 +81,15 @@ def describe_changes(original: Listing, changed: Listing) -> list[FieldChange]:
     ]
 
 
-def _describe_fields(listing: Listing) -> dict[str, str]:
+def _describe_fields(listing: Listing, names: frozenset[str]) -> dict[str, str]:
     subcategory = get_subcategory(listing.subcategory)
     return {
         "Price": describe_price(listing),
-        **{label: _describe_value(listing, name) for name, label in _LABELS.items()},
+        **{
+            label: _describe_value(listing, name)
+            for name, label in _LABELS.items()
+            if name in names
+        },
         "Body type": subcategory.label if subcategory else "",
         "Location": f"{listing.locality} {listing.region} {listing.postcode}".strip(),
         **{f"{name} (specification)": value for name, value in listing.specs.items()},

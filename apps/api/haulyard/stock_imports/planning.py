@@ -10,6 +10,7 @@ from rest_framework.exceptions import APIException
 
 from haulyard.listings.changes import ListingChange, ListingChangeBuilder
 from haulyard.listings.choices import ListingStatus
+from haulyard.listings.location_changes import LOCATION_FIELDS
 from haulyard.listings.models import OPEN_STATUSES, Listing
 from haulyard.media.limits import MAX_PHOTO_COUNT
 from haulyard.stock_imports.descriptions import (
@@ -162,10 +163,16 @@ class ImportPlanner:
             values["specs"] = {name: text for name, text in merged_specs.items() if text}
         if row.listing is None:
             return self._change_builder.build_creation(self._validator.validate_values(values))
-        if all(getattr(row.listing, name) == value for name, value in values.items()):
+        # A location is set only when it differs, and replaces the old one as a whole.
+        new_values = {
+            name: value
+            for name, value in values.items()
+            if name in LOCATION_FIELDS or getattr(row.listing, name) != value
+        }
+        if not new_values:
             return ListingChange(row.listing, is_new=False, changed_fields=frozenset())
         return self._change_builder.build_update(
-            row.listing, self._validator.validate_values(values)
+            row.listing, self._validator.validate_values(new_values)
         )
 
 
@@ -212,7 +219,7 @@ def _set_change(plan: RowPlan, row: Row, change: ListingChange) -> None:
         report.action = RowAction.CREATED
         report.note = " · ".join(filter(None, [describe_price(listing), listing.locality]))
     elif change.changed_fields:
-        report.action, report.changes = RowAction.UPDATED, describe_changes(row.listing, listing)
+        report.action, report.changes = RowAction.UPDATED, describe_changes(row.listing, change)
     else:
         report.action = RowAction.UNCHANGED
 
