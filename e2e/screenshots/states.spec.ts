@@ -47,6 +47,9 @@ const ACCOUNT_DETAILS: DataScreen[] = [
   ['stock-import', `/stock-imports/${ID}`, ID_PATTERN],
 ];
 
+// Each test has its own account.
+test.describe.configure({ mode: 'parallel' });
+
 async function captureUnloadedStates(page: Page, name: string, path: string, apiPattern: RegExp) {
   await stallRequests(page, apiPattern);
   await page.goto(path);

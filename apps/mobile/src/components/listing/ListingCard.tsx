@@ -70,7 +70,9 @@ export function ListingCard({ listing, action, isStatic }: ListingCardProps) {
             <ListingBadge listing={listing} />
           </Row>
           <Row gap="xs">
-            <Icon name="location-outline" size={sizes.iconSmall} color="secondary" />
+            {listing.locality ? (
+              <Icon name="location-outline" size={sizes.iconSmall} color="secondary" />
+            ) : null}
             <Text variant="caption" color="secondary" style={styles.location}>
               {describeLocation(listing)}
             </Text>

@@ -43,12 +43,16 @@ export function useBulkActions(selection: ListingSelection) {
   const showToast = useToast();
   const [report, setReport] = useState<BulkReport | null>(null);
 
-  const finish = ({ succeeded_count, failures }: Schema<'BulkResult'>, participle: string) => {
+  const finish = async (
+    { succeeded_count, failures }: Schema<'BulkResult'>,
+    participle: string,
+  ) => {
+    // Refetched first, so that the summary never appears above the old prices and statuses.
+    await invalidateTopic(queryClient, OWN_LISTINGS_TOPIC);
     const summary = `${formatCount(succeeded_count, 'listing')} ${participle}`;
     if (failures.length > 0) setReport({ summary, failures });
     else showToast({ message: summary });
     selection.end();
-    void invalidateTopic(queryClient, OWN_LISTINGS_TOPIC);
   };
 
   const mutation = useMutation({
@@ -73,7 +77,7 @@ export function useBulkActions(selection: ListingSelection) {
 
   const reprice = async (adjustment: PriceAdjustment) => {
     const listings = selection.listings.map(({ id, price }) => ({ id, price }));
-    finish(
+    await finish(
       await api.post('/me/listings/reprice', { body: { listings, ...adjustment } }),
       'repriced',
     );
