@@ -31,6 +31,12 @@ const APPEARANCES = {
   },
 } satisfies Record<string, Appearance>;
 
+/** Stays legible, because a disabled button's label often says what is missing. */
+const DISABLED_APPEARANCE: Appearance = {
+  foreground: 'secondary',
+  surface: { backgroundColor: colors.divider },
+};
+
 export type ButtonProps = Omit<TouchableProps, 'children'> & {
   label: string;
   variant?: keyof typeof APPEARANCES;
@@ -53,21 +59,16 @@ export function Button({
   style,
   ...props
 }: ButtonProps) {
-  const { foreground, surface, pressed }: Appearance = APPEARANCES[variant];
+  const { foreground, surface, pressed }: Appearance = disabled
+    ? DISABLED_APPEARANCE
+    : APPEARANCES[variant];
   return (
     <Touchable
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
       pressedStyle={pressed}
-      style={[
-        styles.button,
-        surface,
-        compact && styles.compact,
-        fill && styles.fill,
-        disabled && styles.disabled,
-        style,
-      ]}
+      style={[styles.button, surface, compact && styles.compact, fill && styles.fill, style]}
       {...props}
     >
       {busy && <ActivityIndicator color={colors[foreground]} aria-hidden />}
@@ -92,6 +93,5 @@ const styles = StyleSheet.create({
   },
   compact: { minHeight: sizes.compactControl },
   fill: { flex: 1 },
-  disabled: { opacity: 0.45 },
   label: { flexShrink: 1 },
 });

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
@@ -6,6 +6,9 @@ import { IconTile } from './IconTile';
 import { Stack } from './Stack';
 import { Text } from './Text';
 import { spacing, type Tone } from '../../theme/theme';
+
+/** In points at the default text size. Narrower, a label beside its icon breaks mid-word. */
+const MIN_WIDE_LAYOUT_WIDTH = 360;
 
 type StatTileProps = {
   value: string;
@@ -18,12 +21,14 @@ type StatTileProps = {
 
 /** One figure and its label. Tiles share the width of their Row. */
 export function StatTile({ value, label, icon, tone, onPress }: StatTileProps) {
+  const { width, fontScale } = useWindowDimensions();
+  const isWide = Boolean(tone) && width / fontScale >= MIN_WIDE_LAYOUT_WIDTH;
   return (
     <Card
       accessible
       onPress={onPress}
       aria-label={`${label}: ${value}`}
-      style={[styles.tile, tone && styles.wide]}
+      style={[styles.tile, isWide && styles.wide]}
     >
       {tone ? (
         <IconTile icon={icon} tone={tone} />

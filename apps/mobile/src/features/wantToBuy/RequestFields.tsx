@@ -28,57 +28,66 @@ export function ProductFields({ catalog }: { catalog: Catalog }) {
   const subcategories = findCategory(catalog, values.category)?.subcategories ?? [];
 
   return (
-    <FieldCard title="What are you after?">
+    <>
+      {' '}
       <CategoryChoice
         catalog={catalog}
         value={values.category}
         subcategory={values.subcategory}
         onChange={(category) => void setValues({ ...values, category, subcategory: '', model: '' })}
       />
-      <PickerField
-        name="subcategory"
-        label={isPart ? 'Part type' : 'Body type'}
-        clearLabel="Any type"
-        options={subcategories.map(({ slug, label }) => ({ value: slug, label }))}
-      />
-      <PickerField
-        allowCustom
-        name="make"
-        label="Make"
-        clearLabel="Any make"
-        options={listMakeOptions(catalog, isPart ? undefined : values.category)}
-        onValueChange={() => !isPart && clearFields('model')}
-      />
-      {isPart ? (
-        <TextField optional name="model" label="Part" placeholder="Turbocharger" maxLength={100} />
-      ) : (
+      <FieldCard title="What are you after?">
+        <PickerField
+          name="subcategory"
+          label={isPart ? 'Part type' : 'Body type'}
+          clearLabel="Any type"
+          options={subcategories.map(({ slug, label }) => ({ value: slug, label }))}
+        />
         <PickerField
           allowCustom
-          name="model"
-          label="Model"
-          clearLabel="Any model"
-          options={listModelOptions(catalog, values.make, values.category)}
+          name="make"
+          label="Make"
+          clearLabel="Any make"
+          options={listMakeOptions(catalog, isPart ? undefined : values.category)}
+          onValueChange={() => !isPart && clearFields('model')}
         />
-      )}
-      <Row gap="md">
-        <NumberField
-          fill
-          name="year_from"
-          label="Year from"
-          placeholder="Any"
-          grouped={false}
-          maxLength={4}
-        />
-        <NumberField
-          fill
-          name="year_to"
-          label="Year to"
-          placeholder="Any"
-          grouped={false}
-          maxLength={4}
-        />
-      </Row>
-    </FieldCard>
+        {isPart ? (
+          <TextField
+            optional
+            name="model"
+            label="Part"
+            placeholder="Turbocharger"
+            maxLength={100}
+          />
+        ) : (
+          <PickerField
+            allowCustom
+            name="model"
+            label="Model"
+            clearLabel="Any model"
+            options={listModelOptions(catalog, values.make, values.category)}
+          />
+        )}
+        <Row gap="md">
+          <NumberField
+            fill
+            name="year_from"
+            label="Year from"
+            placeholder="Any"
+            grouped={false}
+            maxLength={4}
+          />
+          <NumberField
+            fill
+            name="year_to"
+            label="Year to"
+            placeholder="Any"
+            grouped={false}
+            maxLength={4}
+          />
+        </Row>
+      </FieldCard>
+    </>
   );
 }
 
