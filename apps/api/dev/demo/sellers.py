@@ -10,20 +10,10 @@ from dev.demo.tables import read_toml
 from haulyard.accounts.models import Dealer, User
 from haulyard.catalog.choices import Currency
 from haulyard.core.choices import Country
+from haulyard.listings.location_changes import Location, get_location
 from haulyard.locations.selectors import find_locality
 
 CURRENCIES_BY_COUNTRY = {"AU": Currency.AUD, "NZ": Currency.NZD, "US": Currency.USD}
-
-
-@dataclass(frozen=True)
-class Location:
-    country: str
-    region: str
-    locality: str
-    postcode: str
-    lat: float
-    lng: float
-    street_address: str = ""
 
 
 @dataclass(frozen=True)
@@ -42,7 +32,7 @@ def create_sellers() -> dict[str, Seller]:
     """Return the sellers by key. A test account's key is its bearer token."""
     test_users = {token: get_or_create_test_user(token) for token in TEST_ACCOUNTS}
     sellers = {
-        token: Seller(user, get_yard_location(user.dealer), user.dealer.country)
+        token: Seller(user, get_location(user.dealer), user.dealer.country)
         for token, user in test_users.items()
         if user.dealer
     }
@@ -78,23 +68,11 @@ def resolve_location(entry: dict[str, Any]) -> Location:
     street_address = entry.get("street_address", "")
     if entry["country"] not in Country.values:
         region, lat, lng = entry["region"], entry["lat"], entry["lng"]
-        return Location(Country.OTHER, region, name, postcode, lat, lng, street_address)
+        return Location(Country.OTHER, region, name, postcode, street_address, lat, lng)
 
     match = find_locality(entry["country"], postcode=postcode, name=name)
     if match is None:
         raise LookupError(f"No locality has name={name!r} and postcode={postcode!r}")
     return Location(
-        match.country, match.region, name, match.postcode, match.lat, match.lng, street_address
-    )
-
-
-def get_yard_location(dealer: Dealer) -> Location:
-    return Location(
-        country=dealer.country,
-        region=dealer.region,
-        locality=dealer.locality,
-        postcode=dealer.postcode,
-        lat=dealer.lat,
-        lng=dealer.lng,
-        street_address=dealer.street_address,
+        match.country, match.region, name, match.postcode, street_address, match.lat, match.lng
     )

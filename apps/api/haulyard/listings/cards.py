@@ -2,9 +2,20 @@ from django.db.models import QuerySet
 from rest_framework import serializers
 
 from haulyard.catalog.choices import AxleConfiguration, Transmission
+from haulyard.core.links import build_public_url
 from haulyard.core.storage import build_media_url
 from haulyard.listings.choices import SellerType
 from haulyard.listings.models import Listing
+
+
+class WebUrlField(serializers.CharField):
+    """The listing's address on the website."""
+
+    def __init__(self) -> None:
+        super().__init__(source="get_absolute_url", read_only=True)
+
+    def to_representation(self, path: str) -> str:
+        return build_public_url(path, self.context.get("request"))
 
 
 class ListingCardSerializer(serializers.ModelSerializer[Listing]):

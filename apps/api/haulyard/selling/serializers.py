@@ -4,12 +4,10 @@ from typing import Any
 from rest_framework import serializers
 
 from haulyard.core.choices import Country
-from haulyard.core.links import build_public_url
 from haulyard.listing_stats.serializers import ListingStatsSerializer
-from haulyard.listings.cards import ListingCardSerializer
+from haulyard.listings.cards import ListingCardSerializer, WebUrlField
 from haulyard.listings.choices import ListingKind, ListingStatus
 from haulyard.listings.inputs import ListingInputSerializer
-from haulyard.listings.models import Listing
 from haulyard.media.serializers import MediaSerializer
 
 
@@ -48,7 +46,7 @@ class OwnListingSerializer(ListingCardSerializer):
     price_ex_gst = serializers.DecimalField(11, 2, read_only=True, allow_null=True)
     fits_makes = serializers.ListField(child=serializers.CharField(), read_only=True)
     specs = serializers.DictField(child=serializers.CharField(), read_only=True)
-    web_url = serializers.SerializerMethodField()
+    web_url = WebUrlField()
     stats = ListingStatsSerializer(source="*", read_only=True)
 
     class Meta(ListingCardSerializer.Meta):
@@ -64,9 +62,6 @@ class OwnListingSerializer(ListingCardSerializer):
             "price_changed_at",
         ]
         read_only_fields = fields
-
-    def get_web_url(self, listing: Listing) -> str:
-        return build_public_url(listing.get_absolute_url(), self.context.get("request"))
 
 
 class OwnListingDetailSerializer(OwnListingSerializer):

@@ -1,11 +1,12 @@
 from django.contrib import admin
 from django.http import HttpRequest
 
+from haulyard.core.admin import ActionOnlyAdmin
 from haulyard.stock_imports.models import StockImport, StockImportKey
 
 
 @admin.register(StockImport)
-class StockImportAdmin(admin.ModelAdmin[StockImport]):
+class StockImportAdmin(ActionOnlyAdmin[StockImport]):
     """Shows what happened to an import. The file's cells are private to the dealer."""
 
     readonly_fields = fields = [
@@ -19,9 +20,6 @@ class StockImportAdmin(admin.ModelAdmin[StockImport]):
     list_display = ["file_name", "seller", "status", "row_count", "created_at"]
     list_filter = ["status"]
     search_fields = ["seller__email"]
-
-    def has_add_permission(self, request: HttpRequest) -> bool:
-        return False
 
 
 @admin.register(StockImportKey)

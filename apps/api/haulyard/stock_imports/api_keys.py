@@ -8,6 +8,7 @@ from rest_framework.authentication import TokenAuthentication
 from rest_framework.exceptions import AuthenticationFailed, ValidationError
 
 from haulyard.accounts.models import User
+from haulyard.accounts.selectors import lock_user
 from haulyard.stock_imports.models import StockImportKey
 
 MAX_KEY_COUNT = 5
@@ -23,7 +24,7 @@ def hash_secret(secret: str) -> str:
 @transaction.atomic
 def create_api_key(*, seller: User, name: str) -> tuple[StockImportKey, str]:
     """Return the key and its secret, which is not stored."""
-    User.objects.select_for_update(no_key=True).get(id=seller.id)
+    lock_user(seller)
     if seller.stock_import_keys.count() >= MAX_KEY_COUNT:
         raise ValidationError(
             f"You can have up to {MAX_KEY_COUNT} keys. Revoke one first.", code="too_many_keys"

@@ -1,9 +1,10 @@
 from uuid import UUID
 
 from django.db.models import Count, Q, QuerySet
-from rest_framework.exceptions import NotFound, PermissionDenied
+from rest_framework.exceptions import PermissionDenied
 
 from haulyard.accounts.models import Dealer, User
+from haulyard.core.selectors import get_row_or_404
 from haulyard.stock_imports.models import PhotoState, RowAction, StockImport
 
 
@@ -14,10 +15,7 @@ def get_dealer(seller: User) -> Dealer:
 
 
 def get_import_or_404(imports: QuerySet[StockImport], stock_import_id: UUID) -> StockImport:
-    try:
-        return imports.get(id=stock_import_id)
-    except StockImport.DoesNotExist:
-        raise NotFound("We couldn’t find that import.") from None
+    return get_row_or_404(imports, stock_import_id, noun="import")
 
 
 def count_rows(stock_import: StockImport) -> dict[str, int]:

@@ -166,6 +166,8 @@ def retry_failed_photos(*, seller: User, stock_import_id: UUID) -> None:
 
 
 def delete_user_stock_imports(*, user: User) -> None:
+    # A running commit locks its import before its rows, so this must too.
+    list(user.stock_imports.select_for_update())
     user.stock_import_keys.all().delete()
     ImportedPhoto.objects.filter(listing__seller=user).delete()
     user.stock_imports.all().delete()

@@ -5,6 +5,7 @@ from haulyard.listings.transitions import publish_listings
 from haulyard.media.models import Media
 from haulyard.media.tests.factories import MediaFactory
 from haulyard.moderation.services import remove_listings_for_reason, suspend_user
+from haulyard.orders.tests.factories import OrderFactory
 
 pytestmark = pytest.mark.django_db
 
@@ -34,3 +35,12 @@ def test_running_import_cannot_publish_a_suspended_dealers_draft():
 
     draft.refresh_from_db()
     assert draft.status == "draft"
+
+
+def test_suspending_a_buyer_releases_the_listing_that_they_hold():
+    order = OrderFactory()
+
+    suspend_user(user=order.buyer)
+
+    order.refresh_from_db()
+    assert order.status == "failed"

@@ -138,3 +138,13 @@ def test_deleting_an_account_deletes_its_tokens_and_notifications(user):
 
     assert not PushToken.objects.exists()
     assert not user.notifications.exists()
+
+
+def test_device_whose_session_has_expired_gets_no_push(user):
+    device = Device(user)
+    user.device_sessions.update(expires_at=timezone.now())
+    NotificationFactory(user=user)
+
+    send_pending_pushes()
+
+    assert device.get_pushes() == []

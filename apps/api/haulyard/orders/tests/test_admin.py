@@ -136,3 +136,12 @@ def test_refunding_late_payment_keeps_other_buyers_lock(staff_client):
     run_action(staff_client, "duerefund", "record_refunds", late_order)
 
     assert (late_order.status, late_order.listing.deposit_paid) == ("refunded", True)
+
+
+def test_refund_does_not_put_a_deleted_sellers_listing_back_on_sale(staff_client, create_client):
+    order = create_paid_order(kind="full")
+    create_client(order.seller).delete("/api/v1/me")
+
+    refund_order(staff_client, order)
+
+    assert (order.status, order.listing.status) == ("refunded", "sold")

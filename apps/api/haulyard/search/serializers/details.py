@@ -5,11 +5,10 @@ from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from haulyard.accounts.models import Dealer
+from haulyard.accounts.serializers import DealerProfileSerializer
 from haulyard.catalog.choices import Currency
 from haulyard.catalog.selectors import get_subcategory
-from haulyard.core.links import build_public_url
-from haulyard.core.storage import build_media_url
-from haulyard.listings.cards import ListingCardSerializer
+from haulyard.listings.cards import ListingCardSerializer, WebUrlField
 from haulyard.listings.choices import ListingKind, ListingStatus, SellerType
 from haulyard.listings.models import Listing
 from haulyard.media.selectors import get_public_media
@@ -22,9 +21,7 @@ from haulyard.search.serializers.common import (
 )
 
 
-class PublicDealerSerializer(serializers.ModelSerializer[Dealer]):
-    logo_url = serializers.SerializerMethodField()
-
+class PublicDealerSerializer(DealerProfileSerializer):
     class Meta:
         model = Dealer
         fields = [
@@ -43,10 +40,6 @@ class PublicDealerSerializer(serializers.ModelSerializer[Dealer]):
             "created_at",
         ]
         read_only_fields = fields
-
-    def get_logo_url(self, dealer: Dealer) -> str | None:
-        request = self.context.get("request")
-        return build_media_url(dealer.logo_key, request) if dealer.logo_key else None
 
 
 class DealerPageSerializer(serializers.Serializer[Any]):
@@ -78,7 +71,7 @@ class ListingDetailSerializer(ListingCardSerializer):
     ecommerce_enabled = serializers.SerializerMethodField()
     lat = serializers.FloatField(read_only=True)
     lng = serializers.FloatField(read_only=True)
-    web_url = serializers.SerializerMethodField()
+    web_url = WebUrlField()
     media = serializers.SerializerMethodField()
     seller = serializers.SerializerMethodField()
 
@@ -122,9 +115,6 @@ class ListingDetailSerializer(ListingCardSerializer):
     def get_ecommerce_enabled(self, listing: Listing) -> bool:
         is_payable = listing.currency in settings.PAYMENT_CURRENCIES
         return listing.ecommerce_enabled and is_payable and listing.status == ListingStatus.ACTIVE
-
-    def get_web_url(self, listing: Listing) -> str:
-        return build_public_url(listing.get_absolute_url(), self.context.get("request"))
 
     @extend_schema_field(MediaSerializer(many=True))
     def get_media(self, listing: Listing) -> Any:
