@@ -5,7 +5,7 @@ import {
   saveSearchAndRegisterToken,
   setPushPermission,
 } from '../support/alerts';
-import { callApi, publishListing } from '../support/api';
+import { callApi, publishListing, type Schemas } from '../support/api';
 import { answerRequests } from '../support/interception';
 import { captureScreen, captureWhenVisible } from '../support/screenshots';
 import { createEmailAddress, signIn } from '../support/signIn';
@@ -64,7 +64,7 @@ test('alerts', async ({ page, context }) => {
   await signIn(page, 'dev-buyer-2');
   await setPushPermission(page, 'granted');
   await page.goto('/alerts');
-  await captureWhenVisible(page, '1 new match', 'alerts');
+  await captureWhenVisible(page, /^\d+ new match/, 'alerts');
 
   await context.setOffline(true);
   await page.getByRole('switch', { name: 'Weekly digest' }).first().click();
@@ -78,6 +78,17 @@ test('alerts', async ({ page, context }) => {
   await captureScreen(page, 'alerts-edit');
   await page.getByRole('button', { name: 'Delete search' }).click();
   await captureScreen(page, 'alerts-delete');
+});
+
+test('a saved search’s new matches', async ({ page }) => {
+  await deleteSavedSearches('dev-buyer');
+  const search = await callApi<Schemas['SavedSearch']>('dev-buyer', 'POST', '/me/saved-searches', {
+    query: 'kenworth k200',
+  });
+  const listing = await publishListing('dev-dealer');
+  await signIn(page, 'dev-buyer');
+  await page.goto(`/alerts/${search.id}`);
+  await captureWhenVisible(page, listing.title, 'saved-search');
 });
 
 test('notifications', async ({ page }) => {
