@@ -27,7 +27,7 @@ def list_subcategories(category: str) -> list[Subcategory]:
 
 
 def find_subcategories(text: str, *, category: str = "") -> list[Subcategory]:
-    """Returns the subcategories that a slug, label or trade word can mean, best match first."""
+    """Return the subcategories that a slug, label or trade word can mean, best match first."""
     keys = set(list_singular_keys(build_lookup_key(text)))
     index = get_catalog().subcategories_by_key
     matches = {
@@ -45,7 +45,7 @@ def find_subcategories(text: str, *, category: str = "") -> list[Subcategory]:
 
 
 def list_singular_keys(key: str) -> list[str]:
-    """Returns `key`, then the keys that it could be an English plural of."""
+    """Return `key`, then the keys that it could be an English plural of."""
     keys = [key]
     # Shorter keys are model codes: NPS is not the plural of NP.
     if len(key) > 3 and key.endswith("s"):
@@ -63,7 +63,7 @@ def find_make(text: str) -> Make | None:
 
 
 def find_model(make: str, text: str) -> MakeModel | None:
-    """Also tries the makes that `make` is an alias of: a Mitsubishi Canter is a Fuso."""
+    """Also try the makes that `make` is an alias of: a Mitsubishi Canter is a Fuso."""
     catalog, model_key = get_catalog(), build_lookup_key(text)
     for candidate in catalog.makes_by_key.get(build_lookup_key(make), []):
         if model := catalog.models_by_key.get((candidate.name, model_key)):
@@ -72,19 +72,19 @@ def find_model(make: str, text: str) -> MakeModel | None:
 
 
 def resolve_make(text: str) -> str:
-    """Returns the catalog's spelling of a make, or `text` as typed if the catalog lacks it."""
+    """Return the catalog's spelling of a make, or `text` as typed if the catalog lacks it."""
     make = find_make(text)
     return make.name if make else text.strip()
 
 
 def resolve_model(make: str, text: str) -> str:
-    """Returns the catalog's spelling of a model, or `text` as typed if the catalog lacks it."""
+    """Return the catalog's spelling of a model, or `text` as typed if the catalog lacks it."""
     model = find_model(make, text)
     return model.name if model else text.strip()
 
 
 def split_title(title: str) -> TitleParts:
-    """Splits "2021 Isuzu Npr 45-155". The first word stands in for an unknown make."""
+    """Split "2021 Isuzu Npr 45-155". The first word stands in for an unknown make."""
     year_match = _LEADING_YEAR_PATTERN.match(title)
     text = title[year_match.end() :].strip() if year_match else title.strip()
     make, remainder = next(
@@ -102,7 +102,7 @@ def split_title(title: str) -> TitleParts:
 
 
 def split_model(make: str, text: str) -> TitleParts:
-    """Splits "Npr 45-155" into model and variant. An unknown model is kept whole."""
+    """Split "Npr 45-155" into model and variant. An unknown model is kept whole."""
     text = text.strip(" ,-")
     for prefix, suffix in _list_splits(text):
         if model := find_model(make, prefix):
@@ -111,6 +111,6 @@ def split_model(make: str, text: str) -> TitleParts:
 
 
 def _list_splits(text: str) -> list[tuple[str, str]]:
-    """Returns `text` cut after each token, longest prefix first."""
+    """Return `text` cut after each token, longest prefix first."""
     token_ends = [match.end() for match in _TOKEN_PATTERN.finditer(text)]
     return [(text[:end], text[end:]) for end in reversed(token_ends)]

@@ -80,7 +80,7 @@ def get_catalog() -> Catalog:
 
 
 def invalidate_catalog() -> None:
-    """Makes this process reload the catalog at once, and the others at their next check."""
+    """Make this process reload the catalog at once, and the others at their next check."""
     global _cache_entry
     _cache_entry = None
     cache.set(VERSION_CACHE_KEY, uuid.uuid4().hex, timeout=None)

@@ -87,5 +87,5 @@ CARD_COLUMNS = [
 
 
 def select_card_columns(listings: QuerySet[Listing]) -> QuerySet[Listing]:
-    """Leaves out the long text columns, which are most of a row."""
+    """Leave out the long text columns, which are most of a row."""
     return listings.select_related("dealer").only(*CARD_COLUMNS, "dealer__is_verified")

@@ -43,6 +43,6 @@ def list_searchable_texts(listing: Listing) -> list[str]:
 
 
 def list_spec_texts(specs: dict[str, str]) -> list[str]:
-    """Leaves out "Tail lift: No", which must not match a search for a tail lift."""
+    """Leave out "Tail lift: No", which must not match a search for a tail lift."""
     # Sorted, because jsonb does not keep the order of its keys.
     return [f"{value} {name}" for name, value in sorted(specs.items()) if value.lower() != "no"]

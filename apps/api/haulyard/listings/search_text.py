@@ -20,14 +20,14 @@ _IGNORED_CHARACTER_PATTERN = re.compile(r"['\u2019\u0300-\u036f]")
 
 
 def split_tokens(text: str) -> list[str]:
-    """Returns the lowercase runs of letters and of digits: "NPR45-155" gives npr, 45, 155."""
+    """Return the lowercase runs of letters and of digits: "NPR45-155" gives npr, 45, 155."""
     folded_text = _IGNORED_CHARACTER_PATTERN.sub("", unicodedata.normalize("NFKD", text).lower())
     return _TOKEN_PATTERN.findall(folded_text)
 
 
 @lru_cache(maxsize=20_000)
 def build_lexeme(token: str) -> str:
-    """Removes a plural ending, so that "tyres" and "tyre" are equal."""
+    """Remove a plural ending, so that "tyres" and "tyre" are equal."""
     token = token[:MAX_LEXEME_LENGTH]
     if len(token) <= 3 or token.endswith("ss"):
         return token
@@ -39,7 +39,7 @@ def build_lexeme(token: str) -> str:
 
 
 def build_search_vector(texts: Iterable[str], *, lookup_keys: Iterable[str]) -> str:
-    """Returns a tsvector literal, spelled as PostgreSQL prints it so that the two compare equal.
+    """Return a tsvector literal, spelled as PostgreSQL prints it so that the two compare equal.
 
     `lookup_keys` are stored unsplit, so that "triaxle" finds the model "Tri-axle".
     """
@@ -60,7 +60,7 @@ def build_search_vector(texts: Iterable[str], *, lookup_keys: Iterable[str]) -> 
 
 
 def build_phrase_query(text: str) -> str:
-    """Returns a tsquery literal that matches the tokens of `text` in order, or joined."""
+    """Return a tsquery literal that matches the tokens of `text` in order, or joined."""
     tokens = split_tokens(text)
     phrase = " <-> ".join(map(build_lexeme, tokens))
     # Joined, "Scania S" would be the plural of Scania.

@@ -71,7 +71,7 @@ def _apply_replacements(records: list[PostalRecord]) -> list[PostalRecord]:
 
 
 def _fill_missing_regions(records: list[PostalRecord]) -> list[PostalRecord]:
-    """Takes the region of the numerically closest postcode: the coordinates are estimates too."""
+    """Take the region of the numerically closest postcode: the coordinates are estimates too."""
 
     def find_neighbouring_region(record: PostalRecord) -> str:
         neighbours = (item for item in records if item.region and item.country == record.country)

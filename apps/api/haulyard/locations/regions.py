@@ -54,5 +54,5 @@ _REGIONS_BY_KEY["manawatuwanganui"] = _REGIONS_BY_KEY["manawatuwhanganui"]
 
 
 def find_region(text: str) -> Region | None:
-    """Finds a region by abbreviation or name, without regard to case, separators or macrons."""
+    """Find a region by abbreviation or name, without regard to case, separators or macrons."""
     return _REGIONS_BY_KEY.get(build_lookup_key(text))

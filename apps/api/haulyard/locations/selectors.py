@@ -27,7 +27,7 @@ class RegionCentre:
 def find_locality(
     country: str, postcode: str = "", name: str = "", region: str = ""
 ) -> Locality | None:
-    """Returns the locality that matches every given value; an empty `country` means either.
+    """Return the locality that matches every given value; an empty `country` means either.
 
     A bare postcode means its main town, and a bare name the largest town of that name.
     """
@@ -52,7 +52,7 @@ def list_towns(name_keys: list[str], *, min_population: int) -> list[Locality]:
 
 
 def find_nearest_locality(lat: float, lng: float) -> Locality | None:
-    """Returns None for a position outside Australia and New Zealand."""
+    """Return None for a position outside Australia and New Zealand."""
     for radius_km in NEAREST_SEARCH_RADII_KM:
         locality = (
             Locality.objects.filter(build_enclosing_box_condition(lat, lng, radius_km))
@@ -96,7 +96,7 @@ def _search_regions(text: str) -> list[Region]:
 
 
 def search_localities(text: str, *, preferred_country: str = "") -> list[Locality]:
-    """Completes a postcode, a town, or both with a region: "28", "dubbo", "Richmond, VIC 3121"."""
+    """Complete a postcode, a town, or both with a region: "28", "dubbo", "Richmond, VIC 3121"."""
     postcode = "".join(re.findall(r"\b[0-9]+\b", text))
     name = re.sub(r"\b[0-9]+\b", "", text)
     name_key = build_place_key(name)
@@ -131,7 +131,7 @@ def _build_name_condition(text: str) -> Q:
 def match_locality_prefix(
     words: list[str], preferred_country: str = ""
 ) -> tuple[Locality | None, int]:
-    """Returns the locality that the most leading `words` name, and the number of those words.
+    """Return the locality that the most leading `words` name, and the number of those words.
 
     The words are a postcode, or a town with an optional region after it.
     """

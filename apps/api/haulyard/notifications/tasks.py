@@ -23,5 +23,5 @@ def send_pending_pushes() -> None:
 
 
 @shared_task
-def purge_notifications() -> None:
+def delete_expired_notifications() -> None:
     Notification.objects.filter(created_at__lt=timezone.now() - RETENTION_PERIOD).delete()

@@ -59,6 +59,6 @@ def get_browse_page(
 
 
 def count_categories(listings: Listings) -> list[ValueCount]:
-    """Returns every category, also one without listings."""
+    """Return every category, also one without listings."""
     counts = count_by(listings, "category")
     return [ValueCount(item.value, item.label, counts.get(item, 0)) for item in Category]

@@ -65,7 +65,7 @@ def sort_by_count(items: list[ValueCount]) -> list[ValueCount]:
 
 
 def _read_typed_names(listings: Listings, column: str, keys: set[str]) -> dict[str, str]:
-    """Returns one seller's spelling of each key that the catalog lacks."""
+    """Return one seller's spelling of each key that the catalog lacks."""
     if not keys:
         return {}
     key_column = f"{column}_key"

@@ -45,7 +45,7 @@ class DealerPage:
 
 
 def get_listing_for_display(listing_id: UUID) -> Listing:
-    """Returns a public listing with its private values blanked in memory. A draft is a 404."""
+    """Return a public listing with its private values blanked in memory. A draft is a 404."""
     listings = get_public_listings().select_related("seller", "dealer").defer("search_vector")
     listing = get_listing_or_404(listings, listing_id)
     if listing.dealer is None:

@@ -47,7 +47,7 @@ def build_text_condition(phrases: list[str]) -> Q:
 
 
 def build_preferred_condition(keywords: str, *, is_parts: bool) -> Q | None:
-    """Returns the matches that rank first: the exact part number, or a make such as MAN."""
+    """Return the matches that rank first: the exact part number, or a make such as MAN."""
     if is_parts:
         key = build_lookup_key(keywords)
         return Q(part_number_key=key) if key and not key.isalpha() else None

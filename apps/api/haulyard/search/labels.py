@@ -45,7 +45,7 @@ _VALUE_FORMATTERS: dict[tuple[str, ...], Callable[[str], str]] = {
 def describe_filters(
     filters: SearchFilters, *, place_label: str | None = None
 ) -> list[FilterDescription]:
-    """Returns one description for each removable part of the search."""
+    """Return one description for each removable part of the search."""
     labels: dict[tuple[str, ...], str] = {}
     for names, format_value in _VALUE_FORMATTERS.items():
         values = [value for name in names for value in filters.get(name, [])]

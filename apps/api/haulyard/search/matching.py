@@ -46,7 +46,7 @@ class ResolvedSearch:
 
 
 def resolve_search(query: str, filters: SearchFilters) -> ResolvedSearch:
-    """Returns `filters`, which `validate_filters` produced, narrowed by what `query` says."""
+    """Return `filters`, which `validate_filters` produced, narrowed by what `query` says."""
     query = collapse_whitespace(query)
     if not query:
         return ResolvedSearch(filters)
@@ -78,7 +78,7 @@ def resolve_search(query: str, filters: SearchFilters) -> ResolvedSearch:
 
 
 def filter_listings(filters: SearchFilters, *, viewer: User | None = None) -> Listings:
-    """Returns the active listings that match, unordered, without sellers that `viewer` blocked."""
+    """Return the active listings that match, unordered, without sellers that `viewer` blocked."""
     is_parts = is_parts_search(filters)
     column_filters = remove_filters(filters, "category") if is_parts else filters
     listings = apply_filters(_get_active_listings(filters), column_filters)

@@ -178,7 +178,7 @@ class ResultsQuerySerializer(SearchQuerySerializer):
 
 
 def validate_filters(data: Any) -> SearchFilters:
-    """Returns the canonical filters in a JSON object or query string, or raises the 400."""
+    """Return the canonical filters in a JSON object or query string, or raise the 400."""
     return validate_input(SearchFiltersSerializer, data)
 
 

@@ -39,7 +39,7 @@ ORDERINGS: dict[str, list[Any]] = {
 
 
 def count_up_to_cap(listings: Listings) -> int:
-    """Returns `MAX_EXACT_COUNT + 1` for any larger number."""
+    """Return `MAX_EXACT_COUNT + 1` for any larger number."""
     return listings.values("category")[: MAX_EXACT_COUNT + 1].count()
 
 

@@ -52,7 +52,7 @@ _COLUMNS_BY_FILTER_NAME = {
 def list_suggestions(
     query: str, filters: SearchFilters, *, viewer: User | None = None
 ) -> list[Suggestion]:
-    """Tries the longest ending first: "kenworth t9" as a whole, then "t9" among Kenworths."""
+    """Try the longest ending first: "kenworth t9" as a whole, then "t9" among Kenworths."""
     words = query.split()
     completions = _list_completions(get_catalog(), is_parts_search(filters))
     for start in range(max(0, len(words) - MAX_COMPLETED_WORD_COUNT), len(words)):

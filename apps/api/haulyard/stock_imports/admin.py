@@ -9,14 +9,7 @@ from haulyard.stock_imports.models import StockImport, StockImportKey
 class StockImportAdmin(ActionOnlyAdmin[StockImport]):
     """Shows what happened to an import. The file's cells are private to the dealer."""
 
-    readonly_fields = fields = [
-        "seller",
-        "file_name",
-        "status",
-        "failure_message",
-        "row_count",
-        "created_at",
-    ]
+    fields = ["seller", "file_name", "status", "failure_message", "row_count", "created_at"]
     list_display = ["file_name", "seller", "status", "row_count", "created_at"]
     list_filter = ["status"]
     search_fields = ["seller__email"]
@@ -26,7 +19,8 @@ class StockImportAdmin(ActionOnlyAdmin[StockImport]):
 class StockImportKeyAdmin(admin.ModelAdmin[StockImportKey]):
     """Staff revoke a leaked key by deleting it."""
 
-    readonly_fields = fields = ["seller", "name", "prefix", "created_at", "last_used_at"]
+    readonly_fields = ["seller", "name", "prefix", "created_at", "last_used_at"]
+    fields = [*readonly_fields]
     list_display = ["name", "prefix", "seller", "last_used_at"]
     search_fields = ["prefix", "seller__email"]
 

@@ -21,7 +21,7 @@ class UserAdmin(RecordAdmin[User]):
     ordering = ["email"]
     search_fields = ["=email"]
     search_help_text = "The full email address"
-    fields = PROFILE_FIELDS + STAFF_ACCESS_FIELDS
+    fields = [*PROFILE_FIELDS, *STAFF_ACCESS_FIELDS]
     filter_horizontal = ["groups"]
     actions = ["suspend_users", "reinstate_users"]
 

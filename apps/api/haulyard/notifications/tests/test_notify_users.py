@@ -6,7 +6,7 @@ from django.utils import timezone
 from haulyard.accounts.tests.factories import UserFactory
 from haulyard.notifications.models import BODY_MAX_LENGTH, Notification
 from haulyard.notifications.services import notify_users
-from haulyard.notifications.tasks import purge_notifications
+from haulyard.notifications.tasks import delete_expired_notifications
 from haulyard.notifications.tests.factories import NotificationFactory
 
 pytestmark = pytest.mark.django_db
@@ -70,6 +70,6 @@ def test_notifications_are_deleted_after_90_days():
     NotificationFactory(created_at=timezone.now() - timedelta(days=91))
     recent_notification = NotificationFactory(created_at=timezone.now() - timedelta(days=89))
 
-    purge_notifications()
+    delete_expired_notifications()
 
     assert list(Notification.objects.all()) == [recent_notification]

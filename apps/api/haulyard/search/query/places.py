@@ -99,7 +99,7 @@ def _build_phrase(remaining_text: str, locality: Locality, radius_km: int) -> Pl
 
 
 def _guess_country(filters: SearchFilters) -> str:
-    """Decides between namesakes such as Hamilton, and between postcodes in both countries."""
+    """Decide between namesakes such as Hamilton, and between postcodes in both countries."""
     if len(filters.get("country", [])) == 1:
         return str(filters["country"][0])
     if "lng" in filters:

@@ -83,7 +83,7 @@ class _Amount:
 
 
 def extract_ranges(text: str, *, is_parts: bool) -> tuple[str, SearchFilters]:
-    """Returns `text` without its range phrases, and their filters.
+    """Return `text` without its range phrases, and their filters.
 
     In a parts search a number may be a part number, so only "under 500" and the like count.
     """

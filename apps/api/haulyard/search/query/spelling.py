@@ -18,7 +18,7 @@ MIN_LENGTH_FOR_TWO_EDITS = 9
 def find_corrections(
     text: str, vocabulary: Vocabulary, is_in_stock_text: Callable[[str], bool]
 ) -> dict[str, str]:
-    """Corrects only words that no active listing contains, so a search with results never changes.
+    """Correct only words that no active listing contains, so a search with results never changes.
 
     A word with a digit is never corrected: T909 is closer to T904 than "izuzu" is to "isuzu".
     """

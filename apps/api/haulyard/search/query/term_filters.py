@@ -13,7 +13,7 @@ _MAKE_FILTER_NAMES = {"make", "model", "make_model"}
 def apply_terms(
     terms: list[Term], given_filters: SearchFilters, *, is_parts: bool
 ) -> SearchFilters:
-    """Returns `given_filters` narrowed by every term.
+    """Return `given_filters` narrowed by every term.
 
     A term never widens a given filter. Where merging would, it stays a keyword, which is ANDed.
     """
@@ -56,7 +56,7 @@ def _merge_filters(
     *,
     follows_or: bool,
 ) -> bool:
-    """Adds `filters` to `term_filters`, and returns False without a change if they conflict."""
+    """Add `filters` to `term_filters`, and return False without a change if they conflict."""
     merged_filters = {}
     for name, values in filters.items():
         if name in given_filters:
@@ -101,7 +101,7 @@ def _build_make_filters(meanings: list[Meaning]) -> SearchFilters:
 
 
 def _infer_categories(terms: list[Term], given_filters: SearchFilters) -> set[str]:
-    """Returns the categories that the search is confined to, or an empty set if it is open."""
+    """Return the categories that the search is confined to, or an empty set if it is open."""
     if "category" in given_filters:
         return set(given_filters["category"])
     if subcategories := list(

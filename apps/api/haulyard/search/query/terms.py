@@ -67,7 +67,7 @@ def split_terms(text: str, vocabulary: Vocabulary) -> list[Term]:
 def _match_phrase(
     tokens: list[_Token], start: int, vocabulary: Vocabulary
 ) -> tuple[int, Meaning | None]:
-    """Returns the end of the longest known phrase at `start`, or else the end of the word."""
+    """Return the end of the longest known phrase at `start`, or else the end of the word."""
     for stop in range(min(len(tokens), start + MAX_PHRASE_TOKEN_COUNT), start, -1):
         last_token = tokens[stop - 1]
         key = "".join(token.text for token in tokens[start:stop])

@@ -77,7 +77,7 @@ class Vocabulary:
         self.words: set[str] = set()
 
     def register(self, phrases: Iterable[str]) -> list[Meaning]:
-        """Returns the meaning of each distinct phrase, for the caller to extend."""
+        """Return the meaning of each distinct phrase, for the caller to extend."""
         phrases = list(phrases)
         for phrase in phrases:
             self.words.update(split_tokens(phrase))
