@@ -59,6 +59,7 @@ class FinanceApplication(BaseModel):
 
     class Meta:
         indexes = [
+            models.Index(name="finance_created", fields=["-created_at", "-id"]),
             models.Index(
                 name="finance_due",
                 fields=["next_attempt_at"],

@@ -84,6 +84,12 @@ SEARCH_INDEXES = [
         include=["seller", "subcategory", "condition", "fits_make_keys", "price_aud", "lat", "lng"],
         condition=IS_ACTIVE_PART,
     ),
+    Index(
+        name="part_facets",
+        fields=["subcategory", "make_key", "condition", "region"],
+        include=["seller"],
+        condition=IS_ACTIVE_PART,
+    ),
     GinIndex(name="part_keywords", fields=["search_vector"], condition=IS_ACTIVE_PART),
     GinIndex(
         name="part_number_trigrams",

@@ -60,6 +60,7 @@ class Order(BaseModel):
 
     class Meta:
         indexes = [
+            models.Index(name="order_created", fields=["-created_at", "-id"]),
             models.Index(
                 name="order_pending_expiry",
                 fields=["expires_at"],

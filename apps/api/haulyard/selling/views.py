@@ -1,3 +1,4 @@
+from typing import Any
 from uuid import UUID
 
 from django.db import transaction
@@ -53,7 +54,14 @@ class OwnListingListView(ListAPIView[Listing]):
         listings = search_own_listings(seller=get_signed_in_user(self.request), text=query["q"])
         if "status" in query:
             listings = listings.filter(status=query["status"])
-        return annotate_stats(listings).select_related("dealer").order_by("-created_at", "id")
+        return listings.order_by("-created_at", "id")
+
+    def list(self, request: Request, *args: Any, **kwargs: Any) -> Response:
+        # PostgreSQL would also calculate the figures of every row that the page's OFFSET skips.
+        listings = self.get_queryset()
+        page_ids = self.paginate_queryset(listings.values_list("id", flat=True))
+        page = annotate_stats(listings.filter(id__in=page_ids or [])).select_related("dealer")
+        return self.get_paginated_response(self.get_serializer(page, many=True).data)
 
     @extend_schema(request=ListingCreationSerializer, responses={201: OwnListingDetailSerializer})
     def post(self, request: Request) -> Response:

@@ -66,7 +66,7 @@ def export_stock(seller: User) -> bytes:
     # Quoting every cell keeps it whole in a spreadsheet that splits at semicolons.
     writer = csv.writer(output, quoting=csv.QUOTE_ALL)
     writer.writerow([*COLUMNS, *(SPECIFICATION_PREFIX + name for name in specification_names)])
-    for listing in listings.iterator():
+    for listing in listings.defer("search_vector").iterator():
         values = [get_value(listing) for get_value in COLUMNS.values()]
         values += [listing.specs.get(name) for name in specification_names]
         writer.writerow("" if value is None else escape_formula(str(value)) for value in values)
