@@ -9,6 +9,7 @@ from django.db.models import Count
 from haulyard.accounts.models import User
 from haulyard.catalog.choices import Condition
 from haulyard.core.text import build_lookup_key
+from haulyard.listings.indexes import FACET_COLUMNS
 from haulyard.locations.regions import find_region
 from haulyard.search.counting import (
     ValueCount,
@@ -27,11 +28,10 @@ from haulyard.search.parameters import (
     split_make_model,
 )
 
-# Each facet's column, and the filters that are its selection. The order is the index's.
+# The facets that need a query of their own once selected, and the filters that select them.
 SELECTIONS_BY_COLUMN = {
     "subcategory": ("subcategory",),
     "make_key": ("make", "make_model", "model"),
-    "condition": ("condition",),
     "region": ("region",),
 }
 
@@ -52,20 +52,22 @@ class Facets:
 
 
 def get_facets(filters: SearchFilters, *, viewer: User | None = None) -> Facets:
-    listings = filter_listings(filters, viewer=viewer)
     listings_by_column = {
         column: filter_listings(remove_filters(filters, *names), viewer=viewer)
         for column, names in SELECTIONS_BY_COLUMN.items()
         if not filters.keys().isdisjoint(names)
     }
     counts = {column: count_by(rows, column) for column, rows in listings_by_column.items()}
-    # The facets without a selection all count the same rows, so they share one scan.
-    shared_columns = [column for column in SELECTIONS_BY_COLUMN if column not in counts]
-    counts |= _count_by_each(listings, shared_columns)
+    # The other facets share one scan. So does the condition, whose filter discards few rows.
+    shared_columns = [column for column in FACET_COLUMNS if column not in counts]
+    conditions = filters.get("condition", Condition.values)
+    any_condition_listings = filter_listings(remove_filters(filters, "condition"), viewer=viewer)
+    counts |= _count_by_each(any_condition_listings, shared_columns, conditions)
 
+    listings = any_condition_listings.filter(condition__in=conditions)
     any_make_listings = listings_by_column.get("make_key", listings)
     return Facets(
-        count=sum(counts[shared_columns[0]].values()) if shared_columns else listings.count(),
+        count=sum(counts["condition"].get(condition, 0) for condition in conditions),
         subcategories=name_subcategory_counts(counts["subcategory"]),
         makes=name_make_counts(any_make_listings, counts["make_key"]),
         models=_count_models_of_selected_makes(any_make_listings, filters),
@@ -77,24 +79,28 @@ def get_facets(filters: SearchFilters, *, viewer: User | None = None) -> Facets:
     )
 
 
-def _count_by_each(listings: Listings, columns: list[str]) -> dict[str, dict[str, int]]:
+def _count_by_each(
+    listings: Listings, columns: list[str], conditions: list[str]
+) -> dict[str, dict[str, int]]:
+    """Counts rows in `conditions` for each column, and all rows for the `condition` column."""
     counts: dict[str, dict[str, int]] = {column: {} for column in columns}
-    if not columns:
-        return counts
+    groups = listings.values(*columns).annotate(count=Count("*"))
     try:
-        groups_sql, parameters = (
-            listings.values(*columns).annotate(count=Count("*")).query.sql_with_params()
-        )
+        groups_sql, parameters = groups.query.sql_with_params()
     except EmptyResultSet:
         return counts
-    # The ORM has no GROUPING SETS. Only column names from SELECTIONS_BY_COLUMN are interpolated.
+    # The ORM has no GROUPING SETS. Only names from FACET_COLUMNS are interpolated.
     names = ", ".join(columns)
-    select = f"SELECT SUM(count)::int, {names} FROM ({groups_sql}) AS groups"  # noqa: S608
+    sql = f"""
+        SELECT SUM(count)::int, (SUM(count) FILTER (WHERE condition = ANY(%s)))::int, {names}
+        FROM ({groups_sql}) AS groups GROUP BY GROUPING SETS ({names})
+    """  # noqa: S608
     with connection.cursor() as cursor:
-        cursor.execute(f"{select} GROUP BY GROUPING SETS ({names})", parameters)
-        for count, *values in cursor.fetchall():
+        cursor.execute(sql, [conditions, *parameters])
+        for total_count, selected_count, *values in cursor.fetchall():
             for column, value in zip(columns, values, strict=True):
-                if value is not None:
+                count = total_count if column == "condition" else selected_count
+                if value is not None and count:
                     counts[column][value] = count
     return counts
 

@@ -15,6 +15,7 @@ def test_catalog_has_taxonomy_makes_regions_and_limits(get_json):
 
 
 def test_unchanged_catalog_is_not_sent_again(guest_client):
+    guest_client.credentials(HTTP_ACCEPT_ENCODING="gzip")
     etag = guest_client.get("/api/v1/catalog")["ETag"]
 
     assert guest_client.get("/api/v1/catalog", headers={"If-None-Match": etag}).status_code == 304

@@ -1,3 +1,5 @@
+import gzip
+import json
 from decimal import Decimal
 
 import pytest
@@ -213,6 +215,14 @@ def test_bad_page_or_sort_is_named(guest_client, name, value):
 
     assert response.status_code == 400
     assert list(get_errors(response)) == [name]
+
+
+def test_page_is_compressed_for_client_that_accepts_gzip(create_listing, guest_client):
+    create_listing()
+
+    response = guest_client.get("/api/v1/listings", headers={"Accept-Encoding": "gzip"})
+
+    assert json.loads(gzip.decompress(response.content))["count"] == 1
 
 
 def test_empty_parameters_are_ignored(create_listing, search_models):

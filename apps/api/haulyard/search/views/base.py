@@ -1,3 +1,5 @@
+from django.utils.decorators import method_decorator
+from django.views.decorators.gzip import gzip_page
 from rest_framework.permissions import AllowAny
 from rest_framework.views import APIView
 
@@ -8,6 +10,8 @@ from haulyard.search.matching import ResolvedSearch, resolve_search
 from haulyard.search.parameters import SearchQuerySerializer
 
 
+# These responses hold no secret, so compressing them exposes nothing (BREACH).
+@method_decorator(gzip_page, name="dispatch")
 class PublicView(APIView):
     permission_classes = [AllowAny]
 

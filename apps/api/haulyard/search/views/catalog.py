@@ -4,10 +4,13 @@ from typing import Any
 from django.conf import settings
 from django.db.models import TextChoices
 from django.utils.decorators import method_decorator
+from django.views.decorators.gzip import gzip_page
 from django.views.decorators.http import conditional_page
 from drf_spectacular.utils import extend_schema
+from rest_framework.permissions import AllowAny
 from rest_framework.request import Request
 from rest_framework.response import Response
+from rest_framework.views import APIView
 
 from haulyard.catalog.choices import AxleConfiguration, Category, Condition, Currency, Transmission
 from haulyard.catalog.selectors import list_subcategories
@@ -21,7 +24,6 @@ from haulyard.media import limits as media_limits
 from haulyard.search.choices import RADIUS_CHOICES_KM, ListingSort
 from haulyard.search.parameters import MAX_QUERY_LENGTH
 from haulyard.search.serializers.catalog import CatalogSerializer
-from haulyard.search.views.base import PublicView
 
 LIMITS = {
     "max_photo_count": media_limits.MAX_PHOTO_COUNT,
@@ -37,11 +39,13 @@ LIMITS = {
 }
 
 
-@method_decorator(conditional_page, name="dispatch")
-class CatalogView(PublicView):
+# In this order, because gzip adds random padding that would change the ETag.
+@method_decorator([gzip_page, conditional_page], name="dispatch")
+class CatalogView(APIView):
     """The choices and limits that the app's pickers and forms use."""
 
     authentication_classes = []
+    permission_classes = [AllowAny]
 
     @extend_schema(operation_id="get_catalog", responses=CatalogSerializer)
     def get(self, request: Request) -> Response:
