@@ -187,7 +187,8 @@ test('a seller overseas publishes from their position and a typed town', async (
     country: 'other',
     locality: 'Suva',
     region: 'Fiji',
-    lat: -18.14,
+    // A private seller's position is rounded to hide their address.
+    lat: -18.1,
   });
 });
 
