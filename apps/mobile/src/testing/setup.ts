@@ -1,7 +1,7 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- jest.mock factories cannot use imports */
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager, onlineManager } from '@tanstack/react-query';
-import { act, cleanupAsync, configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 import { View } from 'react-native';
 import type { StateCreator } from 'zustand';
 
@@ -92,7 +92,8 @@ ignoreConsoleMessage('error', /not wrapped in act.*(FlashList\)|ViewHolderCollec
 // React captures a stack for every element, and Jest raises this limit to 100 frames.
 Error.stackTraceLimit = 10;
 configure({ asyncUtilTimeout: 10_000 });
-notifyManager.setNotifyFunction((notify) => act(notify));
+// The default timer would deliver a query's result after the `act` that started it has ended.
+notifyManager.setScheduler((notify) => void Promise.resolve().then(notify));
 
 // The dropdown opens only after measuring itself.
 jest

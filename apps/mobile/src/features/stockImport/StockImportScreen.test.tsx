@@ -86,9 +86,11 @@ it('lists the changes of the updated rows', async () => {
 
 it('shows the progress of a commit and then its result', async () => {
   const committing = { commit_requested_at: COMMIT_REQUESTED_AT, summary: { applied_count: 1 } };
-  mockApi
-    .onPost(`${IMPORT_URL}/commit`)
-    .reply(200, createStockImport({ ...committing, status: 'processing' }));
+  const processingImport = createStockImport({ ...committing, status: 'processing' });
+  mockApi.onPost(`${IMPORT_URL}/commit`).reply(() => {
+    mockApi.onGet(IMPORT_URL).reply(200, processingImport);
+    return [200, processingImport];
+  });
   const press = await renderImport(createStockImport());
 
   await press('Import 3 changes');
