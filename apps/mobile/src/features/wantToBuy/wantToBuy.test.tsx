@@ -54,7 +54,7 @@ describe('the buyer', () => {
 
   it('loses the chosen type, but not the category, on changing category', async () => {
     const { user, submit } = await renderForm();
-    await user.press(screen.getByRole('button', { name: 'Type' }));
+    await user.press(screen.getByRole('button', { name: 'Body type' }));
     await user.press(await screen.findByRole('radio', { name: 'Tipper' }));
 
     await user.press(screen.getByRole('radio', { name: 'Trailers' }));
