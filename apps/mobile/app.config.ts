@@ -109,7 +109,7 @@ const withStorageSize = AndroidConfig.BuildProperties.createBuildGradlePropsConf
 );
 
 /** Prebuild applies dev/'s hoisted expo-dev-client plugin unless one of that name has run. */
-const withoutDevClient = createRunOncePlugin((appConfig) => appConfig, 'expo-dev-client');
+const withoutDevClient = createRunOncePlugin<void>((appConfig) => appConfig, 'expo-dev-client');
 
 /** What dev/app.config.ts shares with a release. */
 export const sharedConfig = withStorageSize(config);

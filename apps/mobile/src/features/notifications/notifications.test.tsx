@@ -1,7 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { navigationRef } from '../../navigation/navigationRef';
-import type { Schema } from '../../services/api/types';
 import type { PushEvent } from '../../services/device/push';
 import { createProfile } from '../../testing/accounts';
 import { createNotification } from '../../testing/alertFactory';

@@ -1,6 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import type { Schema } from '../../services/api/types';
 import { createDealerProfile, createProfile } from '../../testing/accounts';
 import { createCatalog } from '../../testing/catalogFactory';
 import { createListingCard } from '../../testing/listingFactory';
