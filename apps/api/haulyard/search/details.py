@@ -1,8 +1,10 @@
 """What the public may see of one listing and of one dealer."""
 
+from collections.abc import Iterable
 from dataclasses import dataclass
 from uuid import UUID
 
+from django.db.models import QuerySet
 from rest_framework.exceptions import NotFound
 
 from haulyard.accounts.models import Dealer, User
@@ -46,8 +48,20 @@ class DealerPage:
 
 def get_listing_for_display(listing_id: UUID) -> Listing:
     """Return a public listing with its private values blanked in memory. A draft is a 404."""
-    listings = get_public_listings().select_related("seller", "dealer").defer("search_vector")
-    listing = get_listing_or_404(listings, listing_id)
+    return _hide_private_values(get_listing_or_404(_select_for_display(), listing_id))
+
+
+def list_listings_for_display(listing_ids: Iterable[UUID]) -> list[Listing]:
+    """As `get_listing_for_display`, omitting any id that names no public listing."""
+    listings = _select_for_display().filter(id__in=listing_ids)
+    return [_hide_private_values(listing) for listing in listings]
+
+
+def _select_for_display() -> QuerySet[Listing]:
+    return get_public_listings().select_related("seller", "dealer").defer("search_vector")
+
+
+def _hide_private_values(listing: Listing) -> Listing:
     if listing.dealer is None:
         listing.street_address = ""
     if listing.status == ListingStatus.REMOVED:

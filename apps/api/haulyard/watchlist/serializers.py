@@ -5,7 +5,10 @@ from rest_framework import serializers
 
 from haulyard.catalog.choices import Currency
 from haulyard.listings.cards import ListingCardSerializer
+from haulyard.search.serializers.details import ListingDetailSerializer
 from haulyard.watchlist.models import PriceChange, WatchItem
+
+MAX_DETAIL_BATCH_SIZE = 50
 
 
 class WatchItemSerializer(serializers.ModelSerializer[WatchItem]):
@@ -35,3 +38,13 @@ class WatchInputSerializer(serializers.Serializer[Any]):
     )
     currency_at_add = serializers.ChoiceField(Currency.choices, required=False)
     added_at = serializers.DateTimeField(source="created_at", required=False)
+
+
+class WatchedDetailsQuerySerializer(serializers.Serializer[Any]):
+    listing_id = serializers.ListField(
+        child=serializers.UUIDField(), min_length=1, max_length=MAX_DETAIL_BATCH_SIZE
+    )
+
+
+class WatchedDetailsSerializer(serializers.Serializer[Any]):
+    results = ListingDetailSerializer(many=True)

@@ -12,7 +12,7 @@ from haulyard.watchlist.models import WatchItem
 
 LIVE_TOPIC = "watchlist"
 # The app keeps every watched listing's details on the device.
-MAX_WATCH_ITEM_COUNT = 200
+MAX_WATCH_ITEM_COUNT = 1000
 
 
 @transaction.atomic
@@ -24,7 +24,9 @@ def watch_listing(*, user: User, listing_id: UUID, overrides: dict[str, Any]) ->
     if existing_item := user.watch_items.filter(listing=listing).first():
         return existing_item
     if user.watch_items.count() >= MAX_WATCH_ITEM_COUNT:
-        message = f"Your watch list holds up to {MAX_WATCH_ITEM_COUNT} listings. Remove one first."
+        message = (
+            f"Your watch list holds up to {MAX_WATCH_ITEM_COUNT:,} listings. Remove one first."
+        )
         raise ConflictError(message, code="watch_list_full")
 
     fields = {"price_at_add": listing.price, "currency_at_add": listing.currency, **overrides}

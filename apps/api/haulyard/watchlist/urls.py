@@ -4,5 +4,6 @@ from haulyard.watchlist import views
 
 urlpatterns = [
     path("me/watchlist", views.WatchListView.as_view()),
+    path("me/watchlist/details", views.WatchedDetailsView.as_view()),
     path("me/watchlist/<uuid:listing_id>", views.WatchItemView.as_view()),
 ]

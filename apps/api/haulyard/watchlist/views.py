@@ -9,22 +9,47 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from haulyard.accounts.requests import get_signed_in_user
+from haulyard.core.pagination import StandardPagination
 from haulyard.core.validation import validate_input
+from haulyard.search.details import list_listings_for_display
 from haulyard.watchlist.models import WatchItem
-from haulyard.watchlist.serializers import WatchInputSerializer, WatchItemSerializer
+from haulyard.watchlist.serializers import (
+    WatchedDetailsQuerySerializer,
+    WatchedDetailsSerializer,
+    WatchInputSerializer,
+    WatchItemSerializer,
+)
 from haulyard.watchlist.services import unwatch_listing, watch_listing
+
+
+class WatchListPagination(StandardPagination):
+    # The app loads the whole list.
+    page_size = 250
 
 
 class WatchListView(ListAPIView[WatchItem]):
     """List the watched listings, newest first. Sold and removed listings stay."""
 
     serializer_class = WatchItemSerializer
+    pagination_class = WatchListPagination
     # drf-spectacular reads the model from this attribute.
     queryset = WatchItem.objects.none()
 
     def get_queryset(self) -> QuerySet[WatchItem]:
         watch_items = get_signed_in_user(self.request).watch_items
         return watch_items.select_related("listing__dealer").order_by("-created_at", "id")
+
+
+class WatchedDetailsView(APIView):
+    @extend_schema(parameters=[WatchedDetailsQuerySerializer], responses=WatchedDetailsSerializer)
+    def get(self, request: Request) -> Response:
+        """Get several watched listings in full, for offline use. Other ids are omitted."""
+        user = get_signed_in_user(request)
+        query = validate_input(WatchedDetailsQuerySerializer, request.query_params)
+        watch_items = user.watch_items.filter(listing_id__in=query["listing_id"])
+        listings = list_listings_for_display(watch_items.values_list("listing_id", flat=True))
+        context = {"request": request, "viewer": user}
+        return Response(WatchedDetailsSerializer({"results": listings}, context=context).data)
 
 
 class WatchItemView(APIView):

@@ -147,6 +147,38 @@ def test_list_query_count_is_constant(django_assert_num_queries):
         client.get("/api/v1/me/watchlist")
 
 
+def test_user_can_watch_more_than_200_listings():
+    user = UserFactory()
+    WatchItemFactory.create_batch(200, user=user, listing__seller=UserFactory())
+
+    put_watch(user, ListingFactory().id)
+
+    assert len(list_items(user)) == 201
+
+
+def get_details(user, listing_ids):
+    client = create_authenticated_client(user)
+    return client.get("/api/v1/me/watchlist/details", {"listing_id": listing_ids})
+
+
+@pytest.mark.parametrize("status", ["active", "removed"])
+def test_watched_detail_equals_the_public_detail(status):
+    item = WatchItemFactory(listing__status=status, listing__description="Rebuilt engine")
+    public_response = create_authenticated_client(item.user).get(
+        f"/api/v1/listings/{item.listing_id}"
+    )
+
+    assert get_details(item.user, [item.listing_id]).json() == {"results": [public_response.json()]}
+
+
+def test_watched_details_omit_a_listing_that_the_user_does_not_watch():
+    assert get_details(UserFactory(), [WatchItemFactory().listing_id]).json() == {"results": []}
+
+
+def test_watched_details_refuse_more_than_50_ids():
+    assert get_details(UserFactory(), [uuid.uuid4() for _ in range(51)]).status_code == 400
+
+
 def test_account_deletion_deletes_only_its_own_watch_items():
     item, other_item = WatchItemFactory.create_batch(2)
 
