@@ -31,7 +31,7 @@ async function requestAuthorizationCode(
 }
 
 /** Starts a real device session through the dev server's test login. */
-export async function createTokens(account: Account): Promise<Schemas['TokenPair']> {
+async function createTokens(account: Account): Promise<Schemas['TokenPair']> {
   const http = await request.newContext({ baseURL: API_ORIGIN, failOnStatusCode: true });
   const verifier = `${randomUUID()}${randomUUID()}`;
   const code = await requestAuthorizationCode(http, account, verifier);
@@ -58,7 +58,7 @@ export async function signIn(page: Page, account: Account): Promise<Schemas['Tok
   await page.goto('/metadata.json');
   await page.evaluate(
     (value) => localStorage.setItem('haulyard.session', value),
-    JSON.stringify(session),
+    JSON.stringify({ version: 1, state: session }),
   );
   return tokens;
 }

@@ -11,9 +11,12 @@ export type SearchOrigin = Coordinates & {
   source: 'device' | 'typed';
 };
 
-const useSearchOriginStore = create<{ origin: SearchOrigin | null }>()(
-  persist(() => ({ origin: null as SearchOrigin | null }), {
+type SearchOriginState = { origin: SearchOrigin | null };
+
+const useSearchOriginStore = create<SearchOriginState>()(
+  persist((): SearchOriginState => ({ origin: null }), {
     name: 'haulyard.search-origin',
+    version: 1,
     storage: createJSONStorage(() => AsyncStorage),
   }),
 );

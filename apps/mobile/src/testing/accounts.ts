@@ -4,8 +4,7 @@ import { mockApi } from './mockApi';
 import type { Schema } from '../services/api/types';
 import type { SecureStorage } from '../services/device/secureStorage';
 import type { SignInBrowser } from '../services/device/signInBrowser';
-import { SESSION_STORAGE_KEY } from '../services/session/tokenManager';
-import type { Session } from '../store/session';
+import { storedSession } from '../services/session/tokenManager';
 
 type Profile = Schema<'Profile'>;
 
@@ -66,8 +65,7 @@ export function storeSession(
   { accountId = 'user-1', refreshAt = Number.MAX_SAFE_INTEGER } = {},
 ): Promise<void> {
   const tokens = { accessToken: 'stored-access', refreshToken: 'stored-refresh', refreshAt };
-  const session: Session = { accountId, tokens };
-  return secureStorage.setItem(SESSION_STORAGE_KEY, JSON.stringify(session));
+  return storedSession.write(secureStorage, { accountId, tokens });
 }
 
 /** The link with which the hosted pages answer `authorizeUrl`. */

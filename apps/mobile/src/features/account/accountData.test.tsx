@@ -4,11 +4,16 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { enqueueProfileChanges } from './queries';
 import { openDrawerScreen } from '../../navigation/navigationRef';
 import { getOutboxEntries } from '../../services/outbox/outbox';
-import { SESSION_STORAGE_KEY } from '../../services/session/tokenManager';
+import { storedSession } from '../../services/session/tokenManager';
+import { setSearchOrigin } from '../../store/searchOrigin';
 import { getIsSignedIn } from '../../store/session';
 import { acceptSignIn, createProfile } from '../../testing/accounts';
+import { killApp } from '../../testing/killApp';
 import { mockApi } from '../../testing/mockApi';
 import { renderWithProviders } from '../../testing/renderWithProviders';
+import { addRecentSearch } from '../search/recentSearches';
+
+const SIGN_OUT_REQUEST = { url: '/auth/sign-out', data: '{"refresh_token":"stored-refresh"}' };
 
 const findButton = (name: string) => screen.findByRole('button', { name });
 
@@ -45,7 +50,7 @@ describe('sign-out', () => {
     await user.press(await findButton('Discard and sign out'));
 
     expect(await screen.findByText('Your free account')).toBeOnTheScreen();
-    expect(await services.secureStorage.getItem(SESSION_STORAGE_KEY)).toBeNull();
+    expect(await storedSession.read(services.secureStorage)).toBeNull();
     expect(await readAllStoredValues()).not.toMatch(/alex@example.com|Queued Name/);
   });
 
@@ -71,9 +76,40 @@ describe('sign-out', () => {
     await user.press(await findButton('Sign out'));
     await user.press(await findButton('Yes, sign out'));
 
-    expect(mockApi.history.post).toMatchObject([
-      { url: '/auth/sign-out', data: '{"refresh_token":"stored-refresh"}' },
-    ]);
+    await waitFor(() => expect(mockApi.history.post).toMatchObject([SIGN_OUT_REQUEST]));
+  });
+
+  it('ends the session on the server after an offline sign-out and a restart', async () => {
+    const { user, services } = await renderWithProviders(
+      { name: 'Profile' },
+      { signedInAs: createProfile() },
+    );
+    act(() => services.connectivity.setOnline(false));
+    await user.press(await findButton('Sign out'));
+    await user.press(await findButton('Yes, sign out'));
+    killApp();
+    mockApi.resetHistory();
+
+    await renderWithProviders(
+      { name: 'Profile' },
+      { services: { secureStorage: services.secureStorage } },
+    );
+
+    await waitFor(() => expect(mockApi.history.post).toMatchObject([SIGN_OUT_REQUEST]));
+  });
+
+  it('forgets the recent searches and the search origin', async () => {
+    addRecentSearch({ label: 'Mack Titan', params: { q: 'Mack Titan' } });
+    setSearchOrigin({ lat: -32.25, lng: 148.6, label: 'Dubbo, NSW', source: 'typed' });
+    const { user } = await renderWithProviders(
+      { name: 'Profile' },
+      { signedInAs: createProfile() },
+    );
+
+    await user.press(await findButton('Sign out'));
+    await user.press(await findButton('Yes, sign out'));
+
+    await waitFor(async () => expect(await readAllStoredValues()).not.toMatch(/Mack Titan|Dubbo/));
   });
 });
 
@@ -102,6 +138,34 @@ describe('after the session expired with an unsynced change', () => {
     await signInAgainAs(createProfile({ id: 'user-2', email: 'jordan@example.com' }));
 
     expect(mockApi.history.patch).toEqual([]);
+    expect(await readAllStoredValues()).not.toMatch(/alex@example.com|Queued Name/);
+  });
+});
+
+describe('after a device backup restored the data without the session', () => {
+  async function restoreAndSignInAs(profile: ReturnType<typeof createProfile>) {
+    await renderWithUnsyncedChange(503);
+    await waitFor(async () => expect(await readAllStoredValues()).toContain('alex@example.com'));
+    killApp();
+    mockApi.reset();
+    const { user, services } = await renderWithProviders({ name: 'Profile' });
+    mockApi.onPatch('/me').reply(200, profile);
+    acceptSignIn(services.signInBrowser, profile);
+    await user.press(await findButton('Sign in again'));
+    await screen.findByText(profile.email);
+  }
+
+  it('sends the unsynced change when its owner signs in', async () => {
+    await restoreAndSignInAs(createProfile());
+
+    await waitFor(() =>
+      expect(mockApi.history.patch).toMatchObject([{ data: '{"name":"Queued Name"}' }]),
+    );
+  });
+
+  it('gives another user none of the data', async () => {
+    await restoreAndSignInAs(createProfile({ id: 'user-2', email: 'jordan@example.com' }));
+
     expect(await readAllStoredValues()).not.toMatch(/alex@example.com|Queued Name/);
   });
 });

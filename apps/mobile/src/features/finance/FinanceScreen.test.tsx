@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { readApplications, writeApplication } from './applicationStorage';
 import type { FinanceRequest } from './formValues';
+import { discardSubmission, restoreSubmissions, sendWaitingSubmissions } from './submissions';
 import { accountStores } from '../../accountStores';
 import { createProfile } from '../../testing/accounts';
 import { createFakeServices } from '../../testing/fakeServices';
@@ -189,6 +190,23 @@ it('deletes a waiting application that the user discards', async () => {
   await user.press(await screen.findByRole('button', { name: 'Discard' }));
 
   await waitFor(async () => expect(await readApplications(services.secureStorage)).toEqual([]));
+});
+
+it('does not send an application that was discarded while an earlier one was in flight', async () => {
+  const { secureStorage } = createFakeServices();
+  for (const listingId of ['listing-1', 'listing-2']) {
+    const request = { ...storedRequest, listing_id: listingId };
+    await writeApplication(secureStorage, { request, listingTitle: '', currency: 'AUD' });
+  }
+  await restoreSubmissions(secureStorage);
+  onPostApplication().reply(async () => {
+    await discardSubmission(secureStorage, 'listing-2');
+    return [201, receipt];
+  });
+
+  await sendWaitingSubmissions(secureStorage);
+
+  expect(getSentRequests()).toMatchObject([{ listing_id: 'listing-1' }]);
 });
 
 it('deletes a waiting application with the account’s other data', async () => {

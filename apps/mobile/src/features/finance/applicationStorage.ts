@@ -1,23 +1,27 @@
 import type { FinanceRequest } from './formValues';
 import type { SecureStorage } from '../../services/device/secureStorage';
+import { defineStoredValue } from '../../services/storedValue';
 
 export type StoredApplication = { request: FinanceRequest; listingTitle: string; currency: string };
 
 // Each application has its own key, because the keychain may refuse a value above 2 KB.
 const INDEX_KEY = 'haulyard.finance-applications';
+const storedListingIds = defineStoredValue<string[]>(INDEX_KEY, { version: 1 });
 
-function getApplicationKey(listingId: string): string {
-  return `${INDEX_KEY}.${listingId}`;
+function getStoredApplication(listingId: string) {
+  return defineStoredValue<StoredApplication>(`${INDEX_KEY}.${listingId}`, { version: 1 });
 }
 
 async function readListingIds(storage: SecureStorage): Promise<string[]> {
-  return JSON.parse((await storage.getItem(INDEX_KEY)) ?? '[]');
+  return (await storedListingIds.read(storage)) ?? [];
 }
 
 export async function readApplications(storage: SecureStorage): Promise<StoredApplication[]> {
   const listingIds = await readListingIds(storage);
-  const texts = await Promise.all(listingIds.map((id) => storage.getItem(getApplicationKey(id))));
-  return texts.flatMap((text) => (text ? [JSON.parse(text)] : []));
+  const applications = await Promise.all(
+    listingIds.map((id) => getStoredApplication(id).read(storage)),
+  );
+  return applications.filter((application) => application !== null);
 }
 
 /** Replaces any stored application for the same listing. */
@@ -25,12 +29,12 @@ export async function writeApplication(storage: SecureStorage, application: Stor
   const listingId = application.request.listing_id;
   // The index goes first, so that an interruption leaves no personal data that it does not list.
   const listingIds = new Set([...(await readListingIds(storage)), listingId]);
-  await storage.setItem(INDEX_KEY, JSON.stringify([...listingIds]));
-  await storage.setItem(getApplicationKey(listingId), JSON.stringify(application));
+  await storedListingIds.write(storage, [...listingIds]);
+  await getStoredApplication(listingId).write(storage, application);
 }
 
 export async function removeApplication(storage: SecureStorage, listingId: string) {
-  await storage.removeItem(getApplicationKey(listingId));
+  await getStoredApplication(listingId).remove(storage);
   const otherIds = (await readListingIds(storage)).filter((id) => id !== listingId);
-  await storage.setItem(INDEX_KEY, JSON.stringify(otherIds));
+  await storedListingIds.write(storage, otherIds);
 }

@@ -24,6 +24,7 @@ const useSubmissionStore = create<{ submissions: Submission[] }>(() => ({ submis
 const isWaiting = (submission: Submission) => submission.status === 'waiting';
 const getListingId = (application: StoredApplication) => application.request.listing_id;
 const getSubmissions = () => useSubmissionStore.getState().submissions;
+const isDiscarded = (submission: Submission) => !getSubmissions().includes(submission);
 
 export function useSubmission(listingId: string): Submission | undefined {
   return useSubmissionStore(({ submissions }) =>
@@ -74,9 +75,10 @@ export async function submitApplication(storage: SecureStorage, application: Sto
 export async function sendWaitingSubmissions(storage: SecureStorage): Promise<Submission[]> {
   const settledSubmissions: Submission[] = [];
   for (const submission of getSubmissions().filter(isWaiting)) {
+    // The user can discard it during an earlier request, or during its own.
+    if (isDiscarded(submission)) continue;
     const result = await postApplication(storage, submission);
-    const isDiscarded = !getSubmissions().includes(submission);
-    if (isDiscarded || isWaiting(result)) continue;
+    if (isDiscarded(submission) || isWaiting(result)) continue;
     replaceSubmission(getListingId(result), result);
     settledSubmissions.push(result);
   }

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { OPEN_CHECKOUT_KEY } from './checkoutResume';
+import { storedOrderId } from './checkoutResume';
 import { type Order, POLL_INTERVALS_MS } from './queries';
 import { createProfile } from '../../testing/accounts';
 import { createPage, mockApi } from '../../testing/mockApi';
@@ -73,15 +73,15 @@ it('cancels a pending order after confirmation', async () => {
 
 it('marks the checkout as open until the buyer leaves its screen', async () => {
   const { user } = await renderOrder();
-  await waitFor(async () => expect(await AsyncStorage.getItem(OPEN_CHECKOUT_KEY)).toBe('order-1'));
+  await waitFor(async () => expect(await storedOrderId.read(AsyncStorage)).toBe('order-1'));
 
   await user.press(screen.getByRole('button', { name: 'Back' }));
 
-  await waitFor(async () => expect(await AsyncStorage.getItem(OPEN_CHECKOUT_KEY)).toBeNull());
+  await waitFor(async () => expect(await storedOrderId.read(AsyncStorage)).toBeNull());
 });
 
 it('reopens an open checkout after a restart', async () => {
-  await AsyncStorage.setItem(OPEN_CHECKOUT_KEY, 'order-1');
+  await storedOrderId.write(AsyncStorage, 'order-1');
   serveOrder({ status: 'paid', contact });
 
   await renderWithProviders({ name: 'Home' }, { signedInAs: createProfile() });

@@ -4,9 +4,10 @@ import { useEffect } from 'react';
 import type { Order } from './queries';
 import { navigationRef } from '../../navigation/navigationRef';
 import { reportError } from '../../services/crashReports';
+import { defineStoredValue } from '../../services/storedValue';
 import { getIsSignedIn } from '../../store/session';
 
-export const OPEN_CHECKOUT_KEY = 'haulyard.open-checkout';
+export const storedOrderId = defineStoredValue<string>('haulyard.open-checkout', { version: 1 });
 
 /**
  * Stores the id of a pending purchase for as long as its screen is open. The system may kill the
@@ -17,15 +18,15 @@ export function useCheckoutMarker(order: Order | undefined): void {
 
   useEffect(() => {
     if (!orderId) return;
-    AsyncStorage.setItem(OPEN_CHECKOUT_KEY, orderId).catch(reportError);
-    return () => void AsyncStorage.removeItem(OPEN_CHECKOUT_KEY).catch(reportError);
+    storedOrderId.write(AsyncStorage, orderId).catch(reportError);
+    return () => void storedOrderId.remove(AsyncStorage).catch(reportError);
   }, [orderId]);
 }
 
 async function resumeCheckout(): Promise<void> {
-  const orderId = await AsyncStorage.getItem(OPEN_CHECKOUT_KEY);
+  const orderId = await storedOrderId.read(AsyncStorage);
   if (!orderId) return;
-  await AsyncStorage.removeItem(OPEN_CHECKOUT_KEY);
+  await storedOrderId.remove(AsyncStorage);
   // A link or a notification that launched the app has chosen its own screen.
   if (getIsSignedIn() && navigationRef.getCurrentRoute()?.name === 'Home') {
     navigationRef.navigate('Order', { orderId });

@@ -8,9 +8,12 @@ const MAX_RECENT_SEARCH_COUNT = 8;
 
 export type RecentSearch = { label: string; params: SearchParams };
 
-const useRecentSearchStore = create<{ searches: RecentSearch[] }>()(
-  persist(() => ({ searches: [] as RecentSearch[] }), {
+type RecentSearchState = { searches: RecentSearch[] };
+
+const useRecentSearchStore = create<RecentSearchState>()(
+  persist((): RecentSearchState => ({ searches: [] }), {
     name: 'haulyard.recent-searches',
+    version: 1,
     storage: createJSONStorage(() => AsyncStorage),
   }),
 );

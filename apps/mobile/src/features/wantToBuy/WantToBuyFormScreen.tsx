@@ -10,8 +10,8 @@ import { useForm } from '../../components/ui/form/useForm';
 import { QueryFallback } from '../../components/ui/QueryView';
 import { Screen } from '../../components/ui/Screen';
 import { type Catalog, useCatalog } from '../../services/catalog';
-import { useIsSignedIn } from '../../store/session';
-import { SignInGate } from '../account/SignInGate';
+import { useAccountId, useIsSessionExpired } from '../../store/session';
+import { SignInButton, SignInGate } from '../account/SignInGate';
 
 const HEADER = {
   title: 'New request',
@@ -21,8 +21,10 @@ const HEADER = {
 
 export function WantToBuyFormScreen() {
   const catalogQuery = useCatalog();
-  const isSignedIn = useIsSignedIn();
-  if (isSignedIn && catalogQuery.data) return <RequestForm catalog={catalogQuery.data} />;
+  // An expired session keeps its account, so the form keeps its text while the user signs in again.
+  const accountId = useAccountId();
+  if (accountId && catalogQuery.data)
+    return <RequestForm key={accountId} catalog={catalogQuery.data} />;
   return (
     <Screen {...HEADER}>
       <SignInGate
@@ -39,6 +41,7 @@ export function WantToBuyFormScreen() {
 function RequestForm({ catalog }: { catalog: Catalog }) {
   const navigation = useNavigation();
   const createRequest = useCreateRequest();
+  const isSessionExpired = useIsSessionExpired();
   // One id for every attempt, so that a retry after a lost response creates nothing new.
   const [requestId] = useState(randomUUID);
 
@@ -53,6 +56,7 @@ function RequestForm({ catalog }: { catalog: Catalog }) {
 
   return (
     <FormScreen form={form} submitLabel="Post request" {...HEADER}>
+      {isSessionExpired && <SignInButton compact variant="accentOutline" />}
       <ProductFields catalog={catalog} />
       <BudgetAndRegionFields catalog={catalog} />
       <NotesField />

@@ -44,8 +44,7 @@ export function SessionProvider({ accountStores, children }: SessionProviderProp
   );
 
   useEffect(() => {
-    // The outbox loads second: without a readable session it has no account to be sent as.
-    void controller.tokenManager
+    void controller
       .restoreSession()
       .then(restoreOutbox)
       .catch(reportError)

@@ -32,6 +32,8 @@ export function installAuthInterceptors(tokenManager: TokenManager): () => void 
     if (accessToken) config.headers.setAuthorization(`Bearer ${accessToken}`);
     else config.headers.delete('Authorization');
     config.sentCredentials = accessToken ? { accountId, accessToken } : undefined;
+    // A slow refresh can outlast the session that began it.
+    if (accountId !== null) ensureSameAccount(config);
     return config;
   });
 

@@ -177,6 +177,24 @@ describe('token refresh', () => {
     expect(getRequests('/auth/refresh')).toHaveLength(1);
   });
 
+  it('drops a request whose refresh outlasted its account’s session', async () => {
+    mockApi.onPost('/auth/refresh').reply(() => {
+      const tokens = {
+        accessToken: 'other-access',
+        refreshToken: 'other-refresh',
+        refreshAt: Infinity,
+      };
+      useSessionStore.setState({ accountId: 'user-2', tokens });
+      return [200, newTokens];
+    });
+    await renderSignedIn();
+    act(() => useSessionStore.setState(({ tokens }) => ({ tokens: { ...tokens!, refreshAt: 0 } })));
+
+    await requestResource();
+
+    expect(getRequests('/resource')).toEqual([]);
+  });
+
   it('retries with the same refresh token after a lost response', async () => {
     mockApi.onPost('/auth/refresh').timeoutOnce().onPost('/auth/refresh').reply(200, newTokens);
     await renderSignedIn();

@@ -11,8 +11,7 @@ import { type PendingAction, useSessionStore } from '../../store/session';
 import { api, getServerUrl } from '../api/client';
 import type { Schema } from '../api/types';
 import type { SignInBrowser } from '../device/signInBrowser';
-
-const ATTEMPT_STORAGE_KEY = 'haulyard.sign-in-attempt';
+import { defineStoredValue } from '../storedValue';
 
 /** Stored before the browser opens, because the system may kill the app behind it. */
 type SignInAttempt = {
@@ -21,6 +20,8 @@ type SignInAttempt = {
   action: PendingAction | null;
   navigation: NavigationSnapshot;
 };
+
+const storedAttempt = defineStoredValue<SignInAttempt>('haulyard.sign-in-attempt', { version: 1 });
 
 type SignInFlowOptions = {
   browser: SignInBrowser;
@@ -40,7 +41,7 @@ export function createSignInFlow({ browser, startSession, onError }: SignInFlowO
       action,
       navigation: captureNavigation(),
     };
-    await AsyncStorage.setItem(ATTEMPT_STORAGE_KEY, JSON.stringify(attempt));
+    await storedAttempt.write(AsyncStorage, attempt);
     stateStartedInThisProcess = attempt.state;
     const query = new URLSearchParams({
       redirect_uri: browser.redirectUri,
@@ -66,11 +67,10 @@ export function createSignInFlow({ browser, startSession, onError }: SignInFlowO
 
   /** Removes and returns the stored attempt, unless `state` is unknown or was handled before. */
   async function takeAttempt(state: string | null): Promise<SignInAttempt | null> {
-    const storedAttempt = await AsyncStorage.getItem(ATTEMPT_STORAGE_KEY);
-    const attempt: SignInAttempt | null = JSON.parse(storedAttempt ?? 'null');
+    const attempt = await storedAttempt.read(AsyncStorage);
     if (attempt?.state !== state || handledState === state) return null;
     handledState = state;
-    await AsyncStorage.removeItem(ATTEMPT_STORAGE_KEY);
+    await storedAttempt.remove(AsyncStorage);
     return attempt;
   }
 

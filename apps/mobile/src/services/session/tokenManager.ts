@@ -5,8 +5,9 @@ import { api } from '../api/client';
 import { hasStatus, isNetworkError } from '../api/errors';
 import type { Schema } from '../api/types';
 import type { SecureStorage } from '../device/secureStorage';
+import { defineStoredValue } from '../storedValue';
 
-export const SESSION_STORAGE_KEY = 'haulyard.session';
+export const storedSession = defineStoredValue<Session>('haulyard.session', { version: 1 });
 const REFRESH_MARGIN_MS = 60_000;
 
 /** Uses the token's lifetime rather than its `exp` alone, because the device's clock may be wrong. */
@@ -23,12 +24,12 @@ export function createTokenManager(secureStorage: SecureStorage) {
 
   async function saveSession(session: Session): Promise<void> {
     useSessionStore.setState(session);
-    await secureStorage.setItem(SESSION_STORAGE_KEY, JSON.stringify(session));
+    await storedSession.write(secureStorage, session);
   }
 
   async function restoreSession(): Promise<void> {
-    const storedSession = await secureStorage.getItem(SESSION_STORAGE_KEY);
-    if (storedSession) useSessionStore.setState(JSON.parse(storedSession) as Session);
+    const session = await storedSession.read(secureStorage);
+    if (session) useSessionStore.setState(session);
   }
 
   function saveTokens(pair: Schema<'TokenPair'>): Promise<void> {

@@ -1,15 +1,24 @@
 import { useEffect } from 'react';
 
+import { sendQueuedRevocation } from './revocation';
 import { useSessionController } from './SessionProvider';
 import { useConfirmation } from '../../components/ui/Confirmation';
-import { useSessionStore } from '../../store/session';
+import { useIsSignedIn, useSessionStore } from '../../store/session';
+import { reportError } from '../crashReports';
 import { useDeviceServices } from '../device/DeviceServices';
+import { useIsOnline } from '../query/useIsOnline';
 
-/** Completes a sign-in that returns as a link, and asks for sign-in when the session expires. */
+/** Completes a sign-in link and a sign-out, and asks for sign-in when the session expires. */
 export function useSessionEffects(): void {
-  const { signInBrowser } = useDeviceServices();
+  const { secureStorage, signInBrowser } = useDeviceServices();
   const { handleRedirect, signIn } = useSessionController();
   const requestConfirmation = useConfirmation();
+  const isOnline = useIsOnline();
+  const isSignedIn = useIsSignedIn();
+
+  useEffect(() => {
+    if (isOnline && !isSignedIn) sendQueuedRevocation(secureStorage).catch(reportError);
+  }, [isOnline, isSignedIn, secureStorage]);
 
   useEffect(
     () => signInBrowser.subscribe((redirectUrl) => void handleRedirect(redirectUrl)),

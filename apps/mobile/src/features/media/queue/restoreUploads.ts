@@ -1,19 +1,10 @@
 import { updateActivity } from './activityStore';
 import { getFileName, type UploadServices } from './steps';
-import {
-  addUploads,
-  clearUploads,
-  getUploads,
-  setPickDestination,
-  useUploadStore,
-} from './uploadStore';
-import { useSessionStore } from '../../../store/session';
+import { addUploads, getUploads, setPickDestination, useUploadStore } from './uploadStore';
 
 /** Loads the queue of the previous run, and reconciles it with the files on the device. */
 export async function restoreUploads({ fileStorage, mediaPicker }: UploadServices): Promise<void> {
   await useUploadStore.persist.rehydrate();
-  // A device backup restores the queue without the session that owned it.
-  if (useSessionStore.getState().accountId === null) clearUploads();
 
   const { pickDestination } = useUploadStore.getState();
   if (pickDestination) {
