@@ -6,7 +6,9 @@ import { createEmailAddress, signIn } from './support/signIn';
 
 const KENWORTH_PRIME_MOVERS_PATH = '/search?q=kenworth+prime+movers';
 
-test('a matching listing sends one push, and tapping it opens the listing', async ({ page }) => {
+test('acceptance check 7: a matching listing sends one push, and tapping it opens the listing', async ({
+  page,
+}) => {
   await signIn(page, createEmailAddress());
   await page.goto(KENWORTH_PRIME_MOVERS_PATH);
   await saveSearchAndRegisterToken(page);

@@ -16,7 +16,7 @@ test.beforeEach(async ({ page }) => {
   await fillFinanceForm(page);
 });
 
-test('finance validation: a deposit above the amount shows an inline error and is not sent', async ({
+test('acceptance check 9: a finance deposit above the amount shows an inline error and is not sent', async ({
   page,
 }) => {
   const submittedUrls: string[] = [];

@@ -4,7 +4,7 @@ import { callApi, publishListing, type Schemas } from './support/api';
 import { getOpenedUrls } from './support/handOffs';
 import { signIn } from './support/signIn';
 
-test('acceptance 12: Directions opens the maps app at the listing’s coordinates', async ({
+test('acceptance check 12: Directions opens the maps app at the listing’s coordinates', async ({
   page,
 }) => {
   const listing = await publishListing('dev-dealer', { lat: -32.25, lng: 148.61 });

@@ -19,7 +19,7 @@ async function startCheckout(page: Page, listing: Schemas['OwnListingDetail'], l
   await expect(page.getByText('What happens next')).toBeVisible();
 }
 
-test('deposit payment: a test card pays the order and a second buyer is blocked', async ({
+test('acceptance check 10: a test card pays the deposit and a second buyer is blocked', async ({
   page,
   browser,
 }) => {

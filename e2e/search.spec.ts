@@ -27,7 +27,7 @@ function publishNorthOfRemotePosition(distanceKm: number) {
   });
 }
 
-test('a guest who browses Trucks, Tipper, Isuzu sees exactly the three Isuzu tippers', async ({
+test('acceptance check 1: a guest who browses Trucks, Tipper, Isuzu sees exactly the three Isuzu tippers', async ({
   page,
 }) => {
   const tippers = await callApi<Schemas['SearchPage']>(
@@ -46,7 +46,7 @@ test('a guest who browses Trucks, Tipper, Isuzu sees exactly the three Isuzu tip
   await expect(getCards(page)).toContainText(tippers.results.map((tipper) => tipper.title));
 });
 
-test('a 100 km radius keeps a listing 10 km away and drops one 300 km away', async ({
+test('acceptance check 2: a 100 km radius keeps a listing 10 km away and drops one 300 km away', async ({
   page,
   context,
 }) => {
@@ -66,7 +66,7 @@ test('a 100 km radius keeps a listing 10 km away and drops one 300 km away', asy
   await expect(getCards(page)).toContainText(/Radius 10.*· 10 km/);
 });
 
-test('with location denied, Near you asks for a postcode and the distance sort waits for it', async ({
+test('acceptance check 3: with location denied, Near you asks for a postcode and the distance sort waits for it', async ({
   page,
 }) => {
   const distanceSort = page.getByRole('radio', { name: 'Nearest first' });

@@ -26,7 +26,7 @@ async function findOwnListings(searchText: string) {
   return (await callApi<Schemas['PaginatedOwnListingList']>('dev-dealer', 'GET', url)).results;
 }
 
-test('a draft without a photo cannot be published', async ({ page }) => {
+test('acceptance check 6: a draft without a photo cannot be published', async ({ page }) => {
   const draft = await createDraft('dev-dealer');
   await signIn(page, 'dev-dealer');
   await page.goto(`/my-listings/${draft.id}`);
@@ -39,7 +39,9 @@ test('a draft without a photo cannot be published', async ({ page }) => {
   expect((await getOwnListing('dev-dealer', draft.id)).status).toBe('draft');
 });
 
-test('a description edited offline syncs on reconnect', async ({ page }) => {
+test('acceptance check 11: a draft’s description edited offline syncs on reconnect', async ({
+  page,
+}) => {
   const draft = await createDraft('dev-dealer');
   await signIn(page, 'dev-dealer');
   await page.goto(`/my-listings/${draft.id}`);

@@ -3,7 +3,10 @@ import { expect, test } from '@playwright/test';
 import { publishListing } from './support/api';
 import { createEmailAddress, signIn } from './support/signIn';
 
-test('the buyer sees a dealer’s response in the request detail', async ({ page, browser }) => {
+test('acceptance check 8: the buyer sees a dealer’s response in the request detail', async ({
+  page,
+  browser,
+}) => {
   const listing = await publishListing('dev-dealer', { make: 'Mack', model: 'Titan', year: 2021 });
   await signIn(page, createEmailAddress());
   await page.goto('/want-to-buy');

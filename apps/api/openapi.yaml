@@ -2652,6 +2652,35 @@ paths:
           description: No response body
         4XX:
           $ref: '#/components/responses/Error'
+  /me/watchlist/details:
+    get:
+      operationId: me_watchlist_details_retrieve
+      description: Get several watched listings in full, for offline use. Other ids
+        are omitted.
+      parameters:
+      - in: query
+        name: listing_id
+        schema:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 50
+          minItems: 1
+        required: true
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WatchedDetails'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
   /media/{media_id}:
     get:
       operationId: media_retrieve
@@ -9122,6 +9151,15 @@ components:
       - listing_updated_at
       - price_at_add
       - price_change
+    WatchedDetails:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ListingDetail'
+      required:
+      - results
     ErrorItem:
       type: object
       properties:

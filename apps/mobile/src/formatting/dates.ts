@@ -18,7 +18,7 @@ export function formatDate(date: DateInput): string {
 }
 
 /** "9:41 am", with a no-break space. */
-export function formatTime(date: DateInput): string {
+function formatTime(date: DateInput): string {
   const time = new Date(date).toLocaleTimeString(LOCALE, { hour: 'numeric', minute: '2-digit' });
   return time.replace(/\s/, '\u00A0');
 }

@@ -14,6 +14,11 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
+/** "600 hp", or "" for a missing or zero quantity. */
+export function formatQuantity(quantity: number | null, unit: string): string {
+  return quantity ? `${formatNumber(quantity)} ${unit}` : '';
+}
+
 export function formatKilometres(kilometres: number): string {
   return `${formatNumber(kilometres)} km`;
 }

@@ -34,3 +34,11 @@ export function formatListingPrice({ price, currency, poa }: PricedListing): str
   if (poa) return 'POA';
   return price ? formatPrice(price, currency) : 'No price yet';
 }
+
+export function toCents(amount: string | number): number {
+  return Math.round(Number(amount) * 100);
+}
+
+export function roundToCents(amount: number): number {
+  return toCents(amount) / 100;
+}

@@ -1,13 +1,11 @@
 import { StyleSheet } from 'react-native';
 
-import type { Catalog } from '../../services/catalog';
+import type { Catalog, Category } from '../../services/catalog';
 import { colors, radii, spacing, tones } from '../../theme/theme';
 import { BodyTypeDrawing } from '../art/BodyTypeDrawing';
 import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-
-type Category = Catalog['categories'][number]['slug'];
 
 type CategoryChoiceProps = {
   catalog: Catalog;

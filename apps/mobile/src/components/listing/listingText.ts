@@ -27,6 +27,10 @@ export function formatAxleConfiguration(axleConfiguration: string): string {
   return axleConfiguration.replace('x', '×');
 }
 
+export function listAxleOptions({ axle_configurations }: Schema<'Catalog'>) {
+  return axle_configurations.map(({ value }) => ({ value, label: formatAxleConfiguration(value) }));
+}
+
 /** "612,400 km", or the hours when there is no odometer reading. */
 export function describeUsage({ odometer_km, hours }: ListingCardData): string | null {
   if (odometer_km) return formatKilometres(odometer_km);

@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useDebounce } from 'use-debounce';
 
 import { type Locality, MIN_LOCALITY_QUERY_LENGTH, useLocalitySearch } from './localityQueries';
 import { joinDetails } from '../../formatting/text';
@@ -13,8 +12,8 @@ import { Skeleton, SkeletonGroup } from '../ui/Skeleton';
 import { Stack } from '../ui/Stack';
 import { StatusMessage } from '../ui/StatusMessage';
 import { Text } from '../ui/Text';
+import { useDebouncedInput } from '../ui/useDebouncedInput';
 
-const DEBOUNCE_MS = 200;
 const COUNTRY_NAMES: Record<string, string> = { AU: 'Australia', NZ: 'New Zealand' };
 
 type LocalitySearchProps = {
@@ -42,7 +41,7 @@ export function LocalitySheet({ visible, title, onClose, ...searchProps }: Local
 
 function LocalitySearch({ onSelect, includeRegions = true, children }: LocalitySearchProps) {
   const [searchText, setSearchText] = useState('');
-  const [debouncedText] = useDebounce(searchText.trim(), DEBOUNCE_MS);
+  const debouncedText = useDebouncedInput(searchText.trim());
   const query = useLocalitySearch(debouncedText);
   const localities = query.data?.filter(
     (locality) => includeRegions || locality.place_kind === 'locality',

@@ -10,8 +10,9 @@ const getButton = (name: string) => screen.getByRole('button', { name });
 
 function DeleteButton({ onAnswer }: { onAnswer: (isConfirmed: boolean) => void }) {
   const requestConfirmation = useConfirmation();
-  const ask = () => requestConfirmation({ title: 'Delete it?', confirmLabel: 'Yes, delete' });
-  return <Button label="Delete" onPress={() => ask().then(onAnswer)} />;
+  const openDialog = () =>
+    requestConfirmation({ title: 'Delete it?', confirmLabel: 'Yes, delete' });
+  return <Button label="Delete" onPress={() => openDialog().then(onAnswer)} />;
 }
 
 function RemoveButton({ onUndo }: { onUndo: () => void }) {

@@ -7,11 +7,15 @@ import { fetchNearestLocality, type Locality } from '../../components/location/l
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { FieldFrame } from '../../components/ui/FieldFrame';
-import { ChoiceField, TextField } from '../../components/ui/form/fields';
+import { ChoiceField } from '../../components/ui/form/fields';
 import { FormField } from '../../components/ui/form/FormField';
 import { describeError } from '../../services/api/errors';
 import { useDeviceServices } from '../../services/device/DeviceServices';
 import type { Coordinates } from '../../services/device/location';
+import {
+  OverseasLocalityFields,
+  StreetAddressField,
+} from '../../components/location/addressFields';
 
 const COUNTRY_OPTIONS = [
   { value: 'AU', label: 'Australia' },
@@ -61,24 +65,9 @@ export function YardFields() {
         options={COUNTRY_OPTIONS}
         onValueChange={() => updateValues(EMPTY_YARD)}
       />
-      <TextField
-        optional
-        name="street_address"
-        label="Street address"
-        autoComplete="street-address"
-        autoCapitalize="words"
-        maxLength={120}
-      />
+      <StreetAddressField />
       {isOverseas ? (
-        <>
-          <TextField name="locality" label="Town or city" autoCapitalize="words" maxLength={80} />
-          <TextField
-            name="region"
-            label="Region and country"
-            autoCapitalize="words"
-            maxLength={60}
-          />
-        </>
+        <OverseasLocalityFields />
       ) : (
         <FormField<string> name="locality">
           {({ value, error }) => (

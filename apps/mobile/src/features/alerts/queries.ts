@@ -8,9 +8,10 @@ import {
   useOutboxResponseHandler,
 } from '../../services/outbox/outbox';
 import { useIsSignedIn } from '../../store/session';
+import { fetchAllPages } from '../../services/query/pagination';
 
 export type SavedSearch = Schema<'SavedSearch'>;
-export type SavedSearchChanges = Schema<'PatchedSavedSearchUpdateRequest'>;
+type SavedSearchChanges = Schema<'PatchedSavedSearchUpdateRequest'>;
 
 export const RESOURCE_KEY_PREFIX = 'saved-search:';
 const SAVED_SEARCHES_KEY = ['saved-searches'] as const;
@@ -18,9 +19,8 @@ const SAVED_SEARCHES_KEY = ['saved-searches'] as const;
 const getResourceKey = (search: SavedSearch) => `${RESOURCE_KEY_PREFIX}${search.id}`;
 
 /** A user has at most 25 searches, so the list loads every page. */
-async function fetchSavedSearches(signal: AbortSignal, page = 1): Promise<SavedSearch[]> {
-  const { results, next } = await api.get('/me/saved-searches', { query: { page }, signal });
-  return next ? [...results, ...(await fetchSavedSearches(signal, page + 1))] : results;
+function fetchSavedSearches(signal: AbortSignal): Promise<SavedSearch[]> {
+  return fetchAllPages((page) => api.get('/me/saved-searches', { query: { page }, signal }));
 }
 
 /** The user's searches, with the edits and deletions that are still in the outbox applied. */

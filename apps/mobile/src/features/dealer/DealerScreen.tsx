@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useDebounce } from 'use-debounce';
 
 import { DealerCard } from './DealerCard';
 import { useDealerPage, useDealerStock } from './queries';
@@ -14,10 +13,8 @@ import { formatNumber } from '../../formatting/numbers';
 import type { StackScreenProps } from '../../navigation/routes';
 import type { Schema } from '../../services/api/types';
 import { WatchButton } from '../watchlist/WatchButton';
-
-const SEARCH_DELAY_MS = 250;
-
-type Category = Schema<'Category'>;
+import { useDebouncedInput } from '../../components/ui/useDebouncedInput';
+import type { Category } from '../../services/catalog';
 
 function DealerStock({ page }: { page: Schema<'DealerPage'> }) {
   const sellsOnlyParts = page.stock.length === 1 && page.stock[0]?.value === 'parts';
@@ -25,7 +22,7 @@ function DealerStock({ page }: { page: Schema<'DealerPage'> }) {
     sellsOnlyParts ? 'parts' : undefined,
   );
   const [typedText, setTypedText] = useState('');
-  const [searchText] = useDebounce(typedText.trim(), SEARCH_DELAY_MS);
+  const searchText = useDebouncedInput(typedText.trim());
   const query = useDealerStock({ dealerId: page.dealer.id, searchText, category });
 
   const header = (

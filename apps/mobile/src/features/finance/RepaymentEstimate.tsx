@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
 import type { FinanceValues } from './formValues';
-import { calculateMonthlyRepayment, roundToCents } from './repayments';
+import { calculateMonthlyRepayment } from './repayments';
 import { HeroCard } from '../../components/ui/Card';
 import { INVALID_NUMBER_MESSAGE, NumberInput } from '../../components/ui/NumberInput';
 import { Row, Stack } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
-import { formatPrice, getCurrencySymbol } from '../../formatting/prices';
+import { formatPrice, getCurrencySymbol, roundToCents } from '../../formatting/prices';
 
 const EXAMPLE_RATE_PERCENT = 8;
 const MAX_RATE_PERCENT = 50;

@@ -1,4 +1,6 @@
-export type LoanTerms = {
+import { roundToCents } from '../../formatting/prices';
+
+type LoanTerms = {
   /** The amount borrowed, after the deposit. */
   principal: number;
   annualRatePercent: number;
@@ -20,8 +22,4 @@ export function calculateMonthlyRepayment({
   return roundToCents(
     ((principal - balloon * discountFactor) * monthlyRate) / (1 - discountFactor),
   );
-}
-
-export function roundToCents(amount: number): number {
-  return Math.round(amount * 100) / 100;
 }

@@ -7,7 +7,7 @@ import {
   writeApplication,
 } from './applicationStorage';
 import { api } from '../../services/api/client';
-import { ApiError, hasStatus, isTransientError } from '../../services/api/errors';
+import { ApiError, isRetryableError } from '../../services/api/errors';
 import type { SecureStorage } from '../../services/device/secureStorage';
 
 /** An application that left the form. It stays in secure storage until it is `sent`. */
@@ -53,8 +53,7 @@ async function postApplication(
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
     // After a 401 the session has ended, and the next attempt is made as a guest.
-    const isRetryable = isTransientError(error) || hasStatus(error, 429) || hasStatus(error, 401);
-    return isRetryable
+    return isRetryableError(error)
       ? { ...application, status: 'waiting' }
       : { ...application, status: 'refused', error };
   }

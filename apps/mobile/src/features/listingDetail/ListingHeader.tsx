@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Platform, Share, StyleSheet, View } from 'react-native';
+import { Share, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { ListingDetail } from './queries';
@@ -7,16 +7,9 @@ import { IconButton } from '../../components/ui/IconButton';
 import { Row } from '../../components/ui/Stack';
 import { TopBar } from '../../components/ui/TopBar';
 import { formatListingPrice } from '../../formatting/prices';
-import { reportError } from '../../services/crashReports';
 import { colors, spacing } from '../../theme/theme';
 import { WatchButton } from '../watchlist/WatchButton';
-
-function shareListing({ title, web_url }: ListingDetail) {
-  // Android shares the message alone, so the address must be part of it there.
-  const content =
-    Platform.OS === 'ios' ? { url: web_url } : { title, message: `${title} ${web_url}` };
-  Share.share(content).catch(reportError);
-}
+import { shareListing } from '../../components/listing/shareListing';
 
 type ListingHeaderProps = { listing: ListingDetail; isOverGallery: boolean };
 

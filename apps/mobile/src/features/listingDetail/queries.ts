@@ -6,7 +6,7 @@ import { useStoredDetail } from '../watchlist/storedDetails';
 
 export type ListingDetail = Schema<'ListingDetail'>;
 
-export function createListingQueryOptions(listingId: string) {
+function createListingQueryOptions(listingId: string) {
   return queryOptions({
     queryKey: ['listing', listingId],
     queryFn: ({ signal }) =>

@@ -2,16 +2,13 @@ import type { ListingDetail } from './queries';
 import { formatAxleConfiguration, TRANSMISSION_LABELS } from '../../components/listing/listingText';
 import type { IconName } from '../../components/ui/Icon';
 import { formatDate } from '../../formatting/dates';
-import { formatKilometres, formatNumber } from '../../formatting/numbers';
+import { formatKilometres, formatQuantity } from '../../formatting/numbers';
+import { parseCalendarDate } from '../../services/device/datePicker';
 
 const MAX_TILE_COUNT = 6;
 
 type Specification = { label: string; value: string };
 type Figure = Specification & { icon: IconName };
-
-function formatQuantity(quantity: number | null, unit: string): string {
-  return quantity ? `${formatNumber(quantity)} ${unit}` : '';
-}
 
 function listFigures(listing: ListingDetail): Figure[] {
   if (listing.kind === 'part') return [];
@@ -52,8 +49,7 @@ export function listSpecifications(listing: ListingDetail) {
     { label: 'Fits', value: listing.fits_makes.join(', ') },
     ...figures.slice(tiles.length),
     ...Object.entries(listing.specs).map(([label, value]) => ({ label, value })),
-    // Without a time, the date would be read as midnight UTC: the day before in the Americas.
-    { label: 'Registered until', value: expiry ? formatDate(`${expiry}T00:00`) : '' },
+    { label: 'Registered until', value: expiry ? formatDate(parseCalendarDate(expiry)) : '' },
     { label: 'VIN or chassis', value: listing.vin },
     { label: 'Stock number', value: listing.stock_number },
     { label: 'Listed', value: listing.published_at ? formatDate(listing.published_at) : '' },

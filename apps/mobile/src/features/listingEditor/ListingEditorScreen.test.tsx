@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { Schema } from '../../services/api/types';
 import { createDealerProfile, createProfile } from '../../testing/accounts';
 import { killApp } from '../../testing/killApp';
-import { createMedia } from '../../testing/mediaFixtures';
+import { createMedia, createPickedFiles } from '../../testing/mediaFixtures';
 import { createValidationError, mockApi } from '../../testing/mockApi';
 import {
   createOwnListing,
@@ -11,6 +11,9 @@ import {
   mockOwnListings,
 } from '../../testing/ownListingFixtures';
 import { renderWithProviders } from '../../testing/renderWithProviders';
+import { updateActivity } from '../media/queue/activityStore';
+import { MAX_ERROR_COUNT } from '../media/queue/retries';
+import { addUploads, getUploads } from '../media/queue/uploadStore';
 
 async function renderEditor(listingId: string, signedInAs = createDealerProfile(), isNew = false) {
   const { user, services } = await renderWithProviders(
@@ -204,6 +207,20 @@ describe('publishing', () => {
 
     expect(await screen.findByText('You can’t publish yet')).toBeOnTheScreen();
     expect(countPublications()).toBe(0);
+  });
+
+  it('does not wait for an upload that is shown as failed', async () => {
+    const { listing, openStep, press } = await openListing();
+    await openStep('Review');
+    act(() => {
+      addUploads({ listingId: listing.id, type: 'photo', order: 1 }, createPickedFiles(1));
+      updateActivity(getUploads()[0]!.id, { errorCount: MAX_ERROR_COUNT });
+    });
+    await screen.findByText('1 upload failed and won’t be shown.');
+
+    await press('Publish');
+
+    await waitFor(() => expect(countPublications()).toBe(1));
   });
 
   it('first saves a missing phone number to the profile', async () => {

@@ -5,18 +5,16 @@ import type { Profile } from '../account/queries';
 import type { OwnListing } from '../myListings/ownListing';
 
 const CURRENCIES_BY_COUNTRY = { AU: 'AUD', NZ: 'NZD', other: 'USD' } as const;
-/** The API returns "" for an unset choice, which its response types omit. */
-const UNSET_CHOICE = '' as never;
 
 const NO_LOCATION = {
-  country: UNSET_CHOICE,
+  country: '',
   region: '',
   locality: '',
   postcode: '',
   street_address: '',
   lat: null,
   lng: null,
-};
+} as const;
 
 /** A new draft before the server has it. A dealer's starts at the yard, priced with GST. */
 export function createEmptyDraft(id: string, { dealer }: Profile): OwnListing {
@@ -41,8 +39,8 @@ export function createEmptyDraft(id: string, { dealer }: Profile): OwnListing {
     gcm_kg: null,
     atm_kg: null,
     power_hp: null,
-    axle_configuration: UNSET_CHOICE,
-    transmission: UNSET_CHOICE,
+    axle_configuration: '',
+    transmission: '',
     vin: '',
     stock_number: '',
     registration_expires_on: null,

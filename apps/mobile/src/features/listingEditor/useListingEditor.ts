@@ -44,6 +44,7 @@ export function useListingEditor(options: ListingEditorOptions) {
   const pendingElsewhereCount = [...photos, ...videos].filter(
     ({ status }) => status.kind === 'pendingElsewhere',
   ).length;
+  const isUploading = pendingCount > pendingElsewhereCount;
 
   function createDraft() {
     if (isCreated.current) return;
@@ -64,7 +65,8 @@ export function useListingEditor(options: ListingEditorOptions) {
       if (isListingLive) return showToast({ message: 'Changes saved' });
       if (contactFields.length > 0) await saveProfile(toProfileChanges(values, contactFields));
       await setValues({ ...values, seller_name: '', seller_phone: '' });
-      await enqueuePublication({ ...listing, title: buildTitle(toRequestValues(values, catalog)) });
+      const title = buildTitle(toRequestValues(values, catalog));
+      await enqueuePublication({ ...listing, title }, { isDeferred: isUploading });
       onPublish();
     },
   });
@@ -74,7 +76,7 @@ export function useListingEditor(options: ListingEditorOptions) {
     createDraft,
     contactFields,
     failedUploadCount: failedCount,
-    isUploading: pendingCount > pendingElsewhereCount,
+    isUploading,
     listingWithMedia: {
       ...listing,
       photo_url: media ? coverUri : (listing.photo_url ?? coverUri),

@@ -14,10 +14,10 @@ import { Text } from '../../components/ui/Text';
 import { TextButton } from '../../components/ui/TextButton';
 import { useToast } from '../../components/ui/Toast';
 import { api } from '../../services/api/client';
-import { describeError } from '../../services/api/errors';
 import { useDeviceServices } from '../../services/device/DeviceServices';
 import { invalidateTopic } from '../../services/live/useLiveUpdates';
 import { colors, radii } from '../../theme/theme';
+import { useErrorToast } from '../../components/ui/useErrorToast';
 
 const LOGO_SIZE = 72;
 
@@ -72,6 +72,7 @@ function useLogoActions(upload: MediaItem | undefined) {
   const queryClient = useQueryClient();
   const requestConfirmation = useConfirmation();
   const showToast = useToast();
+  const showError = useErrorToast();
 
   const choice = useMutation({
     mutationFn: () => mediaPicker.pick({ type: 'photo', source: 'library', maxCount: 1 }),
@@ -86,7 +87,7 @@ function useLogoActions(upload: MediaItem | undefined) {
   const removal = useMutation({
     mutationFn: () => api.delete('/me/dealer/logo'),
     onSuccess: () => invalidateTopic(queryClient, 'profile'),
-    onError: (error) => showToast({ tone: 'error', message: describeError(error) }),
+    onError: showError,
   });
 
   async function removeLogo() {

@@ -1,7 +1,7 @@
 /** The server's limits, repeated here because files are checked offline, before any upload. */
 export const MAX_COUNTS = { photo: 40, video: 3 } as const;
 export const MAX_VIDEO_SECONDS = 60;
-export const MAX_VIDEO_MEGABYTES = 200;
+const MAX_VIDEO_MEGABYTES = 200;
 
 /** A camera that stops recording at the limit writes a few frames more. */
 const DURATION_TOLERANCE_SECONDS = 0.5;

@@ -12,8 +12,7 @@ import {
   useOutboxResponseHandler,
 } from '../../services/outbox/outbox';
 import { getOperation, getResourceKey } from '../myListings/ownListing';
-
-export const LISTINGS_TOPIC = 'listings';
+import { OWN_LISTINGS_TOPIC } from '../myListings/queries';
 
 /** The `context` of this module's outbox entries. */
 type EditContext = { mediaEdit?: Partial<MediaEdits> };
@@ -78,7 +77,7 @@ export function useMediaEditSync(): void {
   useOutboxResponseHandler(async (entry) => {
     if (!getEdit(entry)) return;
     useAcceptedEntries.setState((entries) => [...entries, entry], true);
-    await invalidateTopic(queryClient, LISTINGS_TOPIC);
+    await invalidateTopic(queryClient, OWN_LISTINGS_TOPIC);
     useAcceptedEntries.setState((entries) => entries.filter((other) => other !== entry), true);
   });
 }

@@ -2,9 +2,9 @@ import { useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-q
 
 import { useToast } from '../../components/ui/Toast';
 import { api } from '../../services/api/client';
-import { describeError } from '../../services/api/errors';
 import { pageNumberOptions } from '../../services/query/pagination';
 import { useIsSignedIn } from '../../store/session';
+import { useErrorToast } from '../../components/ui/useErrorToast';
 
 export function useBlockedSellers() {
   return useInfiniteQuery({
@@ -20,6 +20,7 @@ export function useBlockedSellers() {
 function useBlockMutation(sendRequest: (id: string) => Promise<unknown>, successMessage: string) {
   const queryClient = useQueryClient();
   const showToast = useToast();
+  const showError = useErrorToast();
   return useMutation({
     mutationFn: sendRequest,
     onSuccess() {
@@ -27,7 +28,7 @@ function useBlockMutation(sendRequest: (id: string) => Promise<unknown>, success
       // A block changes every list of listings, alerts and responses.
       void queryClient.invalidateQueries();
     },
-    onError: (error) => showToast({ message: describeError(error) }),
+    onError: showError,
   });
 }
 

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { useDebounce } from 'use-debounce';
 
 import { ListingActionsSheet } from './ListingActionsSheet';
 import { NoListings } from './NoListings';
@@ -30,9 +29,9 @@ import { getSelectionTopBar } from '../yard/selectionTopBar';
 import { useBulkActions } from '../yard/useBulkActions';
 import { useListingSelection } from '../yard/useListingSelection';
 import { YardStatsCard } from '../yard/YardStatsCard';
+import { useDebouncedInput } from '../../components/ui/useDebouncedInput';
 
 const TITLE = 'My listings';
-const SEARCH_DEBOUNCE_MS = 250;
 
 export function MyListingsScreen() {
   if (useIsSignedIn()) return <SellerListings />;
@@ -53,7 +52,7 @@ function SellerListings() {
   const navigation = useNavigation();
   const [status, setStatus] = useState<StatusFilter>('all');
   const [typedText, setTypedText] = useState('');
-  const [searchText] = useDebounce(typedText.trim(), SEARCH_DEBOUNCE_MS);
+  const searchText = useDebouncedInput(typedText.trim());
   const { query, listings, counts, isOffline, refetch } = useMyListings(status, searchText);
   const [sheet, setSheet] = useState<{ type: 'actions' | 'price'; listingId: string } | null>(null);
   const sheetListing = listings.find(({ id }) => id === sheet?.listingId);

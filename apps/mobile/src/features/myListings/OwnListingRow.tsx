@@ -21,7 +21,7 @@ const STATUS_BADGES: Record<LocalListing['status'], { label: string; tone: Tone 
   removed: { label: 'Removed', tone: 'error' },
 };
 
-export function ListingStatusBadge({ listing }: { listing: LocalListing }) {
+function ListingStatusBadge({ listing }: { listing: LocalListing }) {
   if (listing.isPublishQueued) return <Badge tone="info" label="Publishing" />;
   if (listing.status === 'active' && listing.deposit_paid) {
     return <Badge tone="info" label="Deposit paid" />;

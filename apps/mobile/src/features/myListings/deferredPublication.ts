@@ -5,7 +5,7 @@ import { getOperation, getResourceKey } from './ownListing';
 import { getOutboxEntries, updateOutboxEntry, useOutboxStore } from '../../services/outbox/outbox';
 import { getUploads, useUploadStore } from '../media/queue/uploadStore';
 
-export function hasUnfinishedUploads(resourceKey: string): boolean {
+function hasUnfinishedUploads(resourceKey: string): boolean {
   return getUploads().some(
     ({ listingId, stage, failure }) =>
       listingId && getResourceKey(listingId) === resourceKey && stage !== 'processed' && !failure,

@@ -1,4 +1,3 @@
-import { hasUnfinishedUploads } from './deferredPublication';
 import {
   buildTitle,
   getResourceKey,
@@ -50,12 +49,16 @@ export function enqueueChanges(listing: OwnListing, changes: ListingChanges): Pr
   });
 }
 
-export function enqueuePublication(listing: OwnListing): Promise<void> {
+/** `isDeferred` holds the request until the listing's uploads have ended. */
+export function enqueuePublication(
+  listing: OwnListing,
+  { isDeferred }: { isDeferred: boolean },
+): Promise<void> {
   return enqueueListingRequest(listing.id, {
     method: 'post',
     url: `${LISTINGS_URL}/${listing.id}/publish`,
     isBlocking: false,
-    isDeferred: hasUnfinishedUploads(getResourceKey(listing.id)),
+    isDeferred,
     description: `Publishing ${listing.title}`,
     context: { type: 'publish' },
   });

@@ -2,7 +2,7 @@ import { keepPreviousData, queryOptions, useInfiniteQuery, useQuery } from '@tan
 
 import type { OwnListing } from './ownListing';
 import { api } from '../../services/api/client';
-import { pageNumberOptions } from '../../services/query/pagination';
+import { fetchAllPages, pageNumberOptions } from '../../services/query/pagination';
 
 export type StatusFilter = 'all' | OwnListing['status'];
 
@@ -63,15 +63,11 @@ export function getOwnListingOptions(listingId: string) {
   });
 }
 
-async function fetchNewestDrafts(signal: AbortSignal): Promise<OwnListing[]> {
-  const drafts: OwnListing[] = [];
-  for (let page = 1; page <= MAX_STORED_DRAFT_PAGE_COUNT; page += 1) {
-    const query = { status: 'draft', page } as const;
-    const { results, next } = await api.get('/me/listings', { query, signal });
-    drafts.push(...results);
-    if (!next) break;
-  }
-  return drafts;
+function fetchNewestDrafts(signal: AbortSignal): Promise<OwnListing[]> {
+  return fetchAllPages(
+    (page) => api.get('/me/listings', { query: { status: 'draft', page }, signal }),
+    { maxPageCount: MAX_STORED_DRAFT_PAGE_COUNT },
+  );
 }
 
 /** The drafts that stay on the device without expiry, opened or not. */

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { Share } from 'react-native';
 
 import { cacheNewDraft } from './listingCache';
 import { enqueueDeletion, enqueueSale } from './listingRequests';
@@ -12,9 +11,9 @@ import { useConfirmation } from '../../components/ui/Confirmation';
 import { useToast } from '../../components/ui/Toast';
 import { api } from '../../services/api/client';
 import { describeError } from '../../services/api/errors';
-import { reportError } from '../../services/crashReports';
 import { discardUnsavedValues } from '../listingEditor/form/unsavedValues';
 import { discardListingUploads } from '../media/queue/uploadStore';
+import { shareListing } from '../../components/listing/shareListing';
 
 export function createNewListingParams() {
   return { listingId: randomUUID(), isNew: true };
@@ -81,7 +80,6 @@ export function useListingActions(listing: LocalListing, onComplete: () => void)
     isCopying: copying.isPending,
     copyErrorMessage: copying.error && describeError(copying.error),
     viewListing: () => navigation.navigate('ListingDetail', { listingId: listing.id }),
-    shareListing: () =>
-      void Share.share({ message: `${listing.title} ${listing.web_url}` }).catch(reportError),
+    shareListing: () => shareListing(listing),
   };
 }

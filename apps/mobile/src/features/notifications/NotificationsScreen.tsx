@@ -6,21 +6,16 @@ import { PagedList } from '../../components/ui/PagedList';
 import { Screen } from '../../components/ui/Screen';
 import { StatusMessage } from '../../components/ui/StatusMessage';
 import { TextButton } from '../../components/ui/TextButton';
-import { useToast } from '../../components/ui/Toast';
 import { formatNumber } from '../../formatting/numbers';
 import { openDrawerScreen } from '../../navigation/navigationRef';
-import { describeError } from '../../services/api/errors';
 import { SignInGate } from '../account/SignInGate';
+import { useErrorToast } from '../../components/ui/useErrorToast';
 
 export function NotificationsScreen() {
   const unreadCount = useUnreadNotificationCount();
   const markRead = useMarkNotificationsRead();
-  const showToast = useToast();
-  const markAllRead = () =>
-    markRead.mutate(
-      {},
-      { onError: (error) => showToast({ tone: 'error', message: describeError(error) }) },
-    );
+  const showError = useErrorToast();
+  const markAllRead = () => markRead.mutate({}, { onError: showError });
 
   return (
     <Screen

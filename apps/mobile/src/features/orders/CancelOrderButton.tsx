@@ -1,8 +1,7 @@
 import { type Order, type OrderRole, useCancelOrder } from './queries';
 import { Button } from '../../components/ui/Button';
 import { useConfirmation } from '../../components/ui/Confirmation';
-import { useToast } from '../../components/ui/Toast';
-import { describeError } from '../../services/api/errors';
+import { useErrorToast } from '../../components/ui/useErrorToast';
 
 const CONSEQUENCES: Record<OrderRole, string> = {
   buyer: 'Other buyers will be able to pay for it. If you’ve already sent money, we’ll refund it.',
@@ -12,7 +11,7 @@ const CONSEQUENCES: Record<OrderRole, string> = {
 export function CancelOrderButton({ order }: { order: Order }) {
   const cancelOrder = useCancelOrder();
   const requestConfirmation = useConfirmation();
-  const showToast = useToast();
+  const showError = useErrorToast();
 
   const confirmCancellation = async () => {
     const isConfirmed = await requestConfirmation({
@@ -24,7 +23,7 @@ export function CancelOrderButton({ order }: { order: Order }) {
     });
     if (!isConfirmed) return;
     cancelOrder.mutate(order.id, {
-      onError: (error) => showToast({ tone: 'error', message: describeError(error) }),
+      onError: showError,
     });
   };
 

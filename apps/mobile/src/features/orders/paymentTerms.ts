@@ -1,7 +1,8 @@
 import type { OrderKind } from './queries';
 import type { Schema } from '../../services/api/types';
+import { toCents } from '../../formatting/prices';
 
-export type PayableListing = Pick<
+type PayableListing = Pick<
   Schema<'ListingDetail'>,
   'status' | 'price' | 'currency' | 'ecommerce_enabled' | 'deposit_amount' | 'deposit_paid'
 >;
@@ -27,5 +28,5 @@ export function areTermsEqual(first: PaymentTerms, second: PaymentTerms): boolea
 
 /** What remains after the payment. Whole cents avoid floating-point remainders. */
 export function calculateBalance({ amount, price }: PaymentTerms): number {
-  return (Math.round(Number(price) * 100) - Math.round(Number(amount) * 100)) / 100;
+  return (toCents(price) - toCents(amount)) / 100;
 }

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useDebounce } from 'use-debounce';
 
 import { PartsFilterBar } from './PartsFilterBar';
 import { ListingRow, ListingRowSkeleton } from '../../components/listing/ListingRow';
@@ -25,8 +24,7 @@ import {
 } from '../search/searchParams';
 import { SortButton } from '../search/SortButton';
 import { WatchButton } from '../watchlist/WatchButton';
-
-const DEBOUNCE_MS = 300;
+import { useDebouncedInput } from '../../components/ui/useDebouncedInput';
 
 /** Ignores text that is only spaces or separators, which a part number often starts with. */
 function omitEmptyText(params: SearchParams): SearchParams {
@@ -42,12 +40,12 @@ export function PartsScreen({ route }: { route: { params?: { q?: string } } }) {
   const navigation = useNavigation();
   const origin = useSearchOrigin();
   const [params, setParams] = useState<SearchParams>({ q: route.params?.q });
-  const [debouncedParams] = useDebounce(params, DEBOUNCE_MS);
+  const debouncedParams = useDebouncedInput(params);
   const request = createSearchRequest(omitEmptyText(debouncedParams), origin);
   const query = useSearchResults('/parts', request);
 
   // Only Results has a chip for every filter that the server may have read from the text.
-  const relax = (filters: SearchFilters) =>
+  const openWiderSearch = (filters: SearchFilters) =>
     navigation.navigate('Results', adoptFilters(params, { ...filters, category: ['parts'] }));
 
   return (
@@ -73,7 +71,7 @@ export function PartsScreen({ route }: { route: { params?: { q?: string } } }) {
           <NoResults
             params={{ category: ['parts'] }}
             relaxations={getCurrentPage(query)?.relaxations ?? []}
-            onRelax={relax}
+            onRelax={openWiderSearch}
             onClear={() => setParams({})}
           />
         }

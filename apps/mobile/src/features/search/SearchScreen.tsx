@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useDebounce } from 'use-debounce';
 
 import { MIN_SUGGESTION_QUERY_LENGTH, useSuggestions } from './queries';
 import {
@@ -15,8 +14,8 @@ import { SearchInput } from '../../components/ui/SearchInput';
 import { Section } from '../../components/ui/Section';
 import { formatNumber } from '../../formatting/numbers';
 import type { StackScreenProps } from '../../navigation/routes';
+import { useDebouncedInput } from '../../components/ui/useDebouncedInput';
 
-const DEBOUNCE_MS = 200;
 const EXAMPLE_QUERIES = [
   'Kenworth T909 under 400k',
   'Tipper near Dubbo',
@@ -86,7 +85,7 @@ export function SearchScreen({ navigation, route }: StackScreenProps<'Search'>) 
 }
 
 function Suggestions({ text, onSelect }: SearchListProps & { text: string }) {
-  const [debouncedText] = useDebounce(text, DEBOUNCE_MS);
+  const debouncedText = useDebouncedInput(text);
   const { data, isPaused } = useSuggestions(debouncedText);
   const suggestions = text.length >= MIN_SUGGESTION_QUERY_LENGTH && !isPaused ? data?.results : [];
 

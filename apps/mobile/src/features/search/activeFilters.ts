@@ -5,7 +5,7 @@ import type { Option } from '../../components/ui/types';
 import { formatKilometres } from '../../formatting/numbers';
 import { type Catalog, findCategory, findSubcategory } from '../../services/catalog';
 
-export type ActiveFilter = {
+type ActiveFilter = {
   label: string;
   /** The search without this filter. */
   remainingParams: SearchParams;

@@ -3,11 +3,11 @@ import type { AxiosRequestConfig } from 'axios';
 import { useState } from 'react';
 
 import { type StockImport, stockImportKeys } from './queries';
-import { useToast } from '../../components/ui/Toast';
 import { httpClient } from '../../services/api/client';
 import { describeError, normalizeError } from '../../services/api/errors';
 import { useDeviceServices } from '../../services/device/DeviceServices';
 import type { PickedDocument } from '../../services/device/documents';
+import { useErrorToast } from '../../components/ui/useErrorToast';
 
 export const MAX_FILE_MEGABYTES = 20;
 /** A 20 MB file takes about two minutes on a weak mobile connection. */
@@ -73,7 +73,7 @@ export function useStockFileUpload(onUploaded: (stockImportId: string) => void) 
 /** Downloads the dealer's stock as CSV and opens the share sheet with it. */
 export function useStockExport() {
   const { documents } = useDeviceServices();
-  const showToast = useToast();
+  const showError = useErrorToast();
   return useMutation({
     async mutationFn() {
       // As bytes, because decoding to text drops the byte order mark that Excel needs.
@@ -87,6 +87,6 @@ export function useStockExport() {
         content: new Uint8Array(buffer),
       });
     },
-    onError: (error) => showToast({ tone: 'error', message: describeError(error) }),
+    onError: showError,
   });
 }

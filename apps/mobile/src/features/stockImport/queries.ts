@@ -1,10 +1,10 @@
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { useToast } from '../../components/ui/Toast';
 import { api } from '../../services/api/client';
-import { describeError, isTransientError } from '../../services/api/errors';
+import { isTransientError } from '../../services/api/errors';
 import type { Schema } from '../../services/api/types';
 import { pageNumberOptions } from '../../services/query/pagination';
+import { useErrorToast } from '../../components/ui/useErrorToast';
 
 export type StockImport = Schema<'StockImport'>;
 export type RowAction = Schema<'RowAction'>;
@@ -68,7 +68,7 @@ function useImportMutation<Variables = void>(
   sendRequest: (variables: Variables) => Promise<StockImport>,
 ) {
   const queryClient = useQueryClient();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const queryKey = stockImportKeys.getDetail(id);
   return useMutation({
     mutationFn: sendRequest,
@@ -77,7 +77,7 @@ function useImportMutation<Variables = void>(
       queryClient.setQueryData(queryKey, stockImport);
     },
     onError(error) {
-      showToast({ tone: 'error', message: describeError(error) });
+      showError(error);
       // The request may have arrived, or the import may have expired.
       void queryClient.invalidateQueries({ queryKey });
     },
@@ -103,10 +103,10 @@ export function useRetryPhotos(id: string) {
 }
 
 export function useDiscardImport(id: string) {
-  const showToast = useToast();
+  const showError = useErrorToast();
   return useMutation({
     mutationFn: () =>
       api.delete('/me/stock-imports/{stock_import_id}', { path: { stock_import_id: id } }),
-    onError: (error) => showToast({ tone: 'error', message: describeError(error) }),
+    onError: showError,
   });
 }

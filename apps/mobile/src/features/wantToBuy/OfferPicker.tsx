@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDebounce } from 'use-debounce';
 
 import { useRankedListings } from './dealerQueries';
 import { ListingRow, ListingRowSkeleton } from '../../components/listing/ListingRow';
@@ -19,11 +18,11 @@ import { Text } from '../../components/ui/Text';
 import { formatNumber } from '../../formatting/numbers';
 import type { Schema } from '../../services/api/types';
 import { colors, spacing } from '../../theme/theme';
+import { useDebouncedInput } from '../../components/ui/useDebouncedInput';
 
 export type RankedListing = Schema<'RankedListing'>;
 
 const SUGGESTION_COUNT = 3;
-const SEARCH_DEBOUNCE_MS = 250;
 
 type OfferPickerProps = {
   requestId: string;
@@ -82,7 +81,7 @@ export function OfferPicker({ requestId, value, error, onChange }: OfferPickerPr
 
 function StockSearch({ requestId, value, onChange }: OfferPickerProps) {
   const [searchText, setSearchText] = useState('');
-  const [debouncedText] = useDebounce(searchText.trim(), SEARCH_DEBOUNCE_MS);
+  const debouncedText = useDebouncedInput(searchText.trim());
   const query = useRankedListings(requestId, debouncedText);
 
   return (

@@ -7,12 +7,11 @@ import { Screen } from '../../components/ui/Screen';
 import { Section } from '../../components/ui/Section';
 import { StatusMessage } from '../../components/ui/StatusMessage';
 import { TextButton } from '../../components/ui/TextButton';
-import { useToast } from '../../components/ui/Toast';
 import { formatDate } from '../../formatting/dates';
 import { formatCount } from '../../formatting/numbers';
 import type { StackScreenProps } from '../../navigation/routes';
-import { describeError } from '../../services/api/errors';
 import { SignInGate } from '../account/SignInGate';
+import { useErrorToast } from '../../components/ui/useErrorToast';
 
 export function WantToBuyDetailScreen({ navigation, route }: StackScreenProps<'WantToBuyDetail'>) {
   const { requestId } = route.params;
@@ -85,7 +84,7 @@ export function WantToBuyDetailScreen({ navigation, route }: StackScreenProps<'W
 function CloseRequestButton({ requestId }: { requestId: string }) {
   const closeRequest = useCloseRequest(requestId);
   const requestConfirmation = useConfirmation();
-  const showToast = useToast();
+  const showError = useErrorToast();
 
   const confirmAndClose = async () => {
     const isConfirmed = await requestConfirmation({
@@ -97,7 +96,7 @@ function CloseRequestButton({ requestId }: { requestId: string }) {
     });
     if (!isConfirmed) return;
     closeRequest.mutate(undefined, {
-      onError: (error) => showToast({ tone: 'error', message: describeError(error) }),
+      onError: showError,
     });
   };
 

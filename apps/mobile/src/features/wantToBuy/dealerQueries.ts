@@ -11,6 +11,7 @@ import type { Schema } from '../../services/api/types';
 import { pageNumberOptions } from '../../services/query/pagination';
 import { useIsSignedIn } from '../../store/session';
 import { useProfile } from '../account/queries';
+import { OWN_LISTINGS_TOPIC } from '../myListings/queries';
 
 const FEED_KEY = ['buyer-requests'] as const;
 const LIVE_TOPIC = 'buyer-requests';
@@ -68,7 +69,7 @@ export function useRankedListings(requestId: string, searchText = '') {
         signal,
       }),
     placeholderData: keepPreviousData,
-    meta: { liveTopic: 'listings' },
+    meta: { liveTopic: OWN_LISTINGS_TOPIC },
   });
 }
 

@@ -64,6 +64,17 @@ describe('the buyer', () => {
     );
   });
 
+  it('keeps the typed request when the session expires', async () => {
+    mockApi.onPost('/me/want-to-buy').reply(401).onPost('/auth/refresh').reply(401);
+    const { user, submit } = await renderForm();
+    await user.paste(screen.getByLabelText('Notes'), 'For livestock work');
+
+    await submit();
+    await user.press(await screen.findByRole('button', { name: 'Not now' }));
+
+    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('For livestock work');
+  });
+
   it('cannot post a year range that ends before it starts', async () => {
     const { user, submit } = await renderForm();
 

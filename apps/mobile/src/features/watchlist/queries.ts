@@ -11,15 +11,15 @@ import {
 import { api } from '../../services/api/client';
 import { useOutboxEntries, useOutboxStore } from '../../services/outbox/outbox';
 import { useIsSignedIn } from '../../store/session';
+import { fetchAllPages } from '../../services/query/pagination';
 
 /** Fetches every page: each heart and the offline copy need the whole list. */
 async function fetchWatchList({ signal }: { signal: AbortSignal }): Promise<WatchItem[]> {
-  const itemsByListingId = new Map<string, WatchItem>();
-  for (let page = 1; ; page += 1) {
-    const { results, next } = await api.get('/me/watchlist', { query: { page }, signal });
-    results.forEach((item) => itemsByListingId.set(item.listing.id, item));
-    if (!next) return [...itemsByListingId.values()];
-  }
+  const items = await fetchAllPages((page) =>
+    api.get('/me/watchlist', { query: { page }, signal }),
+  );
+  // An item added between two requests shifts the later pages.
+  return [...new Map(items.map((item) => [item.listing.id, item])).values()];
 }
 
 export const watchListQueryOptions = queryOptions({

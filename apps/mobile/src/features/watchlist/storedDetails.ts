@@ -1,6 +1,6 @@
 /**
- * Offline copies of the watched listings' details. Each has its own storage entry, because 200 of
- * them would overflow the single entry that holds the query cache.
+ * Offline copies of the watched listings' details. Each has its own storage entry, because a full
+ * list of them would overflow the single entry that holds the query cache.
  */
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { type QueryKey, useQueryClient } from '@tanstack/react-query';
@@ -8,40 +8,46 @@ import { useEffect, useEffectEvent } from 'react';
 
 import type { WatchItem } from './watchItems';
 import { api } from '../../services/api/client';
-import { hasStatus } from '../../services/api/errors';
 import type { Schema } from '../../services/api/types';
 import { reportError } from '../../services/crashReports';
 import { CACHE_KEYS, listStorageKeys } from '../../services/storage';
+import { defineStoredValue } from '../../services/storedValue';
 
 const KEY_PREFIX = CACHE_KEYS.watchedListings;
+/** The most listings that the API returns in one request. */
+const BATCH_SIZE = 50;
 
 type StoredDetail = { detail: Schema<'ListingDetail'>; fetchedAt: number };
+
+const getStoredDetail = (key: string) => defineStoredValue<StoredDetail>(key, { version: 1 });
 
 const getListingKeyPrefix = (listingId: string) => `${KEY_PREFIX}${listingId}.`;
 
 /** The key holds the listing's version, so the keys alone tell which copies are out of date. */
 const getKey = (item: WatchItem) => getListingKeyPrefix(item.listing.id) + item.listing_updated_at;
 
-async function storeDetail(item: WatchItem, signal: AbortSignal): Promise<void> {
-  const path = { listing_id: item.listing.id };
-  try {
-    const detail = await api.get('/listings/{listing_id}', { path, signal });
-    const storedDetail: StoredDetail = { detail, fetchedAt: Date.now() };
-    await AsyncStorage.setItem(getKey(item), JSON.stringify(storedDetail));
-  } catch (error) {
-    if (!hasStatus(error, 404)) throw error;
+async function storeDetails(items: WatchItem[], signal: AbortSignal): Promise<void> {
+  const query = { listing_id: items.map(({ listing }) => listing.id) };
+  const { results } = await api.get('/me/watchlist/details', { query, signal });
+  const fetchedAt = Date.now();
+  for (const item of items) {
+    const detail = results.find(({ id }) => id === item.listing.id);
+    // After a sign-out, no write may follow the removal of the copies.
+    if (!detail || signal.aborted) continue;
+    await getStoredDetail(getKey(item)).write(AsyncStorage, { detail, fetchedAt });
   }
 }
 
 /** Stores the missing versions, and only then removes the copies that `items` no longer names. */
 export async function syncStoredDetails(items: WatchItem[], signal: AbortSignal): Promise<void> {
-  const storedKeys = await listStorageKeys(KEY_PREFIX);
-  for (const item of items) {
-    if (!storedKeys.includes(getKey(item))) await storeDetail(item, signal);
+  const storedKeys = new Set(await listStorageKeys(KEY_PREFIX));
+  const missingItems = items.filter((item) => !storedKeys.has(getKey(item)));
+  for (let start = 0; start < missingItems.length; start += BATCH_SIZE) {
+    await storeDetails(missingItems.slice(start, start + BATCH_SIZE), signal);
   }
   if (signal.aborted) return;
   const currentKeys = new Set(items.map(getKey));
-  await AsyncStorage.multiRemove(storedKeys.filter((key) => !currentKeys.has(key)));
+  await AsyncStorage.multiRemove([...storedKeys].filter((key) => !currentKeys.has(key)));
 }
 
 export async function clearStoredDetails(): Promise<void> {
@@ -50,7 +56,7 @@ export async function clearStoredDetails(): Promise<void> {
 
 async function readStoredDetail(listingId: string): Promise<StoredDetail | null> {
   const latestKey = (await listStorageKeys(getListingKeyPrefix(listingId))).sort().at(-1);
-  return latestKey ? JSON.parse((await AsyncStorage.getItem(latestKey)) ?? 'null') : null;
+  return latestKey ? getStoredDetail(latestKey).read(AsyncStorage) : null;
 }
 
 /** Fills the listing's detail query from its offline copy, unless the query has data already. */

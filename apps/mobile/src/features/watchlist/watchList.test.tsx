@@ -12,6 +12,7 @@ import { createListingCard, createListingDetail } from '../../testing/listingFac
 import { createPage, mockApi } from '../../testing/mockApi';
 import { publishChange } from '../../testing/mockSocket';
 import { renderWithProviders } from '../../testing/renderWithProviders';
+import { syncStoredDetails } from './storedDetails';
 
 const listing = createListingCard({ title: '2019 Kenworth T909', price: '90000.00' });
 const itemUrl = `/me/watchlist/${listing.id}`;
@@ -222,10 +223,21 @@ describe('WatchListScreen', () => {
     expect(await screen.findByText('Waiting to sync')).toBeOnTheScreen();
   });
 
+  it('fetches the details of 1,000 listings in 20 requests', async () => {
+    const items = Array.from({ length: 1000 }, (_, index) =>
+      createItem({ listing: { ...listing, id: `listing-${index}` } }),
+    );
+    mockApi.onGet('/me/watchlist/details').reply(200, { results: [] });
+
+    await syncStoredDetails(items, new AbortController().signal);
+
+    expect(mockApi.history.get).toHaveLength(20);
+  });
+
   it('opens the list and a never-opened listing offline two years later', async () => {
     serveWatchList([createItem()]);
     const detail = createListingDetail({ ...listing, description: 'Rebuilt engine' });
-    mockApi.onGet(`/listings/${listing.id}`).reply(200, detail);
+    mockApi.onGet('/me/watchlist/details').reply(200, { results: [detail] });
     await renderWatchList();
     await waitFor(async () =>
       expect((await AsyncStorage.getAllKeys()).join()).toContain(listing.id),

@@ -6,10 +6,10 @@ import { useConfirmation } from '../../components/ui/Confirmation';
 import { useToast } from '../../components/ui/Toast';
 import { formatCount } from '../../formatting/numbers';
 import { api } from '../../services/api/client';
-import { describeError } from '../../services/api/errors';
 import type { Schema } from '../../services/api/types';
 import { invalidateTopic } from '../../services/live/useLiveUpdates';
 import { OWN_LISTINGS_TOPIC } from '../myListings/queries';
+import { useErrorToast } from '../../components/ui/useErrorToast';
 
 type BulkAction = Schema<'BulkAction'>;
 export type PriceAdjustment = Pick<Schema<'BulkRepriceRequest'>, 'amount' | 'percent'>;
@@ -41,9 +41,10 @@ export function useBulkActions(selection: ListingSelection) {
   const queryClient = useQueryClient();
   const requestConfirmation = useConfirmation();
   const showToast = useToast();
+  const showError = useErrorToast();
   const [report, setReport] = useState<BulkReport | null>(null);
 
-  const finish = async (
+  const completeAction = async (
     { succeeded_count, failures }: Schema<'BulkResult'>,
     participle: string,
   ) => {
@@ -60,8 +61,8 @@ export function useBulkActions(selection: ListingSelection) {
       api.post('/me/listings/bulk', {
         body: { action, listing_ids: selection.listings.map(({ id }) => id) },
       }),
-    onSuccess: (result, action) => finish(result, ACTION_TEXTS[action].participle),
-    onError: (error) => showToast({ tone: 'error', message: describeError(error) }),
+    onSuccess: (result, action) => completeAction(result, ACTION_TEXTS[action].participle),
+    onError: showError,
   });
 
   const confirmAndApply = async (action: BulkAction) => {
@@ -77,7 +78,7 @@ export function useBulkActions(selection: ListingSelection) {
 
   const reprice = async (adjustment: PriceAdjustment) => {
     const listings = selection.listings.map(({ id, price }) => ({ id, price }));
-    await finish(
+    await completeAction(
       await api.post('/me/listings/reprice', { body: { listings, ...adjustment } }),
       'repriced',
     );

@@ -3,18 +3,19 @@ import { useState } from 'react';
 
 import { useToast } from '../../components/ui/Toast';
 import { useHardwareBack } from '../../navigation/useHardwareBack';
-import { describeError } from '../../services/api/errors';
 import { flattenPages, type Page } from '../../services/query/pagination';
 import type { OwnListing } from '../myListings/ownListing';
+import { useErrorToast } from '../../components/ui/useErrorToast';
 
 /** The most listings that the API changes in one request. */
-export const MAX_SELECTION_COUNT = 500;
+const MAX_SELECTION_COUNT = 500;
 
 export type ListingSelection = ReturnType<typeof useListingSelection>;
 
 /** The listings chosen for a bulk action. They stay chosen across tabs and searches. */
 export function useListingSelection(query: UseInfiniteQueryResult<InfiniteData<Page<OwnListing>>>) {
   const showToast = useToast();
+  const showError = useErrorToast();
   // Null outside selection mode.
   const [selected, setSelected] = useState<OwnListing[] | null>(null);
   const [isSelectingAll, setIsSelectingAll] = useState(false);
@@ -47,7 +48,7 @@ export function useListingSelection(query: UseInfiniteQueryResult<InfiniteData<P
     }
     setIsSelectingAll(false);
     if (result.isError && result.hasNextPage) {
-      showToast({ tone: 'error', message: describeError(result.error) });
+      showError(result.error);
       return;
     }
     if (result.hasNextPage) showLimit();

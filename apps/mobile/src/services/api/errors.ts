@@ -8,6 +8,9 @@ const STATUS_MESSAGES: Record<number, string> = {
   429: 'That’s a lot of requests. Wait a moment and try again.',
 };
 
+/** An expired session, a request timeout and a rate limit. */
+const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
+
 /** One entry of drf-standardized-errors' `errors` list. */
 type ErrorDetail = { code: string; detail: string; attr: string | null };
 
@@ -56,6 +59,13 @@ export function hasStatus(error: unknown, status: number): boolean {
 /** True when the same request may succeed later: no response, or a server fault. */
 export function isTransientError(error: unknown): boolean {
   return error instanceof ApiError && (error.status === null || error.status >= 500);
+}
+
+/** True when a stored write should be sent again, because the failure says nothing about it. */
+export function isRetryableError(error: unknown): boolean {
+  return (
+    isTransientError(error) || RETRYABLE_CLIENT_STATUSES.some((status) => hasStatus(error, status))
+  );
 }
 
 /** A sentence for the user about any caught error. */

@@ -11,11 +11,6 @@ export type PathFor<M extends Method> = {
 
 type Operation<M extends Method, Path extends keyof paths> = paths[Path][M];
 
-export type QueryParameters<Path extends PathFor<'get'>> =
-  Operation<'get', Path> extends { parameters: { query?: infer Query } }
-    ? NonNullable<Query>
-    : never;
-
 type BodyOf<Content> = Content extends { 'application/json': infer Body } ? Body : FormData;
 
 type BodyOption<Op> = Op extends { requestBody: { content: infer Content } }

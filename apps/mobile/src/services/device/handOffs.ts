@@ -4,7 +4,7 @@ import { useDeviceServices } from './DeviceServices';
 import type { Coordinates } from './location';
 import { useToast } from '../../components/ui/Toast';
 
-export function buildMapsUrl({ lat, lng }: Coordinates, label: string): string {
+function buildMapsUrl({ lat, lng }: Coordinates, label: string): string {
   // Parentheses end a geo: URI's label, and encodeURIComponent leaves them as they are.
   const encodedLabel = encodeURIComponent(label).replaceAll('(', '%28').replaceAll(')', '%29');
   return Platform.OS === 'ios'
@@ -12,7 +12,7 @@ export function buildMapsUrl({ lat, lng }: Coordinates, label: string): string {
     : `geo:${lat},${lng}?q=${lat},${lng}(${encodedLabel})`;
 }
 
-export function buildMailUrl(address: string, subject: string): string {
+function buildMailUrl(address: string, subject: string): string {
   const encodedAddress = encodeURIComponent(address).replace('%40', '@');
   return `mailto:${encodedAddress}?subject=${encodeURIComponent(subject)}`;
 }

@@ -4,13 +4,13 @@ import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { appendEntry, mergeEntries, type OutboxEntry, type OutboxRequest } from './entries';
-import { useSessionStore } from '../../store/session';
 import { createDurableStorage } from '../storage';
+import { defineStoredValue } from '../storedValue';
 
-const STORAGE_KEY = 'haulyard.outbox';
+const storedEntries = defineStoredValue<OutboxEntry[]>('haulyard.outbox', { version: 1 });
 const storage = createDurableStorage();
 
-export type OutboxResponse = { entry: OutboxEntry; data: unknown };
+type OutboxResponse = { entry: OutboxEntry; data: unknown };
 type OutboxState = {
   entries: OutboxEntry[];
   /** The latest accepted request and its response body. Not stored. */
@@ -50,13 +50,12 @@ export function useOutboxResponseHandler(handler: (entry: OutboxEntry, data: unk
 async function saveEntries(entries: OutboxEntry[]): Promise<void> {
   useOutboxStore.setState({ entries });
   // A subscriber may have changed the entries again during setState.
-  await storage.setItem(STORAGE_KEY, JSON.stringify(getOutboxEntries()));
+  await storedEntries.write(storage, getOutboxEntries());
 }
 
 export async function restoreOutbox(): Promise<void> {
-  if (useSessionStore.getState().accountId === null) return storage.removeItem(STORAGE_KEY);
-  const storedEntries = await storage.getItem(STORAGE_KEY);
-  if (storedEntries) useOutboxStore.setState({ entries: JSON.parse(storedEntries) });
+  const entries = await storedEntries.read(storage);
+  if (entries) useOutboxStore.setState({ entries });
 }
 
 /** Queues `request`. It shows in the entries at once, and is on disk when the promise resolves. */

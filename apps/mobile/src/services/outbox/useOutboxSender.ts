@@ -11,17 +11,16 @@ import { findNextEntry, type OutboxEntry } from './entries';
 import { discardOutboxEntry, getOutboxEntries, updateOutboxEntry, useOutboxStore } from './outbox';
 import { getIsSignedIn, useSessionStore } from '../../store/session';
 import { httpClient } from '../api/client';
-import { ApiError, describeError, hasStatus, isNetworkError, normalizeError } from '../api/errors';
+import {
+  ApiError,
+  describeError,
+  hasStatus,
+  isNetworkError,
+  isRetryableError,
+  normalizeError,
+} from '../api/errors';
 import { calculateBackoffMs } from '../backoff';
 import { reportError } from '../crashReports';
-
-/** An expired session, a timeout and a rate limit say nothing about the request itself. */
-const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
-
-function isRefusal(error: unknown): error is ApiError {
-  const status = error instanceof ApiError ? error.status : null;
-  return status !== null && status < 500 && !RETRYABLE_CLIENT_STATUSES.includes(status);
-}
 
 /** Resolves once the server has accepted or refused `entry`, and rejects when it should be retried. */
 async function sendEntry(entry: OutboxEntry): Promise<void> {
@@ -35,7 +34,7 @@ async function sendEntry(entry: OutboxEntry): Promise<void> {
     if (isStillQueued()) useOutboxStore.setState({ lastResponse: { entry, data } });
   } catch (cause) {
     const error = normalizeError(cause);
-    if (!isRefusal(error)) throw error;
+    if (!(error instanceof ApiError) || isRetryableError(error)) throw error;
     const isAlreadyDeleted = entry.method === 'delete' && hasStatus(error, 404);
     if (!isAlreadyDeleted) {
       const refusal = { message: describeError(error), fieldErrors: error.fieldErrors };

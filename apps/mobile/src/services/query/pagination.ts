@@ -16,3 +16,16 @@ export function flattenPages<Item extends { id: string }>(
   const items = data?.pages.flatMap((page) => page.results) ?? [];
   return [...new Map(items.map((item) => [item.id, item])).values()];
 }
+
+export async function fetchAllPages<Item>(
+  fetchPage: (page: number) => Promise<Page<Item>>,
+  { maxPageCount = Infinity } = {},
+): Promise<Item[]> {
+  const items: Item[] = [];
+  for (let page = 1; page <= maxPageCount; page += 1) {
+    const { results, next } = await fetchPage(page);
+    items.push(...results);
+    if (!next) break;
+  }
+  return items;
+}

@@ -5,13 +5,18 @@ import type {
   PersistedClient,
   PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
-import Constants from 'expo-constants';
 
 import { CACHE_KEYS } from '../storage';
 
 export const MAX_RECENT_QUERY_COUNT = 30;
 /** Android writes a larger AsyncStorage entry, but cannot read one of 2 MB back. */
 export const MAX_CACHE_BYTES = 1_900_000;
+
+/**
+ * The stored format's version. A mismatch discards the offline watch list and drafts, so a release
+ * that raises it must convert the earlier format in the persister's `deserialize`.
+ */
+const CACHE_VERSION = '1';
 
 type StoredQuery = PersistedClient['clientState']['queries'][number];
 
@@ -68,8 +73,7 @@ export function createPersistOptions(): Omit<PersistQueryClientOptions, 'queryCl
   return {
     persister,
     maxAge: Infinity,
-    // Another release may expect other response shapes.
-    buster: Constants.expoConfig?.version,
+    buster: CACHE_VERSION,
     dehydrateOptions: {
       shouldDehydrateMutation: () => false,
       shouldDehydrateQuery: (query) =>

@@ -5,13 +5,16 @@ import { LocalityPicker } from '../../../components/location/LocalityPicker';
 import { fetchNearestLocality, type Locality } from '../../../components/location/localityQueries';
 import { Banner } from '../../../components/ui/Banner';
 import { Button } from '../../../components/ui/Button';
-import { TextField } from '../../../components/ui/form/fields';
 import { FormField } from '../../../components/ui/form/FormField';
 import { TextButton } from '../../../components/ui/TextButton';
 import { useDeviceServices } from '../../../services/device/DeviceServices';
 import type { Coordinates } from '../../../services/device/location';
 import type { Profile } from '../../account/queries';
 import { type ListingFormValues, LOCATION_FIELDS, pickLocation } from '../form/values';
+import {
+  OverseasLocalityFields,
+  StreetAddressField,
+} from '../../../components/location/addressFields';
 
 const POSITION_FAILURE_MESSAGES = {
   denied: 'Location is off for Haulyard. Search for the town, or allow location in Settings.',
@@ -68,13 +71,7 @@ export function LocationFields({ dealer }: { dealer: Profile['dealer'] }) {
     <>
       {values.country === 'other' ? (
         <>
-          <TextField name="locality" label="Town or city" autoCapitalize="words" maxLength={80} />
-          <TextField
-            name="region"
-            label="Region and country"
-            autoCapitalize="words"
-            maxLength={60}
-          />
+          <OverseasLocalityFields />
           <TextButton
             inline
             label="It’s in Australia or New Zealand"
@@ -94,17 +91,7 @@ export function LocationFields({ dealer }: { dealer: Profile['dealer'] }) {
           )}
         </FormField>
       )}
-      {dealer && (
-        <TextField
-          optional
-          name="street_address"
-          label="Street address"
-          hint={isAtYard ? 'This is your yard.' : undefined}
-          autoComplete="street-address"
-          autoCapitalize="words"
-          maxLength={120}
-        />
-      )}
+      {dealer && <StreetAddressField hint={isAtYard ? 'This is your yard.' : undefined} />}
       <Button
         compact
         variant="secondary"

@@ -1,7 +1,7 @@
 import { NumberTextField } from './NumberTextField';
 import { RegistrationExpiryField } from './RegistrationExpiryField';
 import { SpecsField } from './SpecsField';
-import { formatAxleConfiguration } from '../../../components/listing/listingText';
+import { listAxleOptions } from '../../../components/listing/listingText';
 import { SelectField, TextField } from '../../../components/ui/form/fields';
 import { Row } from '../../../components/ui/Stack';
 import type { Catalog, Category } from '../../../services/catalog';
@@ -13,10 +13,6 @@ type SpecificationFieldsProps = { catalog: Catalog; category: Category };
 
 export function SpecificationFields({ catalog, category }: SpecificationFieldsProps) {
   const isShown = (name: FieldName) => isFieldApplicable(name, category);
-  const axleOptions = catalog.axle_configurations.map(({ value }) => ({
-    value,
-    label: formatAxleConfiguration(value),
-  }));
 
   return (
     <>
@@ -35,7 +31,7 @@ export function SpecificationFields({ catalog, category }: SpecificationFieldsPr
             name="axle_configuration"
             label="Drive"
             clearLabel="Not stated"
-            options={axleOptions}
+            options={listAxleOptions(catalog)}
           />
           <NumberTextField fill name="power_hp" label="Power" unit="hp" />
         </Row>

@@ -1,22 +1,19 @@
 import { formatNumber, parseNumber } from '../../../formatting/numbers';
 import type { Schema } from '../../../services/api/types';
+import { roundToCents, toCents } from '../../../formatting/prices';
 
 type Currency = Schema<'Currency'>;
 
 /** `excluded`: the typed price is before GST. `none`: the sale carries no GST. */
 export type GstTreatment = 'included' | 'excluded' | 'none';
-export type TypedPrice = { price: string; gst: GstTreatment; currency: Currency };
+type TypedPrice = { price: string; gst: GstTreatment; currency: Currency };
 
 export const GST_PERCENTAGES: Partial<Record<Currency, number>> = { AUD: 10, NZD: 15 };
-
-function toCents(amount: number): number {
-  return Math.round(amount * 100);
-}
 
 /** Returns null for blank text, NaN for text that is no number, and otherwise whole cents. */
 export function parseAmount(text: string): number | null {
   const amount = parseNumber(text);
-  return amount === null ? null : toCents(amount) / 100;
+  return amount === null ? null : roundToCents(amount);
 }
 
 /** The text of an input that holds `value`: "185,000", "92.50" or "". */

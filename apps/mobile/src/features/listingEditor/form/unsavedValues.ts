@@ -9,9 +9,10 @@ import { createDurableStorage } from '../../../services/storage';
 
 type ValuesByListingId = Record<string, Partial<ListingFormValues>>;
 
-const useUnsavedValuesStore = create<{ valuesByListingId: ValuesByListingId }>()(
+export const useUnsavedValuesStore = create<{ valuesByListingId: ValuesByListingId }>()(
   persist(() => ({ valuesByListingId: {} }), {
     name: 'haulyard.unsaved-listing-values',
+    version: 1,
     storage: createJSONStorage(createDurableStorage),
   }),
 );

@@ -6,7 +6,6 @@ import {
   parseAmount,
 } from './amounts';
 import { parseNumber } from '../../../formatting/numbers';
-import type { Schema } from '../../../services/api/types';
 import type { Catalog, Category } from '../../../services/catalog';
 import type { ListingChanges, OwnListing } from '../../myListings/ownListing';
 
@@ -27,8 +26,8 @@ export function toFormValues(listing: OwnListing) {
     gcm_kg: formatInputText(listing.gcm_kg),
     atm_kg: formatInputText(listing.atm_kg),
     power_hp: formatInputText(listing.power_hp),
-    axle_configuration: (listing.axle_configuration || null) as Schema<'AxleConfiguration'> | null,
-    transmission: (listing.transmission || null) as Schema<'Transmission'> | null,
+    axle_configuration: listing.axle_configuration || null,
+    transmission: listing.transmission || null,
     vin: listing.vin,
     stock_number: listing.stock_number,
     registration_expires_on: listing.registration_expires_on,

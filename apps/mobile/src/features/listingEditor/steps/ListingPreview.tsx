@@ -6,7 +6,7 @@ import { KeyValueRow } from '../../../components/ui/ListRow';
 import { Section } from '../../../components/ui/Section';
 import { Text } from '../../../components/ui/Text';
 import { formatDate } from '../../../formatting/dates';
-import { formatNumber } from '../../../formatting/numbers';
+import { formatQuantity } from '../../../formatting/numbers';
 import { formatPrice } from '../../../formatting/prices';
 import { type Catalog, findSubcategory } from '../../../services/catalog';
 import { parseCalendarDate } from '../../../services/device/datePicker';
@@ -16,16 +16,14 @@ import { type ListingFormValues, toFormValues } from '../form/values';
 
 /** The facts that the card leaves out. */
 function listFacts(listing: OwnListing, catalog: Catalog) {
-  const formatMeasure = (value: number | null, unit: string) =>
-    value ? `${formatNumber(value)} ${unit}` : '';
   const { registration_expires_on: expiryDate, deposit_amount: deposit } = listing;
   const paymentText = deposit ? `${formatPrice(deposit, listing.currency)} deposit` : 'In full';
   const facts: [label: string, value: string][] = [
     ['Type', findSubcategory(catalog, listing.subcategory)?.label ?? ''],
-    ['Power', formatMeasure(listing.power_hp, 'hp')],
-    ['GVM', formatMeasure(listing.gvm_kg, 'kg')],
-    ['GCM', formatMeasure(listing.gcm_kg, 'kg')],
-    ['ATM', formatMeasure(listing.atm_kg, 'kg')],
+    ['Power', formatQuantity(listing.power_hp, 'hp')],
+    ['GVM', formatQuantity(listing.gvm_kg, 'kg')],
+    ['GCM', formatQuantity(listing.gcm_kg, 'kg')],
+    ['ATM', formatQuantity(listing.atm_kg, 'kg')],
     ['Fits', listing.fits_makes.join(', ')],
     ['VIN', listing.vin],
     ['Registered to', expiryDate ? formatDate(parseCalendarDate(expiryDate)) : ''],

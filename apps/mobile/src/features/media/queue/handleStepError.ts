@@ -3,7 +3,7 @@ import { MAX_ERROR_COUNT, scheduleRetry, VISIBLE_ERROR_COUNT } from './retries';
 import { TransferError } from './steps';
 import { removeUploads, updateUpload, type Upload } from './uploadStore';
 import { api } from '../../../services/api/client';
-import { ApiError, describeError, hasStatus, isTransientError } from '../../../services/api/errors';
+import { ApiError, describeError, isRetryableError } from '../../../services/api/errors';
 import { reportError } from '../../../services/crashReports';
 
 const UNREADABLE_FILE_MESSAGE = 'We couldn’t read or save this file. Check your free storage.';
@@ -17,7 +17,7 @@ export async function handleStepError(upload: Upload, error: unknown): Promise<v
   } else if (isFileMissingOnServer(error)) {
     updateUpload(upload.id, { stage: 'stored' });
     await retryLater(upload);
-  } else if (isTransientError(error) || hasStatus(error, 401) || hasStatus(error, 429)) {
+  } else if (isRetryableError(error)) {
     await retryLater(upload);
   } else {
     reportError(error);

@@ -8,7 +8,7 @@ import { reportError } from '../../../services/crashReports';
 type UnfinishedUpload = Upload & { stage: keyof typeof STEPS };
 type RunningStep = { stage: UnfinishedUpload['stage']; controller: AbortController };
 
-export type UploadQueue = {
+type UploadQueue = {
   /** Starts whatever can start. Call it when the result of `canSend` may have changed. */
   advance(): void;
   stop(): void;

@@ -40,6 +40,7 @@ type UploadState = {
 export const useUploadStore = create<UploadState>()(
   persist((): UploadState => ({ uploads: [], pickDestination: null }), {
     name: 'haulyard.uploads',
+    version: 1,
     storage: createJSONStorage(createDurableStorage),
     skipHydration: true,
   }),

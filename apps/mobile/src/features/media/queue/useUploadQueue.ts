@@ -12,7 +12,8 @@ import { invalidateTopic } from '../../../services/live/useLiveUpdates';
 import { useOutboxStore } from '../../../services/outbox/outbox';
 import { useIsOnline } from '../../../services/query/useIsOnline';
 import { getIsSignedIn, useSessionStore } from '../../../store/session';
-import { isListingReadyForUploads, LISTINGS_TOPIC } from '../mediaEdits';
+import { isListingReadyForUploads } from '../mediaEdits';
+import { OWN_LISTINGS_TOPIC } from '../../myListings/queries';
 
 function canSend({ listingId }: Upload): boolean {
   const isDestinationReady = listingId === null || isListingReadyForUploads(listingId);
@@ -71,7 +72,7 @@ function useFinishedBatchRemoval(): void {
   useEffect(() => {
     if (!isOnline || finishedUploads.length === 0) return;
     const topics = new Set(
-      finishedUploads.map(({ type }) => (type === 'logo' ? 'profile' : LISTINGS_TOPIC)),
+      finishedUploads.map(({ type }) => (type === 'logo' ? 'profile' : OWN_LISTINGS_TOPIC)),
     );
     void Promise.all([...topics].map((topic) => invalidateTopic(queryClient, topic))).then(() =>
       removeUploads((upload) => finishedUploads.includes(upload)),

@@ -2,7 +2,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useToast } from '../../../components/ui/Toast';
 import { api } from '../../../services/api/client';
-import { describeError } from '../../../services/api/errors';
+import { useErrorToast } from '../../../components/ui/useErrorToast';
 
 const API_KEYS_QUERY_KEY = ['stockImports', 'apiKeys'];
 
@@ -28,11 +28,12 @@ export function useCreateApiKey() {
 export function useRevokeApiKey() {
   const queryClient = useQueryClient();
   const showToast = useToast();
+  const showError = useErrorToast();
   return useMutation({
     mutationFn: (keyId: string) =>
       api.delete('/me/stock-import-keys/{key_id}', { path: { key_id: keyId } }),
     onSuccess: () => showToast({ message: 'Key revoked' }),
-    onError: (error) => showToast({ tone: 'error', message: describeError(error) }),
+    onError: showError,
     onSettled: () => queryClient.invalidateQueries({ queryKey: API_KEYS_QUERY_KEY }),
   });
 }
