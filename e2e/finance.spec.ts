@@ -4,8 +4,8 @@ import path from 'node:path';
 
 import { publishListing } from './support/api';
 import { MAIL_DIRECTORY } from './support/environment';
-import { fillFinanceForm, sendFinanceForm } from './support/payments';
 import { dropRequests } from './support/interception';
+import { fillFinanceForm, sendFinanceForm } from './support/payments';
 
 const PARTNER_DIRECTORY = path.join(MAIL_DIRECTORY, '../finance-applications');
 

@@ -2,6 +2,10 @@ import { useMutation } from '@tanstack/react-query';
 import { useFormikContext } from 'formik';
 
 import type { DealerFormValues } from './dealerForm';
+import {
+  OverseasLocalityFields,
+  StreetAddressField,
+} from '../../components/location/addressFields';
 import { LocalityPicker } from '../../components/location/LocalityPicker';
 import { fetchNearestLocality, type Locality } from '../../components/location/localityQueries';
 import { Banner } from '../../components/ui/Banner';
@@ -12,10 +16,6 @@ import { FormField } from '../../components/ui/form/FormField';
 import { describeError } from '../../services/api/errors';
 import { useDeviceServices } from '../../services/device/DeviceServices';
 import type { Coordinates } from '../../services/device/location';
-import {
-  OverseasLocalityFields,
-  StreetAddressField,
-} from '../../components/location/addressFields';
 
 const COUNTRY_OPTIONS = [
   { value: 'AU', label: 'Australia' },

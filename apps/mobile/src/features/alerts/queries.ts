@@ -7,8 +7,8 @@ import {
   useOutboxEntries,
   useOutboxResponseHandler,
 } from '../../services/outbox/outbox';
-import { useIsSignedIn } from '../../store/session';
 import { fetchAllPages } from '../../services/query/pagination';
+import { useIsSignedIn } from '../../store/session';
 
 export type SavedSearch = Schema<'SavedSearch'>;
 type SavedSearchChanges = Schema<'PatchedSavedSearchUpdateRequest'>;

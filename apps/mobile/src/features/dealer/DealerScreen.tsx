@@ -9,12 +9,12 @@ import { QueryFallback } from '../../components/ui/QueryView';
 import { Screen } from '../../components/ui/Screen';
 import { SearchInput } from '../../components/ui/SearchInput';
 import { StatusMessage } from '../../components/ui/StatusMessage';
+import { useDebouncedInput } from '../../components/ui/useDebouncedInput';
 import { formatNumber } from '../../formatting/numbers';
 import type { StackScreenProps } from '../../navigation/routes';
 import type { Schema } from '../../services/api/types';
-import { WatchButton } from '../watchlist/WatchButton';
-import { useDebouncedInput } from '../../components/ui/useDebouncedInput';
 import type { Category } from '../../services/catalog';
+import { WatchButton } from '../watchlist/WatchButton';
 
 function DealerStock({ page }: { page: Schema<'DealerPage'> }) {
   const sellsOnlyParts = page.stock.length === 1 && page.stock[0]?.value === 'parts';

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { Share, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { ListingDetail } from './queries';
+import { shareListing } from '../../components/listing/shareListing';
 import { IconButton } from '../../components/ui/IconButton';
 import { Row } from '../../components/ui/Stack';
 import { TopBar } from '../../components/ui/TopBar';
 import { formatListingPrice } from '../../formatting/prices';
 import { colors, spacing } from '../../theme/theme';
 import { WatchButton } from '../watchlist/WatchButton';
-import { shareListing } from '../../components/listing/shareListing';
 
 type ListingHeaderProps = { listing: ListingDetail; isOverGallery: boolean };
 

@@ -13,11 +13,11 @@ import { Row, Stack } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { TextButton } from '../../components/ui/TextButton';
 import { useToast } from '../../components/ui/Toast';
+import { useErrorToast } from '../../components/ui/useErrorToast';
 import { api } from '../../services/api/client';
 import { useDeviceServices } from '../../services/device/DeviceServices';
 import { invalidateTopic } from '../../services/live/useLiveUpdates';
 import { colors, radii } from '../../theme/theme';
-import { useErrorToast } from '../../components/ui/useErrorToast';
 
 const LOGO_SIZE = 72;
 

@@ -1,10 +1,10 @@
 import { useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { useToast } from '../../components/ui/Toast';
+import { useErrorToast } from '../../components/ui/useErrorToast';
 import { api } from '../../services/api/client';
 import { pageNumberOptions } from '../../services/query/pagination';
 import { useIsSignedIn } from '../../store/session';
-import { useErrorToast } from '../../components/ui/useErrorToast';
 
 export function useBlockedSellers() {
   return useInfiniteQuery({

@@ -17,6 +17,7 @@ import { QueryList } from '../../components/ui/PagedList';
 import { Screen } from '../../components/ui/Screen';
 import { SearchInput } from '../../components/ui/SearchInput';
 import { Stack } from '../../components/ui/Stack';
+import { useDebouncedInput } from '../../components/ui/useDebouncedInput';
 import { formatNumber } from '../../formatting/numbers';
 import { OutboxRefusals } from '../../services/outbox/OutboxRefusals';
 import { useIsSignedIn } from '../../store/session';
@@ -29,7 +30,6 @@ import { getSelectionTopBar } from '../yard/selectionTopBar';
 import { useBulkActions } from '../yard/useBulkActions';
 import { useListingSelection } from '../yard/useListingSelection';
 import { YardStatsCard } from '../yard/YardStatsCard';
-import { useDebouncedInput } from '../../components/ui/useDebouncedInput';
 
 const TITLE = 'My listings';
 

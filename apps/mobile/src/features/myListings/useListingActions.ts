@@ -7,13 +7,13 @@ import { cacheNewDraft } from './listingCache';
 import { enqueueDeletion, enqueueSale } from './listingRequests';
 import type { LocalListing } from './ownListing';
 import { ownListingKeys } from './queries';
+import { shareListing } from '../../components/listing/shareListing';
 import { useConfirmation } from '../../components/ui/Confirmation';
 import { useToast } from '../../components/ui/Toast';
 import { api } from '../../services/api/client';
 import { describeError } from '../../services/api/errors';
 import { discardUnsavedValues } from '../listingEditor/form/unsavedValues';
 import { discardListingUploads } from '../media/queue/uploadStore';
-import { shareListing } from '../../components/listing/shareListing';
 
 export function createNewListingParams() {
   return { listingId: randomUUID(), isNew: true };

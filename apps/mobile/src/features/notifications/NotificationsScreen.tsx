@@ -6,10 +6,10 @@ import { PagedList } from '../../components/ui/PagedList';
 import { Screen } from '../../components/ui/Screen';
 import { StatusMessage } from '../../components/ui/StatusMessage';
 import { TextButton } from '../../components/ui/TextButton';
+import { useErrorToast } from '../../components/ui/useErrorToast';
 import { formatNumber } from '../../formatting/numbers';
 import { openDrawerScreen } from '../../navigation/navigationRef';
 import { SignInGate } from '../account/SignInGate';
-import { useErrorToast } from '../../components/ui/useErrorToast';
 
 export function NotificationsScreen() {
   const unreadCount = useUnreadNotificationCount();

@@ -1,6 +1,6 @@
 import type { OrderKind } from './queries';
-import type { Schema } from '../../services/api/types';
 import { toCents } from '../../formatting/prices';
+import type { Schema } from '../../services/api/types';
 
 type PayableListing = Pick<
   Schema<'ListingDetail'>,

@@ -7,6 +7,7 @@ import { CONDITION_LABELS, describeLocation } from '../../components/listing/lis
 import { Screen } from '../../components/ui/Screen';
 import { Stack } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
+import { useDebouncedInput } from '../../components/ui/useDebouncedInput';
 import { createMatchKey, joinDetails } from '../../formatting/text';
 import { useSearchOrigin } from '../../store/searchOrigin';
 import { SaveSearchControl } from '../alerts/SaveSearchControl';
@@ -24,7 +25,6 @@ import {
 } from '../search/searchParams';
 import { SortButton } from '../search/SortButton';
 import { WatchButton } from '../watchlist/WatchButton';
-import { useDebouncedInput } from '../../components/ui/useDebouncedInput';
 
 /** Ignores text that is only spaces or separators, which a part number often starts with. */
 function omitEmptyText(params: SearchParams): SearchParams {

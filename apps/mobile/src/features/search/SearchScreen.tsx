@@ -12,9 +12,9 @@ import { ListRow, RowGroup } from '../../components/ui/ListRow';
 import { Screen } from '../../components/ui/Screen';
 import { SearchInput } from '../../components/ui/SearchInput';
 import { Section } from '../../components/ui/Section';
+import { useDebouncedInput } from '../../components/ui/useDebouncedInput';
 import { formatNumber } from '../../formatting/numbers';
 import type { StackScreenProps } from '../../navigation/routes';
-import { useDebouncedInput } from '../../components/ui/useDebouncedInput';
 
 const EXAMPLE_QUERIES = [
   'Kenworth T909 under 400k',

@@ -3,11 +3,11 @@ import type { AxiosRequestConfig } from 'axios';
 import { useState } from 'react';
 
 import { type StockImport, stockImportKeys } from './queries';
+import { useErrorToast } from '../../components/ui/useErrorToast';
 import { httpClient } from '../../services/api/client';
 import { describeError, normalizeError } from '../../services/api/errors';
 import { useDeviceServices } from '../../services/device/DeviceServices';
 import type { PickedDocument } from '../../services/device/documents';
-import { useErrorToast } from '../../components/ui/useErrorToast';
 
 export const MAX_FILE_MEGABYTES = 20;
 /** A 20 MB file takes about two minutes on a weak mobile connection. */

@@ -1,10 +1,10 @@
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
+import { useErrorToast } from '../../components/ui/useErrorToast';
 import { api } from '../../services/api/client';
 import { isTransientError } from '../../services/api/errors';
 import type { Schema } from '../../services/api/types';
 import { pageNumberOptions } from '../../services/query/pagination';
-import { useErrorToast } from '../../components/ui/useErrorToast';
 
 export type StockImport = Schema<'StockImport'>;
 export type RowAction = Schema<'RowAction'>;

@@ -15,10 +15,10 @@ import { Sheet } from '../../components/ui/Sheet';
 import { Row } from '../../components/ui/Stack';
 import { StatusMessage } from '../../components/ui/StatusMessage';
 import { Text } from '../../components/ui/Text';
+import { useDebouncedInput } from '../../components/ui/useDebouncedInput';
 import { formatNumber } from '../../formatting/numbers';
 import type { Schema } from '../../services/api/types';
 import { colors, spacing } from '../../theme/theme';
-import { useDebouncedInput } from '../../components/ui/useDebouncedInput';
 
 export type RankedListing = Schema<'RankedListing'>;
 

@@ -7,11 +7,11 @@ import { Screen } from '../../components/ui/Screen';
 import { Section } from '../../components/ui/Section';
 import { StatusMessage } from '../../components/ui/StatusMessage';
 import { TextButton } from '../../components/ui/TextButton';
+import { useErrorToast } from '../../components/ui/useErrorToast';
 import { formatDate } from '../../formatting/dates';
 import { formatCount } from '../../formatting/numbers';
 import type { StackScreenProps } from '../../navigation/routes';
 import { SignInGate } from '../account/SignInGate';
-import { useErrorToast } from '../../components/ui/useErrorToast';
 
 export function WantToBuyDetailScreen({ navigation, route }: StackScreenProps<'WantToBuyDetail'>) {
   const { requestId } = route.params;

@@ -10,8 +10,8 @@ import {
 } from './watchItems';
 import { api } from '../../services/api/client';
 import { useOutboxEntries, useOutboxStore } from '../../services/outbox/outbox';
-import { useIsSignedIn } from '../../store/session';
 import { fetchAllPages } from '../../services/query/pagination';
+import { useIsSignedIn } from '../../store/session';
 
 /** Fetches every page: each heart and the offline copy need the whole list. */
 async function fetchWatchList({ signal }: { signal: AbortSignal }): Promise<WatchItem[]> {

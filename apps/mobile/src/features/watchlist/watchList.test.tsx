@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Profiler } from 'react';
 
+import { syncStoredDetails } from './storedDetails';
 import { WatchButton } from './WatchButton';
 import { createWatchItem, type WatchItem } from './watchItems';
 import { getOutboxEntries } from '../../services/outbox/outbox';
@@ -12,7 +13,6 @@ import { createListingCard, createListingDetail } from '../../testing/listingFac
 import { createPage, mockApi } from '../../testing/mockApi';
 import { publishChange } from '../../testing/mockSocket';
 import { renderWithProviders } from '../../testing/renderWithProviders';
-import { syncStoredDetails } from './storedDetails';
 
 const listing = createListingCard({ title: '2019 Kenworth T909', price: '90000.00' });
 const itemUrl = `/me/watchlist/${listing.id}`;

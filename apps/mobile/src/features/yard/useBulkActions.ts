@@ -4,12 +4,12 @@ import { useState } from 'react';
 import type { ListingSelection } from './useListingSelection';
 import { useConfirmation } from '../../components/ui/Confirmation';
 import { useToast } from '../../components/ui/Toast';
+import { useErrorToast } from '../../components/ui/useErrorToast';
 import { formatCount } from '../../formatting/numbers';
 import { api } from '../../services/api/client';
 import type { Schema } from '../../services/api/types';
 import { invalidateTopic } from '../../services/live/useLiveUpdates';
 import { OWN_LISTINGS_TOPIC } from '../myListings/queries';
-import { useErrorToast } from '../../components/ui/useErrorToast';
 
 type BulkAction = Schema<'BulkAction'>;
 export type PriceAdjustment = Pick<Schema<'BulkRepriceRequest'>, 'amount' | 'percent'>;

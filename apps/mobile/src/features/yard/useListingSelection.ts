@@ -2,10 +2,10 @@ import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query
 import { useState } from 'react';
 
 import { useToast } from '../../components/ui/Toast';
+import { useErrorToast } from '../../components/ui/useErrorToast';
 import { useHardwareBack } from '../../navigation/useHardwareBack';
 import { flattenPages, type Page } from '../../services/query/pagination';
 import type { OwnListing } from '../myListings/ownListing';
-import { useErrorToast } from '../../components/ui/useErrorToast';
 
 /** The most listings that the API changes in one request. */
 const MAX_SELECTION_COUNT = 500;

@@ -1,6 +1,10 @@
 import { onlineManager, useMutation } from '@tanstack/react-query';
 import { useFormikContext } from 'formik';
 
+import {
+  OverseasLocalityFields,
+  StreetAddressField,
+} from '../../../components/location/addressFields';
 import { LocalityPicker } from '../../../components/location/LocalityPicker';
 import { fetchNearestLocality, type Locality } from '../../../components/location/localityQueries';
 import { Banner } from '../../../components/ui/Banner';
@@ -11,10 +15,6 @@ import { useDeviceServices } from '../../../services/device/DeviceServices';
 import type { Coordinates } from '../../../services/device/location';
 import type { Profile } from '../../account/queries';
 import { type ListingFormValues, LOCATION_FIELDS, pickLocation } from '../form/values';
-import {
-  OverseasLocalityFields,
-  StreetAddressField,
-} from '../../../components/location/addressFields';
 
 const POSITION_FAILURE_MESSAGES = {
   denied: 'Location is off for Haulyard. Search for the town, or allow location in Settings.',

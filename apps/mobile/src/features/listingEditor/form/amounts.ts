@@ -1,6 +1,6 @@
 import { formatNumber, parseNumber } from '../../../formatting/numbers';
-import type { Schema } from '../../../services/api/types';
 import { roundToCents, toCents } from '../../../formatting/prices';
+import type { Schema } from '../../../services/api/types';
 
 type Currency = Schema<'Currency'>;
 

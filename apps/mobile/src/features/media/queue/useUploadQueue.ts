@@ -12,8 +12,8 @@ import { invalidateTopic } from '../../../services/live/useLiveUpdates';
 import { useOutboxStore } from '../../../services/outbox/outbox';
 import { useIsOnline } from '../../../services/query/useIsOnline';
 import { getIsSignedIn, useSessionStore } from '../../../store/session';
-import { isListingReadyForUploads } from '../mediaEdits';
 import { OWN_LISTINGS_TOPIC } from '../../myListings/queries';
+import { isListingReadyForUploads } from '../mediaEdits';
 
 function canSend({ listingId }: Upload): boolean {
   const isDestinationReady = listingId === null || isListingReadyForUploads(listingId);

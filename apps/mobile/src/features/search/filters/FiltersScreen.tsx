@@ -1,11 +1,13 @@
 import { useState } from 'react';
 
+import { FilterSections } from './FilterSections';
 import type { Facets } from './types';
 import { Banner } from '../../../components/ui/Banner';
 import { Button } from '../../../components/ui/Button';
 import { QueryFallback } from '../../../components/ui/QueryView';
 import { Screen } from '../../../components/ui/Screen';
 import { TextButton } from '../../../components/ui/TextButton';
+import { useDebouncedInput } from '../../../components/ui/useDebouncedInput';
 import { formatCount } from '../../../formatting/numbers';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { useCatalog } from '../../../services/catalog';
@@ -18,8 +20,6 @@ import {
   type SearchParams,
   updateParams,
 } from '../searchParams';
-import { useDebouncedInput } from '../../../components/ui/useDebouncedInput';
-import { FilterSections } from './FilterSections';
 
 const NO_FACETS: Facets = {
   count: 0,

@@ -1,8 +1,8 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useToast } from '../../../components/ui/Toast';
-import { api } from '../../../services/api/client';
 import { useErrorToast } from '../../../components/ui/useErrorToast';
+import { api } from '../../../services/api/client';
 
 const API_KEYS_QUERY_KEY = ['stockImports', 'apiKeys'];
 
