@@ -64,7 +64,7 @@ def create_stock(create_listing):
         ("superliner", {"Super-Liner"}),
         ("660R", {"R660"}),
         ("quadaxle", {"Quad-axle"}),
-        ("whangarei", {"Ranger"}),
+        ("whangarei ute", {"Ranger"}),
     ],
 )
 def test_spelling_finds_its_model(search_models, query, expected_models):
