@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
+import { StyleSheet } from 'react-native';
 
 import {
   createDealerFormValues,
@@ -101,6 +102,7 @@ function CategoriesField() {
               <Chip
                 key={slug}
                 role="checkbox"
+                style={styles.category}
                 label={label}
                 selected={categories.includes(slug)}
                 onPress={() =>
@@ -118,3 +120,6 @@ function CategoriesField() {
     </FormField>
   );
 }
+
+// Two equal columns.
+const styles = StyleSheet.create({ category: { flexGrow: 1, minWidth: '48%' } });

@@ -20,7 +20,7 @@ export function SectionFallback({ query, skeleton }: { query: QueryState; skelet
     );
   }
   return query.error ? (
-    <Banner tone="error" message="We couldn’t load these listings." action={retry} />
+    <Banner tone="error" message="We couldn’t load any listings." action={retry} />
   ) : (
     skeleton
   );

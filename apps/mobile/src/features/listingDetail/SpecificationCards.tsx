@@ -17,15 +17,19 @@ const PPSR_URLS: Partial<Record<ListingDetail['country'], string>> = {
   AU: 'https://www.ppsr.gov.au',
   NZ: 'https://ppsr.companiesoffice.govt.nz',
 };
-/** In points at the default text size. Narrower, "1,250,000 km" wraps in a third of the width. */
+/** In points at the default text size. Narrower, "612,400 km" wraps in a third of the width. */
 const MIN_THREE_COLUMN_WIDTH = 375;
+const MAX_THREE_COLUMN_VALUE_LENGTH = '612,400 km'.length;
 
 export function FigureTiles({ listing }: { listing: ListingDetail }) {
   const { width, fontScale } = useWindowDimensions();
   const { tiles } = listSpecifications(listing);
   if (tiles.length === 0) return null;
 
-  const hasThreeColumns = width / fontScale >= MIN_THREE_COLUMN_WIDTH && tiles.length !== 4;
+  const hasThreeColumns =
+    width / fontScale >= MIN_THREE_COLUMN_WIDTH &&
+    tiles.length !== 4 &&
+    tiles.every(({ value }) => value.length <= MAX_THREE_COLUMN_VALUE_LENGTH);
   return (
     <Row wrap align="stretch">
       {tiles.map((tile) => (

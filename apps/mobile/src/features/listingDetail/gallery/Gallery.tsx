@@ -13,6 +13,10 @@ import type { ListingDetail } from '../queries';
 
 const PLAY_BUTTON_SIZE = 64;
 
+function isPortrait({ width, height }: ListingDetail['media'][number]): boolean {
+  return (height ?? 0) > (width ?? 0);
+}
+
 export function Gallery({ listing, height }: { listing: ListingDetail; height: number }) {
   const navigation = useNavigation();
   const [currentIndex, setCurrentIndex] = useState(0);
@@ -38,11 +42,20 @@ export function Gallery({ listing, height }: { listing: ListingDetail; height: n
             onPress={() => openViewer(index)}
             style={styles.slide}
           >
+            {/* Fills the bands beside a portrait photo. */}
+            {isPortrait(item) && item.placeholder ? (
+              <Image
+                source={{ blurhash: item.placeholder }}
+                contentFit="fill"
+                alt=""
+                style={[StyleSheet.absoluteFill, styles.backdrop]}
+              />
+            ) : null}
             <Image
               source={item.gallery_url}
               placeholder={item.placeholder ? { blurhash: item.placeholder } : undefined}
               placeholderContentFit="cover"
-              contentFit={(item.height ?? 0) > (item.width ?? 0) ? 'contain' : 'cover'}
+              contentFit={isPortrait(item) ? 'contain' : 'cover'}
               transition={motion.fastMs}
               alt=""
               style={StyleSheet.absoluteFill}
@@ -73,6 +86,7 @@ export function Gallery({ listing, height }: { listing: ListingDetail; height: n
 
 const styles = StyleSheet.create({
   gallery: { backgroundColor: colors.sheet },
+  backdrop: { opacity: 0.5 },
   slide: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   playButton: {
     width: PLAY_BUTTON_SIZE,
