@@ -29,7 +29,10 @@ export default defineConfig({
     timezoneId: 'Australia/Sydney',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu', '--font-render-hinting=none'] },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--disable-gpu', '--font-render-hinting=none'],
+    },
     storageState: {
       cookies: [],
       origins: [
