@@ -121,5 +121,5 @@ function CategoriesField() {
   );
 }
 
-// Two equal columns.
+// Two columns, or fewer with large text.
 const styles = StyleSheet.create({ category: { flexGrow: 1, minWidth: '48%' } });
