@@ -61,5 +61,5 @@ export function DistanceFilter({ params, onChange }: FilterProps) {
   );
 }
 
-// Three equal columns.
+// Three columns, or fewer with large text.
 const styles = StyleSheet.create({ chip: { flexGrow: 1, minWidth: '30%' } });
