@@ -29,7 +29,6 @@ export function ProductFields({ catalog }: { catalog: Catalog }) {
 
   return (
     <>
-      {' '}
       <CategoryChoice
         catalog={catalog}
         value={values.category}
