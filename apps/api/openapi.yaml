@@ -5034,8 +5034,8 @@ components:
           nullable: true
     ListingDetail:
       type: object
-      description: Takes a listing from `get_listing_for_display`, and `viewer` in
-        the context.
+      description: Takes a listing from `get_listing_for_display`, and `get_public_sellers`
+        as `sellers`.
       properties:
         id:
           type: string

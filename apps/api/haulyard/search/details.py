@@ -1,10 +1,10 @@
 """What the public may see of one listing and of one dealer."""
 
-from collections.abc import Iterable
+from collections.abc import Collection, Iterable
 from dataclasses import dataclass
 from uuid import UUID
 
-from django.db.models import QuerySet
+from django.db.models import Count, QuerySet
 from rest_framework.exceptions import NotFound
 
 from haulyard.accounts.models import Dealer, User
@@ -53,7 +53,7 @@ def get_listing_for_display(listing_id: UUID) -> Listing:
 
 def list_listings_for_display(listing_ids: Iterable[UUID]) -> list[Listing]:
     """As `get_listing_for_display`, omitting any id that names no public listing."""
-    listings = _select_for_display().filter(id__in=listing_ids)
+    listings = _select_for_display().filter(id__in=listing_ids).prefetch_related("media")
     return [_hide_private_values(listing) for listing in listings]
 
 
@@ -71,7 +71,23 @@ def _hide_private_values(listing: Listing) -> Listing:
     return listing
 
 
-def get_public_seller(listing: Listing, *, viewer: User | None = None) -> PublicSeller:
+def get_public_sellers(
+    listings: Collection[Listing], *, viewer: User | None = None
+) -> dict[UUID, PublicSeller]:
+    """Return each listing's seller by the listing's id, in at most two queries."""
+    dealer_ids = {listing.dealer_id for listing in listings if listing.dealer_id}
+    dealer_stock = Listing.objects.filter(IS_ACTIVE, dealer_id__in=dealer_ids)
+    stock_counts = dict(dealer_stock.values_list("dealer_id").annotate(Count("dealer_id")))
+    blocked_ids = list_blocked_seller_ids(viewer)
+    return {
+        listing.id: _build_public_seller(listing, viewer, stock_counts, blocked_ids)
+        for listing in listings
+    }
+
+
+def _build_public_seller(
+    listing: Listing, viewer: User | None, stock_counts: dict[UUID, int], blocked_ids: list[UUID]
+) -> PublicSeller:
     dealer, seller = listing.dealer, listing.seller
     private_name = seller.name if listing.status != ListingStatus.REMOVED else ""
     phone = dealer.phone if dealer else seller.phone
@@ -81,9 +97,9 @@ def get_public_seller(listing: Listing, *, viewer: User | None = None) -> Public
         name=dealer.business_name if dealer else private_name or SellerType.PRIVATE.label,
         phone=phone if listing.status == ListingStatus.ACTIVE else "",
         dealer=dealer,
-        stock_count=dealer.listings.filter(IS_ACTIVE).count() if dealer else None,
+        stock_count=stock_counts.get(dealer.id, 0) if dealer else None,
         is_viewer=seller == viewer,
-        is_blocked=seller.id in list_blocked_seller_ids(viewer),
+        is_blocked=seller.id in blocked_ids,
     )
 
 

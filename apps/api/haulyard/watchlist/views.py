@@ -11,7 +11,7 @@ from rest_framework.views import APIView
 from haulyard.accounts.requests import get_signed_in_user
 from haulyard.core.pagination import StandardPagination
 from haulyard.core.validation import validate_input
-from haulyard.search.details import list_listings_for_display
+from haulyard.search.details import get_public_sellers, list_listings_for_display
 from haulyard.watchlist.models import WatchItem
 from haulyard.watchlist.serializers import (
     WatchedDetailsQuerySerializer,
@@ -48,7 +48,7 @@ class WatchedDetailsView(APIView):
         query = validate_input(WatchedDetailsQuerySerializer, request.query_params)
         watch_items = user.watch_items.filter(listing_id__in=query["listing_id"])
         listings = list_listings_for_display(watch_items.values_list("listing_id", flat=True))
-        context = {"request": request, "viewer": user}
+        context = {"request": request, "sellers": get_public_sellers(listings, viewer=user)}
         return Response(WatchedDetailsSerializer({"results": listings}, context=context).data)
 
 

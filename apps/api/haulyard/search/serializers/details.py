@@ -13,7 +13,6 @@ from haulyard.listings.choices import ListingKind, ListingStatus, SellerType
 from haulyard.listings.models import Listing
 from haulyard.media.selectors import get_public_media
 from haulyard.media.serializers import MediaSerializer
-from haulyard.search.details import get_public_seller
 from haulyard.search.serializers.common import (
     FiltersField,
     ValueCountSerializer,
@@ -62,7 +61,7 @@ class PublicSellerSerializer(serializers.Serializer[Any]):
 
 
 class ListingDetailSerializer(ListingCardSerializer):
-    """Takes a listing from `get_listing_for_display`, and `viewer` in the context."""
+    """Takes a listing from `get_listing_for_display`, and `get_public_sellers` as `sellers`."""
 
     kind = serializers.ChoiceField(ListingKind.choices, read_only=True)
     subcategory_label = serializers.SerializerMethodField()
@@ -123,7 +122,7 @@ class ListingDetailSerializer(ListingCardSerializer):
 
     @extend_schema_field(PublicSellerSerializer)
     def get_seller(self, listing: Listing) -> Any:
-        seller = get_public_seller(listing, viewer=self.context["viewer"])
+        seller = self.context["sellers"][listing.id]
         return PublicSellerSerializer(seller, context=self.context).data
 
 

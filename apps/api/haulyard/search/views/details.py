@@ -6,7 +6,7 @@ from rest_framework.response import Response
 
 from haulyard.listings.selectors import get_public_listing
 from haulyard.search.comparables import get_price_guide, list_similar_listings
-from haulyard.search.details import get_dealer_page, get_listing_for_display
+from haulyard.search.details import get_dealer_page, get_listing_for_display, get_public_sellers
 from haulyard.search.serializers.details import (
     DealerPageSerializer,
     ListingDetailSerializer,
@@ -22,7 +22,7 @@ class ListingDetailView(PublicView):
     @extend_schema(operation_id="get_listing", responses=ListingDetailSerializer)
     def get(self, request: Request, listing_id: UUID) -> Response:
         listing = get_listing_for_display(listing_id)
-        context = {"request": request, "viewer": self.viewer}
+        context = {"request": request, "sellers": get_public_sellers([listing], viewer=self.viewer)}
         return Response(ListingDetailSerializer(listing, context=context).data)
 
 

@@ -1,6 +1,8 @@
 import uuid
 
 import pytest
+from django.db import connection
+from django.test.utils import CaptureQueriesContext
 
 from haulyard.accounts.tests.factories import UserFactory
 from haulyard.accounts.tests.helpers import create_authenticated_client
@@ -173,6 +175,17 @@ def test_watched_detail_equals_the_public_detail(status):
 
 def test_watched_details_omit_a_listing_that_the_user_does_not_watch():
     assert get_details(UserFactory(), [WatchItemFactory().listing_id]).json() == {"results": []}
+
+
+def test_watched_details_query_count_does_not_depend_on_rows(django_assert_num_queries):
+    user = UserFactory()
+    listing_ids = [item.listing_id for item in WatchItemFactory.create_batch(5, user=user)]
+    get_details(user, listing_ids[:1])  # Loads the catalog, which the process then keeps.
+    with CaptureQueriesContext(connection) as queries:
+        get_details(user, listing_ids[:1])
+
+    with django_assert_num_queries(len(queries)):
+        get_details(user, listing_ids)
 
 
 def test_watched_details_refuse_more_than_50_ids():

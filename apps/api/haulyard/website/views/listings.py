@@ -18,7 +18,7 @@ from haulyard.listings.choices import ListingStatus
 from haulyard.listings.models import Listing
 from haulyard.media.selectors import get_public_media
 from haulyard.search.comparables import list_similar_listings
-from haulyard.search.details import get_dealer_page, get_listing_for_display, get_public_seller
+from haulyard.search.details import get_dealer_page, get_listing_for_display, get_public_sellers
 from haulyard.search.results import SearchResults
 from haulyard.website.paths import build_dealer_path
 from haulyard.website.structured_data import describe_dealer, describe_listing
@@ -65,7 +65,7 @@ def build_listing_context(request: HttpRequest, listing: Listing) -> dict[str, A
     return {
         "listing": listing,
         "subcategory": get_subcategory(listing.subcategory),
-        "seller": get_public_seller(listing),
+        "seller": get_public_sellers([listing])[listing.id],
         "assets": assets,
         # In a template, listing.specs.items would find a specification named "items".
         "specs": listing.specs.items(),
