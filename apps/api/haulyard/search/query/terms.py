@@ -8,20 +8,9 @@ from haulyard.search.query.vocabulary import Meaning, Vocabulary
 
 MAX_PHRASE_TOKEN_COUNT = 6
 STOP_WORDS = {
-    *("a", "an", "and", "for", "in", "of", "on", "or", "the", "to", "with"),
-    *(
-        "about",
-        "around",
-        "built",
-        "buy",
-        "cheap",
-        "model",
-        "near",
-        "nearby",
-        "sale",
-        "suit",
-        "year",
-    ),
+    *("a", "an", "and", "c/w", "for", "in", "of", "on", "or", "the", "to", "w/", "with"),
+    *("about", "around", "built", "buy", "cheap", "model", "near", "nearby", "sale"),
+    *("suit", "year"),
 }
 
 

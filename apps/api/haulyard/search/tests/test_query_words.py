@@ -65,6 +65,7 @@ def create_stock(create_listing):
         ("660R", {"R660"}),
         ("quadaxle", {"Quad-axle"}),
         ("whangarei ute", {"Ranger"}),
+        ("dmax w/ roof rack", {"D-MAX"}),
     ],
 )
 def test_spelling_finds_its_model(search_models, query, expected_models):
