@@ -21,6 +21,8 @@ from haulyard.listings.tests.factories import ListingFactory
 from haulyard.media.tests.factories import MediaFactory
 
 TOKEN = "dev-dealer"
+# Schemathesis asks for gzip, but does not decode it when it calls an application in process.
+HEADERS = {"Authorization": f"Bearer {TOKEN}", "Accept-Encoding": "identity"}
 CHECKS = [
     not_a_server_error,
     status_code_conformance,
@@ -71,4 +73,4 @@ def test_response_is_no_server_error_and_matches_schema(case, existing_ids):
     for name in case.path_parameters.keys() & existing_ids.keys():
         case.path_parameters[name] = existing_ids[name]
 
-    case.call_and_validate(headers={"Authorization": f"Bearer {TOKEN}"}, checks=CHECKS)
+    case.call_and_validate(headers=HEADERS, checks=CHECKS)

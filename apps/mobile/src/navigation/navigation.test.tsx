@@ -25,7 +25,7 @@ it('leads from the not-found screen to Home', async () => {
 
   await user.press(screen.getByRole('button', { name: 'Go to Home' }));
 
-  expect(await screen.findByText('Recently added')).toBeOnTheScreen();
+  expect(await screen.findByText('Find your next truck')).toBeOnTheScreen();
 });
 
 it('recovers from a rendering error', async () => {
@@ -53,5 +53,5 @@ it('opens a screen from the drawer', async () => {
   // The drawer reveals itself through animated props, which do not update in Jest.
   await user.press(screen.getByLabelText('Home', { includeHiddenElements: true }));
 
-  expect(await screen.findByText('Recently added')).toBeOnTheScreen();
+  expect(await screen.findByText('Find your next truck')).toBeOnTheScreen();
 });
