@@ -125,7 +125,8 @@ test('a misspelt make finds results and says what was searched', async ({ page }
 });
 
 test('filters and scroll position survive opening a listing', async ({ page }) => {
-  await page.goto('/search?make=Kenworth');
+  // No spec publishes an Iveco, so each card's name is unique.
+  await page.goto('/search?make=Iveco');
   const thirdCardName = await getCards(page).nth(2).getAttribute('aria-label');
   const thirdCard = page.getByRole('button', { name: thirdCardName!, exact: true });
 
@@ -133,7 +134,7 @@ test('filters and scroll position survive opening a listing', async ({ page }) =
   await expect(page).toHaveURL(/\/listings\//);
   await pressButton(page, /^Back$/);
 
-  await expect(page.getByRole('button', { name: 'Remove Kenworth' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Remove Iveco' })).toBeVisible();
   await expect(thirdCard).toBeInViewport({ ratio: 0.5 });
 });
 
