@@ -6,11 +6,14 @@ from django.shortcuts import get_object_or_404, render
 from django.urls import reverse
 from django.views.decorators.csrf import csrf_exempt
 from django.views.decorators.http import require_http_methods
+from rest_framework.request import Request
+from rest_framework.views import APIView
 
 from haulyard.accounts.models import User
 from haulyard.alerts.topics import LIVE_TOPIC
 from haulyard.core.links import build_public_url
 from haulyard.core.realtime import publish_change
+from haulyard.core.throttles import WriteThrottle
 
 SIGNING_SALT = "alerts.digest-unsubscribe"
 
@@ -25,6 +28,8 @@ def build_unsubscribe_url(user: User) -> str:
 @require_http_methods(["GET", "POST"])
 def unsubscribe_from_digest(request: HttpRequest, signed_user_id: str) -> HttpResponse:
     """POST switches the digest off. GET only shows a button, since mail scanners open links."""
+    if not WriteThrottle().allow_request(Request(request), APIView()):
+        return HttpResponse("Too many requests. Try again in a minute.", status=429)
     try:
         user = get_object_or_404(User, id=Signer(salt=SIGNING_SALT).unsign(signed_user_id))
     except BadSignature:

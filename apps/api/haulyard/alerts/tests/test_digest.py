@@ -16,6 +16,7 @@ from haulyard.alerts.tests.factories import MatchBatchFactory, SavedSearchFactor
 from haulyard.alerts.unsubscribe import build_unsubscribe_url
 from haulyard.core.mail import MailError
 from haulyard.core.tests.helpers import run_concurrently
+from haulyard.core.throttles import WriteThrottle
 from haulyard.listings.tests.factories import ListingFactory
 
 pytestmark = pytest.mark.django_db
@@ -158,6 +159,13 @@ def test_unsubscribe_link_with_another_users_id_is_not_found(search, client):
     url = build_unsubscribe_url(search.user).replace(str(search.user_id), str(other_user_id))
 
     assert client.post(url).status_code == 404
+
+
+def test_unsubscribe_is_rate_limited(search, client, monkeypatch):
+    monkeypatch.setitem(WriteThrottle.THROTTLE_RATES, "write", "1/minute")
+    url = build_unsubscribe_url(search.user)
+
+    assert [client.post(url).status_code for _ in range(2)] == [200, 429]
 
 
 def test_matches_are_deleted_after_30_days():
