@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
 import { colors, radii, tones } from '../../theme/theme';
 
-function getInitials(name: string): string {
+function abbreviateName(name: string): string {
   const words = name.match(/[\p{L}\p{N}][^\s]*/gu) ?? [];
   return words
     .slice(0, 2)
@@ -31,7 +31,7 @@ export function Avatar({ name, imageUrl, shape = 'square', size = 44 }: AvatarPr
           color={shape === 'round' ? 'onAccent' : 'accentText'}
           allowFontScaling={false}
         >
-          {getInitials(name)}
+          {abbreviateName(name)}
         </Text>
       )}
     </View>

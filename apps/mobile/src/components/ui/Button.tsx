@@ -1,6 +1,7 @@
-import { ActivityIndicator, StyleSheet, type ViewStyle } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
+import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 import { type ColorName, colors, radii, sizes, spacing, tones } from '../../theme/theme';
@@ -71,7 +72,7 @@ export function Button({
       style={[styles.button, surface, compact && styles.compact, fill && styles.fill, style]}
       {...props}
     >
-      {busy && <ActivityIndicator color={colors[foreground]} aria-hidden />}
+      {busy && <Spinner color={foreground} />}
       {icon && !busy && <Icon name={icon} color={foreground} />}
       <Text variant="bodyStrong" color={foreground} align="center" style={styles.label}>
         {label}

@@ -35,7 +35,7 @@ export function FieldFrame({
       )}
       {children}
       {error ? (
-        <Text variant="caption" color="error" role="alert" aria-live="polite">
+        <Text variant="caption" color="error" role="alert" accessibilityLiveRegion="polite">
           {error}
         </Text>
       ) : null}

@@ -1,16 +1,20 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, type Ref, useMemo, useState } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Banner } from './Banner';
 import { QueryBanner, QueryFallback, type QueryState } from './QueryView';
+import { Spinner } from './Spinner';
 import { useRefreshControl } from './useRefreshControl';
 import { flattenPages, type Page } from '../../services/query/pagination';
-import { colors, spacing } from '../../theme/theme';
+import { spacing } from '../../theme/theme';
 
-type ListProps<Item> = Pick<FlashListProps<Item>, 'extraData' | 'onEndReached' | 'onScroll'> & {
+type ListProps<Item> = Pick<
+  FlashListProps<Item>,
+  'extraData' | 'onEndReached' | 'onScroll' | 'onViewableItemsChanged'
+> & {
   ref?: Ref<FlashListRef<Item>>;
   renderItem: (item: Item, index: number) => ReactElement;
   /** Scrolls with the list, and is shown in every state. */
@@ -85,41 +89,39 @@ export function QueryList<Item>({
   );
 }
 
-type PagedListProps<Item> = ListProps<Item> & {
-  query: UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
-};
+type PagedQuery<Item> = UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
 
-/** A QueryList over an infinite query, which loads the next page near the end. */
-export function PagedList<Item extends { id: string }>({ query, ...props }: PagedListProps<Item>) {
-  const items = useMemo(() => flattenPages(query.data), [query.data]);
+/** The props that make a QueryList load the next page of `query` near its end. */
+export function getNextPageProps<Item>(query: PagedQuery<Item>) {
   const loadNextPage = () => void query.fetchNextPage();
   const canLoadNextPage = query.hasNextPage && !query.isFetching && !query.isFetchNextPageError;
-
-  return (
-    <QueryList
-      query={query.isFetchNextPageError ? { ...query, error: null } : query}
-      items={items}
-      getKey={(item) => item.id}
-      onEndReached={canLoadNextPage ? loadNextPage : undefined}
-      footer={
-        query.isFetchingNextPage ? (
-          <ActivityIndicator
-            aria-label="Loading more"
-            color={colors.accent}
-            style={styles.spinner}
-          />
-        ) : (
-          query.isFetchNextPageError && (
-            <Banner
-              tone="error"
-              message="We couldn’t load more."
-              action={{ label: 'Try again', onPress: loadNextPage }}
-            />
-          )
-        )
-      }
-      {...props}
+  const failureBanner = query.isFetchNextPageError && (
+    <Banner
+      tone="error"
+      message="We couldn’t load more."
+      action={{ label: 'Try again', onPress: loadNextPage }}
     />
+  );
+
+  return {
+    // The footer reports a failed next page, so the banner at the top must not.
+    query: query.isFetchNextPageError ? { ...query, error: null } : query,
+    onEndReached: canLoadNextPage ? loadNextPage : undefined,
+    footer: query.isFetchingNextPage ? (
+      <Spinner label="Loading more" style={styles.spinner} />
+    ) : (
+      failureBanner
+    ),
+  };
+}
+
+type PagedListProps<Item> = ListProps<Item> & { query: PagedQuery<Item> };
+
+/** A QueryList of an infinite query's items. */
+export function PagedList<Item extends { id: string }>({ query, ...props }: PagedListProps<Item>) {
+  const items = useMemo(() => flattenPages(query.data), [query.data]);
+  return (
+    <QueryList items={items} getKey={(item) => item.id} {...getNextPageProps(query)} {...props} />
   );
 }
 

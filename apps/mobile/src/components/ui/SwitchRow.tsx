@@ -24,7 +24,8 @@ export function SwitchRow({ label, description, value, onChange, disabled }: Swi
         ) : null}
       </Stack>
       <Switch
-        aria-label={label}
+        // Switch ignores `aria-label` on a phone.
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         disabled={disabled}

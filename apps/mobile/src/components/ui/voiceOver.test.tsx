@@ -3,6 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { Banner } from './Banner';
 import { Select } from './Select';
+import { SwitchRow } from './SwitchRow';
 import { renderWithProviders } from '../../testing/renderWithProviders';
 
 it('announces an error banner', async () => {
@@ -22,4 +23,10 @@ it('offers a Select’s options as radio buttons', async () => {
   await user.press(screen.getByRole('radio', { name: '60' }));
 
   expect(onChange).toHaveBeenCalledWith(60);
+});
+
+it('names a switch through the prop that the native control reads', async () => {
+  await renderWithProviders(<SwitchRow label="Weekly digest" value onChange={jest.fn()} />);
+
+  expect(screen.getByRole('switch')).toHaveProp('accessibilityLabel', 'Weekly digest');
 });

@@ -1,11 +1,11 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '../../components/ui/Card';
 import { Icon, type IconName } from '../../components/ui/Icon';
 import { IconTile } from '../../components/ui/IconTile';
+import { Spinner } from '../../components/ui/Spinner';
 import { Stack } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
-import { colors } from '../../theme/theme';
 
 type PromptCardProps = {
   icon: IconName;
@@ -25,11 +25,7 @@ export function PromptCard({ icon, title, message, busy, onPress }: PromptCardPr
           {message}
         </Text>
       </Stack>
-      {busy ? (
-        <ActivityIndicator aria-hidden color={colors.accent} />
-      ) : (
-        <Icon name="chevron-forward" size={18} color="secondary" />
-      )}
+      {busy ? <Spinner /> : <Icon name="chevron-forward" size={18} color="secondary" />}
     </Card>
   );
 }

@@ -1,7 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useQueryClient } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
-import { ActivityIndicator } from 'react-native';
 
 import {
   findLastResults,
@@ -14,11 +13,11 @@ import type { SearchPage, SearchRequest } from './searchParams';
 import { Banner } from '../../components/ui/Banner';
 import { PagedList, QueryList } from '../../components/ui/PagedList';
 import { Skeleton } from '../../components/ui/Skeleton';
+import { Spinner } from '../../components/ui/Spinner';
 import { Row } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { isNetworkError } from '../../services/api/errors';
 import { flattenPages } from '../../services/query/pagination';
-import { colors } from '../../theme/theme';
 
 type SearchResult = SearchPage['results'][number];
 
@@ -84,10 +83,10 @@ export function ResultsList({
           {shownPage && shownPage.count > 0 && (
             <Row justify="space-between">
               <Row>
-                <Text variant="bodyStrong" role="heading" aria-live="polite">
+                <Text variant="bodyStrong" role="heading" accessibilityLiveRegion="polite">
                   {formatResultCount(shownPage)} for sale
                 </Text>
-                {!currentPage && <ActivityIndicator aria-label="Updating" color={colors.accent} />}
+                {!currentPage && <Spinner label="Updating" />}
               </Row>
               {sortButton}
             </Row>

@@ -1,5 +1,5 @@
 import { type ComponentType, useState } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createOriginMarker, createPinMarker, getPinKey } from './markers';
@@ -9,6 +9,7 @@ import { convertRegionToBounds, fitBounds, getSearchRegion, hasMovedFrom } from 
 import { Badge } from '../../../components/ui/Badge';
 import { Chip } from '../../../components/ui/Chip';
 import { QueryBanner, QueryFallback } from '../../../components/ui/QueryView';
+import { Spinner } from '../../../components/ui/Spinner';
 import type { MapProps, MapRegion } from '../../../services/device/map';
 import { useSearchOrigin } from '../../../store/searchOrigin';
 import { colors, radii, spacing } from '../../../theme/theme';
@@ -69,9 +70,7 @@ export function ResultsMap({ MapView, params, onChange }: ResultsMapProps) {
       <View style={[styles.container, styles.fallback]}>
         <QueryFallback
           query={overview}
-          skeleton={
-            <ActivityIndicator aria-label="Loading the map" size="large" color={colors.accent} />
-          }
+          skeleton={<Spinner label="Loading the map" size="large" />}
         />
       </View>
     );
