@@ -1,4 +1,4 @@
-"""Reads the condition, sale status, driveline, description, specifications and photo links."""
+"""Reads the condition, driveline, description, specifications and photo links."""
 
 import re
 from functools import lru_cache
@@ -14,16 +14,7 @@ from haulyard.stock_imports.questions import Option, Question
 from haulyard.stock_imports.reading.fields import ImportField
 from haulyard.stock_imports.reading.headers import get_specification_name
 from haulyard.stock_imports.reading.text import clean_text, fold_text, is_placeholder, split_words
-from haulyard.stock_imports.reading.vocabulary import (
-    BOOLEANS,
-    CONDITION_DETAILS,
-    CONDITIONS,
-    FOR_SALE,
-    NO,
-    NOT_FOR_SALE,
-    SALE_STATUSES,
-    SOLD,
-)
+from haulyard.stock_imports.reading.vocabulary import CONDITION_DETAILS, CONDITIONS
 
 _AXLE_CONFIGURATIONS = frozenset(AxleConfiguration.values)
 _AXLE_CONFIGURATION = re.compile(r"(?<![\d.])(\d{1,2}) ?[x×*] ?(\d)(?![\d.])")
@@ -74,30 +65,6 @@ def read_condition(row: Row) -> None:
             )
         )
     )
-
-
-def read_sale_status(row: Row) -> None:
-    if split_words(row.source.heading)[:1] == [SOLD]:
-        row.sale_status = SOLD
-    cell = row.cells.get(ImportField.STATUS)
-    if cell is None or not cell.text:
-        return
-    key = build_lookup_key(cell.text)
-    if build_lookup_key(cell.header) == SOLD and key not in SALE_STATUSES:
-        # The column holds a tick, a "Y" or the date of the sale.
-        row.sale_status = FOR_SALE if BOOLEANS.get(key) == NO else SOLD
-        return
-    question = Question(
-        key=f"status:{key}",
-        prompt=f"What should happen to stock with {cell.header} {cell.quoted_text}?",
-        options=(
-            Option(FOR_SALE, "List it for sale"),
-            Option(SOLD, "Treat it as sold"),
-            Option(NOT_FOR_SALE, "Leave it out"),
-        ),
-        default=SOLD if split_words(cell.text)[:1] == [SOLD] else FOR_SALE,
-    )
-    row.sale_status = SALE_STATUSES.get(key) or row.questionnaire.ask(question) or FOR_SALE
 
 
 def find_axle_configuration(text: str) -> str:

@@ -9,7 +9,9 @@ from haulyard.stock_imports.questions import Option, Question
 from haulyard.stock_imports.reading.fields import ImportField
 from haulyard.stock_imports.reading.text import fold_text
 
-_YEAR = re.compile(r"(?:my ?|circa |c\.? ?)?(\d)[,. ]?(\d{3})(?:[.,]0+|/\d\d| model| ?my ?\d\d)?")
+_YEAR = re.compile(
+    r"(?:my ?|circa |c\.? ?)?(\d)[,. ]?(\d{3})(?:[.,]0+|[/-](?:19|20)?\d\d| model| ?my ?\d\d)?"
+)
 _TWO_DIGIT_YEAR = re.compile(r"(?:my ?|['’])?(\d\d)(?:\.[05])?")
 _TIME_OF_DAY = re.compile(r"[ t]\d{1,2}:\d\d.*")
 _NO_REGISTRATION = re.compile(r"expired|unreg(istered)?|no( rego)?|on hold")
@@ -78,6 +80,8 @@ def read_registration_expiry(row: Row) -> None:
 
 def _parse_date(text: str, formats: list[str]) -> date | None:
     spaced = " ".join(re.split(r"(?:(?<=\d)(?:st|nd|rd|th))?[\s/.,-]+", _TIME_OF_DAY.sub("", text)))
+    # Australian and New Zealand locales abbreviate September to "Sept", which %b does not match.
+    spaced = re.sub(r"\bsept\b", "sep", spaced)
     for date_format in formats:
         try:
             return datetime.strptime(spaced, date_format).date()  # noqa: DTZ007 - a date only

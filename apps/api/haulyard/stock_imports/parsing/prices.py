@@ -27,6 +27,7 @@ _POA_KEY = re.compile(
     r"|(please)?(call|phone|ring|contact|enquire|inquire)(us|dealer|seller|now)?(for(a)?pric(e|ing))?"
     r"|eoi|expressionsofinterest|(by)?negotiation|tender|auction|(all)?offers|makeanoffer"
 )
+_GST_KEY_SUFFIX = re.compile(r"(ex|excl|inc|incl|plus)?gst$")
 _CURRENCY_MARKS = {
     Currency.AUD: re.compile(r"(?<![a-z])(aud|au ?\$|a ?\$)|\$au?(?![a-z])"),
     Currency.NZD: re.compile(r"(?<![a-z])(nzd|nz ?\$)|\$nz(?![a-z])"),
@@ -64,7 +65,7 @@ def read_price(row: Row) -> None:
 
 
 def _is_poa(text: str) -> bool:
-    key = build_lookup_key(text).removesuffix("gst")
+    key = _GST_KEY_SUFFIX.sub("", build_lookup_key(text))
     return bool(_POA_KEY.fullmatch(key) or _ZERO_AS_DASH.fullmatch(text))
 
 

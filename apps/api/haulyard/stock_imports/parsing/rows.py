@@ -9,7 +9,6 @@ from haulyard.stock_imports.parsing.attributes import (
     read_description,
     read_fits_makes,
     read_photo_urls,
-    read_sale_status,
     read_specifications,
     read_transmission,
 )
@@ -26,6 +25,7 @@ from haulyard.stock_imports.parsing.measurements import (
 )
 from haulyard.stock_imports.parsing.names import read_names
 from haulyard.stock_imports.parsing.prices import read_price
+from haulyard.stock_imports.parsing.sale_statuses import read_sale_status
 from haulyard.stock_imports.questions import Questionnaire
 from haulyard.stock_imports.reading.fields import MULTI_COLUMN_FIELDS, ImportField, get_base_field
 from haulyard.stock_imports.reading.mapping import Column

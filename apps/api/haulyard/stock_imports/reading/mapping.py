@@ -1,5 +1,6 @@
 """Decides which field each column of a table fills."""
 
+import re
 from collections import defaultdict
 from dataclasses import dataclass
 from itertools import combinations, islice, permutations
@@ -15,9 +16,12 @@ from haulyard.stock_imports.reading.vocabulary import BOOLEANS, CONDITION_DETAIL
 
 SAMPLE_SIZE = 200
 MAX_EXAMPLE_LENGTH = 60
+MAX_NAME_LENGTH = 100
 
 _NAMING_FIELDS = {ImportField.TITLE, ImportField.MODEL, ImportField.PART_NAME}
 _CONDITION_KEYS = CONDITIONS.keys() | CONDITION_DETAILS.keys()
+# Either may mean that GST is extra, or that there is nothing to add.
+_UNCLEAR_GST_HEADER = re.compile(r"\bnett?\b|\bno gst", re.IGNORECASE)
 
 
 @dataclass
@@ -58,8 +62,7 @@ def map_columns(
     for field, candidates in columns_by_field.items():
         if len(candidates) > 1:
             _choose_between_columns(table, field, candidates, questionnaire)
-    if table.has_ex_gst_note:
-        _confirm_gst_note(columns, questionnaire)
+    _confirm_gst_of_prices(table, columns, questionnaire)
     return columns
 
 
@@ -114,10 +117,13 @@ def _use_description_as_name(columns: list[Column]) -> None:
         return
     column = min(descriptions, key=lambda candidate: "desc" not in candidate.header.lower())
     # A file of stock numbers and long descriptions only updates the descriptions.
-    is_short = all(len(sample) <= 100 for sample in column.samples)
-    if ImportField.PART_NUMBER in fields and is_short:
+    if any(len(sample) > MAX_NAME_LENGTH for sample in column.samples):
+        return
+    # "Comments" and "Notes" name a vehicle only if their cells show it.
+    is_description = "desc" in column.header.lower()
+    if is_description and ImportField.PART_NUMBER in fields:
         column.field = ImportField.PART_NAME
-    elif is_short and (ImportField.MAKE in fields or _mostly_name_makes(column.samples)):
+    elif (is_description and ImportField.MAKE in fields) or _mostly_name_makes(column.samples):
         column.field = ImportField.TITLE
 
 
@@ -196,17 +202,29 @@ def _fills_gaps(table: Table, first: Column, second: Column) -> bool:
     return any(right and not left for left, right in _list_cell_pairs(table, first, second))
 
 
-def _confirm_gst_note(columns: list[Column], questionnaire: Questionnaire) -> None:
+def _confirm_gst_of_prices(
+    table: Table, columns: list[Column], questionnaire: Questionnaire
+) -> None:
+    """Ask whether to add GST where a note, a column of GST amounts or the header suggests it."""
+    may_exclude_gst = table.has_ex_gst_note or any(map(_holds_gst_amounts, columns))
     for column in columns:
-        is_unqualified = column.priority < DEALER_PRIORITY and "gst" not in column.header.lower()
-        if column.field == ImportField.PRICE and is_unqualified:
+        if column.field != ImportField.PRICE or column.priority >= DEALER_PRIORITY:
+            continue
+        is_unqualified = "gst" not in column.header.lower()
+        if (may_exclude_gst and is_unqualified) or _UNCLEAR_GST_HEADER.search(column.header):
             question = Question(
                 key=f"gst_note:{column.header}",
-                prompt=f"A note in the file says that GST is extra. Add GST to “{column.header}”?",
+                prompt=f"This file suggests that GST may be extra. Add GST to “{column.header}”?",
                 options=(
                     Option(ImportField.PRICE_EX_GST, "Yes, add GST"),
-                    Option(ImportField.PRICE, "No, it’s already included"),
+                    Option(ImportField.PRICE, "No, it’s the full price"),
                 ),
                 is_required=True,
             )
             column.field = ImportField(questionnaire.ask(question) or column.field)
+
+
+def _holds_gst_amounts(column: Column) -> bool:
+    """`_check_against_samples` ignores a "GST" column whose cells are numbers."""
+    match = match_header(column.header)
+    return column.field == ImportField.IGNORED and bool(match and match.field == ImportField.GST)

@@ -23,7 +23,8 @@ _TOTAL_LABEL = re.compile(
     re.IGNORECASE,
 )
 _EX_GST_NOTE = re.compile(
-    r"(\bex|\bexcl\w*|\bexclusive of|\bplus|\+|not includ\w+)[\s.-]*gst|gst[\s-]*(excl|extra)",
+    r"(\bex|\bexcl\w*|\bexclusive of|\bplus|\+|not includ\w+)[\s.-]*gst"
+    r"|gst[\s-]*(is )?(excl|extra|not incl|(to|will) be added)",
     re.IGNORECASE,
 )
 _IDENTIFIER = re.compile(r"\S*\d\S*")
@@ -113,7 +114,7 @@ def _append_sheet(table: Table, sheet: Sheet, header_row: HeaderRow) -> None:
             continue
         is_note = _is_note(filled_cells, column_count=len(column_indexes))
         if is_note:
-            table.has_ex_gst_note |= bool(_EX_GST_NOTE.search(filled_cells[0]))
+            table.has_ex_gst_note |= any(_EX_GST_NOTE.search(cell) for cell in filled_cells)
             heading = _to_heading(filled_cells[0])
         if is_note or _is_total(filled_cells, names) or _is_repeated_header(filled_cells, names):
             table.omitted_row_count += 1
@@ -168,6 +169,9 @@ def _to_heading(note: str) -> str:
 
 def _is_note(filled_cells: list[str], *, column_count: int) -> bool:
     """Return whether the row is a heading or footnote: one cell that is not a stock number."""
+    if len(filled_cells) == 2 and filled_cells[0].endswith(":"):
+        # A label, such as "Note:", in a cell of its own.
+        return True
     return (
         len(filled_cells) == 1
         and column_count > 2

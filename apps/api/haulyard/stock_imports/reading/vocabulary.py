@@ -39,7 +39,7 @@ SALE_STATUSES = _index_words(
         " listed, advertised, in yard, on hand, unsold",
         SOLD: "sold, delivered, invoiced, settled",
         NOT_FOR_SALE: "not for sale, nfs, not available, unavailable, withdrawn, out of stock,"
-        " under offer, on hold, reserved, deposit taken, deposit paid",
+        " under offer, on hold, reserved, deposit taken, deposit paid, inactive, archived, deleted",
     }
 )
 

@@ -45,7 +45,26 @@ def test_price_is_the_total_that_a_buyer_pays(client, seller, text, expected_pri
     assert values == (Decimal(expected_price), True)
 
 
-@pytest.mark.parametrize("text", ["0", "$0.00", "$ -", "P.O.A.", "poa", "Call for price", "EOI"])
+@pytest.mark.parametrize(
+    ("header", "expected_price"),
+    [
+        ("Price excl", 110_000),
+        ("Price Ex.", 110_000),
+        ("Price w/o GST", 110_000),
+        ("Price (GST not included)", 110_000),
+        ("Price ex yard", 100_000),
+        ("Price excl. on-roads", 100_000),
+    ],
+)
+def test_price_header_says_whether_gst_is_extra(client, seller, header, expected_price):
+    import_file(client, build_csv({"Stock": "1", "Make": "Hino", header: "100000"}))
+
+    assert list_values(seller, "price") == [(expected_price,)]
+
+
+@pytest.mark.parametrize(
+    "text", ["0", "$0.00", "$ -", "P.O.A.", "poa", "POA ex GST", "Call for price", "EOI"]
+)
 def test_price_on_application(client, seller, text):
     assert import_cells(client, seller, {"Price": text}, "price", "poa") == (None, True)
 
@@ -116,7 +135,8 @@ def test_odometer_and_hours(client, seller, cells, expected_values):
 
 
 @pytest.mark.parametrize(
-    "text", ["2019.0", "2,019", "19", "MY19", "03/2019", "Mar-19", "2019-03-01"]
+    "text",
+    ["2019.0", "2,019", "19", "MY19", "2019/2020", "2019-20", "03/2019", "Mar-19", "2019-03-01"],
 )
 def test_year(client, seller, text):
     assert import_cells(client, seller, {"Year": text}, "year") == (2019,)
@@ -141,6 +161,7 @@ def test_year(client, seller, text):
         ({"Gearbox": "18 speed UltraShift"}, "transmission", "automated_manual"),
         ({"Rego Exp": "01/02/2027"}, "registration_expires_on", date(2027, 2, 1)),
         ({"Rego Exp": "3rd March 2027"}, "registration_expires_on", date(2027, 3, 3)),
+        ({"Rego Exp": "5 Sept 2027"}, "registration_expires_on", date(2027, 9, 5)),
         ({"New/Used": "Demo"}, "specs", {"Condition detail": "Demo"}),
         ({"Rego No": "XN12AB"}, "specs", {"Registration number": "XN12AB"}),
         ({"Type": "New"}, "condition", "new"),
@@ -191,6 +212,13 @@ def test_body_type_in_trade_words(client, seller, make, model, body, expected_su
     cells = {"Make": make, "Model": model, "Body": body}
 
     assert import_cells(client, seller, cells, "subcategory") == (expected_subcategory,)
+
+
+@pytest.mark.parametrize("header", ["Description", "Details"])
+def test_description_column_of_vehicle_names_is_the_title(client, seller, header):
+    import_file(client, build_csv({"Stock": "1", header: "2019 KENWORTH T909"}))
+
+    assert list_values(seller, "make", "model", "description") == [("Kenworth", "T909", "")]
 
 
 def test_application_column_of_body_types_is_not_read_as_fitment(client, seller):

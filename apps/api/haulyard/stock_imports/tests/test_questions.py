@@ -78,12 +78,35 @@ def test_ambiguous_separator_is_asked_about(client, seller, answer, expected_pri
     assert list_values(seller, "price") == [(Decimal(expected_price),)]
 
 
-def test_note_that_prices_exclude_gst_is_asked_about(client, seller):
-    preview = preview_file(client, build_csv(build_truck_row()) + "All prices exclude GST\n")
-
-    commit_import(client, answer_question(client, preview, "price_ex_gst"))
+@pytest.mark.parametrize(
+    "content",
+    [
+        "Stock,Make,Price\n1,Hino,100000\nAll prices exclude GST\n",
+        "Stock,Make,Price\n1,Hino,100000\nGST not included\n",
+        "Stock,Make,Price\n1,Hino,100000\nNote:,GST to be added\n",
+        "Stock,Make,Price,GST\n1,Hino,100000,10000\n",
+        "Stock,Make,Net Price\n1,Hino,100000\n",
+        "Stock,Make,Price (no GST)\n1,Hino,100000\n",
+    ],
+)
+def test_sign_that_prices_exclude_gst_is_asked_about(client, seller, content):
+    commit_import(client, answer_question(client, preview_file(client, content), "price_ex_gst"))
 
     assert list_values(seller, "price") == [(110_000,)]
+
+
+def test_unclear_heading_that_mentions_sold_is_asked_about(client):
+    preview = preview_file(client, "Stock,Make,Model\nSold awaiting pickup\n1,Hino,FS\n")
+
+    answered = answer_question(client, preview, "sold")
+
+    assert (get_counts(preview), get_counts(answered)) == ({"created": 1}, {"skipped": 1})
+
+
+def test_price_in_thousands_is_not_read_as_dollars(client):
+    preview = preview_file(client, "Stock,Make,Model,Price $k\n1,Hino,FS,185\n")
+
+    assert get_mapping(preview)["Price $k"] == "ignored"
 
 
 def test_month_first_dates_are_asked_about(client, seller):

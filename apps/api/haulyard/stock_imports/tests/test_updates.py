@@ -81,6 +81,12 @@ def test_absent_column_leaves_its_field_alone(client, seller, listing):
     ]
 
 
+def test_comments_in_a_file_without_models_do_not_rename_the_listing(client, seller, listing):
+    import_file(client, "Stock,Make,Comments\n1042,Kenworth,New tyres\n")
+
+    assert list_values(seller, "model", "description") == [("T909", "New tyres")]
+
+
 def test_blank_cell_clears_its_field(client, seller, listing):
     import_file(client, build_csv(build_truck_row(Description="")))
 
@@ -149,11 +155,62 @@ def test_row_without_an_identifier_can_be_repriced(client, seller):
     assert list_values(seller, "price") == [(85_000,)]
 
 
-@pytest.mark.parametrize("cells", [{"Status": "Sold"}, {"Price": "SOLD"}, {"Sold": "12/01/2027"}])
+@pytest.mark.parametrize(
+    "cells",
+    [
+        {"Status": "Sold"},
+        {"Price": "SOLD"},
+        {"Sold": "12/01/2027"},
+        {"Sold": "Y"},
+        {"Sold": "✓"},
+        {"Title": "**SOLD** 2019 Kenworth T909"},
+        {"Title": "2019 Kenworth T909 - Sold"},
+    ],
+)
 def test_sold_row_marks_its_listing_sold(client, seller, listing, cells):
     import_file(client, build_csv(build_truck_row(**cells)))
 
     assert list_values(seller, "status") == [("sold",)]
+
+
+@pytest.mark.parametrize(
+    "cells",
+    [
+        {"Sold": "N"},
+        {"Sold": "Not yet"},
+        {"Sold": "☐"},
+        {"Title": "2019 Kenworth T909 MUST BE SOLD!"},
+        {"Title": "Sold with RWC: Kenworth T909"},
+    ],
+)
+def test_other_use_of_the_word_sold_leaves_the_listing_active(client, seller, listing, cells):
+    import_file(client, build_csv(build_truck_row(**cells)))
+
+    assert list_values(seller, "status") == [("active",)]
+
+
+@pytest.mark.parametrize(
+    ("heading", "expected_status"),
+    [
+        ("SOLD", "sold"),
+        ("Recently sold", "sold"),
+        ("Sold - January 2027", "sold"),
+        ("Sold with RWC", "active"),
+        ("Sold as is", "active"),
+    ],
+)
+def test_only_a_heading_of_sold_stock_marks_its_rows_sold(
+    client, seller, listing, heading, expected_status
+):
+    import_file(client, f"Stock,Make,Model\n{heading}\n1042,Kenworth,T909\n")
+
+    assert list_values(seller, "status") == [(expected_status,)]
+
+
+def test_inactive_row_creates_no_listing(client, seller):
+    stock_import = import_file(client, build_csv(build_truck_row(Status="Inactive")))
+
+    assert (get_counts(stock_import), seller.listings.count()) == ({"skipped": 1}, 0)
 
 
 def test_sold_row_creates_no_listing(client, seller):
