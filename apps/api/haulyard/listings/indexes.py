@@ -45,11 +45,11 @@ SEARCH_INDEXES = [
     build_page_index("vehicle_position", "lat", "lng"),
     build_page_index("vehicle_make_model", "make_key", "model_key"),
     build_page_index("vehicle_region", "region", "published_at"),
-    # Smaller than the page indexes, so the planner prefers it for a count over every vehicle.
+    # PostgreSQL decodes every column of each entry that it scans, so few are included.
     Index(
         name="vehicle_facets",
         fields=FACET_COLUMNS,
-        include=FILTER_COLUMNS,
+        include=["category", "country", "year", "odometer_km", "price_aud"],
         condition=IS_ACTIVE_VEHICLE,
     ),
     # These serve the commonest counts. Without included columns they are many times smaller.
@@ -82,12 +82,6 @@ SEARCH_INDEXES = [
         name="part_newest",
         fields=["-published_at", "id"],
         include=["seller", "subcategory", "condition", "fits_make_keys", "price_aud", "lat", "lng"],
-        condition=IS_ACTIVE_PART,
-    ),
-    Index(
-        name="part_facets",
-        fields=["subcategory", "make_key", "condition", "region"],
-        include=["seller"],
         condition=IS_ACTIVE_PART,
     ),
     GinIndex(name="part_keywords", fields=["search_vector"], condition=IS_ACTIVE_PART),

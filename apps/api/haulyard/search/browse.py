@@ -5,19 +5,15 @@ from dataclasses import dataclass
 from haulyard.accounts.models import User
 from haulyard.catalog.choices import Category
 from haulyard.catalog.selectors import get_subcategory, resolve_make
-from haulyard.core.text import build_lookup_key
-from haulyard.listings.indexes import IS_ACTIVE
-from haulyard.listings.models import Listing
 from haulyard.search.choices import BrowseLevel
-from haulyard.search.counting import (
+from haulyard.search.counting import count_by
+from haulyard.search.parameters import SearchFilters
+from haulyard.search.value_counts import (
     ValueCount,
-    count_by,
     name_make_counts,
     name_model_counts,
     name_subcategory_counts,
 )
-from haulyard.search.filtersets import Listings
-from haulyard.search.matching import exclude_blocked_sellers, filter_listings
 
 
 @dataclass(frozen=True)
@@ -32,33 +28,27 @@ def get_browse_page(
 ) -> BrowsePage:
     if known_subcategory := get_subcategory(subcategory):
         category = category or known_subcategory.category
-    if not category and not make:
-        listings = exclude_blocked_sellers(Listing.objects.filter(IS_ACTIVE), viewer)
-        children = count_categories(listings)
+    values = {"category": category, "subcategory": subcategory, "make": resolve_make(make)}
+    filters = {name: [value] for name, value in values.items() if value}
+    if not filters:
+        children = count_categories(filters, viewer=viewer)
         return BrowsePage(sum(child.count for child in children), BrowseLevel.CATEGORY, children)
 
-    values = {"category": category, "subcategory": subcategory}
-    listings = filter_listings(
-        {name: [value] for name, value in values.items() if value}, viewer=viewer
-    )
     if make:
-        make = resolve_make(make)
-        counts = count_by(listings.filter(make_key=build_lookup_key(make)), "model_key")
-        return BrowsePage(
-            sum(counts.values()), BrowseLevel.MODEL, name_model_counts(listings, make, counts)
-        )
-    if subcategory:
-        counts = count_by(listings, "make_key")
-        return BrowsePage(
-            sum(counts.values()), BrowseLevel.MAKE, name_make_counts(listings, counts)
-        )
-    counts = count_by(listings, "subcategory")
-    return BrowsePage(
-        sum(counts.values()), BrowseLevel.SUBCATEGORY, name_subcategory_counts(counts)
-    )
+        counts = count_by("model_key", filters, viewer=viewer)
+        level, children = BrowseLevel.MODEL, name_model_counts(counts, filters, values["make"])
+    elif subcategory:
+        counts = count_by("make_key", filters, viewer=viewer)
+        level, children = BrowseLevel.MAKE, name_make_counts(counts, filters)
+    else:
+        counts = count_by("subcategory", filters, viewer=viewer)
+        level, children = BrowseLevel.SUBCATEGORY, name_subcategory_counts(counts)
+    return BrowsePage(sum(counts.values()), level, children)
 
 
-def count_categories(listings: Listings) -> list[ValueCount]:
+def count_categories(filters: SearchFilters, *, viewer: User | None = None) -> list[ValueCount]:
     """Return every category, also one without listings."""
-    counts = count_by(listings, "category")
+    vehicle_counts = count_by("category", filters, viewer=viewer)
+    part_counts = count_by("category", filters | {"category": [Category.PARTS]}, viewer=viewer)
+    counts = vehicle_counts | part_counts
     return [ValueCount(item.value, item.label, counts.get(item, 0)) for item in Category]

@@ -1,74 +1,59 @@
-"""Exact counts by make and by model, with the names that go with their lookup keys."""
+"""Exact counts of a search's matches, grouped by columns."""
 
-from dataclasses import dataclass
+from collections import Counter
+from collections.abc import Sequence
+from typing import Any
 
-from django.db.models import Count
+from django.db.models import Count, Q, QuerySet, Sum
 
-from haulyard.catalog.snapshot import get_catalog
-from haulyard.core.text import build_lookup_key
-from haulyard.search.filtersets import Listings
+from haulyard.accounts.models import User
+from haulyard.catalog.choices import Category
+from haulyard.search.filtersets import apply_filters
+from haulyard.search.matching import filter_listings, list_blocked_seller_ids
+from haulyard.search.models import COUNTED_COLUMNS, ListingCount
+from haulyard.search.parameters import MODIFIER_NAMES, SearchFilters, is_parts_search
 
-
-@dataclass(frozen=True)
-class ValueCount:
-    # What to send as the filter's value.
-    value: str
-    label: str
-    count: int
-
-
-def count_by(listings: Listings, column: str) -> dict[str, int]:
-    return dict(listings.values_list(column).annotate(count=Count("*")))
+# The filters that read only COUNTED_COLUMNS.
+COUNTED_FILTER_NAMES = {"category", "subcategory", "make", "condition", "country", "region"}
 
 
-def name_make_counts(listings: Listings, counts: dict[str, int]) -> list[ValueCount]:
-    names = {build_lookup_key(make.name): make.name for make in get_catalog().makes}
-    return _name_counts(listings, "make", counts, names)
+def count_by(column: str, filters: SearchFilters, *, viewer: User | None = None) -> dict[str, int]:
+    counts = count_groups([column], filters, viewer=viewer)
+    return {value: count for (value,), count in counts.items()}
 
 
-def name_model_counts(listings: Listings, make: str, counts: dict[str, int]) -> list[ValueCount]:
-    listings = listings.filter(make_key=build_lookup_key(make))
-    names = {
-        build_lookup_key(model.name): model.name
-        for (make_name, _), model in get_catalog().models_by_key.items()
-        if make_name == make
-    }
-    return _name_counts(listings, "model", counts, names)
+def count_groups(
+    columns: Sequence[str], filters: SearchFilters, *, viewer: User | None = None, **lookups: Any
+) -> dict[tuple[Any, ...], int]:
+    """Return the counts above zero, by the values of `columns`."""
+    counts: Counter[tuple[Any, ...]] = Counter()
+    for row in select_partial_counts(columns, filters, viewer=viewer, **lookups):
+        counts[row[:-1]] += row[-1]
+    return +counts
 
 
-def name_subcategory_counts(counts: dict[str, int]) -> list[ValueCount]:
-    subcategories = get_catalog().subcategories
-    return sort_by_count(
-        [
-            ValueCount(slug, subcategories[slug].label, count)
-            for slug, count in counts.items()
-            if slug in subcategories
-        ]
-    )
+def select_partial_counts(
+    columns: Sequence[str], filters: SearchFilters, *, viewer: User | None = None, **lookups: Any
+) -> QuerySet[Any, tuple[Any, ...]]:
+    """Return rows of `columns` and `partial_count`, which the caller sums over equal values.
+
+    `lookups` narrow the search, and may name only `columns`.
+    """
+    listings = filter_listings(filters).filter(**lookups).values_list(*columns)
+    is_counted = filters.keys() <= {*COUNTED_FILTER_NAMES, *MODIFIER_NAMES}
+    if is_counted and set(columns) <= set(COUNTED_COLUMNS):
+        stored_counts = _filter_stored_counts(filters).filter(**lookups).values_list(*columns)
+        rows = stored_counts.annotate(partial_count=Sum("count"))
+    else:
+        rows = listings.annotate(partial_count=Count("*"))
+    # Subtracted, because neither the stored counts nor the small indexes hold the seller.
+    if blocked_ids := list_blocked_seller_ids(viewer):
+        blocked_listings = listings.filter(seller_id__in=blocked_ids)
+        return rows.union(blocked_listings.annotate(partial_count=-Count("*")), all=True)
+    return rows
 
 
-def _name_counts(
-    listings: Listings, column: str, counts: dict[str, int], catalog_names: dict[str, str]
-) -> list[ValueCount]:
-    names = catalog_names | _read_typed_names(listings, column, set(counts) - set(catalog_names))
-    return sort_by_count(
-        [
-            ValueCount(names[key], names[key], count)
-            for key, count in counts.items()
-            if key and key in names
-        ]
-    )
-
-
-def sort_by_count(items: list[ValueCount]) -> list[ValueCount]:
-    return sorted(items, key=lambda item: (-item.count, item.label))
-
-
-def _read_typed_names(listings: Listings, column: str, keys: set[str]) -> dict[str, str]:
-    """Return one seller's spelling of each key that the catalog lacks."""
-    if not keys:
-        return {}
-    key_column = f"{column}_key"
-    # DISTINCT ON reads an index alone, which leaves one table row to fetch for each key.
-    sample_ids = listings.filter(**{f"{key_column}__in": keys}).distinct(key_column).values("id")
-    return dict(listings.model.objects.filter(id__in=sample_ids).values_list(key_column, column))
+def _filter_stored_counts(filters: SearchFilters) -> QuerySet[ListingCount]:
+    is_part = Q(category=Category.PARTS)
+    stored_counts = ListingCount.objects.filter(is_part if is_parts_search(filters) else ~is_part)
+    return apply_filters(stored_counts, filters)

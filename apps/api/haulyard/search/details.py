@@ -13,8 +13,8 @@ from haulyard.listings.indexes import IS_ACTIVE
 from haulyard.listings.models import Listing
 from haulyard.listings.selectors import get_listing_or_404, get_public_listings
 from haulyard.search.browse import count_categories
-from haulyard.search.counting import ValueCount
 from haulyard.search.matching import list_blocked_seller_ids
+from haulyard.search.value_counts import ValueCount
 
 # A removed listing may be a scam or a deleted account's, so only its card's facts remain.
 _FIELDS_HIDDEN_AFTER_REMOVAL = ("description", "vin", "stock_number", "street_address", "postcode")
@@ -112,6 +112,6 @@ def get_dealer_page(dealer_id: UUID, *, viewer: User | None = None) -> DealerPag
     return DealerPage(
         dealer=dealer,
         seller_id=dealer.user.id,
-        stock=[item for item in count_categories(dealer.listings.filter(IS_ACTIVE)) if item.count],
+        stock=[item for item in count_categories({"dealer_id": str(dealer.id)}) if item.count],
         is_blocked=dealer.user.id in list_blocked_seller_ids(viewer),
     )

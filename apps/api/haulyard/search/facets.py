@@ -4,28 +4,24 @@ from dataclasses import dataclass
 
 from django.core.exceptions import EmptyResultSet
 from django.db import connection
-from django.db.models import Count
 
 from haulyard.accounts.models import User
 from haulyard.catalog.choices import Condition
-from haulyard.core.text import build_lookup_key
 from haulyard.listings.indexes import FACET_COLUMNS
 from haulyard.locations.regions import find_region
-from haulyard.search.counting import (
-    ValueCount,
-    count_by,
-    name_make_counts,
-    name_model_counts,
-    name_subcategory_counts,
-    sort_by_count,
-)
-from haulyard.search.filtersets import Listings
-from haulyard.search.matching import filter_listings
+from haulyard.search.counting import count_by, select_partial_counts
 from haulyard.search.parameters import (
     SearchFilters,
     join_make_model,
     remove_filters,
     split_make_model,
+)
+from haulyard.search.value_counts import (
+    ValueCount,
+    name_make_counts,
+    name_model_counts,
+    name_subcategory_counts,
+    sort_by_count,
 )
 
 # The facets that need a query of their own once selected, and the filters that select them.
@@ -52,25 +48,28 @@ class Facets:
 
 
 def get_facets(filters: SearchFilters, *, viewer: User | None = None) -> Facets:
-    listings_by_column = {
-        column: filter_listings(remove_filters(filters, *names), viewer=viewer)
+    counts = {
+        column: count_by(column, remove_filters(filters, *names), viewer=viewer)
         for column, names in SELECTIONS_BY_COLUMN.items()
         if not filters.keys().isdisjoint(names)
     }
-    counts = {column: count_by(rows, column) for column, rows in listings_by_column.items()}
     # The other facets share one scan. So does the condition, whose filter discards few rows.
     shared_columns = [column for column in FACET_COLUMNS if column not in counts]
     conditions = filters.get("condition", Condition.values)
-    any_condition_listings = filter_listings(remove_filters(filters, "condition"), viewer=viewer)
-    counts |= _count_by_each(any_condition_listings, shared_columns, conditions)
+    counts |= _count_by_each(
+        shared_columns, remove_filters(filters, "condition"), conditions, viewer
+    )
 
-    listings = any_condition_listings.filter(condition__in=conditions)
-    any_make_listings = listings_by_column.get("make_key", listings)
+    any_make_filters = remove_filters(filters, *SELECTIONS_BY_COLUMN["make_key"])
     return Facets(
         count=sum(counts["condition"].get(condition, 0) for condition in conditions),
         subcategories=name_subcategory_counts(counts["subcategory"]),
-        makes=name_make_counts(any_make_listings, counts["make_key"]),
-        models=_count_models_of_selected_makes(any_make_listings, filters),
+        makes=name_make_counts(counts["make_key"], any_make_filters),
+        models=[
+            model_count
+            for make in _list_selected_makes(filters)
+            for model_count in _count_models(make, any_make_filters, viewer)
+        ],
         conditions=[
             ValueCount(item.value, item.label, counts["condition"].get(item, 0))
             for item in Condition
@@ -80,21 +79,24 @@ def get_facets(filters: SearchFilters, *, viewer: User | None = None) -> Facets:
 
 
 def _count_by_each(
-    listings: Listings, columns: list[str], conditions: list[str]
+    columns: list[str], filters: SearchFilters, conditions: list[str], viewer: User | None
 ) -> dict[str, dict[str, int]]:
-    """Counts rows in `conditions` for each column, and all rows for the `condition` column."""
+    """Counts matches in `conditions` for each column, and all matches for `condition` itself."""
     counts: dict[str, dict[str, int]] = {column: {} for column in columns}
-    groups = listings.values(*columns).annotate(count=Count("*"))
+    groups = select_partial_counts(columns, filters, viewer=viewer)
     try:
         groups_sql, parameters = groups.query.sql_with_params()
     except EmptyResultSet:
         return counts
-    # The ORM has no GROUPING SETS. Only names from FACET_COLUMNS are interpolated.
+    # The ORM has no GROUPING SETS.
     names = ", ".join(columns)
     sql = f"""
-        SELECT SUM(count)::int, (SUM(count) FILTER (WHERE condition = ANY(%s)))::int, {names}
+        SELECT
+            SUM(partial_count::int),
+            SUM(partial_count::int) FILTER (WHERE condition = ANY(%s)),
+            {names}
         FROM ({groups_sql}) AS groups GROUP BY GROUPING SETS ({names})
-    """  # noqa: S608
+    """  # noqa: S608 (only names from FACET_COLUMNS are interpolated)
     with connection.cursor() as cursor:
         cursor.execute(sql, [conditions, *parameters])
         for total_count, selected_count, *values in cursor.fetchall():
@@ -105,17 +107,17 @@ def _count_by_each(
     return counts
 
 
-def _count_models_of_selected_makes(listings: Listings, filters: SearchFilters) -> list[ModelCount]:
+def _list_selected_makes(filters: SearchFilters) -> list[str]:
     pairs = map(split_make_model, filters.get("make_model", []))
-    makes = sorted({*filters.get("make", []), *(make for make, _ in pairs)})
-    model_counts = []
-    for make in makes:
-        counts = count_by(listings.filter(make_key=build_lookup_key(make)), "model_key")
-        model_counts += [
-            ModelCount(join_make_model(make, item.value), item.label, item.count, make)
-            for item in name_model_counts(listings, make, counts)
-        ]
-    return model_counts
+    return sorted({*filters.get("make", []), *(make for make, _ in pairs)})
+
+
+def _count_models(make: str, filters: SearchFilters, viewer: User | None) -> list[ModelCount]:
+    counts = count_by("model_key", filters | {"make": [make]}, viewer=viewer)
+    return [
+        ModelCount(join_make_model(make, item.value), item.label, item.count, make)
+        for item in name_model_counts(counts, filters, make)
+    ]
 
 
 def _name_region_counts(counts: dict[str, int]) -> list[ValueCount]:

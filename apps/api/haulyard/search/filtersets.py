@@ -2,8 +2,9 @@
 
 from collections import OrderedDict
 from decimal import Decimal
+from typing import Any, TypeVar
 
-from django.db.models import Q, QuerySet
+from django.db.models import Model, Q, QuerySet
 from django_filters import Filter, FilterSet
 
 from haulyard.catalog.choices import Currency
@@ -23,6 +24,7 @@ from haulyard.search.parameters import BOX_FIELDS, SearchFilters, split_make_mod
 MIN_INFIX_LENGTH = 3
 
 Listings = QuerySet[Listing]
+Row = TypeVar("Row", bound=Model)
 
 
 class ListingFilterSet(FilterSet):
@@ -55,7 +57,7 @@ class ListingFilterSet(FilterSet):
     part_number = Filter(method="filter_part_number")
     fits_make = Filter(method="filter_fits_makes")
 
-    def __init__(self, filters: SearchFilters, queryset: Listings) -> None:
+    def __init__(self, filters: SearchFilters, queryset: QuerySet[Any]) -> None:
         self.values = filters
         # FilterSet deep-copies every base filter and builds a form field for each.
         self.base_filters = OrderedDict(
@@ -100,11 +102,11 @@ class ListingFilterSet(FilterSet):
         return listings.filter(fits_make_keys__overlap=map_to_keys(makes))
 
 
-def apply_filters(listings: Listings, filters: SearchFilters) -> Listings:
+def apply_filters(rows: QuerySet[Row], filters: SearchFilters) -> QuerySet[Row]:
     if filters.keys().isdisjoint(ListingFilterSet.base_filters):
-        return listings
-    filtered_listings: Listings = ListingFilterSet(filters, listings).qs
-    return filtered_listings
+        return rows
+    filtered_rows: QuerySet[Row] = ListingFilterSet(filters, rows).qs
+    return filtered_rows
 
 
 def filter_by_radius(listings: Listings, lat: float, lng: float, radius_km: float) -> Listings:

@@ -84,10 +84,6 @@ def filter_listings(filters: SearchFilters, *, viewer: User | None = None) -> Li
     listings = apply_filters(_get_active_listings(filters), column_filters)
     if "keywords" in filters:
         listings = filter_by_keywords(listings, filters["keywords"], is_parts=is_parts)
-    return exclude_blocked_sellers(listings, viewer)
-
-
-def exclude_blocked_sellers(listings: Listings, viewer: User | None) -> Listings:
     blocked_ids = list_blocked_seller_ids(viewer)
     return listings.exclude(seller_id__in=blocked_ids) if blocked_ids else listings
 

@@ -29,6 +29,8 @@ MAX_MEASUREMENT = 99_999_999
 # Half of the Earth's circumference.
 MAX_RADIUS_KM = 20_016
 BOX_FIELDS = ("south", "west", "north", "east")
+# These qualify other filters, and exclude no listing themselves.
+MODIFIER_NAMES = ("lat", "lng", "price_currency")
 
 
 class ValueListField(serializers.ListField):

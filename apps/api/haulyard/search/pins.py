@@ -4,10 +4,9 @@ import math
 from collections import defaultdict
 from dataclasses import dataclass
 
-from django.db.models import Count
-
 from haulyard.accounts.models import User
 from haulyard.listings.models import Listing
+from haulyard.search.counting import count_groups
 from haulyard.search.filtersets import Listings
 from haulyard.search.matching import filter_listings
 from haulyard.search.parameters import BOX_FIELDS, SearchFilters
@@ -50,9 +49,11 @@ class PinMap:
 
 
 def get_pin_map(filters: SearchFilters, *, viewer: User | None = None) -> PinMap:
-    listings = filter_listings(filters, viewer=viewer)
     # A dealer's stock shares one position, so there are far fewer positions than listings.
-    positions: list[_Position] = list(listings.values_list("lat", "lng").annotate(count=Count("*")))
+    positions: list[_Position] = [
+        (lat, lng, count)
+        for (lat, lng), count in count_groups(["lat", "lng"], filters, viewer=viewer).items()
+    ]
     if not positions:
         return PinMap(0, None, [])
 
@@ -64,7 +65,7 @@ def get_pin_map(filters: SearchFilters, *, viewer: User | None = None) -> PinMap
         cells[position[0] // cell_degrees, position[1] // cell_degrees].append(position)
 
     lone_positions = [cell[0] for cell in cells.values() if len(cell) == 1 and cell[0][2] == 1]
-    lone_listings = _read_listings_at(listings, lone_positions)
+    lone_listings = _read_listings_at(filter_listings(filters, viewer=viewer), lone_positions)
     pins = [_build_pin(cell, lone_listings.get(cell[0][:2])) for _, cell in sorted(cells.items())]
     return PinMap(sum(pin.count for pin in pins), bounds, pins)
 

@@ -8,6 +8,7 @@ from haulyard.search.choices import RADIUS_CHOICES_KM
 from haulyard.search.labels import describe_filters
 from haulyard.search.matching import filter_listings
 from haulyard.search.parameters import (
+    MODIFIER_NAMES,
     SearchFilters,
     is_parts_search,
     normalize_filters,
@@ -17,7 +18,6 @@ from haulyard.search.parameters import (
 from haulyard.search.results import MAX_EXACT_COUNT, count_up_to_cap
 
 MAX_RELAXATION_COUNT = 4
-_POSITION_NAMES = ("lat", "lng", "price_currency")
 
 # A label that reads on from a count ("12 within 250 km"), and its search.
 _Candidate = tuple[str, SearchFilters]
@@ -97,8 +97,8 @@ def _list_parts_searches(filters: SearchFilters) -> list[_Candidate]:
         for value in filters.get(name, [])
     ]
     keywords = " ".join([*names[:1], filters["keywords"]])
-    position = {name: filters[name] for name in _POSITION_NAMES if name in filters}
-    return [("in Parts", {"category": [Category.PARTS.value], "keywords": keywords, **position})]
+    modifiers = {name: filters[name] for name in MODIFIER_NAMES if name in filters}
+    return [("in Parts", {"category": [Category.PARTS.value], "keywords": keywords, **modifiers})]
 
 
 def _list_whole_makes(filters: SearchFilters) -> list[_Candidate]:

@@ -4,13 +4,12 @@ from collections.abc import Iterator
 from dataclasses import dataclass
 from functools import lru_cache
 
-from django.db.models import Count
-
 from haulyard.accounts.models import User
 from haulyard.catalog.choices import Category
 from haulyard.catalog.snapshot import Catalog, get_catalog
 from haulyard.core.text import build_lookup_key
-from haulyard.search.matching import filter_listings, resolve_search
+from haulyard.search.counting import count_groups
+from haulyard.search.matching import resolve_search
 from haulyard.search.parameters import (
     SearchFilters,
     is_parts_search,
@@ -71,7 +70,6 @@ def list_suggestions(
 def _count_completions(
     completions: list[_Completion], head: str, filters: SearchFilters, viewer: User | None
 ) -> Iterator[Suggestion]:
-    listings = filter_listings(filters, viewer=viewer)
     for filter_name, columns in _COLUMNS_BY_FILTER_NAME.items():
         by_values = {
             item.column_values: item for item in completions if item.filter_name == filter_name
@@ -84,10 +82,8 @@ def _count_completions(
             for index, column in enumerate(columns)
         }
         replaced_names = ("make",) if filter_name == "make_model" else ()
-        for *values, count in (
-            listings.filter(**lookups).values_list(*columns).annotate(count=Count("*"))
-        ):
-            if item := by_values.get(tuple(values)):
+        for values, count in count_groups(columns, filters, viewer=viewer, **lookups).items():
+            if item := by_values.get(values):
                 chosen = remove_filters(filters, *replaced_names) | {
                     filter_name: [item.filter_value]
                 }

@@ -36,6 +36,7 @@ CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
         ("haulyard.media.tasks.delete_unused_media", timedelta(hours=1)),
         ("haulyard.notifications.tasks.send_pending_pushes", timedelta(minutes=1)),
         ("haulyard.notifications.tasks.delete_expired_notifications", timedelta(days=1)),
+        ("haulyard.search.tasks.compact_listing_counts", timedelta(minutes=10)),
         ("haulyard.alerts.tasks.send_due_alerts", timedelta(minutes=1)),
         ("haulyard.alerts.tasks.enqueue_due_digests", timedelta(minutes=15)),
         ("haulyard.alerts.tasks.delete_expired_matches", timedelta(days=1)),

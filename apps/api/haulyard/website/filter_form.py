@@ -10,9 +10,9 @@ from django.utils import timezone
 from haulyard.catalog.choices import Currency
 from haulyard.listings.prices import format_price
 from haulyard.search.choices import RADIUS_CHOICES_KM
-from haulyard.search.counting import ValueCount
 from haulyard.search.facets import get_facets
 from haulyard.search.parameters import SearchFilters, is_parts_search, split_make_model
+from haulyard.search.value_counts import ValueCount
 from haulyard.website.searching import PageSearch
 
 VISIBLE_OPTION_COUNT = 6
