@@ -1,3 +1,4 @@
+from functools import cached_property
 from typing import Any
 
 from django.conf import settings
@@ -118,12 +119,20 @@ class ListingDetailSerializer(ListingCardSerializer):
     @extend_schema_field(MediaSerializer(many=True))
     def get_media(self, listing: Listing) -> Any:
         media = get_public_media(listing) if listing.status != ListingStatus.REMOVED else []
-        return MediaSerializer(media, many=True, context=self.context).data
+        return [self._media_serializer.to_representation(item) for item in media]
 
     @extend_schema_field(PublicSellerSerializer)
     def get_seller(self, listing: Listing) -> Any:
-        seller = self.context["sellers"][listing.id]
-        return PublicSellerSerializer(seller, context=self.context).data
+        return self._seller_serializer.to_representation(self.context["sellers"][listing.id])
+
+    # Shared by the listings of one response, because each serializer builds its fields anew.
+    @cached_property
+    def _media_serializer(self) -> MediaSerializer:
+        return MediaSerializer(context=self.context)
+
+    @cached_property
+    def _seller_serializer(self) -> PublicSellerSerializer:
+        return PublicSellerSerializer(context=self.context)
 
 
 class PriceGuideSerializer(serializers.Serializer[Any]):
