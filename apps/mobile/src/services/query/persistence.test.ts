@@ -1,4 +1,6 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { dehydrate, hydrate, QueryClient } from '@tanstack/react-query';
+import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
 
 import {
   createPersistOptions,
@@ -93,4 +95,21 @@ it('keeps the data of a query whose refresh failed', async () => {
     data: 'watchlist',
     error: null,
   });
+});
+
+it.each([
+  ['enquiries', 0],
+  ['watchlist', 1],
+])('after new data for %s, writes the cache %i times', async (key, expectedWriteCount) => {
+  const queryClient = createClient();
+  const options = { queryClient, ...createPersistOptions() };
+  addQuery(queryClient, 'watchlist', { persist: true });
+  addQuery(queryClient, 'enquiries', {});
+  await persistQueryClientSave(options);
+  jest.mocked(AsyncStorage.setItem).mockClear();
+
+  queryClient.setQueryData([key], 'new data');
+  await persistQueryClientSave(options);
+
+  expect(AsyncStorage.setItem).toHaveBeenCalledTimes(expectedWriteCount);
 });

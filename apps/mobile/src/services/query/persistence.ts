@@ -69,9 +69,26 @@ const persister = createAsyncStoragePersister({
   serialize: serializeCache,
 });
 
+/** Changes when a stored query is added, removed or given new data. */
+function getRevision({ clientState }: PersistedClient): string {
+  return clientState.queries
+    .map(({ queryHash, state }) => `${queryHash} ${state.dataUpdateCount} ${state.dataUpdatedAt}`)
+    .join();
+}
+
 export function createPersistOptions(): Omit<PersistQueryClientOptions, 'queryClient'> {
+  let storedRevision: string | undefined;
+
+  // TanStack Query calls this on every event of every query, stored or not.
+  function persistChangedClient(client: PersistedClient) {
+    const revision = getRevision(client);
+    if (revision === storedRevision) return;
+    storedRevision = revision;
+    return persister.persistClient(client);
+  }
+
   return {
-    persister,
+    persister: { ...persister, persistClient: persistChangedClient },
     maxAge: Infinity,
     buster: CACHE_VERSION,
     dehydrateOptions: {
