@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import type { WatchItem } from './watchItems';
+import { enqueueUnwatch, enqueueWatch, type WatchItem } from './watchItems';
 import { ListingRow } from '../../components/listing/ListingRow';
 import { describeListing } from '../../components/listing/listingText';
 import { useOpenListing } from '../../components/listing/useOpenListing';
@@ -13,6 +13,7 @@ import { IconButton } from '../../components/ui/IconButton';
 import { Row } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { TextButton } from '../../components/ui/TextButton';
+import { useToast } from '../../components/ui/Toast';
 import { Touchable } from '../../components/ui/Touchable';
 import { formatListingPrice } from '../../formatting/prices';
 import { colors, radii, spacing } from '../../theme/theme';
@@ -41,17 +42,26 @@ function formatEarlierPrice({ listing, price_change, price_at_add, currency_at_a
   return formatListingPrice({ price: price_at_add, poa: !price_at_add, currency: currency_at_add });
 }
 
-type WatchListRowProps = { item: WatchItem; isQueued: boolean; onRemove: () => void };
+type WatchListRowProps = { item: WatchItem; isQueued: boolean };
 
-export function WatchListRow({ item, isQueued, onRemove }: WatchListRowProps) {
+export const WatchListRow = memo(function WatchListRow({ item, isQueued }: WatchListRowProps) {
   const navigation = useNavigation();
   const openListing = useOpenListing();
+  const showToast = useToast();
   const [isSwiped, setIsSwiped] = useState(false);
   const { listing } = item;
   const isForSale = listing.status === 'active';
   const badge = getBadge(item, isQueued);
   const earlierPrice = formatEarlierPrice(item);
   const label = [describeListing(listing), badge?.label, earlierPrice && `was ${earlierPrice}`];
+
+  const removeItem = () => {
+    void enqueueUnwatch(listing);
+    showToast({
+      message: 'Removed from your watch list',
+      action: { label: 'Undo', onPress: () => void enqueueWatch(item) },
+    });
+  };
 
   const findSimilar = () =>
     navigation.navigate('Results', {
@@ -67,7 +77,7 @@ export function WatchListRow({ item, isQueued, onRemove }: WatchListRowProps) {
       onSwipeableOpenStartDrag={() => setIsSwiped(true)}
       onSwipeableClose={() => setIsSwiped(false)}
       renderRightActions={() => (
-        <View style={styles.actions}>{isSwiped && <RemoveAction onPress={onRemove} />}</View>
+        <View style={styles.actions}>{isSwiped && <RemoveAction onPress={removeItem} />}</View>
       )}
     >
       <ListingRow
@@ -77,7 +87,7 @@ export function WatchListRow({ item, isQueued, onRemove }: WatchListRowProps) {
         onPress={() => !isSwiped && openListing(listing.id)}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={({ nativeEvent }) =>
-          nativeEvent.actionName === 'remove' ? onRemove() : findSimilar()
+          nativeEvent.actionName === 'remove' ? removeItem() : findSimilar()
         }
         priceSuffix={
           earlierPrice && (
@@ -91,7 +101,7 @@ export function WatchListRow({ item, isQueued, onRemove }: WatchListRowProps) {
             icon="heart"
             color="accentText"
             label={`Stop watching ${listing.title}`}
-            onPress={onRemove}
+            onPress={removeItem}
           />
         }
       >
@@ -106,7 +116,7 @@ export function WatchListRow({ item, isQueued, onRemove }: WatchListRowProps) {
       </ListingRow>
     </ReanimatedSwipeable>
   );
-}
+});
 
 function RemoveAction({ onPress }: { onPress: () => void }) {
   return (

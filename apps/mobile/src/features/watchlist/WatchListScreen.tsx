@@ -1,17 +1,10 @@
 import { useWatchList } from './queries';
-import {
-  enqueueUnwatch,
-  enqueueWatch,
-  getWatchResourceKey,
-  WATCH_RESOURCE_PREFIX,
-  type WatchItem,
-} from './watchItems';
+import { getWatchResourceKey, WATCH_RESOURCE_PREFIX } from './watchItems';
 import { WatchListRow } from './WatchListRow';
 import { ListingRowSkeleton } from '../../components/listing/ListingRow';
 import { QueryList } from '../../components/ui/PagedList';
 import { Screen } from '../../components/ui/Screen';
 import { StatusMessage } from '../../components/ui/StatusMessage';
-import { useToast } from '../../components/ui/Toast';
 import { formatCount } from '../../formatting/numbers';
 import { openDrawerScreen } from '../../navigation/navigationRef';
 import { OutboxRefusals } from '../../services/outbox/OutboxRefusals';
@@ -20,22 +13,14 @@ import { SignInGate } from '../account/SignInGate';
 
 export function WatchListScreen() {
   const { query, items, queuedResourceKeys } = useWatchList();
-  const showToast = useToast();
-  const hasItems = useIsSignedIn() && items.length > 0;
-
-  const removeItem = (item: WatchItem) => {
-    void enqueueUnwatch(item.listing);
-    showToast({
-      message: 'Removed from your watch list',
-      action: { label: 'Undo', onPress: () => void enqueueWatch(item) },
-    });
-  };
+  const isSignedIn = useIsSignedIn();
+  const hasItems = isSignedIn && items.length > 0;
 
   return (
     <Screen
       title="Watch list"
       subtitle={hasItems ? formatCount(items.length, 'listing') : undefined}
-      scroll={false}
+      scroll={!isSignedIn}
     >
       <SignInGate
         icon="heart-outline"
@@ -56,7 +41,6 @@ export function WatchListScreen() {
               key={item.listing.id}
               item={item}
               isQueued={queuedResourceKeys.has(getWatchResourceKey(item.listing.id))}
-              onRemove={() => removeItem(item)}
             />
           )}
           empty={

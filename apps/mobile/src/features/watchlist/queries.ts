@@ -1,17 +1,14 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import {
-  applyWatchEntry,
-  getWatchResourceKey,
-  isWatchEntry,
-  WATCH_LIST_QUERY_KEY,
-  type WatchItem,
-} from './watchItems';
+import { applyWatchEntry, getWatchResourceKey, isWatchEntry, type WatchItem } from './watchItems';
 import { api } from '../../services/api/client';
 import { useOutboxEntries, useOutboxStore } from '../../services/outbox/outbox';
 import { fetchAllPages } from '../../services/query/pagination';
 import { useIsSignedIn } from '../../store/session';
+
+/** The list can be large, and the live connection announces its changes. */
+const STALE_TIME_MS = 5 * 60_000;
 
 /** Fetches every page: each heart and the offline copy need the whole list. */
 async function fetchWatchList({ signal }: { signal: AbortSignal }): Promise<WatchItem[]> {
@@ -23,9 +20,12 @@ async function fetchWatchList({ signal }: { signal: AbortSignal }): Promise<Watc
 }
 
 export const watchListQueryOptions = queryOptions({
-  queryKey: WATCH_LIST_QUERY_KEY,
+  queryKey: ['watchlist'],
   queryFn: fetchWatchList,
+  staleTime: STALE_TIME_MS,
   gcTime: Infinity,
+  // Structural sharing compares by index, so one removal would copy every item after it.
+  structuralSharing: false,
   meta: { persist: true, liveTopic: 'watchlist' },
 });
 

@@ -24,9 +24,15 @@ export function useWatchListSync(): void {
 
   useOutboxResponseHandler((entry, data) => {
     if (!isWatchEntry(entry)) return;
-    queryClient.setQueryData(watchListQueryOptions.queryKey, (cachedItems = []) =>
-      applyWatchEntry(cachedItems, entry, data as WatchItem),
+    const { queryKey } = watchListQueryOptions;
+    const state = queryClient.getQueryState(queryKey);
+    queryClient.setQueryData(
+      queryKey,
+      applyWatchEntry(state?.data ?? [], entry, data as WatchItem),
     );
+    // A failed fetch left the list incomplete, and a running one may predate this change.
+    const isListCurrent = state?.status === 'success' && state.fetchStatus === 'idle';
+    if (!isListCurrent) void queryClient.invalidateQueries({ queryKey });
   });
 
   // `dataUpdatedAt` makes each refetch retry the copies that failed.

@@ -5,7 +5,6 @@ import { enqueueRequest } from '../../services/outbox/outbox';
 
 export type WatchItem = Schema<'WatchItem'>;
 
-export const WATCH_LIST_QUERY_KEY = ['watchlist'];
 export const WATCH_RESOURCE_PREFIX = 'watch:';
 
 export function getWatchResourceKey(listingId: string): string {
@@ -34,7 +33,6 @@ function createRequestBase({ id }: WatchItem['listing']) {
     resourceKey: getWatchResourceKey(id),
     url: `/me/watchlist/${id}`,
     isBlocking: false,
-    invalidates: [WATCH_LIST_QUERY_KEY],
   };
 }
 

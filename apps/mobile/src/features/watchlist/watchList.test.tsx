@@ -33,14 +33,17 @@ function renderWatchList({ isOnline = true } = {}) {
 }
 
 const getButton = (name: string) => screen.getByRole('button', { name });
+const countListRequests = () =>
+  mockApi.history.get.filter(({ url }) => url === '/me/watchlist').length;
 
 describe('WatchButton', () => {
+  const renderWatchButton = () =>
+    renderWithProviders(<WatchButton listing={listing} />, { signedInAs: createProfile() });
+
   it('fills before the server answers', async () => {
     serveWatchList([]);
     mockApi.onPut(itemUrl).reply(() => new Promise(() => {}));
-    const { user } = await renderWithProviders(<WatchButton listing={listing} />, {
-      signedInAs: createProfile(),
-    });
+    const { user } = await renderWatchButton();
 
     await user.press(getButton('Watch 2019 Kenworth T909'));
 
@@ -78,6 +81,36 @@ describe('WatchButton', () => {
     expect(recordRender).not.toHaveBeenCalled();
   });
 
+  it('applies the response without fetching the list again', async () => {
+    serveWatchList([]);
+    mockApi.onPut(itemUrl).reply(200, createItem());
+    const { user, queryClient } = await renderWatchButton();
+    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+
+    await user.press(getButton('Watch 2019 Kenworth T909'));
+
+    await waitFor(() => expect(queryClient.isFetching() + getOutboxEntries().length).toBe(0));
+    expect(countListRequests()).toBe(1);
+    expect(getButton('Stop watching 2019 Kenworth T909')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['failed', () => mockApi.onGet('/me/watchlist').replyOnce(500)],
+    [
+      'is still running',
+      () => mockApi.onGet('/me/watchlist').replyOnce(() => new Promise(() => {})),
+    ],
+  ])('fetches the list again when the last fetch %s', async (_name, serveFirstRequest) => {
+    serveFirstRequest();
+    serveWatchList([createItem()]);
+    mockApi.onPut(itemUrl).reply(200, createItem());
+    const { user } = await renderWatchButton();
+
+    await user.press(getButton('Watch 2019 Kenworth T909'));
+
+    await waitFor(() => expect(countListRequests()).toBe(2));
+  });
+
   it('watches the listing after a guest signs in', async () => {
     const services = createFakeServices();
     acceptSignIn(services.signInBrowser);
@@ -92,9 +125,7 @@ describe('WatchButton', () => {
   it('empties again and says so when the server refuses', async () => {
     serveWatchList([]);
     mockApi.onPut(itemUrl).reply(409);
-    const { user } = await renderWithProviders(<WatchButton listing={listing} />, {
-      signedInAs: createProfile(),
-    });
+    const { user } = await renderWatchButton();
 
     await user.press(getButton('Watch 2019 Kenworth T909'));
 
@@ -222,7 +253,9 @@ describe('WatchListScreen', () => {
 
     expect(await screen.findByText('Waiting to sync')).toBeOnTheScreen();
   });
+});
 
+describe('offline storage', () => {
   it('fetches the details of 1,000 listings in 20 requests', async () => {
     const items = Array.from({ length: 1000 }, (_, index) =>
       createItem({ listing: { ...listing, id: `listing-${index}` } }),
