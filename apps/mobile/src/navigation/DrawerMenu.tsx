@@ -27,7 +27,7 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps) {
     Object.entries(drawerScreens)
       .filter(([, item]) => item.section === section)
       .map(([name, item]) => (
-        <DrawerMenuItem
+        <DrawerScreenLink
           key={name}
           item={item}
           isActive={name === activeName}
@@ -65,9 +65,9 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps) {
   );
 }
 
-type DrawerMenuItemProps = { item: DrawerItem; isActive: boolean; onPress: () => void };
+type DrawerScreenLinkProps = { item: DrawerItem; isActive: boolean; onPress: () => void };
 
-function DrawerMenuItem({ item, isActive, onPress }: DrawerMenuItemProps) {
+function DrawerScreenLink({ item, isActive, onPress }: DrawerScreenLinkProps) {
   const { label, icon, useBadgeCount = () => 0, useIsVisible = () => true } = item;
   const badgeCount = useBadgeCount();
   if (!useIsVisible()) return null;

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { getDisplayName, ROLE_LABELS } from './profileLabels';
+import { getDisplayName, ROLE_NAMES } from './profileLabels';
 import { useProfile } from './queries';
 import { SignInButton } from './SignInGate';
 import { Avatar } from '../../components/ui/Avatar';
@@ -24,7 +24,7 @@ export function DrawerAccountHeader({ onOpenProfile }: { onOpenProfile: () => vo
         </Text>
         {profile && (
           <Text variant="captionStrong" color="link">
-            {ROLE_LABELS[profile.role]}
+            {ROLE_NAMES[profile.role]}
           </Text>
         )}
       </Stack>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { getDisplayName, ROLE_LABELS } from './profileLabels';
+import { getDisplayName, ROLE_NAMES } from './profileLabels';
 import { type Profile, PROFILE_RESOURCE_KEY, useProfile } from './queries';
 import { SignInGate } from './SignInGate';
 import { useSignOut } from './useSignOut';
@@ -83,7 +83,7 @@ function ProfileSummary({ profile }: { profile: Profile }) {
             </Text>
           )}
           <Row wrap>
-            <Badge tone="accent" label={ROLE_LABELS[profile.role]} />
+            <Badge tone="accent" label={ROLE_NAMES[profile.role]} />
             {profile.dealer?.is_verified && (
               <Badge tone="info" icon="shield-checkmark" label="Verified" />
             )}

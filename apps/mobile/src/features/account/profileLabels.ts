@@ -1,6 +1,6 @@
 import type { Profile } from './queries';
 
-export const ROLE_LABELS: Record<Profile['role'], string> = {
+export const ROLE_NAMES: Record<Profile['role'], string> = {
   buyer: 'Buyer',
   seller: 'Private seller',
   dealer: 'Dealer',

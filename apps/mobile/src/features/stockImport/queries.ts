@@ -2,7 +2,7 @@ import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tansta
 
 import { useErrorToast } from '../../components/ui/useErrorToast';
 import { api } from '../../services/api/client';
-import { isTransientError } from '../../services/api/errors';
+import { isNetworkOrServerError } from '../../services/api/errors';
 import type { Schema } from '../../services/api/types';
 import { pageNumberOptions } from '../../services/query/pagination';
 
@@ -41,7 +41,7 @@ export function useStockImport(id: string) {
     queryFn: ({ signal }) =>
       api.get('/me/stock-imports/{stock_import_id}', { path: { stock_import_id: id }, signal }),
     refetchInterval: ({ state }) =>
-      (!state.error || isTransientError(state.error)) && getPollInterval(state.data),
+      (!state.error || isNetworkOrServerError(state.error)) && getPollInterval(state.data),
   });
 }
 

@@ -57,14 +57,15 @@ export function hasStatus(error: unknown, status: number): boolean {
 }
 
 /** True when the same request may succeed later: no response, or a server fault. */
-export function isTransientError(error: unknown): boolean {
+export function isNetworkOrServerError(error: unknown): boolean {
   return error instanceof ApiError && (error.status === null || error.status >= 500);
 }
 
 /** True when a stored write should be sent again, because the failure says nothing about it. */
 export function isRetryableError(error: unknown): boolean {
   return (
-    isTransientError(error) || RETRYABLE_CLIENT_STATUSES.some((status) => hasStatus(error, status))
+    isNetworkOrServerError(error) ||
+    RETRYABLE_CLIENT_STATUSES.some((status) => hasStatus(error, status))
   );
 }
 

@@ -1,6 +1,6 @@
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 
-import { isNetworkError, isTransientError } from '../api/errors';
+import { isNetworkError, isNetworkOrServerError } from '../api/errors';
 import { reportError } from '../crashReports';
 
 const STALE_TIME_MS = 30_000;
@@ -32,7 +32,7 @@ export function createQueryClient(): QueryClient {
       queries: {
         staleTime: STALE_TIME_MS,
         gcTime: GC_TIME_MS,
-        retry: (failureCount, error) => failureCount < 1 && isTransientError(error),
+        retry: (failureCount, error) => failureCount < 1 && isNetworkOrServerError(error),
         // No connectivity event announces that an unreachable server is back.
         refetchInterval: (query) =>
           isNetworkError(query.state.error) && UNREACHABLE_RETRY_INTERVAL_MS,

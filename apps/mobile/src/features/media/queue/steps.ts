@@ -2,7 +2,7 @@ import { setProgress, updateActivity } from './activityStore';
 import { schedulePoll } from './retries';
 import type { Upload, UploadStage } from './uploadStore';
 import { api } from '../../../services/api/client';
-import { isTransientError } from '../../../services/api/errors';
+import { isNetworkOrServerError } from '../../../services/api/errors';
 import type { Schema } from '../../../services/api/types';
 import type { DeviceServices } from '../../../services/device/DeviceServices';
 import type { ResizeOptions } from '../../../services/device/mediaPicker';
@@ -102,7 +102,7 @@ const pollOutcome: Step = async ({ id }, _services, signal) => {
     return readOutcome(await api.get('/media/{media_id}', { path: { media_id: id }, signal }));
   } catch (error) {
     // The server has the file, so a failed poll is not a failed upload.
-    if (!isTransientError(error)) throw error;
+    if (!isNetworkOrServerError(error)) throw error;
     schedulePoll(id);
     return {};
   }
