@@ -7,7 +7,7 @@ import {
   useHasWaitingSubmission,
 } from './submissions';
 import { useToast } from '../../components/ui/Toast';
-import { navigationRef } from '../../navigation/navigationRef';
+import { navigationRef, openStackScreen } from '../../navigation/navigationRef';
 import { calculateBackoffMs } from '../../services/backoff';
 import { reportError } from '../../services/crashReports';
 import { useDeviceServices } from '../../services/device/DeviceServices';
@@ -26,10 +26,7 @@ export function useFinanceSender(): void {
     // That screen shows the result itself.
     if (navigationRef.getCurrentRoute()?.name === 'Finance') return;
     const listingId = submission.request.listing_id;
-    const action = {
-      label: 'View',
-      onPress: () => navigationRef.navigate('Finance', { listingId }),
-    };
+    const action = { label: 'View', onPress: () => openStackScreen('Finance', { listingId }) };
     showToast(
       submission.status === 'sent'
         ? { tone: 'success', message: `Finance application ${submission.reference} sent`, action }

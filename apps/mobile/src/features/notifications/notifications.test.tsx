@@ -84,6 +84,20 @@ describe('a push', () => {
     expect(navigationRef.getCurrentRoute()).toMatchObject(LISTING_ROUTE);
   });
 
+  it.each([
+    ['listing-2', ['listing-2', 'listing-1']],
+    ['listing-1', ['listing-1']],
+  ])('tapped while %s is open leaves %j in the stack', async (listingId, expectedIds) => {
+    const route = { name: 'ListingDetail', params: { listingId } } as const;
+    const { services } = await renderWithProviders(route, { signedInAs });
+
+    await act(async () => services.push.emit(createPushEvent('tapped')));
+
+    expect(navigationRef.getRootState()?.routes.slice(1)).toMatchObject(
+      expectedIds.map((id) => ({ params: { listingId: id } })),
+    );
+  });
+
   it('opens the listing above Home when its tap launched the app', async () => {
     const push = createFakePushGateway({ launchEvent: createPushEvent('tapped') });
 

@@ -1,6 +1,6 @@
 import { object, string } from 'yup';
 
-import { navigationRef } from '../../navigation/navigationRef';
+import { openStackScreen } from '../../navigation/navigationRef';
 import type { Schema } from '../../services/api/types';
 
 type TargetType = Schema<'NotificationTarget'>;
@@ -8,13 +8,13 @@ type TargetType = Schema<'NotificationTarget'>;
 export type NotificationLink = Pick<Schema<'Notification'>, 'id' | 'target_type' | 'target_id'>;
 
 const TARGET_OPENERS: Record<TargetType, (targetId: string) => void> = {
-  listing: (listingId) => navigationRef.navigate('ListingDetail', { listingId }),
-  own_listing: (listingId) => navigationRef.navigate('ListingEditor', { listingId }),
-  enquiries: (listingId) => navigationRef.navigate('ListingEnquiries', { listingId }),
-  saved_search: (savedSearchId) => navigationRef.navigate('SavedSearch', { savedSearchId }),
-  want_to_buy: (requestId) => navigationRef.navigate('WantToBuyDetail', { requestId }),
-  stock_import: (stockImportId) => navigationRef.navigate('StockImport', { stockImportId }),
-  order: (orderId) => navigationRef.navigate('Order', { orderId }),
+  listing: (listingId) => openStackScreen('ListingDetail', { listingId }),
+  own_listing: (listingId) => openStackScreen('ListingEditor', { listingId }),
+  enquiries: (listingId) => openStackScreen('ListingEnquiries', { listingId }),
+  saved_search: (savedSearchId) => openStackScreen('SavedSearch', { savedSearchId }),
+  want_to_buy: (requestId) => openStackScreen('WantToBuyDetail', { requestId }),
+  stock_import: (stockImportId) => openStackScreen('StockImport', { stockImportId }),
+  order: (orderId) => openStackScreen('Order', { orderId }),
 };
 
 const pushDataSchema = object({
@@ -32,5 +32,5 @@ export function parsePushData(data: unknown): NotificationLink | null {
 export function openNotificationTarget({ target_type, target_id }: NotificationLink): void {
   // A newer server may name a target that this version has no screen for.
   if (target_type in TARGET_OPENERS) TARGET_OPENERS[target_type](target_id);
-  else navigationRef.navigate('Notifications');
+  else openStackScreen('Notifications');
 }

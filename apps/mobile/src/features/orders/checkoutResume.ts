@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useEffect } from 'react';
 
 import type { Order } from './queries';
-import { navigationRef } from '../../navigation/navigationRef';
+import { navigationRef, openStackScreen } from '../../navigation/navigationRef';
 import { reportError } from '../../services/crashReports';
 import { defineStoredValue } from '../../services/storedValue';
 import { getIsSignedIn } from '../../store/session';
@@ -29,7 +29,7 @@ async function resumeCheckout(): Promise<void> {
   await storedOrderId.remove(AsyncStorage);
   // A link or a notification that launched the app has chosen its own screen.
   if (getIsSignedIn() && navigationRef.getCurrentRoute()?.name === 'Home') {
-    navigationRef.navigate('Order', { orderId });
+    openStackScreen('Order', { orderId });
   }
 }
 
