@@ -72,7 +72,4 @@ export const fakePush: PushGateway = {
   },
 
   getPermission,
-
-  /** Acts as a user who switches notifications on in Settings. */
-  openSettings: () => AsyncStorage.setItem(PERMISSION_KEY, 'granted'),
 };

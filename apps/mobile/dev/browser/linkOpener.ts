@@ -10,4 +10,6 @@ export const browserLinkOpener: LinkOpener = {
     if (!navigator.webdriver) window.open(url, '_blank', 'noopener');
     return true;
   },
+
+  openSettings: async () => window.alert('A phone opens the system settings here.'),
 };

@@ -26,7 +26,6 @@ export function createFakePushGateway({
       return () => void handlers.delete(handler);
     },
     getPermission: async () => permission,
-    openSettings: jest.fn(async () => {}),
   } satisfies PushGateway;
 
   return { ...gateway, emit: (event: PushEvent) => handlers.forEach((handler) => handler(event)) };

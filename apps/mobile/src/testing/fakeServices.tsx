@@ -64,7 +64,10 @@ export function createFakeServices() {
       pick: jest.fn().mockResolvedValue(null),
       share: jest.fn().mockResolvedValue(undefined),
     }),
-    linkOpener: jest.mocked<LinkOpener>({ open: jest.fn().mockResolvedValue(true) }),
+    linkOpener: jest.mocked<LinkOpener>({
+      open: jest.fn().mockResolvedValue(true),
+      openSettings: jest.fn().mockResolvedValue(undefined),
+    }),
     location: jest.mocked<LocationService>({
       requestPosition: jest.fn().mockResolvedValue({ status: 'denied' }),
       canLocateWithoutPrompt: jest.fn().mockResolvedValue(false),

@@ -69,6 +69,12 @@ function DealerForm({ profile }: { profile: Profile }) {
           logoUrl={profile.dealer.logo_url}
         />
       )}
+      {profile.dealer?.is_verified && (
+        <Banner
+          icon="shield-checkmark-outline"
+          message="Changing your business name, phone or yard address removes your Verified badge until we check it again."
+        />
+      )}
       <FieldCard title="Business">
         <TextField
           name="business_name"

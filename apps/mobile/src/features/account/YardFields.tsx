@@ -15,6 +15,7 @@ import { ChoiceField } from '../../components/ui/form/fields';
 import { FormField } from '../../components/ui/form/FormField';
 import { describeError } from '../../services/api/errors';
 import { useDeviceServices } from '../../services/device/DeviceServices';
+import { useHandOffs } from '../../services/device/handOffs';
 import type { Coordinates } from '../../services/device/location';
 
 const COUNTRY_OPTIONS = [
@@ -25,11 +26,6 @@ const COUNTRY_OPTIONS = [
 
 const EMPTY_YARD = { locality: '', region: '', postcode: '', position: null };
 
-const POSITION_FAILURE_MESSAGES = {
-  denied: 'Location is off for Haulyard. Allow it in Settings to pin your yard exactly.',
-  unavailable: 'We couldn’t get your position. Try again outdoors.',
-};
-
 function getLocalityFields({ name, region, postcode, country, lat, lng }: Locality) {
   return { locality: name, region, postcode, country, position: { lat, lng } };
 }
@@ -37,25 +33,22 @@ function getLocalityFields({ name, region, postcode, country, lat, lng }: Locali
 /** The yard's address and position, from the locality table or from where the dealer stands. */
 export function YardFields() {
   const { location } = useDeviceServices();
+  const { openSettings } = useHandOffs();
   const { values, setValues } = useFormikContext<DealerFormValues>();
   const isOverseas = values.country === 'other';
   const updateValues = (changes: Partial<DealerFormValues>) =>
     void setValues((current) => ({ ...current, ...changes }));
 
   const positioning = useMutation({
-    /** Resolves to the reason for a failure, or to null. */
     async mutationFn() {
       const result = await location.requestPosition();
-      if (result.status !== 'granted') return POSITION_FAILURE_MESSAGES[result.status];
+      if (result.status !== 'granted') return result.status;
       const locality = await fetchNearestLocality(result.coordinates);
       const place = locality ? getLocalityFields(locality) : ({ country: 'other' } as const);
       updateValues({ ...place, position: result.coordinates });
-      return null;
+      return result.status;
     },
   });
-  const positioningFailure = positioning.error
-    ? describeError(positioning.error)
-    : positioning.data;
 
   return (
     <>
@@ -103,7 +96,17 @@ export function YardFields() {
           </FieldFrame>
         )}
       </FormField>
-      {positioningFailure && <Banner tone="warning" message={positioningFailure} />}
+      {positioning.data === 'denied' && (
+        <Banner
+          tone="warning"
+          message="Location is off for Haulyard. Allow it to pin your yard exactly."
+          action={{ label: 'Settings', onPress: openSettings }}
+        />
+      )}
+      {positioning.data === 'unavailable' && (
+        <Banner tone="warning" message="We couldn’t get your position. Try again outdoors." />
+      )}
+      {positioning.error && <Banner tone="warning" message={describeError(positioning.error)} />}
     </>
   );
 }

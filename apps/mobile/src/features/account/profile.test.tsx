@@ -116,15 +116,24 @@ describe('dealer profile', () => {
     );
   });
 
-  it('explains a refused location permission', async () => {
-    const { user } = await renderWithProviders(
+  it('links to Settings when the location permission is refused', async () => {
+    const { user, services } = await renderWithProviders(
       { name: 'DealerProfile' },
       { signedInAs: createDealerProfile() },
     );
 
     await user.press(await findButton('Use current location'));
+    await user.press(await findButton('Settings'));
 
-    expect(await screen.findByText(/Location is off for Haulyard/)).toBeOnTheScreen();
+    expect(services.linkOpener.openSettings).toHaveBeenCalled();
+  });
+
+  it('warns a verified dealer which changes remove the badge', async () => {
+    const signedInAs = createDealerProfile({ is_verified: true });
+
+    await renderWithProviders({ name: 'DealerProfile' }, { signedInAs });
+
+    expect(await screen.findByText(/removes your Verified badge/)).toBeOnTheScreen();
   });
 });
 

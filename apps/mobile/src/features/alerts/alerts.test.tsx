@@ -81,13 +81,16 @@ describe('Save search', () => {
 
   it('keeps the alert and links to Settings when permission is refused', async () => {
     const push = createFakePushGateway({ promptResult: 'denied' });
-    const { user } = await renderWithProviders(resultsRoute, { signedInAs, services: { push } });
+    const { user, services } = await renderWithProviders(resultsRoute, {
+      signedInAs,
+      services: { push },
+    });
 
     await user.press(await findSaveButton());
     await user.press(await screen.findByRole('button', { name: 'Settings' }));
 
     expect(screen.getByRole('switch', { name: 'Instant push' })).toBeChecked();
-    expect(push.openSettings).toHaveBeenCalled();
+    expect(services.linkOpener.openSettings).toHaveBeenCalled();
   });
 
   it('says when the search was already saved', async () => {

@@ -1,10 +1,10 @@
 import { usePushPermission, useRequestPushPermission } from './pushRegistration';
 import { Banner } from '../../components/ui/Banner';
-import { useDeviceServices } from '../../services/device/DeviceServices';
+import { useHandOffs } from '../../services/device/handOffs';
 
 /** Says that pushes cannot reach this device, and offers the fix. Draws nothing when they can. */
 export function PushPermissionNote() {
-  const { push } = useDeviceServices();
+  const { openSettings } = useHandOffs();
   const permission = usePushPermission();
   const requestPushPermission = useRequestPushPermission();
 
@@ -14,7 +14,7 @@ export function PushPermissionNote() {
         tone="warning"
         icon="notifications-off-outline"
         message="Notifications are off on this phone. Your alerts still appear under the bell."
-        action={{ label: 'Settings', onPress: () => void push.openSettings() }}
+        action={{ label: 'Settings', onPress: openSettings }}
       />
     );
   }
@@ -22,7 +22,7 @@ export function PushPermissionNote() {
     return (
       <Banner
         icon="notifications-outline"
-        message="Get alerts on this phone as they happen."
+        message="Get alerts as they happen."
         action={{ label: 'Turn on', onPress: requestPushPermission }}
       />
     );

@@ -17,12 +17,12 @@ function buildMailUrl(address: string, subject: string): string {
   return `mailto:${encodedAddress}?subject=${encodeURIComponent(subject)}`;
 }
 
-/** Opens the dialler, mail, maps or browser. Without such an app, it shows the details instead. */
+/** Opens the dialler, mail, maps, browser or settings. Without such an app, it shows the details. */
 export function useHandOffs() {
   const { linkOpener } = useDeviceServices();
   const showToast = useToast();
   const openUrl = async (url: string, failureMessage: string) => {
-    if (!(await linkOpener.open(url))) showToast({ message: failureMessage });
+    if (!(await linkOpener.open(url))) showToast({ tone: 'error', message: failureMessage });
   };
 
   return {
@@ -33,5 +33,6 @@ export function useHandOffs() {
     openMaps: (coordinates: Coordinates, label: string) =>
       openUrl(buildMapsUrl(coordinates, label), `No maps app is installed. Head for ${label}.`),
     openWebsite: (url: string) => openUrl(url, `We couldn’t open ${url}.`),
+    openSettings: () => void linkOpener.openSettings(),
   };
 }

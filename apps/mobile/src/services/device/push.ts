@@ -19,6 +19,4 @@ export type PushGateway = {
   onReceive(handler: (event: PushEvent) => void): () => void;
   /** Never prompts. */
   getPermission(): Promise<PushPermission>;
-  /** Opens the app's page in the device's settings. */
-  openSettings(): Promise<void>;
 };

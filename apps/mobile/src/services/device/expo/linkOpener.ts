@@ -1,4 +1,4 @@
-import { openURL } from 'expo-linking';
+import { openSettings, openURL } from 'expo-linking';
 
 import type { LinkOpener } from '../linkOpener';
 
@@ -9,4 +9,5 @@ export const expoLinkOpener: LinkOpener = {
       () => true,
       () => false,
     ),
+  openSettings,
 };

@@ -1,4 +1,3 @@
-import { openSettings } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
@@ -77,6 +76,4 @@ export const expoPush: PushGateway = {
     // Android 13 reports `denied` before the first prompt, so `status` cannot tell the two apart.
     return !granted && canAskAgain ? 'undetermined' : 'denied';
   },
-
-  openSettings,
 };
