@@ -6,6 +6,7 @@ import { KeyValueRow } from '../../components/ui/ListRow';
 import { Divider } from '../../components/ui/Section';
 import { Row, Stack } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
+import { getHomeCurrency } from '../../formatting/locale';
 import { formatPrice } from '../../formatting/prices';
 
 type AmountCardProps = { kind: OrderKind; terms: PaymentTerms; showBalance?: boolean };
@@ -22,7 +23,8 @@ export function AmountCard({ kind, terms, showBalance = true }: AmountCardProps)
           <Text variant="display" color="accentText">
             {formatPrice(amount, currency)}
           </Text>
-          <Text color="secondary">{currency}</Text>
+          {/* The symbol of any other currency names it already. */}
+          {currency === getHomeCurrency() && <Text color="secondary">{currency}</Text>}
         </Row>
       </Stack>
       {kind === 'deposit' && showBalance && (

@@ -22,9 +22,7 @@ export function CancelOrderButton({ order }: { order: Order }) {
       destructive: true,
     });
     if (!isConfirmed) return;
-    cancelOrder.mutate(order.id, {
-      onError: showError,
-    });
+    cancelOrder.mutate(order.id, { onError: showError });
   };
 
   return (

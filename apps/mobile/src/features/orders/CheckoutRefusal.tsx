@@ -1,9 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 
 import type { IconName } from '../../components/ui/Icon';
 import { StatusMessage } from '../../components/ui/StatusMessage';
 import { openDrawerScreen } from '../../navigation/navigationRef';
 import type { ApiError } from '../../services/api/errors';
+import type { Schema } from '../../services/api/types';
 
 type RefusalText = { icon: IconName; title: string; message?: string; opensOrders?: boolean };
 
@@ -31,13 +32,17 @@ const UNAVAILABLE_TEXT: RefusalText = {
 type CheckoutRefusalProps = {
   /** Absent when the listing itself shows that it takes no payment. */
   conflict?: ApiError;
-  isDepositPaid: boolean;
+  listing: Schema<'ListingDetail'>;
 };
 
-export function CheckoutRefusal({ conflict, isDepositPaid }: CheckoutRefusalProps) {
+export function CheckoutRefusal({ conflict, listing }: CheckoutRefusalProps) {
   const navigation = useNavigation();
-  const { code = isDepositPaid ? 'listing_locked' : '', detail } = conflict?.details[0] ?? {};
+  const { code = listing.deposit_paid ? 'listing_locked' : '', detail } =
+    conflict?.details[0] ?? {};
   const { icon, title, message, opensOrders } = REFUSAL_TEXTS[code] ?? UNAVAILABLE_TEXT;
+  // A checkout that began from a declined order or a link has no listing beneath it.
+  const openListing = () =>
+    navigation.dispatch(StackActions.popTo('ListingDetail', { listingId: listing.id }));
 
   return (
     <StatusMessage
@@ -48,7 +53,7 @@ export function CheckoutRefusal({ conflict, isDepositPaid }: CheckoutRefusalProp
       action={
         opensOrders
           ? { label: 'View your orders', onPress: () => openDrawerScreen('Orders') }
-          : { label: 'Back to the listing', onPress: () => navigation.goBack() }
+          : { label: 'Back to the listing', onPress: openListing }
       }
     />
   );

@@ -73,6 +73,16 @@ it.each([
   expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
 });
 
+it('leads from a conflict to the listing, even when the checkout began elsewhere', async () => {
+  mockApi.onPost('/orders').reply(409, createConflict('listing_held'));
+  const { user } = await renderCheckout();
+  await user.press(await findConfirmButton());
+
+  await user.press(await screen.findByRole('button', { name: 'Back to the listing' }));
+
+  expect(await screen.findByText('Directions')).toBeOnTheScreen();
+});
+
 it('repeats the order id after a lost response', async () => {
   mockApi.onPost('/orders').timeoutOnce();
   mockApi.onPost('/orders').reply(201, order);

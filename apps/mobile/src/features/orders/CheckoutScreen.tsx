@@ -52,7 +52,7 @@ function Checkout({ listing, kind, refetchListing }: CheckoutProps) {
   if (!terms || (conflict && !conflict.hasCode('amount_changed'))) {
     return (
       <Screen title={TITLES[kind]}>
-        <CheckoutRefusal conflict={conflict} isDepositPaid={listing.deposit_paid} />
+        <CheckoutRefusal conflict={conflict} listing={listing} />
       </Screen>
     );
   }
