@@ -41,7 +41,7 @@ export function AlertsScreen({ navigation }: DrawerScreenProps<'Alerts'>) {
 
   return (
     <Screen
-      scroll={false}
+      scroll={!isSignedIn}
       title="Alerts"
       subtitle={
         isSignedIn && searches.length > 0

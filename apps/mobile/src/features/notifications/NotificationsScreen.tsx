@@ -9,9 +9,11 @@ import { TextButton } from '../../components/ui/TextButton';
 import { useErrorToast } from '../../components/ui/useErrorToast';
 import { formatNumber } from '../../formatting/numbers';
 import { openDrawerScreen } from '../../navigation/navigationRef';
+import { useIsSignedIn } from '../../store/session';
 import { SignInGate } from '../account/SignInGate';
 
 export function NotificationsScreen() {
+  const isSignedIn = useIsSignedIn();
   const unreadCount = useUnreadNotificationCount();
   const markRead = useMarkNotificationsRead();
   const showError = useErrorToast();
@@ -19,7 +21,7 @@ export function NotificationsScreen() {
 
   return (
     <Screen
-      scroll={false}
+      scroll={!isSignedIn}
       title="Notifications"
       subtitle={unreadCount > 0 ? `${formatNumber(unreadCount)} unread` : undefined}
       actions={

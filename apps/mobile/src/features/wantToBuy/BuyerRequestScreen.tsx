@@ -16,6 +16,7 @@ import { QueryView } from '../../components/ui/QueryView';
 import { Screen } from '../../components/ui/Screen';
 import { useToast } from '../../components/ui/Toast';
 import type { StackScreenProps } from '../../navigation/routes';
+import { SignInGate } from '../account/SignInGate';
 
 const TITLE = 'Respond to buyer';
 const NOTE_MAX_LENGTH = 1000;
@@ -33,14 +34,20 @@ export function BuyerRequestScreen({ route }: StackScreenProps<'BuyerRequest'>) 
   if (query.data?.status === 'open') return <ResponseForm request={query.data} />;
   return (
     <Screen title={TITLE}>
-      <QueryView query={query} subject="this request">
-        {(request) => (
-          <>
-            <Banner message="This request is no longer open." />
-            <RequestHero request={request} />
-          </>
-        )}
-      </QueryView>
+      <SignInGate
+        icon="people-outline"
+        title="Sign in to respond"
+        message="Only dealers can see buyers’ requests."
+      >
+        <QueryView query={query} subject="this request">
+          {(request) => (
+            <>
+              <Banner message="This request is no longer open." />
+              <RequestHero request={request} />
+            </>
+          )}
+        </QueryView>
+      </SignInGate>
     </Screen>
   );
 }

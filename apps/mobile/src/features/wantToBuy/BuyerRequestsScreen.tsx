@@ -9,15 +9,16 @@ import { StatusMessage } from '../../components/ui/StatusMessage';
 import { Text } from '../../components/ui/Text';
 import { formatAge } from '../../formatting/dates';
 import { formatNumber } from '../../formatting/numbers';
-import { openDrawerScreen } from '../../navigation/navigationRef';
 import { hasStatus } from '../../services/api/errors';
+import { useIsSignedIn } from '../../store/session';
 import { SignInGate } from '../account/SignInGate';
 
 export function BuyerRequestsScreen() {
+  const isSignedIn = useIsSignedIn();
   const unansweredCount = useUnansweredRequestCount();
   return (
     <Screen
-      scroll={false}
+      scroll={!isSignedIn}
       title="Buyer requests"
       subtitle={unansweredCount > 0 ? `${formatNumber(unansweredCount)} to answer` : undefined}
     >
@@ -35,7 +36,7 @@ export function BuyerRequestsScreen() {
 function FeedList() {
   const navigation = useNavigation();
   const query = useFeedRequests();
-  const openProfile = () => openDrawerScreen('Profile');
+  const openDealerProfile = () => navigation.navigate('DealerProfile');
 
   if (hasStatus(query.error, 403)) {
     return (
@@ -43,7 +44,7 @@ function FeedList() {
         icon="people-outline"
         title="For dealers"
         message="Set up a dealer profile to see what buyers are after."
-        action={{ label: 'Go to Profile', onPress: openProfile }}
+        action={{ label: 'Become a dealer', onPress: openDealerProfile }}
       />
     );
   }
@@ -71,7 +72,7 @@ function FeedList() {
           icon="people-outline"
           title="No open requests"
           message="Requests in the categories you deal in appear here as buyers post them."
-          action={{ label: 'Check your categories', onPress: openProfile }}
+          action={{ label: 'Check your categories', onPress: openDealerProfile }}
         />
       }
     />

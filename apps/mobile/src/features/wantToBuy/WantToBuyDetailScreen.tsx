@@ -11,17 +11,19 @@ import { useErrorToast } from '../../components/ui/useErrorToast';
 import { formatDate } from '../../formatting/dates';
 import { formatCount } from '../../formatting/numbers';
 import type { StackScreenProps } from '../../navigation/routes';
+import { useIsSignedIn } from '../../store/session';
 import { SignInGate } from '../account/SignInGate';
 
 export function WantToBuyDetailScreen({ navigation, route }: StackScreenProps<'WantToBuyDetail'>) {
   const { requestId } = route.params;
+  const isSignedIn = useIsSignedIn();
   const query = useOwnRequest(requestId);
   const request = query.data;
   const isOpen = request?.status === 'open';
 
   return (
     <Screen
-      scroll={false}
+      scroll={!isSignedIn}
       title="Your request"
       subtitle={request && `Posted ${formatDate(request.created_at)}`}
       actions={isOpen && <CloseRequestButton requestId={requestId} />}
@@ -95,9 +97,7 @@ function CloseRequestButton({ requestId }: { requestId: string }) {
       destructive: true,
     });
     if (!isConfirmed) return;
-    closeRequest.mutate(undefined, {
-      onError: showError,
-    });
+    closeRequest.mutate(undefined, { onError: showError });
   };
 
   return (

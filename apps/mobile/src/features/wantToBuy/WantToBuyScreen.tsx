@@ -1,5 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
-
 import { useOwnRequests } from './buyerQueries';
 import { RequestCard } from './RequestCard';
 import { describeStatus } from './requestText';
@@ -16,14 +14,17 @@ import { SignInGate } from '../account/SignInGate';
 
 export function WantToBuyScreen({ navigation }: DrawerScreenProps<'WantToBuy'>) {
   const isSignedIn = useIsSignedIn();
+  const query = useOwnRequests();
+  // The empty list has its own button.
+  const hasRequests = isSignedIn && Boolean(query.data?.pages[0]?.count);
   const openForm = () => navigation.navigate('WantToBuyForm');
 
   return (
     <Screen
-      scroll={false}
+      scroll={!isSignedIn}
       title="Want to buy"
       actions={
-        isSignedIn && (
+        hasRequests && (
           <IconButton variant="primary" icon="add" label="New request" onPress={openForm} />
         )
       }
@@ -33,47 +34,38 @@ export function WantToBuyScreen({ navigation }: DrawerScreenProps<'WantToBuy'>) 
         title="Let dealers come to you"
         message="Sign in to post what you’re after, for free. Dealers respond with their stock."
       >
-        <OwnRequestList onCreate={openForm} />
+        <PagedList
+          query={query}
+          subject="requests"
+          renderItem={(request) => (
+            <RequestCard
+              request={request}
+              onPress={() => navigation.navigate('WantToBuyDetail', { requestId: request.id })}
+            >
+              {request.response_count > 0 ? (
+                <Badge
+                  tone={request.status === 'open' ? 'accent' : 'neutral'}
+                  icon="chatbubble-outline"
+                  label={formatCount(request.response_count, 'response')}
+                />
+              ) : (
+                <Badge label="No responses" />
+              )}
+              <Text variant="caption" color="secondary">
+                {describeStatus(request)}
+              </Text>
+            </RequestCard>
+          )}
+          empty={
+            <StatusMessage
+              icon="megaphone-outline"
+              title="No requests yet"
+              message="Tell dealers what you’re after, and they’ll respond with their stock. It’s free."
+              action={{ label: 'Post a request', onPress: openForm }}
+            />
+          }
+        />
       </SignInGate>
     </Screen>
-  );
-}
-
-function OwnRequestList({ onCreate }: { onCreate: () => void }) {
-  const navigation = useNavigation();
-  const query = useOwnRequests();
-
-  return (
-    <PagedList
-      query={query}
-      subject="requests"
-      renderItem={(request) => (
-        <RequestCard
-          request={request}
-          onPress={() => navigation.navigate('WantToBuyDetail', { requestId: request.id })}
-        >
-          {request.response_count > 0 ? (
-            <Badge
-              tone={request.status === 'open' ? 'accent' : 'neutral'}
-              icon="chatbubble-outline"
-              label={formatCount(request.response_count, 'response')}
-            />
-          ) : (
-            <Badge label="No responses" />
-          )}
-          <Text variant="caption" color="secondary">
-            {describeStatus(request)}
-          </Text>
-        </RequestCard>
-      )}
-      empty={
-        <StatusMessage
-          icon="megaphone-outline"
-          title="No requests yet"
-          message="Tell dealers what you’re after, and they’ll respond with their stock. It’s free."
-          action={{ label: 'Post a request', onPress: onCreate }}
-        />
-      }
-    />
   );
 }

@@ -17,7 +17,8 @@ export function useOwnRequests() {
     queryKey: LIST_KEY,
     queryFn: ({ pageParam, signal }) =>
       api.get('/me/want-to-buy', { query: { page: pageParam }, signal }),
-    meta: { liveTopic: LIVE_TOPIC },
+    enabled: useIsSignedIn(),
+    meta: { persist: 'recent', liveTopic: LIVE_TOPIC },
   });
 }
 
@@ -29,7 +30,7 @@ export function useOwnRequest(requestId: string) {
     enabled: useIsSignedIn(),
     // A push about a response can arrive while the socket is closed.
     staleTime: 0,
-    meta: { liveTopic: LIVE_TOPIC },
+    meta: { persist: 'recent', liveTopic: LIVE_TOPIC },
   });
 }
 

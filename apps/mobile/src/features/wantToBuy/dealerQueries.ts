@@ -54,6 +54,7 @@ export function useFeedRequest(requestId: string) {
     queryKey: [...FEED_KEY, 'detail', requestId],
     queryFn: ({ signal }) =>
       api.get('/want-to-buy/{request_id}', { path: { request_id: requestId }, signal }),
+    enabled: useIsSignedIn(),
   });
 }
 

@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createDealerProfile, createProfile } from '../../testing/accounts';
+import { acceptSignIn, createDealerProfile, createProfile } from '../../testing/accounts';
 import { createCatalog } from '../../testing/catalogFactory';
+import { killApp } from '../../testing/killApp';
 import { createListingCard } from '../../testing/listingFactory';
 import { createPage, mockApi } from '../../testing/mockApi';
 import { publishChange } from '../../testing/mockSocket';
@@ -113,6 +114,19 @@ describe('the buyer', () => {
     expect(screen.getByText('2019 Kenworth T909')).toBeOnTheScreen();
   });
 
+  it('sees the responses offline after a restart', async () => {
+    mockApi.onGet(DETAIL_URL).reply(200, { ...request, responses: [dealerResponse] });
+    await renderDetail();
+    await screen.findByText('Ready to work.');
+    killApp();
+    mockApi.onGet(DETAIL_URL).networkError();
+
+    await renderDetail();
+
+    expect(await screen.findByText(/^You’re offline. Showing responses/)).toBeOnTheScreen();
+    expect(screen.getByText('Ready to work.')).toBeOnTheScreen();
+  });
+
   it('calls a dealer who responded', async () => {
     mockApi
       .onGet(DETAIL_URL)
@@ -141,11 +155,8 @@ describe('the dealer', () => {
   const REQUEST_URL = '/want-to-buy/request-1';
   const listing = { ...createListingCard(), is_match: true, is_offered: false };
   const findSendButton = () => screen.findByRole('button', { name: 'Send response' });
-  const renderResponseForm = () =>
-    renderWithProviders(
-      { name: 'BuyerRequest', params: { requestId: 'request-1' } },
-      { signedInAs },
-    );
+  const route = { name: 'BuyerRequest', params: { requestId: 'request-1' } } as const;
+  const renderResponseForm = () => renderWithProviders(route, { signedInAs });
 
   beforeEach(() => {
     mockApi.onGet(REQUEST_URL).reply(200, request);
@@ -181,6 +192,24 @@ describe('the dealer', () => {
 
     expect(await screen.findByText('Choose a listing or write a note')).toBeOnTheScreen();
     expect(getPostBodies()).toEqual([]);
+  });
+
+  it('gets the form after signing in from a link to a request', async () => {
+    const { user, services } = await renderWithProviders(route);
+    acceptSignIn(services.signInBrowser, signedInAs);
+
+    await user.press(screen.getByRole('button', { name: 'Sign in or register' }));
+
+    expect(await findSendButton()).toBeOnTheScreen();
+  });
+
+  it('goes from an empty feed to the dealer profile’s categories', async () => {
+    mockApi.onGet('/want-to-buy').reply(200, createPage([]));
+    const { user } = await renderWithProviders({ name: 'BuyerRequests' }, { signedInAs });
+
+    await user.press(await screen.findByRole('button', { name: 'Check your categories' }));
+
+    expect(await screen.findByText('What you sell')).toBeOnTheScreen();
   });
 
   it('gets no form for an expired request', async () => {
