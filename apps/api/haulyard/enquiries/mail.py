@@ -16,7 +16,9 @@ MAIL_RETRY_PERIOD = timedelta(days=3)
 
 
 def get_unmailed_enquiries() -> QuerySet[Enquiry]:
-    return Enquiry.objects.filter(mailed_at=None, created_at__gt=timezone.now() - MAIL_RETRY_PERIOD)
+    return Enquiry.objects.filter(
+        mailed_at=None, created_at__gt=timezone.now() - MAIL_RETRY_PERIOD, seller__is_active=True
+    )
 
 
 @transaction.atomic

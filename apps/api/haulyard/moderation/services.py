@@ -12,7 +12,7 @@ from haulyard.accounts.sessions import end_sessions
 from haulyard.core.idempotency import find_existing_row
 from haulyard.core.realtime import publish_change
 from haulyard.listings.choices import ListingStatus
-from haulyard.listings.models import OPEN_STATUSES, Listing
+from haulyard.listings.models import Listing
 from haulyard.listings.selectors import get_public_listings, lock_listings
 from haulyard.listings.transitions import remove_listings
 from haulyard.media.services import delete_listing_media
@@ -80,13 +80,13 @@ def remove_listings_for_reason(*, listing_ids: Collection[UUID], reason: str) ->
 
 @transaction.atomic
 def suspend_user(*, user: User) -> None:
-    """Sign the user out for good, and withdraw their active listings and pending orders."""
+    """Sign the user out for good, and withdraw their published listings and pending orders."""
     User.objects.filter(id=user.id).update(is_active=False)
     end_sessions(user.device_sessions.all())
     # Locking the drafts too waits for a publication that is under way.
-    listings = lock_listings(user.listings.filter(status__in=OPEN_STATUSES))
-    active_ids = [listing.id for listing in listings if listing.status == ListingStatus.ACTIVE]
-    remove_listings_for_reason(listing_ids=active_ids, reason=SUSPENSION_REASON)
+    listings = lock_listings(user.listings.all())
+    published_ids = [listing.id for listing in listings if listing.published_at]
+    remove_listings_for_reason(listing_ids=published_ids, reason=SUSPENSION_REASON)
     cancel_user_orders(user=user)
 
 

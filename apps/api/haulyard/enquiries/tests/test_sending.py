@@ -8,6 +8,7 @@ from django.core.mail import EmailMessage
 from haulyard.core.tests.helpers import get_errors
 from haulyard.enquiries.models import Enquiry
 from haulyard.enquiries.tasks import mail_enquiry, retry_unmailed_enquiries
+from haulyard.enquiries.tests.factories import EnquiryFactory
 from haulyard.listings.tests.factories import ListingFactory
 
 ENQUIRY_RATE_PER_HOUR = 30
@@ -82,6 +83,14 @@ def test_failed_mail_is_sent_by_periodic_retry(guest_client, listing, mailoutbox
     retry_unmailed_enquiries()
 
     assert len(mailoutbox) == 1
+
+
+def test_retry_does_not_mail_a_seller_who_was_suspended(db, mailoutbox):
+    EnquiryFactory(listing__seller__is_active=False)
+
+    retry_unmailed_enquiries()
+
+    assert mailoutbox == []
 
 
 @pytest.mark.parametrize(

@@ -91,10 +91,13 @@ def test_suspension_ends_sessions(staff_client):
     assert user_client.get("/api/v1/me").status_code == 401
 
 
-def test_suspension_removes_active_listings(staff_client):
-    run_action(staff_client, USERS_URL, "suspend_users", ListingFactory().seller)
+@pytest.mark.parametrize(
+    ("status", "expected_status"), [("active", "removed"), ("sold", "removed"), ("draft", "draft")]
+)
+def test_suspension_removes_published_listings(staff_client, status, expected_status):
+    run_action(staff_client, USERS_URL, "suspend_users", ListingFactory(status=status).seller)
 
-    assert Listing.objects.get().status == "removed"
+    assert Listing.objects.get().status == expected_status
 
 
 def test_moderator_cannot_grant_staff_access(client, db):

@@ -19,6 +19,15 @@ def test_removal_takes_down_the_cover_photo(guest_client, status):
     assert guest_client.get(f"/api/v1/listings/{listing.id}").json()["photo_url"] is None
 
 
+@pytest.mark.parametrize("status", ["active", "sold", "removed"])
+def test_suspension_takes_down_the_cover_photo(guest_client, status):
+    listing = MediaFactory(listing__status=status).listing
+
+    suspend_user(user=listing.seller)
+
+    assert guest_client.get(f"/api/v1/listings/{listing.id}").json()["photo_url"] is None
+
+
 def test_removal_deletes_only_that_listings_media():
     media, other_media = MediaFactory.create_batch(2)
 
