@@ -7,13 +7,15 @@ from django.http import HttpRequest, HttpResponseBase
 from django.shortcuts import render
 from redis import RedisError
 
+from haulyard.core.mail import MailError
+
 logger = logging.getLogger(__name__)
 
 View = Callable[[HttpRequest], HttpResponseBase]
 
 
-def explain_redis_outage(view: View) -> View:
-    """Refuse with a 503 page when view's rate limits, which protect the code, are unreachable."""
+def explain_outage(view: View) -> View:
+    """Answer with a 503 page when view cannot mail its code, or count attempts in Redis."""
 
     @wraps(view)
     def handle_request(request: HttpRequest) -> HttpResponseBase:
@@ -21,6 +23,8 @@ def explain_redis_outage(view: View) -> View:
             return view(request)
         except RedisError:
             logger.warning("Redis is unreachable; email sign-in is refused")
-            return render(request, "accounts/outage.html", status=HTTPStatus.SERVICE_UNAVAILABLE)
+        except MailError as error:
+            logger.error("The login code was not sent: %s", error)
+        return render(request, "accounts/outage.html", status=HTTPStatus.SERVICE_UNAVAILABLE)
 
     return handle_request

@@ -7,18 +7,16 @@ from django.urls import path
 from django.views.generic import RedirectView
 
 from haulyard.accounts.sign_in import views
-from haulyard.accounts.sign_in.outage import explain_redis_outage
+from haulyard.accounts.sign_in.outage import explain_outage
 
 redirect_to_sign_in = RedirectView.as_view(pattern_name="account_login")
 
 urlpatterns = [
     path("authorize", views.start_authorization, name="start_authorization"),
     path("complete", views.complete_authorization, name="complete_authorization"),
-    path("sign-in", explain_redis_outage(views.EmailView.as_view()), name="account_login"),
+    path("sign-in", explain_outage(views.EmailView.as_view()), name="account_login"),
     path(
-        "code",
-        explain_redis_outage(account_views.confirm_login_code),
-        name="account_confirm_login_code",
+        "code", explain_outage(account_views.confirm_login_code), name="account_confirm_login_code"
     ),
     path("unavailable", account_views.account_inactive, name="account_inactive"),
     path("provider-error", social_views.login_error, name="socialaccount_login_error"),

@@ -182,6 +182,16 @@ def test_mail_failure_shows_an_error(client):
     assert "We couldn’t send the email" in response.text
 
 
+def test_mail_failure_on_resend_is_explained(client):
+    request_code(client, "pat@example.com")
+
+    with mock.patch.object(mail.EmailMessage, "send", side_effect=SMTPException):
+        response = client.post("/accounts/code", {"action": "resend"})
+
+    assert response.status_code == 503
+    assert "Email sign-in isn’t working right now" in response.text
+
+
 @pytest.mark.parametrize("fields", [{"is_active": False}, {"is_staff": True}])
 def test_suspended_and_staff_accounts_get_no_code(client, fields):
     response = request_code(client, UserFactory(**fields).email)

@@ -3,7 +3,7 @@ import pytest
 
 @pytest.mark.django_db
 def test_page_has_policy_that_allows_only_own_scripts(client):
-    policy = client.get("/accounts/login/", follow=True).headers["Content-Security-Policy"]
+    policy = client.get("/accounts/sign-in").headers["Content-Security-Policy"]
 
     assert "default-src 'self'" in policy
     assert "unsafe" not in policy
