@@ -1,6 +1,6 @@
 """What each side is told when an order changes."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from haulyard.core.realtime import publish_change
 from haulyard.notifications.choices import NotificationKind, NotificationTarget
@@ -42,6 +42,8 @@ ORDER_REFUNDED = Announcement(
     buyer_body="We've refunded your {amount} for the {listing}.",
     seller_body="We've refunded the {amount} that a buyer paid for your {listing}.",
 )
+# The seller was never told of this payment, and may have another buyer's of the same amount.
+LATE_PAYMENT_REFUNDED = replace(ORDER_REFUNDED, seller_body="")
 HOLD_RELEASED_BODY = "Your {listing} is open to other buyers again."
 ANNOUNCEMENTS_BY_FAILURE_REASON = {
     OrderFailureReason.DECLINED: Announcement("Payment declined", seller_body=HOLD_RELEASED_BODY),

@@ -12,6 +12,7 @@ from haulyard.core.tasks import enqueue_on_commit
 from haulyard.listings.selectors import is_listing_for_sale
 from haulyard.listings.transitions import mark_listing_sold, reopen_sold_listing, set_deposit_paid
 from haulyard.orders.announcements import (
+    LATE_PAYMENT_REFUNDED,
     ORDER_PAID,
     ORDER_REFUNDED,
     PAYMENT_NOT_ACCEPTED,
@@ -143,7 +144,7 @@ def record_refund(order_id: UUID) -> bool:
     order.save()
     if was_locking_listing:
         unlock_listing(order)
-    announce_order_change(order, ORDER_REFUNDED)
+    announce_order_change(order, ORDER_REFUNDED if was_locking_listing else LATE_PAYMENT_REFUNDED)
     return True
 
 

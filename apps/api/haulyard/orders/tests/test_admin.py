@@ -2,6 +2,7 @@ import pytest
 from django.contrib.auth.models import Permission
 from django.urls import reverse
 
+from haulyard.accounts.models import User
 from haulyard.accounts.tests.factories import UserFactory
 from haulyard.orders.tasks import expire_overdue_orders
 from haulyard.orders.tests.factories import OrderFactory, OverdueOrderFactory
@@ -43,6 +44,10 @@ def refund_order(client, order):
 def get_queue_ids(client, model_name):
     response = client.get(reverse(f"admin:orders_{model_name}_changelist"))
     return [order.id for order in response.context["cl"].result_list]
+
+
+def get_users_notified_of_refund():
+    return set(User.objects.filter(notifications__title="Payment refunded"))
 
 
 def test_staff_confirm_bank_transfer(staff_client):
@@ -136,6 +141,23 @@ def test_refunding_late_payment_keeps_other_buyers_lock(staff_client):
     run_action(staff_client, "duerefund", "record_refunds", late_order)
 
     assert (late_order.status, late_order.listing.deposit_paid) == ("refunded", True)
+
+
+def test_refund_notifies_both_sides(staff_client):
+    order = create_paid_order()
+
+    refund_order(staff_client, order)
+
+    assert get_users_notified_of_refund() == {order.buyer, order.seller}
+
+
+def test_refunding_late_payment_notifies_only_its_buyer(staff_client):
+    late_order = OverdueOrderFactory(listing__status="sold")
+    post_confirmation(late_order)
+
+    run_action(staff_client, "duerefund", "record_refunds", late_order)
+
+    assert get_users_notified_of_refund() == {late_order.buyer}
 
 
 def test_refund_does_not_put_a_deleted_sellers_listing_back_on_sale(staff_client, create_client):
