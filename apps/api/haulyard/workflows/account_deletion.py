@@ -25,10 +25,11 @@ def delete_account(*, user: User) -> None:
     # First, because an import locks its own row before the user's and the listings'.
     delete_user_stock_imports(user=user)
     lock_user(user)
-    listings = lock_listings(user.listings.all())
-    delete_listing_media([listing.id for listing in listings])
+    listings = lock_listings(user.listings.only("seller", "status", "published_at"))
+    # Before the other updates, because each update of an active row rewrites the search indexes.
     remove_listings([listing for listing in listings if listing.status == ListingStatus.ACTIVE])
     erase_seller_listings(seller=user)
+    delete_listing_media([listing.id for listing in listings if listing.published_at])
     cancel_user_orders(user=user)
     delete_user_applications(user=user)
     delete_user_enquiries(user=user)
