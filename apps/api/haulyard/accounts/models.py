@@ -8,9 +8,20 @@ from django.db import models
 from django.db.models import F, Q
 from django.db.models.functions import Lower
 
-from haulyard.catalog.choices import Category
+from haulyard.catalog.choices import Category, Currency
 from haulyard.core.choices import Country
 from haulyard.core.models import BaseModel
+
+NEW_ZEALAND_TIME_ZONES = {"Pacific/Auckland", "Pacific/Chatham"}
+# What staff check before they verify a dealer.
+VERIFIED_DEALER_FIELDS = [
+    "business_name",
+    "phone",
+    "street_address",
+    "locality",
+    "region",
+    "country",
+]
 
 
 class Role(models.TextChoices):
@@ -87,6 +98,14 @@ class User(BaseModel, AbstractBaseUser, PermissionsMixin):
     def public_name(self) -> str:
         """What buyers see this user called as a seller."""
         return self.dealer.business_name if self.dealer else self.name or "Private seller"
+
+    @property
+    def home_country(self) -> Country:
+        return Country.NZ if self.time_zone in NEW_ZEALAND_TIME_ZONES else Country.AU
+
+    @property
+    def home_currency(self) -> Currency:
+        return Currency.NZD if self.home_country == Country.NZ else Currency.AUD
 
     @property
     def role(self) -> Role:

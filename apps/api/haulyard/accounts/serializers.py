@@ -119,11 +119,7 @@ class ProfileUpdateSerializer(serializers.ModelSerializer[User]):
         if not phone:
             return ""
         # Some national numbers are valid in both countries; the user's time zone decides.
-        is_in_new_zealand = isinstance(self.instance, User) and self.instance.time_zone in {
-            "Pacific/Auckland",
-            "Pacific/Chatham",
-        }
-        country = Country.NZ if is_in_new_zealand else Country.AU
+        country = self.instance.home_country if isinstance(self.instance, User) else Country.AU
         return normalize_phone_number(phone, country=country)
 
     def validate_time_zone(self, time_zone: str) -> str:

@@ -6,7 +6,7 @@ from allauth.socialaccount.models import SocialAccount
 from django.db import transaction
 from django.db.models import Q
 
-from haulyard.accounts.models import Dealer, SellerBlock, User
+from haulyard.accounts.models import VERIFIED_DEALER_FIELDS, Dealer, SellerBlock, User
 from haulyard.accounts.sessions import end_sessions
 from haulyard.core.realtime import publish_change
 
@@ -32,12 +32,25 @@ def update_profile(*, user: User, changes: dict[str, Any]) -> None:
 
 
 def save_dealer_profile(*, user: User, fields: dict[str, Any]) -> Dealer:
-    """Create or update user.dealer. Needs the user's row lock."""
+    """Create or update user.dealer. Needs the user's row lock.
+
+    A change to a verified field ends the verification.
+    """
+    if user.dealer and has_verified_field_changed(user.dealer, fields):
+        fields = {**fields, "is_verified": False}
     dealer, _ = Dealer.objects.update_or_create(id=user.dealer_id or uuid4(), defaults=fields)
     user.dealer = dealer
     user.save(update_fields=["dealer"])
     publish_change(user_ids=[user.id], topic=PROFILE_TOPIC)
     return dealer
+
+
+def has_verified_field_changed(dealer: Dealer, fields: dict[str, Any]) -> bool:
+    return any(
+        value != getattr(dealer, name)
+        for name, value in fields.items()
+        if name in VERIFIED_DEALER_FIELDS
+    )
 
 
 @transaction.atomic

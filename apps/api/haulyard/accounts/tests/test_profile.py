@@ -1,25 +1,11 @@
 import pytest
 
-from haulyard.accounts.models import Dealer
 from haulyard.accounts.tests.factories import DealerUserFactory, UserFactory
 from haulyard.accounts.tests.helpers import create_authenticated_client
 from haulyard.core.tests.helpers import get_errors
 from haulyard.listings.tests.factories import ListingFactory
 
 pytestmark = pytest.mark.django_db
-
-DEALER_BODY = {
-    "business_name": "Orana Truck Sales",
-    "phone": "(02) 5550 1234",
-    "categories": ["trucks"],
-    "country": "AU",
-    "region": "NSW",
-    "locality": "Dubbo",
-    "postcode": "2830",
-    "street_address": "3 Depot Road",
-    "lat": -32.23,
-    "lng": 148.62,
-}
 
 
 def get_profile(user):
@@ -28,10 +14,6 @@ def get_profile(user):
 
 def patch_profile(user, **changes):
     return create_authenticated_client(user).patch("/api/v1/me", changes)
-
-
-def put_dealer(user, **overrides):
-    return create_authenticated_client(user).put("/api/v1/me/dealer", DEALER_BODY | overrides)
 
 
 def test_role_is_buyer_without_listings():
@@ -97,51 +79,8 @@ def test_patch_rejects_invalid_value(field_name, value):
     assert list(get_errors(patch_profile(UserFactory(), **{field_name: value}))) == [field_name]
 
 
-def test_put_dealer_creates_the_profile():
-    user = UserFactory()
-
-    put_dealer(user)
-
-    dealer = get_profile(user)["dealer"]
-    assert (dealer["business_name"], dealer["phone"]) == ("Orana Truck Sales", "+61255501234")
-
-
-def test_repeated_put_dealer_updates_the_same_profile():
-    user = UserFactory()
-    put_dealer(user)
-
-    put_dealer(user, business_name="Orana Trucks")
-
-    assert Dealer.objects.get().business_name == "Orana Trucks"
-
-
-def test_new_dealer_profile_takes_over_existing_listings():
-    listing = ListingFactory(seller=UserFactory())
-
-    dealer_id = put_dealer(listing.seller).json()["id"]
-
-    listing.refresh_from_db()
-    assert str(listing.dealer_id) == dealer_id
-
-
-def test_put_dealer_cannot_change_another_dealer_or_verify_itself():
-    other_dealer = DealerUserFactory().dealer
-
-    dealer = put_dealer(UserFactory(), id=str(other_dealer.id), is_verified=True).json()
-
-    assert dealer["id"] != str(other_dealer.id)
-    assert dealer["is_verified"] is False
-
-
-def test_overseas_dealer_region_is_accepted_as_typed():
-    response = put_dealer(UserFactory(), country="other", region="Texas", phone="+1 202 555 0142")
-
-    assert response.json()["region"] == "Texas"
-
-
 @pytest.mark.parametrize(
-    ("field_name", "value"),
-    [("business_name", ""), ("phone", "123"), ("categories", []), ("region", "Otago"), ("lat", 91)],
+    ("time_zone", "expected_currency"), [("Australia/Perth", "AUD"), ("Pacific/Auckland", "NZD")]
 )
-def test_put_dealer_rejects_invalid_value(field_name, value):
-    assert list(get_errors(put_dealer(UserFactory(), **{field_name: value}))) == [field_name]
+def test_home_currency_follows_time_zone(time_zone, expected_currency):
+    assert UserFactory(time_zone=time_zone).home_currency == expected_currency

@@ -4,7 +4,7 @@ from django.contrib import admin
 from django.db.models import QuerySet
 from django.http import HttpRequest
 
-from haulyard.accounts.models import Dealer, User
+from haulyard.accounts.models import VERIFIED_DEALER_FIELDS, Dealer, User
 from haulyard.accounts.services import DELETED_EMAIL_SUFFIX
 from haulyard.core.admin import RecordAdmin
 from haulyard.moderation.services import suspend_user
@@ -32,7 +32,7 @@ class UserAdmin(RecordAdmin[User]):
         """Only a superuser grants staff access."""
         return PROFILE_FIELDS + ([] if request.user.is_superuser else STAFF_ACCESS_FIELDS)
 
-    @admin.action(description="Suspend, and remove their active listings", permissions=["change"])
+    @admin.action(description="Suspend, and remove their listings", permissions=["change"])
     def suspend_users(self, request: HttpRequest, queryset: QuerySet[User]) -> None:
         for user in queryset.filter(is_active=True, is_superuser=False)[: self.list_per_page]:
             suspend_user(user=user)
@@ -46,9 +46,8 @@ class UserAdmin(RecordAdmin[User]):
 @admin.register(Dealer)
 class DealerAdmin(RecordAdmin[Dealer]):
     list_display = ["business_name", "locality", "region", "phone", "is_verified"]
-    list_editable = ["is_verified"]
     list_filter = ["is_verified", "country"]
     ordering = ["business_name"]
     search_fields = ["business_name"]
-    readonly_fields = ["business_name", "phone", "street_address", "locality", "region", "country"]
+    readonly_fields = VERIFIED_DEALER_FIELDS
     fields = [*readonly_fields, "is_verified"]
