@@ -57,6 +57,8 @@ class LiveUpdatesConsumer(AsyncWebsocketConsumer):
             await self.channel_layer.group_discard(group_name, self.channel_name)
 
     async def topic_changed(self, event: dict[str, Any]) -> None:
+        if self.session and event.get("excluded_session_id") == str(self.session.id):
+            return
         if event["topic"] != SESSIONS_TOPIC:
             await self.send(json.dumps({"type": "changed", "topic": event["topic"]}))
         elif not await self.has_stored_session():

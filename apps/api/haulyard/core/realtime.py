@@ -17,14 +17,21 @@ def get_user_group_name(user_id: UUID) -> str:
     return f"user.{user_id}"
 
 
-def publish_change(*, user_ids: Iterable[UUID], topic: str) -> None:
-    """Send topic after commit. A lost message is harmless: the app refetches on reconnect."""
+def publish_change(
+    *, user_ids: Iterable[UUID], topic: str, excluded_session_id: UUID | None = None
+) -> None:
+    """Send topic after commit, to every device session except excluded_session_id.
+
+    A lost message is harmless: the app refetches on reconnect.
+    """
     group_names = {get_user_group_name(user_id) for user_id in user_ids}
+    message = {"type": "topic.changed", "topic": topic}
+    if excluded_session_id:
+        message["excluded_session_id"] = str(excluded_session_id)
 
     async def send_to_groups() -> None:
         channel_layer = channel_layers[DEFAULT_CHANNEL_LAYER]
         for group_name in group_names:
-            message = {"type": "topic.changed", "topic": topic}
             async with asyncio.timeout(SEND_TIMEOUT_SECONDS):
                 await channel_layer.group_send(group_name, message)
 

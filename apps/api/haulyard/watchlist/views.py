@@ -1,6 +1,8 @@
 from uuid import UUID
 
 from django.db.models import QuerySet
+from django.utils.decorators import method_decorator
+from django.views.decorators.gzip import gzip_page
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
 from rest_framework.generics import ListAPIView
@@ -8,7 +10,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from haulyard.accounts.requests import get_signed_in_user
+from haulyard.accounts.requests import get_device_session, get_signed_in_user
 from haulyard.core.pagination import StandardPagination
 from haulyard.core.validation import validate_input
 from haulyard.search.details import get_public_sellers, list_listings_for_display
@@ -27,6 +29,8 @@ class WatchListPagination(StandardPagination):
     page_size = 250
 
 
+# Neither large response holds a secret, so compressing them exposes nothing (BREACH).
+@method_decorator(gzip_page, name="dispatch")
 class WatchListView(ListAPIView[WatchItem]):
     """List the watched listings, newest first. Sold and removed listings stay."""
 
@@ -40,6 +44,7 @@ class WatchListView(ListAPIView[WatchItem]):
         return watch_items.select_related("listing__dealer").order_by("-created_at", "id")
 
 
+@method_decorator(gzip_page, name="dispatch")
 class WatchedDetailsView(APIView):
     @extend_schema(parameters=[WatchedDetailsQuerySerializer], responses=WatchedDetailsSerializer)
     def get(self, request: Request) -> Response:
@@ -57,7 +62,7 @@ class WatchItemView(APIView):
     def put(self, request: Request, listing_id: UUID) -> Response:
         """Watch the listing. Watching it again keeps the first price."""
         item = watch_listing(
-            user=get_signed_in_user(request),
+            session=get_device_session(request),
             listing_id=listing_id,
             overrides=validate_input(WatchInputSerializer, request.data),
         )
@@ -66,5 +71,5 @@ class WatchItemView(APIView):
     @extend_schema(responses={204: None})
     def delete(self, request: Request, listing_id: UUID) -> Response:
         """Stop watching the listing, if it is watched."""
-        unwatch_listing(user=get_signed_in_user(request), listing_id=listing_id)
+        unwatch_listing(session=get_device_session(request), listing_id=listing_id)
         return Response(status=status.HTTP_204_NO_CONTENT)

@@ -6,6 +6,7 @@ from channels.testing import WebsocketCommunicator
 from rest_framework_simplejwt.tokens import AccessToken
 
 from haulyard.accounts import consumers
+from haulyard.accounts.models import DeviceSession
 from haulyard.accounts.sessions import sign_out
 from haulyard.accounts.tests.factories import UserFactory
 from haulyard.accounts.tests.helpers import create_tokens
@@ -41,8 +42,8 @@ def sign_in(user=None):
 
 
 @database_sync_to_async
-def publish_topic(user_id, topic):
-    publish_change(user_ids=[user_id], topic=topic)
+def publish_topic(user_id, topic, **options):
+    publish_change(user_ids=[user_id], topic=topic, **options)
 
 
 async def receive_topic(socket):
@@ -56,6 +57,19 @@ async def test_each_device_of_the_user_receives_a_change(open_socket):
     await publish_topic(user.id, "watchlist")
 
     assert [await receive_topic(socket) for socket in sockets] == ["watchlist", "watchlist"]
+
+
+async def test_excluded_session_alone_receives_no_change(open_socket):
+    user = await database_sync_to_async(UserFactory)()
+    phone_socket = await open_socket((await sign_in(user)).access_token)
+    phone_session = await DeviceSession.objects.aget(user=user)
+    tablet_socket = await open_socket((await sign_in(user)).access_token)
+
+    await publish_topic(user.id, "first", excluded_session_id=phone_session.id)
+    await publish_topic(user.id, "second")
+
+    assert await receive_topic(phone_socket) == "second"
+    assert await receive_topic(tablet_socket) == "first"
 
 
 async def test_socket_receives_no_change_of_another_user(open_socket):

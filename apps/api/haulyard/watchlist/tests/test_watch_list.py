@@ -1,9 +1,12 @@
 import uuid
+from unittest import mock
 
 import pytest
+from channels_redis.core import RedisChannelLayer
 from django.db import connection
 from django.test.utils import CaptureQueriesContext
 
+from haulyard.accounts.models import DeviceSession
 from haulyard.accounts.tests.factories import UserFactory
 from haulyard.accounts.tests.helpers import create_authenticated_client
 from haulyard.core.tests.helpers import get_errors, run_concurrently
@@ -41,6 +44,28 @@ def test_list_is_newest_first():
     listed_ids = [item["listing"]["id"] for item in list_items(user)]
 
     assert listed_ids == [str(listing.id) for listing in reversed(listings)]
+
+
+@pytest.mark.parametrize("send_request", [put_watch, delete_watch])
+def test_change_is_not_published_to_the_device_that_made_it(send_request):
+    user, listing = UserFactory(), ListingFactory()
+
+    with mock.patch.object(RedisChannelLayer, "group_send") as group_send:
+        send_request(user, listing.id)
+
+    _group_name, message = group_send.call_args.args
+    assert message["excluded_session_id"] == str(DeviceSession.objects.get(user=user).id)
+
+
+@pytest.mark.parametrize("path", ["/api/v1/me/watchlist", "/api/v1/me/watchlist/details"])
+def test_response_is_compressed_for_client_that_accepts_gzip(path):
+    item = WatchItemFactory()
+
+    response = create_authenticated_client(item.user).get(
+        path, {"listing_id": item.listing_id}, headers={"Accept-Encoding": "gzip"}
+    )
+
+    assert response.headers["Content-Encoding"] == "gzip"
 
 
 def test_watching_twice_keeps_the_first_price():
