@@ -43,7 +43,10 @@ _VALUE_FORMATTERS: dict[tuple[str, ...], Callable[[str], str]] = {
 
 
 def describe_filters(
-    filters: SearchFilters, *, place_label: str | None = None
+    filters: SearchFilters,
+    *,
+    place_label: str | None = None,
+    home_currency: str | None = Currency.AUD,
 ) -> list[FilterDescription]:
     """Return one description for each removable part of the search."""
     labels: dict[tuple[str, ...], str] = {}
@@ -55,7 +58,7 @@ def describe_filters(
         labels[("keywords",)] = f"“{filters['keywords']}”"
     if "part_number" in filters:
         labels[("part_number",)] = f"Part no. {filters['part_number']}"
-    labels |= _describe_ranges(filters)
+    labels |= _describe_ranges(filters, home_currency)
     if "radius_km" in filters:
         place_suffix = f" of {place_label}" if place_label else ""
         labels[("radius_km",)] = f"Within {filters['radius_km']:,} km{place_suffix}"
@@ -69,12 +72,17 @@ def describe_filters(
     ]
 
 
-def _describe_ranges(filters: SearchFilters) -> dict[tuple[str, ...], str]:
-    currency = filters.get("price_currency", Currency.AUD)
+def _describe_ranges(
+    filters: SearchFilters, home_currency: str | None
+) -> dict[tuple[str, ...], str]:
+    def format_amount(amount: str) -> str:
+        currency = filters.get("price_currency", Currency.AUD)
+        return format_price(Decimal(amount), currency, home_currency=home_currency)
+
     # Each quantity's value formatter, and its templates for a lower and for an upper bound.
     formats: dict[str, tuple[Callable[[Any], str], str, str]] = {
         "year": (str, "{} or newer", "{} or older"),
-        "price": (lambda value: format_price(Decimal(value), currency), "From {}", "Up to {}"),
+        "price": (format_amount, "From {}", "Up to {}"),
         "odometer_km": ("{:,} km".format, "From {}", "Up to {}"),
         "gvm_kg": ("{:,} kg GVM".format, "From {}", "Up to {}"),
         "power_hp": ("{:,} hp".format, "From {}", "Up to {}"),

@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 
 from haulyard.accounts.models import User
-from haulyard.catalog.choices import Category
+from haulyard.catalog.choices import Category, Currency
 from haulyard.search.choices import RADIUS_CHOICES_KM
 from haulyard.search.labels import describe_filters
 from haulyard.search.matching import filter_listings
@@ -31,8 +31,10 @@ class Relaxation:
     filters: SearchFilters
 
 
-def find_relaxations(filters: SearchFilters, *, viewer: User | None = None) -> list[Relaxation]:
-    descriptions = describe_filters(filters)
+def find_relaxations(
+    filters: SearchFilters, *, viewer: User | None = None, home_currency: str | None = Currency.AUD
+) -> list[Relaxation]:
+    descriptions = describe_filters(filters, home_currency=home_currency)
     # Of each group, only the first candidate with results is offered.
     groups = [
         _list_wider_radii(filters),

@@ -42,6 +42,7 @@ ACCOUNT_RATE_LIMITS = {
     # A code allows 3 attempts, so the daily limit holds guessing to 60 in a million per address.
     "request_login_code": "20/m/ip,3/m/key,20/d/key",
     "staff_login": "10/m/ip,10/15m/key",
+    "delete_account": "5/m/ip",
 }
 ALLAUTH_TRUSTED_PROXY_COUNT = env.int("TRUSTED_PROXY_COUNT", default=0)
 
