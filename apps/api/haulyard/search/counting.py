@@ -40,6 +40,7 @@ def select_partial_counts(
     `lookups` narrow the search, and may name only `columns`.
     """
     listings = filter_listings(filters).filter(**lookups).values_list(*columns)
+    rows: QuerySet[Any, tuple[Any, ...]]
     is_counted = filters.keys() <= {*COUNTED_FILTER_NAMES, *MODIFIER_NAMES}
     if is_counted and set(columns) <= set(COUNTED_COLUMNS):
         stored_counts = _filter_stored_counts(filters).filter(**lookups).values_list(*columns)
