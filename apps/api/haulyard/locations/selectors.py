@@ -1,4 +1,5 @@
 import re
+from collections.abc import Callable
 from dataclasses import dataclass
 
 from django.db.models import Case, Q, QuerySet, When
@@ -15,6 +16,7 @@ NEAREST_SEARCH_RADII_KM = (10, 60, 400)
 MAX_SEARCH_RESULT_COUNT = 20
 _MAX_REGION_WORD_COUNT = 3
 _MAX_NAME_WORD_COUNT = 4
+_POSTCODE_PATTERN = re.compile("[0-9]{4}")
 
 
 @dataclass(frozen=True)
@@ -133,35 +135,54 @@ def match_locality_prefix(
 ) -> tuple[Locality | None, int]:
     """Return the locality that the most leading `words` name, and the number of those words.
 
-    The words are a postcode, or a town with an optional region after it.
+    The words are a postcode, or a town with an optional region and postcode after it.
     """
-    word_counts = {
-        build_place_key(" ".join(words[:count])): count
-        for count in range(1, min(len(words), _MAX_NAME_WORD_COUNT) + 1)
-    }
-    is_postcode = re.fullmatch("[0-9]{4}", words[0])
-    is_named = (
-        Q(postcode=words[0], is_main=True)
-        if is_postcode
-        else Q(name_key__in=word_counts, is_suggested=True)
+    if _POSTCODE_PATTERN.fullmatch(words[0]):
+        is_named = Q(postcode=words[0], is_main=True)
+    else:
+        name_word_counts = range(1, _MAX_NAME_WORD_COUNT + 1)
+        name_keys = {build_place_key(" ".join(words[:count])) for count in name_word_counts}
+        is_named = Q(name_key__in=name_keys) & (Q(is_suggested=True) | Q(postcode__in=words))
+    matches = [
+        (locality, _count_address_words(words, locality) or 1)
+        for locality in Locality.objects.filter(is_named).order_by("country", "postcode")
+    ]
+    return max(
+        matches,
+        key=lambda match: (match[1], match[0].country == preferred_country, match[0].population),
+        default=(None, 0),
     )
 
-    def count_matched_words(locality: Locality) -> int:
-        name_word_count = word_counts.get(locality.name_key, 1)
-        for count in range(_MAX_REGION_WORD_COUNT, 0, -1):
-            region_words = words[name_word_count : name_word_count + count]
-            region = find_region(" ".join(region_words))
-            if region and region.value == locality.region:
-                return name_word_count + len(region_words)
-        return name_word_count
 
-    locality = max(
-        Locality.objects.filter(is_named).order_by("country", "postcode"),
-        key=lambda item: (
-            count_matched_words(item),
-            item.country == preferred_country,
-            item.population,
-        ),
-        default=None,
+def match_address_suffix(words: list[str]) -> tuple[Locality | None, int]:
+    """As `match_locality_prefix`, for last words such as "Dubbo 2830" or "Dubbo NSW 2830"."""
+    if len(words) < 2 or not _POSTCODE_PATTERN.fullmatch(words[-1]):
+        return None, 0
+    localities = list(Locality.objects.filter(postcode=words[-1]).order_by("country", "name"))
+    max_word_count = min(len(words), _MAX_NAME_WORD_COUNT + _MAX_REGION_WORD_COUNT + 1)
+    for word_count in range(max_word_count, 1, -1):
+        for locality in localities:
+            if _count_address_words(words[-word_count:], locality) == word_count:
+                return locality, word_count
+    return None, 0
+
+
+def _count_address_words(words: list[str], locality: Locality) -> int:
+    """Count the leading `words` that spell locality's name, then its region, then its postcode."""
+    word_count = _count_leading_words(
+        words, _MAX_NAME_WORD_COUNT, lambda text: build_place_key(text) == locality.name_key
     )
-    return locality, count_matched_words(locality) if locality else 0
+    if not word_count:
+        return 0
+    word_count += _count_leading_words(
+        words[word_count:],
+        _MAX_REGION_WORD_COUNT,
+        lambda text: (region := find_region(text)) is not None and region.value == locality.region,
+    )
+    has_postcode = words[word_count : word_count + 1] == [locality.postcode]
+    return word_count + 1 if has_postcode else word_count
+
+
+def _count_leading_words(words: list[str], max_count: int, is_match: Callable[[str], bool]) -> int:
+    counts = range(min(len(words), max_count), 0, -1)
+    return next((count for count in counts if is_match(" ".join(words[:count]))), 0)

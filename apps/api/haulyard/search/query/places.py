@@ -9,8 +9,9 @@ from haulyard.core.text import build_lookup_key
 from haulyard.locations.models import Locality
 from haulyard.locations.names import build_place_key
 from haulyard.locations.regions import find_region
-from haulyard.locations.selectors import list_towns, match_locality_prefix
+from haulyard.locations.selectors import list_towns, match_address_suffix, match_locality_prefix
 from haulyard.search.parameters import MAX_RADIUS_KM, SearchFilters, is_parts_search
+from haulyard.search.query.ranges import is_year
 from haulyard.search.query.vocabulary import Vocabulary
 
 DEFAULT_RADIUS_KM = 250
@@ -37,7 +38,11 @@ def extract_place(text: str, given_filters: SearchFilters, vocabulary: Vocabular
     for match in _PREPOSITION_PATTERN.finditer(text):
         if phrase := _read_place_after(match, given_filters):
             return phrase
-    return _read_trailing_city(text, given_filters, vocabulary) or PlacePhrase(text, {})
+    return (
+        _read_trailing_address(text, given_filters)
+        or _read_trailing_city(text, given_filters, vocabulary)
+        or PlacePhrase(text, {})
+    )
 
 
 def _read_place_after(match: re.Match[str], given_filters: SearchFilters) -> PlacePhrase | None:
@@ -46,8 +51,8 @@ def _read_place_after(match: re.Match[str], given_filters: SearchFilters) -> Pla
     if words[0].lower() in ("me", "here"):
         filters = {"radius_km": radius_km} if "lat" in given_filters else {}
         return PlacePhrase(leading_text + " ".join(words[1:]), filters)
-    # "built in 2018" and "around 2018" name a year, although it is a postcode too.
-    if words[0].isdigit() and (match["in"] or match["around"]):
+    # "built in 2018" names a year and "around 5000" a price, although both are postcodes too.
+    if words[0].isdecimal() and (match["around"] or (match["in"] and is_year(int(words[0])))):
         return None
 
     locality, word_count = match_locality_prefix(words, _guess_country(given_filters))
@@ -61,6 +66,15 @@ def _read_place_after(match: re.Match[str], given_filters: SearchFilters) -> Pla
     if locality is None:
         return None
     return _build_phrase(leading_text + " ".join(words[word_count:]), locality, radius_km)
+
+
+def _read_trailing_address(text: str, given_filters: SearchFilters) -> PlacePhrase | None:
+    """Reads "tipper young 2594". With its postcode, even a small town needs no "near"."""
+    words = text.split()
+    locality, word_count = match_address_suffix(words)
+    if locality is None:
+        return None
+    return _build_phrase(" ".join(words[:-word_count]), locality, _choose_radius_km(given_filters))
 
 
 def _read_trailing_city(

@@ -78,8 +78,11 @@ class _Amount:
 
     @property
     def is_year(self) -> bool:
-        is_in_range = MIN_YEAR <= self.number <= timezone.now().year + 1
-        return self.is_bare and is_in_range and self.number == self.value
+        return self.is_bare and self.number == self.value and is_year(self.value)
+
+
+def is_year(number: int) -> bool:
+    return MIN_YEAR <= number <= timezone.now().year + 1
 
 
 def extract_ranges(text: str, *, is_parts: bool) -> tuple[str, SearchFilters]:

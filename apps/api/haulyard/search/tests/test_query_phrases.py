@@ -95,6 +95,28 @@ def test_place_phrase_sets_position(query, given_filters, expected_label, expect
     assert (search.place_label, search.filters["radius_km"]) == (expected_label, expected_radius_km)
 
 
+@pytest.mark.parametrize(
+    ("query", "expected_label"),
+    [
+        ("ute in 2830", "Dubbo, NSW"),
+        ("ute near Dubbo, NSW 2830", "Dubbo, NSW"),
+        ("near richmond 7025 ute", "Richmond, TAS"),
+        ("ute young 2594", "Young, NSW"),
+        ("ute Dubbo NSW 2830", "Dubbo, NSW"),
+        ("ute dandenong south victoria 3175", "Dandenong South, VIC"),
+    ],
+)
+def test_postcode_is_read_as_part_of_place(query, expected_label):
+    search = resolve_search(query, {})
+
+    assert (search.place_label, search.filters.get("keywords")) == (expected_label, None)
+
+
+@pytest.mark.parametrize("query", ["actros 2644", "dubbo 3175"])
+def test_number_that_is_not_preceding_towns_postcode_stays_keyword(query):
+    assert resolve_search(query, {}).filters["keywords"].endswith(query[-4:])
+
+
 def test_tighter_of_phrase_and_given_bound_applies():
     given_filters = {"price_max": "90000.00", "year_min": 2010}
 
