@@ -80,7 +80,7 @@ def reprice_listings(
     A listing whose price is not the expected one is left, so a repeated request changes nothing.
     """
     listings = lock_listings(seller.listings.filter(id__in=expected_prices))
-    builder, input_serializer = ListingChangeBuilder(seller), ListingInputSerializer()
+    builder, price_field = ListingChangeBuilder(seller), ListingInputSerializer().fields["price"]
     changes: list[ListingChange] = []
     messages: dict[UUID, str] = {}
     for listing in listings:
@@ -91,7 +91,7 @@ def reprice_listings(
         else:
             price = calculate_new_price(listing.price, amount=amount, percent=percent)
             try:
-                values = input_serializer.run_validation({"price": price})
+                values = {"price": price_field.run_validation(price)}
                 changes.append(builder.build_update(listing, values))
             except (ValidationError, ConflictError) as error:
                 messages[listing.id] = get_first_message(error.detail).rstrip(".")

@@ -3,11 +3,13 @@
 import csv
 import io
 from collections import Counter
-from collections.abc import Callable
+from typing import Any
 
 from haulyard.accounts.models import User
+from haulyard.catalog.choices import Category, Condition, Transmission
 from haulyard.catalog.selectors import get_subcategory
-from haulyard.listings.models import OPEN_STATUSES, Listing
+from haulyard.listings.choices import ListingStatus
+from haulyard.listings.models import OPEN_STATUSES
 from haulyard.stock_imports.reading.headers import SPECIFICATION_PREFIX
 from haulyard.stock_imports.reading.text import escape_formula
 
@@ -15,60 +17,74 @@ from haulyard.stock_imports.reading.text import escape_formula
 MAX_SPECIFICATION_COLUMN_COUNT = 150
 
 
-def _get_body_type(listing: Listing) -> str:
-    subcategory = get_subcategory(listing.subcategory)
-    return subcategory.label if subcategory else ""
-
-
-COLUMNS: dict[str, Callable[[Listing], object]] = {
-    "Stock number": lambda listing: listing.stock_number,
-    "Status": lambda listing: listing.get_status_display(),
-    "Category": lambda listing: listing.get_category_display(),
-    "Body type": _get_body_type,
-    "Year": lambda listing: listing.year,
-    "Make": lambda listing: listing.make,
-    "Model": lambda listing: listing.model,
-    "Variant": lambda listing: listing.variant,
-    "New or used": lambda listing: listing.get_condition_display(),
-    "Kilometres": lambda listing: listing.odometer_km,
-    "Hours": lambda listing: listing.hours,
-    "Price": lambda listing: "POA" if listing.poa else listing.price,
-    "Currency": lambda listing: listing.currency,
-    "GST": lambda listing: "Included" if listing.includes_gst else "No GST",
-    "Suburb": lambda listing: listing.locality,
-    "State": lambda listing: listing.region,
-    "Postcode": lambda listing: listing.postcode,
-    "Country": lambda listing: listing.country,
-    "VIN": lambda listing: listing.vin,
-    "Part number": lambda listing: listing.part_number,
-    "Fits": lambda listing: ", ".join(listing.fits_makes),
-    "GVM (kg)": lambda listing: listing.gvm_kg,
-    "GCM (kg)": lambda listing: listing.gcm_kg,
-    "ATM (kg)": lambda listing: listing.atm_kg,
-    "Power (hp)": lambda listing: listing.power_hp,
-    "Axle configuration": lambda listing: listing.axle_configuration,
-    "Transmission": lambda listing: listing.get_transmission_display(),
-    "Rego expiry": lambda listing: listing.registration_expires_on,
-    "Description": lambda listing: listing.description,
+# The `Listing` field behind each header. `_format_row` puts the coded ones into words.
+FIELDS_BY_HEADER = {
+    "Stock number": "stock_number",
+    "Status": "status",
+    "Category": "category",
+    "Body type": "subcategory",
+    "Year": "year",
+    "Make": "make",
+    "Model": "model",
+    "Variant": "variant",
+    "New or used": "condition",
+    "Kilometres": "odometer_km",
+    "Hours": "hours",
+    "Price": "price",
+    "Currency": "currency",
+    "GST": "includes_gst",
+    "Suburb": "locality",
+    "State": "region",
+    "Postcode": "postcode",
+    "Country": "country",
+    "VIN": "vin",
+    "Part number": "part_number",
+    "Fits": "fits_makes",
+    "GVM (kg)": "gvm_kg",
+    "GCM (kg)": "gcm_kg",
+    "ATM (kg)": "atm_kg",
+    "Power (hp)": "power_hp",
+    "Axle configuration": "axle_configuration",
+    "Transmission": "transmission",
+    "Rego expiry": "registration_expires_on",
+    "Description": "description",
     # Identifies the listings that have no stock number, VIN or part number.
-    "Haulyard ID": lambda listing: listing.id,
+    "Haulyard ID": "id",
+}
+_LABELS_BY_FIELD = {
+    "status": dict(ListingStatus.choices),
+    "category": dict(Category.choices),
+    "condition": dict(Condition.choices),
+    "transmission": dict(Transmission.choices),
 }
 
 
 def export_stock(seller: User) -> bytes:
     listings = seller.listings.filter(status__in=OPEN_STATUSES).order_by("stock_number", "id")
-    name_counts = Counter(
-        name for specs in listings.values_list("specs", flat=True) for name in specs
-    )
+    rows = listings.values(*FIELDS_BY_HEADER.values(), "poa", "specs")
+    name_counts = Counter(name for row in rows for name in row["specs"])
     specification_names = sorted(dict(name_counts.most_common(MAX_SPECIFICATION_COLUMN_COUNT)))
 
     output = io.StringIO()
     # Quoting every cell keeps it whole in a spreadsheet that splits at semicolons.
     writer = csv.writer(output, quoting=csv.QUOTE_ALL)
-    writer.writerow([*COLUMNS, *(SPECIFICATION_PREFIX + name for name in specification_names)])
-    for listing in listings.defer("search_vector").iterator():
-        values = [get_value(listing) for get_value in COLUMNS.values()]
-        values += [listing.specs.get(name) for name in specification_names]
-        writer.writerow("" if value is None else escape_formula(str(value)) for value in values)
+    writer.writerow(
+        [*FIELDS_BY_HEADER, *(SPECIFICATION_PREFIX + name for name in specification_names)]
+    )
+    writer.writerows(_format_row(row, specification_names) for row in rows)
     # Excel reads a CSV file as UTF-8 only when it starts with a byte order mark.
     return output.getvalue().encode("utf-8-sig")
+
+
+def _format_row(row: dict[str, Any], specification_names: list[str]) -> list[object]:
+    subcategory = get_subcategory(row["subcategory"])
+    shown_values = row | {
+        **{name: labels.get(row[name]) for name, labels in _LABELS_BY_FIELD.items()},
+        "subcategory": subcategory.label if subcategory else "",
+        "price": "POA" if row["poa"] else row["price"],
+        "includes_gst": "Included" if row["includes_gst"] else "No GST",
+        "fits_makes": ", ".join(row["fits_makes"]),
+    }
+    cells = [shown_values[name] for name in FIELDS_BY_HEADER.values()]
+    cells += [row["specs"].get(name) for name in specification_names]
+    return [escape_formula(cell) if isinstance(cell, str) else cell for cell in cells]
