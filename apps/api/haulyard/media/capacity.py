@@ -1,6 +1,5 @@
-"""Room for one more item on a listing. The caller holds the listing's row lock."""
+"""Room for more items on a listing. The caller holds the listing's row lock."""
 
-from django.db.models import Max
 from rest_framework.exceptions import ValidationError
 
 from haulyard.listings.models import Listing
@@ -13,15 +12,16 @@ MAX_COUNT_BY_TYPE: dict[str, int] = {
 }
 
 
-def check_capacity(listing: Listing, media_type: str) -> None:
-    """Refuse one more item. Pending and failed items count, because each may yet succeed."""
+def reserve_orders(listing: Listing, media_type: str, *, count: int = 1) -> range:
+    """Return the `order` values of `count` items to append, or refuse them past the limit.
+
+    Pending and failed items count, because each may yet succeed.
+    """
+    existing_orders = listing.media.filter(type=media_type).values_list("order", flat=True)
     max_count = MAX_COUNT_BY_TYPE[media_type]
-    if listing.media.filter(type=media_type).count() >= max_count:
+    if len(existing_orders) + count > max_count:
         raise ValidationError(
             f"A listing can have up to {max_count} {media_type}s.", code="media_limit_reached"
         )
-
-
-def get_next_order(listing: Listing, media_type: str) -> int:
-    last_order = listing.media.filter(type=media_type).aggregate(value=Max("order"))["value"]
-    return 0 if last_order is None else int(last_order) + 1
+    first_order = max(existing_orders, default=-1) + 1
+    return range(first_order, first_order + count)

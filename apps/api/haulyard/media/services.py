@@ -12,7 +12,7 @@ from haulyard.listings.changes import ensure_listing_is_open
 from haulyard.listings.choices import ListingStatus
 from haulyard.listings.models import Listing
 from haulyard.listings.selectors import lock_own_listing
-from haulyard.media.capacity import check_capacity, get_next_order
+from haulyard.media.capacity import reserve_orders
 from haulyard.media.logos import refresh_logo_key
 from haulyard.media.models import Media, MediaAsset, MediaType, UploadState
 from haulyard.media.selectors import get_public_media, lock_listing, lock_own_media
@@ -23,8 +23,8 @@ from haulyard.media.summaries import get_summary_fields, refresh_listing_summary
 def attach_assets(*, listing: Listing, assets: Sequence[MediaAsset]) -> None:
     """Append processed photos and videos to the listing."""
     lock_listing(listing.id)
-    for asset in assets:
-        _append_asset(listing, asset)
+    _append_assets(listing, MediaType.PHOTO, [asset for asset in assets if not asset.is_video])
+    _append_assets(listing, MediaType.VIDEO, [asset for asset in assets if asset.is_video])
     refresh_listing_summary(listing)
 
 
@@ -46,7 +46,7 @@ def attach_downloaded_photo(*, listing_id: UUID, asset: MediaAsset, source_url: 
     if existing_media := listing.media.filter(source_url=source_url).first():
         return existing_media
     ensure_listing_is_open(listing)
-    media = _append_asset(listing, asset, source_url=source_url)
+    [media] = _append_assets(listing, MediaType.PHOTO, [asset], source_url=source_url)
     refresh_listing_summary(listing)
     return media
 
@@ -89,15 +89,20 @@ def reorder_photos(*, user: User, listing_id: UUID, photo_ids: Sequence[UUID]) -
     refresh_listing_summary(listing)
 
 
-def _append_asset(listing: Listing, asset: MediaAsset, *, source_url: str = "") -> Media:
-    media_type = MediaType.VIDEO if asset.is_video else MediaType.PHOTO
-    check_capacity(listing, media_type)
-    return listing.media.create(
-        type=media_type,
-        order=get_next_order(listing, media_type),
-        upload_state=UploadState.UPLOADED,
-        asset=asset,
-        source_url=source_url,
+def _append_assets(
+    listing: Listing, media_type: str, assets: Sequence[MediaAsset], *, source_url: str = ""
+) -> list[Media]:
+    orders = reserve_orders(listing, media_type, count=len(assets))
+    return Media.objects.bulk_create(
+        Media(
+            listing=listing,
+            type=media_type,
+            order=order,
+            upload_state=UploadState.UPLOADED,
+            asset=asset,
+            source_url=source_url,
+        )
+        for order, asset in zip(orders, assets, strict=True)
     )
 
 

@@ -5,7 +5,8 @@ An upload URL can be reused until it expires, so only the server's processed cop
 
 import uuid
 from dataclasses import dataclass
-from typing import IO, Protocol, cast
+from functools import cached_property
+from typing import IO, Any, Protocol, cast
 
 from django.core.files.storage import storages
 from storages.backends.s3 import S3Storage
@@ -35,6 +36,14 @@ class StagingStorage(Protocol):
 
 
 class S3StagingStorage(S3Storage):  # type: ignore[misc] # django-storages has no type information.
+    @cached_property
+    def connection(self) -> Any:
+        """Share one boto3 resource. Requests use only its client, which is thread-safe.
+
+        The base class builds one for each thread, and under ASGI each request has a new thread.
+        """
+        return super().connection
+
     def sign_upload(self, *, key: str, content_type: str, size_bytes: int) -> UploadTarget:
         url = self.connection.meta.client.generate_presigned_url(
             "put_object",

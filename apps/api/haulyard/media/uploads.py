@@ -13,7 +13,7 @@ from haulyard.core.idempotency import find_existing_row
 from haulyard.core.tasks import enqueue_on_commit
 from haulyard.listings.changes import ensure_listing_is_open
 from haulyard.listings.selectors import lock_own_listing
-from haulyard.media.capacity import check_capacity, get_next_order
+from haulyard.media.capacity import reserve_orders
 from haulyard.media.failures import FailureCode
 from haulyard.media.models import Media, MediaType, UploadState
 from haulyard.media.processing import save_failure
@@ -92,8 +92,8 @@ def _get_or_build_listing_media(
     ensure_listing_is_open(listing)
     if media := find_existing_row(Media, media_id, listing_id=listing.id, type=media_type):
         return media
-    check_capacity(listing, media_type)
-    order = get_next_order(listing, media_type) if order is None else order
+    [last_order] = reserve_orders(listing, media_type)
+    order = last_order if order is None else order
     return Media(id=media_id, listing=listing, type=media_type, order=order)
 
 

@@ -135,6 +135,14 @@ def test_copy_takes_processed_items_in_order(draft):
     assert (draft.cover_key, draft.photo_count, draft.video_count) == (first.asset.card_key, 2, 1)
 
 
+def test_copy_query_count_does_not_depend_on_the_photo_count(draft, django_assert_max_num_queries):
+    source = ListingFactory(status="sold")
+    attach_photos(source, 40)
+
+    with django_assert_max_num_queries(12):
+        copy_listing_media(source=source, target=draft)
+
+
 def test_downloaded_photo_is_attached_once_per_url(draft):
     results = [
         attach_downloaded_photo(
