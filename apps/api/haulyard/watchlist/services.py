@@ -27,6 +27,11 @@ def watch_listing(
     """Add the listing at its current price, or with overrides. A repeat changes nothing."""
     user = session.user
     listing = get_public_listing(listing_id)
+    if user.seller_blocks.filter(seller=listing.seller_id).exists():
+        raise ConflictError(
+            "You’ve blocked this seller. Unblock them in Profile to watch their listings.",
+            code="seller_blocked",
+        )
     # Concurrent requests wait here, so each one counts the others' items.
     lock_user(user)
     if existing_item := user.watch_items.filter(listing=listing).first():

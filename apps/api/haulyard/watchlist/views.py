@@ -15,6 +15,7 @@ from haulyard.core.pagination import StandardPagination
 from haulyard.core.validation import validate_input
 from haulyard.search.details import get_public_sellers, list_listings_for_display
 from haulyard.watchlist.models import WatchItem
+from haulyard.watchlist.selectors import get_visible_watch_items, select_watch_list_columns
 from haulyard.watchlist.serializers import (
     WatchedDetailsQuerySerializer,
     WatchedDetailsSerializer,
@@ -40,8 +41,8 @@ class WatchListView(ListAPIView[WatchItem]):
     queryset = WatchItem.objects.none()
 
     def get_queryset(self) -> QuerySet[WatchItem]:
-        watch_items = get_signed_in_user(self.request).watch_items
-        return watch_items.select_related("listing__dealer").order_by("-created_at", "id")
+        watch_items = get_visible_watch_items(get_signed_in_user(self.request))
+        return select_watch_list_columns(watch_items).order_by("-created_at", "id")
 
 
 @method_decorator(gzip_page, name="dispatch")
@@ -51,7 +52,7 @@ class WatchedDetailsView(APIView):
         """Get several watched listings in full, for offline use. Other ids are omitted."""
         user = get_signed_in_user(request)
         query = validate_input(WatchedDetailsQuerySerializer, request.query_params)
-        watch_items = user.watch_items.filter(listing_id__in=query["listing_id"])
+        watch_items = get_visible_watch_items(user).filter(listing_id__in=query["listing_id"])
         listings = list_listings_for_display(watch_items.values_list("listing_id", flat=True))
         context = {"request": request, "sellers": get_public_sellers(listings, viewer=user)}
         return Response(WatchedDetailsSerializer({"results": listings}, context=context).data)

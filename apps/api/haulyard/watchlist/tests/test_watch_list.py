@@ -6,7 +6,7 @@ from channels_redis.core import RedisChannelLayer
 from django.db import connection
 from django.test.utils import CaptureQueriesContext
 
-from haulyard.accounts.models import DeviceSession
+from haulyard.accounts.models import DeviceSession, SellerBlock
 from haulyard.accounts.tests.factories import UserFactory
 from haulyard.accounts.tests.helpers import create_authenticated_client
 from haulyard.core.tests.helpers import get_errors, run_concurrently
@@ -132,6 +132,34 @@ def test_unavailable_listing_stays_with_its_status(status):
     item = WatchItemFactory(listing__status=status)
 
     assert list_items(item.user)[0]["listing"]["status"] == status
+
+
+def test_blocked_sellers_listing_is_hidden_only_from_the_blocker():
+    item = WatchItemFactory()
+    other_item = WatchItemFactory(listing=item.listing)
+
+    SellerBlock.objects.create(blocker=item.user, seller=item.listing.seller)
+
+    assert (len(list_items(item.user)), len(list_items(other_item.user))) == (0, 1)
+
+
+def test_unblocking_a_seller_shows_their_watched_listing_again():
+    item = WatchItemFactory()
+    client = create_authenticated_client(item.user)
+    block = client.post("/api/v1/me/blocked-sellers", {"seller_id": item.listing.seller_id}).json()
+
+    client.delete(f"/api/v1/me/blocked-sellers/{block['id']}")
+
+    assert len(list_items(item.user)) == 1
+
+
+def test_blocked_sellers_listing_cannot_be_watched():
+    user, listing = UserFactory(), ListingFactory()
+    SellerBlock.objects.create(blocker=user, seller=listing.seller)
+
+    response = put_watch(user, listing.id)
+
+    assert (response.status_code, response.json()["errors"][0]["code"]) == (409, "seller_blocked")
 
 
 def test_repeated_delete_succeeds():
