@@ -32,7 +32,9 @@ def send_alert_batch() -> int:
             instant_push=True,
         ).select_for_update(skip_locked=True, no_key=True)[:BATCH_SIZE]
     )
-    batches = list(pending_batches.filter(saved_search__in=searches))
+    # The ids are fixed here, so that a batch recorded from now on stays pending.
+    batch_ids = list(pending_batches.filter(saved_search__in=searches).values_list("id", flat=True))
+    batches = MatchBatch.objects.filter(id__in=batch_ids)
     matches = {
         search_id: listing_ids
         for search_id, listing_ids in get_available_matches(searches, batches).items()
@@ -48,7 +50,7 @@ def send_alert_batch() -> int:
         ]
     )
     SavedSearch.objects.filter(id__in=matches).update(last_notified_at=now)
-    pending_batches.filter(id__in=[batch.id for batch in batches]).update(is_alert_pending=False)
+    batches.update(is_alert_pending=False)
     publish_change(user_ids=[search.user_id for search in searches], topic=LIVE_TOPIC)
     return len(searches)
 

@@ -1,8 +1,8 @@
 from collections import defaultdict
-from collections.abc import Collection, Iterable
+from collections.abc import Collection
 from uuid import UUID
 
-from django.db.models import F, QuerySet
+from django.db.models import F, Func, QuerySet
 
 from haulyard.accounts.models import SellerBlock
 from haulyard.alerts.models import MatchBatch, SavedSearch
@@ -16,7 +16,7 @@ def get_saved_search_or_404(searches: QuerySet[SavedSearch], search_id: UUID) ->
 
 
 def get_available_matches(
-    searches: Collection[SavedSearch], batches: Iterable[MatchBatch]
+    searches: Collection[SavedSearch], batches: QuerySet[MatchBatch]
 ) -> dict[UUID, list[UUID]]:
     """Return the listing ids in batches by search id, newest first.
 
@@ -24,13 +24,12 @@ def get_available_matches(
     whom the owner has blocked.
     """
     listing_ids_by_search_id: dict[UUID, set[UUID]] = defaultdict(set)
-    for batch in batches:
-        listing_ids_by_search_id[batch.saved_search_id].update(batch.listing_ids)
+    for search_id, listing_ids in batches.values_list("saved_search_id", "listing_ids"):
+        listing_ids_by_search_id[search_id].update(listing_ids)
+    matched_ids = batches.values(listing_id=Func("listing_ids", function="unnest"))
 
     seller_ids_by_listing_id = dict(
-        Listing.objects.filter(
-            id__in=set().union(*listing_ids_by_search_id.values()), status=ListingStatus.ACTIVE
-        )
+        Listing.objects.filter(id__in=matched_ids, status=ListingStatus.ACTIVE)
         .order_by("-published_at", "id")
         .values_list("id", "seller_id")
     )
@@ -59,6 +58,7 @@ def count_new_matches(searches: Collection[SavedSearch]) -> dict[UUID, int]:
 
 def _get_hidden_seller_ids(user_ids: set[UUID]) -> dict[UUID, set[UUID]]:
     hidden_seller_ids = {user_id: {user_id} for user_id in user_ids}
-    for block in SellerBlock.objects.filter(blocker__in=user_ids):
-        hidden_seller_ids[block.blocker_id].add(block.seller_id)
+    blocks = SellerBlock.objects.filter(blocker__in=user_ids)
+    for blocker_id, seller_id in blocks.values_list("blocker_id", "seller_id"):
+        hidden_seller_ids[blocker_id].add(seller_id)
     return hidden_seller_ids

@@ -1,4 +1,4 @@
-from datetime import timedelta
+from datetime import datetime, time, timedelta
 from typing import Any
 
 from django.db.models import Aggregate, Count, OuterRef, QuerySet, Subquery, Sum
@@ -33,9 +33,10 @@ def _total_per_listing(rows: QuerySet[Any], aggregate: Aggregate) -> Coalesce:
 def calculate_recent_stats(seller: User) -> dict[str, int]:
     """Total the seller's listings over the last RECENT_DAY_COUNT days, today included."""
     first_date = timezone.localdate() - timedelta(days=RECENT_DAY_COUNT - 1)
+    start_time = timezone.make_aware(datetime.combine(first_date, time.min))
     activity = DailyActivity.objects.filter(listing__seller=seller, date__gte=first_date)
-    enquiries = Enquiry.objects.filter(seller=seller, created_at__date__gte=first_date)
-    watch_items = WatchItem.objects.filter(listing__seller=seller, created_at__date__gte=first_date)
+    enquiries = Enquiry.objects.filter(seller=seller, created_at__gte=start_time)
+    watch_items = WatchItem.objects.filter(listing__seller=seller, created_at__gte=start_time)
     return {
         **activity.aggregate(
             view_count=Sum("view_count", default=0), call_count=Sum("call_count", default=0)

@@ -36,9 +36,11 @@ class WantToBuyRequest(BaseModel):
 
     class Meta:
         indexes = [
+            # Most dealers take several categories, so the category does not lead.
             models.Index(
-                name="want_to_buy_feed",
-                fields=["category", "-expires_at"],
+                name="want_to_buy_feed_order",
+                fields=["-expires_at", "id"],
+                include=["category", "user"],
                 condition=Q(closed_at=None),
             ),
         ]

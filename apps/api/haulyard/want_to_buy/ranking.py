@@ -4,6 +4,7 @@ from django.db.models import Case, Exists, OuterRef, Q, QuerySet, When
 
 from haulyard.accounts.models import Dealer
 from haulyard.core.text import build_lookup_key
+from haulyard.listings.cards import select_card_columns
 from haulyard.listings.choices import ListingStatus
 from haulyard.listings.models import Listing
 from haulyard.listings.selectors import filter_by_identifying_text, get_exchange_rates
@@ -19,7 +20,7 @@ def rank_dealer_listings(
         dealer.listings.filter(status=ListingStatus.ACTIVE), search_text
     )
     return (
-        listings.select_related("dealer")
+        select_card_columns(listings)
         .annotate(
             is_match=_build_flag(Q(*criteria)),
             is_offered=Exists(request.responses.filter(listing=OuterRef("id"))),
