@@ -95,6 +95,8 @@ export const sizes = {
   drawerMaxWidth: 300,
 } as const;
 
+export const DISABLED_OPACITY = 0.45;
+
 export const shadows = { floating: '0 8px 24px rgba(0, 0, 0, 0.55)' } as const;
 
 export const motion = { fastMs: 150, normalMs: 220, pressedScale: 0.98 } as const;

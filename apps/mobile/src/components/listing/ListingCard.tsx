@@ -6,9 +6,9 @@ import { ListingPhoto } from './ListingPhoto';
 import {
   describeListing,
   describeLocation,
+  describeSeller,
   describeSpecifications,
   type ListingCardData,
-  SELLER_TYPE_LABELS,
 } from './listingText';
 import { useOpenListing } from './useOpenListing';
 import { formatListingPrice } from '../../formatting/prices';
@@ -57,7 +57,7 @@ export function ListingCard({ listing, action, isStatic }: ListingCardProps) {
             </Text>
           </Stack>
           <Row wrap justify="space-between">
-            <Row gap="xs" align="baseline">
+            <Row wrap gap="xs" align="baseline" style={styles.shrinking}>
               <Text variant="heading" style={styles.price}>
                 {formatListingPrice(listing)}
               </Text>
@@ -69,17 +69,21 @@ export function ListingCard({ listing, action, isStatic }: ListingCardProps) {
             </Row>
             <ListingBadge listing={listing} />
           </Row>
-          <Row gap="xs">
-            {listing.locality ? (
-              <Icon name="location-outline" size={sizes.iconSmall} color="secondary" />
-            ) : null}
-            <Text variant="caption" color="secondary" style={styles.location}>
-              {describeLocation(listing)}
-            </Text>
-            {listing.is_verified && <Icon name="shield-checkmark" size={14} color="info" />}
-            <Text variant="caption" color="secondary">
-              {listing.is_verified ? 'Verified dealer' : SELLER_TYPE_LABELS[listing.seller_type]}
-            </Text>
+          <Row wrap justify="space-between" style={styles.footer}>
+            <Row gap="xs" style={styles.shrinking}>
+              {listing.locality ? (
+                <Icon name="location-outline" size={sizes.iconSmall} color="secondary" />
+              ) : null}
+              <Text variant="caption" color="secondary" style={styles.shrinking}>
+                {describeLocation(listing)}
+              </Text>
+            </Row>
+            <Row gap="xs">
+              {listing.is_verified && <Icon name="shield-checkmark" size={14} color="info" />}
+              <Text variant="caption" color="secondary">
+                {describeSeller(listing.seller_type, listing.is_verified)}
+              </Text>
+            </Row>
           </Row>
         </Stack>
       </Card>
@@ -111,7 +115,8 @@ const styles = StyleSheet.create({
   mediaCounts: { position: 'absolute', left: 10, bottom: 10 },
   details: { paddingHorizontal: spacing.lg, paddingVertical: 14 },
   price: { fontFamily: fonts.bold, fontSize: 22 },
-  location: { flex: 1 },
+  shrinking: { flexShrink: 1 },
+  footer: { rowGap: spacing.xs },
   // A sibling of the card, because a button inside a button is hidden from screen readers.
   action: { position: 'absolute', top: spacing.sm, right: spacing.sm },
 });

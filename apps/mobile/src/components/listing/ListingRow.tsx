@@ -10,6 +10,7 @@ import { Card } from '../ui/Card';
 import { Skeleton, SkeletonGroup } from '../ui/Skeleton';
 import { Row, Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
+import { useIsTextLarge } from '../ui/textScale';
 
 export type ListingRowData = PhotographedListing &
   Pick<
@@ -40,7 +41,7 @@ type ListingRowProps = Pick<
   action?: ReactNode;
 };
 
-/** The compact card: a thumbnail beside the title and price. */
+/** The compact card: a thumbnail beside the title and price, or above them with large text. */
 export function ListingRow({
   listing,
   onPress,
@@ -52,13 +53,19 @@ export function ListingRow({
   ...cardProps
 }: ListingRowProps) {
   const openListing = useOpenListing();
+  const isStacked = useIsTextLarge();
   const handlePress = onPress === null ? undefined : (onPress ?? (() => openListing(listing.id)));
 
   return (
     <View>
-      <Card testID="listing-row" onPress={handlePress} style={[styles.card, style]} {...cardProps}>
-        <ListingPhoto listing={listing} style={styles.photo} />
-        <Stack fill gap="xs">
+      <Card
+        testID="listing-row"
+        onPress={handlePress}
+        style={[isStacked ? styles.stackedCard : styles.card, style]}
+        {...cardProps}
+      >
+        <ListingPhoto listing={listing} style={isStacked ? styles.stackedPhoto : styles.photo} />
+        <Stack fill={!isStacked} gap="xs">
           <Text variant="bodyStrong" numberOfLines={2} style={styles.title}>
             {listing.title}
           </Text>
@@ -102,6 +109,8 @@ export function ListingRowSkeleton({ count = 5 }: { count?: number }) {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', padding: 10 },
   photo: { width: '35%', maxWidth: 124, height: 92, borderRadius: radii.photo },
+  stackedCard: { padding: 10 },
+  stackedPhoto: { aspectRatio: 2, borderRadius: radii.photo },
   title: { lineHeight: 20 },
   priceLine: { rowGap: 0 },
   price: { fontFamily: fonts.bold },

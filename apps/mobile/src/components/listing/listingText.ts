@@ -10,7 +10,7 @@ export const CONDITION_LABELS: Record<ListingCardData['condition'], string> = {
   used: 'Used',
 };
 
-export const SELLER_TYPE_LABELS: Record<ListingCardData['seller_type'], string> = {
+const SELLER_TYPE_LABELS: Record<ListingCardData['seller_type'], string> = {
   dealer: 'Dealer',
   private: 'Private seller',
 };
@@ -54,6 +54,15 @@ type LocatedListing = Pick<ListingCardData, 'locality' | 'region' | 'distance_km
 export function describeLocation({ locality, region, distance_km }: LocatedListing): string {
   const placeNames = [...new Set([locality, region])].filter(Boolean);
   return joinDetails([placeNames.join(', '), distance_km != null && formatDistance(distance_km)]);
+}
+
+/** "12 Depot Road, Dubbo, NSW". */
+export function describeAddress(place: LocatedListing & { street_address: string }): string {
+  return [place.street_address, describeLocation(place)].filter(Boolean).join(', ');
+}
+
+export function describeSeller(type: ListingCardData['seller_type'], isVerified?: boolean): string {
+  return isVerified ? 'Verified dealer' : SELLER_TYPE_LABELS[type];
 }
 
 /** A card's accessible name. */

@@ -89,7 +89,7 @@ function LocalitySearch({ onSelect, includeRegions = true, children }: LocalityS
         {renderResults()}
       </ScrollView>
       <Text variant="caption" color="secondary" align="center">
-        Places from GeoNames (geonames.org), CC BY 4.0
+        Places from geonames.org, CC BY 4.0
       </Text>
     </Stack>
   );

@@ -3,6 +3,7 @@ import { StyleSheet, type ViewStyle } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
+import { useIsTextLarge } from './textScale';
 import { Touchable, type TouchableProps } from './Touchable';
 import { type ColorName, colors, radii, sizes, spacing, tones } from '../../theme/theme';
 
@@ -43,7 +44,7 @@ export type ButtonProps = Omit<TouchableProps, 'children'> & {
   variant?: keyof typeof APPEARANCES;
   icon?: IconName;
   compact?: boolean;
-  /** Shares the width of a Row with its siblings. */
+  /** Shares the width of a Row with its siblings. With large text it fills a line of a wrapping Row. */
   fill?: boolean;
   /** Shows a spinner and ignores presses. */
   busy?: boolean;
@@ -63,13 +64,14 @@ export function Button({
   const { foreground, surface, pressed }: Appearance = disabled
     ? DISABLED_APPEARANCE
     : APPEARANCES[variant];
+  const fillStyle = useIsTextLarge() ? styles.fillLine : styles.fill;
   return (
     <Touchable
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
       pressedStyle={pressed}
-      style={[styles.button, surface, compact && styles.compact, fill && styles.fill, style]}
+      style={[styles.button, surface, compact && styles.compact, fill && fillStyle, style]}
       {...props}
     >
       {busy && <Spinner color={foreground} />}
@@ -94,5 +96,6 @@ const styles = StyleSheet.create({
   },
   compact: { minHeight: sizes.compactControl },
   fill: { flex: 1 },
+  fillLine: { flexGrow: 1, flexShrink: 1, flexBasis: '100%' },
   label: { flexShrink: 1 },
 });

@@ -5,12 +5,13 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 import { formatNumber } from '../../formatting/numbers';
-import { colors, fonts, radii, sizes, spacing, tones } from '../../theme/theme';
+import { colors, DISABLED_OPACITY, fonts, radii, sizes, spacing, tones } from '../../theme/theme';
 
 type ChipProps = Omit<TouchableProps, 'children' | 'role'> & {
   label: string;
   count?: number;
   icon?: IconName;
+  trailingIcon?: IconName;
   selected?: boolean;
   /** Draws a cross, and names the chip "Remove <label>". */
   removable?: boolean;
@@ -23,6 +24,7 @@ export function Chip({
   count,
   icon,
   removable = false,
+  trailingIcon = removable ? 'close' : undefined,
   selected = removable,
   role = 'button',
   style,
@@ -48,7 +50,7 @@ export function Chip({
             {formatNumber(count)}
           </Text>
         )}
-        {removable && <Icon name="close" size={sizes.iconSmall} color={color} />}
+        {trailingIcon && <Icon name={trailingIcon} size={sizes.iconSmall} color={color} />}
       </View>
     </Touchable>
   );
@@ -90,7 +92,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.input,
   },
   selected: { borderColor: tones.accent.border, backgroundColor: tones.accent.background },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: DISABLED_OPACITY },
   label: { fontFamily: fonts.medium, flexShrink: 1 },
   group: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.gutter },

@@ -3,7 +3,7 @@ import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { Stack } from './Stack';
 import { Text } from './Text';
-import { colors, fonts, radii, sizes, spacing } from '../../theme/theme';
+import { colors, DISABLED_OPACITY, fonts, radii, sizes, spacing } from '../../theme/theme';
 
 export type FieldFrameProps = {
   /** Shown above the control, and used as its accessible name. */
@@ -81,5 +81,5 @@ const styles = StyleSheet.create({
   },
   focused: { borderColor: colors.accent },
   invalid: { borderColor: colors.error },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: DISABLED_OPACITY },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { CountBadge } from './Badge';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
-import { type ColorName, colors, radii, sizes } from '../../theme/theme';
+import { type ColorName, colors, DISABLED_OPACITY, radii, sizes } from '../../theme/theme';
 
 type IconButtonProps = Omit<TouchableProps, 'children'> & {
   icon: IconName;
@@ -48,6 +48,6 @@ const styles = StyleSheet.create({
   plain: { borderRadius: radii.full },
   overlay: { borderRadius: radii.full, backgroundColor: colors.photoOverlay },
   primary: { borderRadius: radii.control, backgroundColor: colors.accent },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: DISABLED_OPACITY },
   badge: { position: 'absolute', top: 2, right: 0 },
 });

@@ -22,6 +22,8 @@ type ListRowProps = Pick<
   /** Replaces the chevron of a tappable row. Pass null for nothing. */
   trailing?: ReactNode;
   destructive?: boolean;
+  /** A semibold title, for a row that heads a card. */
+  emphasized?: boolean;
   /** Removes the horizontal padding, for a row whose parent has its own. */
   flush?: boolean;
 };
@@ -34,6 +36,7 @@ export function ListRow({
   leading,
   trailing,
   destructive,
+  emphasized,
   flush,
   ...pressProps
 }: ListRowProps) {
@@ -44,7 +47,9 @@ export function ListRow({
       {leading}
       {icon && <Icon name={icon} color={destructive ? 'error' : 'secondary'} />}
       <View style={styles.text}>
-        <Text color={destructive ? 'error' : 'text'}>{title}</Text>
+        <Text variant={emphasized ? 'bodyStrong' : 'body'} color={destructive ? 'error' : 'text'}>
+          {title}
+        </Text>
         {subtitle ? (
           <Text variant="caption" color="secondary">
             {subtitle}

@@ -1,6 +1,7 @@
-import { type ReactNode, useState } from 'react';
+import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
+import { Button } from './Button';
 import { SelectionMark } from './Checkbox';
 import { ListRow } from './ListRow';
 import { SearchInput } from './SearchInput';
@@ -17,7 +18,7 @@ type OptionListProps<Value extends string> = {
   options: readonly Option<Value>[];
   selectedValues: readonly Value[];
   onSelect: (value: Value) => void;
-  /** Draws checkboxes in place of radio marks. */
+  /** Draws checkboxes in place of radio marks, and a Done button. */
   multiple?: boolean;
   /** Offers typed text that matches no option, as "Use “text”". */
   onSelectCustom?: (text: string) => void;
@@ -27,7 +28,6 @@ type OptionSheetProps<Value extends string> = OptionListProps<Value> & {
   visible: boolean;
   title: string;
   onClose: () => void;
-  footer?: ReactNode;
 };
 
 /** A sheet of options, with a search input when there are many. */
@@ -35,11 +35,11 @@ export function OptionSheet<Value extends string>({
   visible,
   title,
   onClose,
-  footer,
   ...listProps
 }: OptionSheetProps<Value>) {
   const isSearchable =
     listProps.options.length > MAX_UNSEARCHED_OPTION_COUNT || Boolean(listProps.onSelectCustom);
+  const footer = listProps.multiple && <Button label="Done" onPress={onClose} />;
   return (
     <Sheet {...{ visible, title, onClose, footer }} tall={isSearchable}>
       {isSearchable ? (

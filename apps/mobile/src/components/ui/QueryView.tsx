@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Banner } from './Banner';
 import { CardListSkeleton } from './Skeleton';
 import { StatusMessage } from './StatusMessage';
+import type { Action } from './types';
 import { formatMoment } from '../../formatting/dates';
 import { describeError, isNetworkError } from '../../services/api/errors';
 import { useIsOnline } from '../../services/query/useIsOnline';
@@ -13,6 +14,15 @@ export type QueryState<Data = unknown> = Pick<
   UseQueryResult<Data>,
   'error' | 'isPaused' | 'dataUpdatedAt'
 > & { data: Data | undefined; refetch: () => Promise<unknown> };
+
+/** True when the query waits for a connection, or its request got no response. */
+export function isQueryOffline(query: QueryState): boolean {
+  return query.isPaused || isNetworkError(query.error);
+}
+
+export function createRetryAction(query: QueryState): Action {
+  return { label: 'Try again', onPress: () => void query.refetch() };
+}
 
 /** The offline or failed-refresh banner above content that is already loaded. */
 export function QueryBanner({
@@ -24,7 +34,7 @@ export function QueryBanner({
 }) {
   const isOnline = useIsOnline();
   if (query.data === undefined) return null;
-  const retry = { label: 'Try again', onPress: () => void query.refetch() };
+  const retry = createRetryAction(query);
 
   if (!isOnline || isNetworkError(query.error)) {
     const age = query.dataUpdatedAt
@@ -46,9 +56,9 @@ type QueryFallbackProps = { query: QueryState; skeleton?: ReactNode };
 
 /** What a query without data shows: its skeleton, or the offline or error state. */
 export function QueryFallback({ query, skeleton = <CardListSkeleton /> }: QueryFallbackProps) {
-  const retry = { label: 'Try again', onPress: () => void query.refetch() };
+  const retry = createRetryAction(query);
 
-  if (query.isPaused || isNetworkError(query.error)) {
+  if (isQueryOffline(query)) {
     return (
       <StatusMessage
         tone="warning"

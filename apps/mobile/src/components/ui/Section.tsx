@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
+import { useIsTextLarge } from './textScale';
 import type { Action } from './types';
 import { colors } from '../../theme/theme';
 
@@ -19,9 +20,10 @@ type SectionProps = {
 
 export function Section({ title, variant = 'heading', action, trailing, children }: SectionProps) {
   const isLabel = variant === 'label';
+  const isTextLarge = useIsTextLarge();
   return (
     <Stack gap={isLabel ? 'sm' : 'md'}>
-      <Row justify="space-between">
+      <Row wrap={isTextLarge} justify="space-between">
         <Text
           role="heading"
           variant={isLabel ? 'label' : 'subheading'}

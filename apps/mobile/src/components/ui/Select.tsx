@@ -1,5 +1,5 @@
-import { useMemo } from 'react';
-import { Platform, StatusBar, StyleSheet } from 'react-native';
+import { useMemo, useRef, useState } from 'react';
+import { Platform, StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
 
 import { FieldFrame, type FieldFrameProps, getControlStyle } from './FieldFrame';
@@ -65,38 +65,49 @@ function DropdownSelect<Value extends string | number>({
   );
   const selectedLabel = options.find((option) => option.value === value)?.label;
 
+  // The library opens upwards only within 100 points of the bottom, which leaves room for two rows.
+  const controlRef = useRef<View>(null);
+  const windowHeight = useWindowDimensions().height;
+  const [isInLowerHalf, setIsInLowerHalf] = useState(false);
+  const measureControl = () =>
+    controlRef.current?.measureInWindow((_x, y) => setIsInLowerHalf(y > windowHeight / 2));
+
   return (
     <FieldFrame {...frameProps}>
-      <Dropdown
-        data={items}
-        labelField="label"
-        valueField="key"
-        value={value === null ? null : String(value)}
-        onChange={(item) => onChange(item.value)}
-        placeholder={placeholder}
-        disable={disabled}
-        accessibilityLabel={
-          selectedLabel ? `${frameProps.label}, ${selectedLabel}` : frameProps.label
-        }
-        inverted={false}
-        autoScroll={false}
-        maxHeight={340}
-        activeColor={colors.cardPressed}
-        style={[getControlStyle({ error: frameProps.error, disabled }), styles.control]}
-        containerStyle={styles.menu}
-        placeholderStyle={styles.placeholder}
-        selectedTextStyle={styles.selectedText}
-        selectedTextProps={{ numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE }}
-        renderRightIcon={() => <Icon name="chevron-down" size={18} color="secondary" />}
-        renderItem={(item, isSelected) => (
-          <Row style={styles.item}>
-            <Text color={isSelected ? 'accentText' : 'text'} style={styles.itemLabel}>
-              {item.label}
-            </Text>
-            {isSelected && <Icon name="checkmark" color="accentText" />}
-          </Row>
-        )}
-      />
+      <View ref={controlRef} collapsable={false}>
+        <Dropdown
+          data={items}
+          labelField="label"
+          valueField="key"
+          value={value === null ? null : String(value)}
+          onChange={(item) => onChange(item.value)}
+          placeholder={placeholder}
+          disable={disabled}
+          accessibilityLabel={
+            selectedLabel ? `${frameProps.label}, ${selectedLabel}` : frameProps.label
+          }
+          onFocus={measureControl}
+          dropdownPosition={isInLowerHalf ? 'top' : 'auto'}
+          inverted={false}
+          autoScroll={false}
+          maxHeight={340}
+          activeColor={colors.cardPressed}
+          style={[getControlStyle({ error: frameProps.error, disabled }), styles.control]}
+          containerStyle={styles.menu}
+          placeholderStyle={styles.placeholder}
+          selectedTextStyle={styles.selectedText}
+          selectedTextProps={{ numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE }}
+          renderRightIcon={() => <Icon name="chevron-down" size={18} color="secondary" />}
+          renderItem={(item, isSelected) => (
+            <Row style={styles.item}>
+              <Text color={isSelected ? 'accentText' : 'text'} style={styles.itemLabel}>
+                {item.label}
+              </Text>
+              {isSelected && <Icon name="checkmark" color="accentText" />}
+            </Row>
+          )}
+        />
+      </View>
     </FieldFrame>
   );
 }

@@ -1,10 +1,11 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Stack } from './Stack';
 import { Text } from './Text';
+import { useScaledWindowWidth } from './textScale';
 import { spacing, type Tone } from '../../theme/theme';
 
 /** In points at the default text size. Narrower, a label beside its icon breaks mid-word. */
@@ -21,8 +22,7 @@ type StatTileProps = {
 
 /** One figure and its label. Tiles share the width of their Row. */
 export function StatTile({ value, label, icon, tone, onPress }: StatTileProps) {
-  const { width, fontScale } = useWindowDimensions();
-  const isWide = Boolean(tone) && width / fontScale >= MIN_WIDE_LAYOUT_WIDTH;
+  const isWide = useScaledWindowWidth() >= MIN_WIDE_LAYOUT_WIDTH && Boolean(tone);
   return (
     <Card
       accessible

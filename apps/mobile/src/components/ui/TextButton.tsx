@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
-import { type ColorName, fonts, sizes, spacing } from '../../theme/theme';
+import { type ColorName, DISABLED_OPACITY, fonts, sizes, spacing } from '../../theme/theme';
 
 type TextButtonProps = Omit<TouchableProps, 'children'> & {
   label: string;
@@ -46,6 +46,6 @@ const styles = StyleSheet.create({
     gap: spacing.xs + 2,
   },
   inline: { marginVertical: -spacing.md },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: DISABLED_OPACITY },
   label: { fontFamily: fonts.semibold, fontSize: 14, flexShrink: 1 },
 });

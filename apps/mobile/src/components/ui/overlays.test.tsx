@@ -8,11 +8,11 @@ import { renderWithProviders } from '../../testing/renderWithProviders';
 
 const getButton = (name: string) => screen.getByRole('button', { name });
 
-function DeleteButton({ onAnswer }: { onAnswer: (isConfirmed: boolean) => void }) {
+function DeleteButton({ onSettle }: { onSettle: (isConfirmed: boolean) => void }) {
   const requestConfirmation = useConfirmation();
   const openDialog = () =>
     requestConfirmation({ title: 'Delete it?', confirmLabel: 'Yes, delete' });
-  return <Button label="Delete" onPress={() => openDialog().then(onAnswer)} />;
+  return <Button label="Delete" onPress={() => openDialog().then(onSettle)} />;
 }
 
 function RemoveButton({ onUndo }: { onUndo: () => void }) {
@@ -24,14 +24,14 @@ function RemoveButton({ onUndo }: { onUndo: () => void }) {
 it.each([
   ['Yes, delete', true],
   ['Cancel', false],
-])('resolves a confirmation answered with %j to %s', async (buttonName, expected) => {
-  const onAnswer = jest.fn();
-  const { user } = await renderWithProviders(<DeleteButton onAnswer={onAnswer} />);
+])('resolves a confirmation closed with %j to %s', async (buttonName, expected) => {
+  const onSettle = jest.fn();
+  const { user } = await renderWithProviders(<DeleteButton onSettle={onSettle} />);
 
   await user.press(getButton('Delete'));
   await user.press(getButton(buttonName));
 
-  expect(onAnswer).toHaveBeenCalledWith(expected);
+  expect(onSettle).toHaveBeenCalledWith(expected);
 });
 
 it("runs a toast's action and dismisses the toast", async () => {

@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
+import { navigationRef } from '../../navigation/navigationRef';
 import { mockApi } from '../../testing/mockApi';
 import { renderWithProviders } from '../../testing/renderWithProviders';
 import { createSearchPage, getLastResultsQuery } from '../../testing/searchFactory';
@@ -54,4 +55,19 @@ it('shows the whole level on See all', async () => {
     price_currency: 'AUD',
     page: 1,
   });
+});
+
+it('opens one level on a double tap', async () => {
+  await renderTippers();
+  const row = await screen.findByRole('button', { name: 'Kenworth, 40' });
+
+  fireEvent.press(row);
+  fireEvent.press(row);
+
+  await screen.findAllByText('T909');
+  expect(navigationRef.getRootState()?.routes).toMatchObject([
+    { name: 'Main' },
+    { params: { subcategory: 'tipper' } },
+    { params: { make: 'Kenworth' } },
+  ]);
 });

@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native';
 
 import { CATEGORIES } from './categories';
 import { type BrowsePath, useBrowsePage } from './queries';
+import { SearchIconButton } from './SearchIconButton';
 import { BodyTypeDrawing } from '../../components/art/BodyTypeDrawing';
 import { Button } from '../../components/ui/Button';
 import { HeroCard } from '../../components/ui/Card';
-import { IconButton } from '../../components/ui/IconButton';
 import { ListRow, RowGroup } from '../../components/ui/ListRow';
 import { QueryView } from '../../components/ui/QueryView';
 import { Screen } from '../../components/ui/Screen';
@@ -15,6 +15,7 @@ import { Skeleton, SkeletonGroup } from '../../components/ui/Skeleton';
 import { Stack } from '../../components/ui/Stack';
 import { StatusMessage } from '../../components/ui/StatusMessage';
 import { Text } from '../../components/ui/Text';
+import { useIsTextLarge } from '../../components/ui/textScale';
 import { formatCount, formatNumber } from '../../formatting/numbers';
 import { filterByLabel, joinDetails } from '../../formatting/text';
 import type { StackScreenProps } from '../../navigation/routes';
@@ -58,6 +59,7 @@ export function BrowseLevelScreen({
   route: { params: path },
 }: StackScreenProps<'BrowseLevel'>) {
   const query = useBrowsePage(path);
+  const isTextLarge = useIsTextLarge();
   const categoryLabel = CATEGORIES.find(({ slug }) => slug === path.category)?.label;
   const subcategoryLabel = findSubcategory(useCatalog().data, path.subcategory)?.plural_label;
   const labels = [categoryLabel, subcategoryLabel, path.make].filter(Boolean);
@@ -66,6 +68,8 @@ export function BrowseLevelScreen({
   );
 
   const openChild = (level: BrowsePage['level'], { value, count }: BrowseChild) => {
+    // The second tap of a double tap would push the next level again.
+    if (!navigation.isFocused()) return;
     if (level === 'model') return navigation.navigate('Results', createResultsParams(path, value));
     const childPath = { ...path, [level]: value };
     if (level === 'make' && count <= MAX_COUNT_WITHOUT_MODEL_LEVEL) {
@@ -78,13 +82,7 @@ export function BrowseLevelScreen({
     <Screen
       title={labels.at(-1)}
       subtitle={joinDetails(labels.slice(0, -1))}
-      actions={
-        <IconButton
-          icon="search-outline"
-          label="Search"
-          onPress={() => navigation.navigate('Search')}
-        />
-      }
+      actions={<SearchIconButton />}
       onRefresh={query.refetch}
     >
       <QueryView query={query} skeleton={<BrowseSkeleton />} subject="counts">
@@ -107,7 +105,7 @@ export function BrowseLevelScreen({
                     {formatNumber(page.count)}
                   </Text>
                 </Stack>
-                {drawing}
+                {!isTextLarge && drawing}
               </HeroCard>
               <Button
                 variant="secondary"
@@ -136,6 +134,7 @@ type ChildListProps = { page: BrowsePage; category: string; onPress: (child: Bro
 function ChildList({ page, category, onPress }: ChildListProps) {
   const [filterText, setFilterText] = useState('');
   const children = filterByLabel(page.children, filterText);
+  const hasDrawings = !useIsTextLarge() && page.level === 'subcategory';
 
   return (
     <>
@@ -157,7 +156,7 @@ function ChildList({ page, category, onPress }: ChildListProps) {
           <ListRow
             key={child.value}
             leading={
-              page.level === 'subcategory' && (
+              hasDrawings && (
                 <BodyTypeDrawing category={category} subcategory={child.value} width={76} />
               )
             }

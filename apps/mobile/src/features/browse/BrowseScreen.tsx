@@ -3,14 +3,15 @@ import { StyleSheet } from 'react-native';
 import { CATEGORIES, useOpenCategory } from './categories';
 import { CategoryCount } from './CategoryCount';
 import { useBrowsePage } from './queries';
+import { SearchIconButton } from './SearchIconButton';
 import { BodyTypeDrawing } from '../../components/art/BodyTypeDrawing';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
-import { IconButton } from '../../components/ui/IconButton';
 import { QueryBanner } from '../../components/ui/QueryView';
 import { Screen } from '../../components/ui/Screen';
 import { Stack } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
+import { useIsTextLarge } from '../../components/ui/textScale';
 import type { DrawerScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme/theme';
 
@@ -18,19 +19,10 @@ import { spacing } from '../../theme/theme';
 export function BrowseScreen({ navigation }: DrawerScreenProps<'Browse'>) {
   const query = useBrowsePage({});
   const openCategory = useOpenCategory();
+  const isTextLarge = useIsTextLarge();
 
   return (
-    <Screen
-      title="Browse"
-      actions={
-        <IconButton
-          icon="search-outline"
-          label="Search"
-          onPress={() => navigation.navigate('Search')}
-        />
-      }
-      onRefresh={query.refetch}
-    >
+    <Screen title="Browse" actions={<SearchIconButton />} onRefresh={query.refetch}>
       <QueryBanner query={{ ...query, data: CATEGORIES }} subject="counts" />
       <Stack>
         {CATEGORIES.map(({ slug, label, description }) => (
@@ -42,7 +34,7 @@ export function BrowseScreen({ navigation }: DrawerScreenProps<'Browse'>) {
               </Text>
               <CategoryCount category={slug} emphasized />
             </Stack>
-            <BodyTypeDrawing category={slug} width="48%" />
+            {!isTextLarge && <BodyTypeDrawing category={slug} width="48%" />}
           </Card>
         ))}
       </Stack>

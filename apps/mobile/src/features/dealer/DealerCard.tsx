@@ -1,9 +1,10 @@
-import { describeLocation } from '../../components/listing/listingText';
+import { describeAddress } from '../../components/listing/listingText';
 import { Avatar } from '../../components/ui/Avatar';
 import { Badge } from '../../components/ui/Badge';
 import { Button } from '../../components/ui/Button';
 import { HeroCard } from '../../components/ui/Card';
 import { formatPhoneInput } from '../../components/ui/form/phoneMask';
+import { IconCaption } from '../../components/ui/IconCaption';
 import { Row, Stack } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import type { Schema } from '../../services/api/types';
@@ -11,26 +12,25 @@ import { useHandOffs } from '../../services/device/handOffs';
 
 export function DealerCard({ dealer }: { dealer: Schema<'PublicDealer'> }) {
   const { callPhone, openMaps } = useHandOffs();
-  const address = [dealer.street_address, describeLocation(dealer)].filter(Boolean).join(', ');
+  const address = describeAddress(dealer);
   return (
     <HeroCard>
-      <Row gap="md" align="flex-start">
-        <Avatar name={dealer.business_name} imageUrl={dealer.logo_url} size={64} />
+      <Row gap="md">
+        <Avatar name={dealer.business_name} imageUrl={dealer.logo_url} size={56} />
         <Stack fill gap="xs" align="flex-start">
           <Text variant="heading" role="heading">
             {dealer.business_name}
-          </Text>
-          <Text variant="caption" color="secondary" selectable>
-            {address}
-            {'\n'}
-            {formatPhoneInput(dealer.phone)}
           </Text>
           {dealer.is_verified && (
             <Badge tone="info" icon="shield-checkmark" label="Verified dealer" />
           )}
         </Stack>
       </Row>
-      <Row>
+      <Stack gap="xs">
+        <IconCaption icon="location-outline">{address}</IconCaption>
+        <IconCaption icon="call-outline">{formatPhoneInput(dealer.phone)}</IconCaption>
+      </Stack>
+      <Row wrap>
         <Button
           fill
           compact

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { CACHE_KEYS } from '../../services/storage';
 import { getSearchOrigin, setSearchOrigin } from '../../store/searchOrigin';
@@ -12,15 +12,16 @@ import { createSearchPage, DUBBO } from '../../testing/searchFactory';
 
 const GRANTED = { status: 'granted', coordinates: { lat: -32.24321, lng: 148.60456 } } as const;
 const SYDNEY_ORIGIN = { lat: -33.87, lng: 151.21, label: 'Sydney, NSW', source: 'device' } as const;
+const CATEGORY_PAGE = {
+  count: 7912,
+  level: 'category',
+  children: [{ value: 'trucks', label: 'Trucks', count: 7912 }],
+};
 
 const getButton = (name: string | RegExp) => screen.getByRole('button', { name });
 
 beforeEach(() => {
-  mockApi.onGet('/browse').reply(200, {
-    count: 7912,
-    level: 'category',
-    children: [{ value: 'trucks', label: 'Trucks', count: 7912 }],
-  });
+  mockApi.onGet('/browse').reply(200, CATEGORY_PAGE);
   mockApi
     .onGet('/listings')
     .reply(({ params }) => [
@@ -53,6 +54,18 @@ it('shows the stored counts and listings before any response', async () => {
   expect(screen.getByTestId('listing-row')).toBeOnTheScreen();
 });
 
+it('reloads the counts on Try again after a server error', async () => {
+  mockApi.onGet('/listings').reply(500);
+  mockApi.onGet('/browse').reply(500);
+  const { user } = await renderWithProviders({ name: 'Home' });
+  await screen.findByText('We couldn’t load any listings.');
+  mockApi.onGet('/browse').reply(200, CATEGORY_PAGE);
+
+  await user.press(getButton('Try again'));
+
+  expect(await screen.findByText('7,912 for sale')).toBeOnTheScreen();
+});
+
 it('shows the nearest stock after Near you is granted', async () => {
   const { user, services } = await renderWithProviders({ name: 'Home' });
   services.location.requestPosition.mockResolvedValue(GRANTED);
@@ -76,6 +89,26 @@ it('takes a postcode when the location is denied', async () => {
     label: 'Dubbo, NSW',
     source: 'typed',
   });
+});
+
+it('offers the system settings when the location is denied', async () => {
+  const { user, services } = await renderWithProviders({ name: 'Home' });
+
+  await user.press(getButton('Near you'));
+  await user.press(await screen.findByRole('button', { name: 'Settings' }));
+
+  expect(services.location.openSettings).toHaveBeenCalledTimes(1);
+});
+
+it('keeps the nearest stock on screen while it loads for a new position', async () => {
+  setSearchOrigin(SYDNEY_ORIGIN);
+  await renderWithProviders({ name: 'Home' });
+  await screen.findByTestId('carousel-card');
+  mockApi.onGet('/listings').reply(() => new Promise(() => {}));
+
+  await act(async () => setSearchOrigin({ ...SYDNEY_ORIGIN, lat: -33.871 }));
+
+  expect(screen.getByTestId('carousel-card')).toBeOnTheScreen();
 });
 
 it('updates a device origin at launch while the permission holds', async () => {

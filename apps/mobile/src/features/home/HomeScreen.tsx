@@ -4,7 +4,7 @@ import { CategoryTiles } from './CategoryTiles';
 import { NearYouSection } from './NearYouSection';
 import { PromptCard } from './PromptCard';
 import { SectionFallback } from './SectionFallback';
-import { ListingRow, ListingRowSkeleton } from '../../components/listing/ListingRow';
+import { ListingRowSkeleton } from '../../components/listing/ListingRow';
 import { HeroCard } from '../../components/ui/Card';
 import { IconButton } from '../../components/ui/IconButton';
 import { QueryBanner } from '../../components/ui/QueryView';
@@ -22,15 +22,17 @@ import { useBrowsePage } from '../browse/queries';
 import { createNewListingParams } from '../myListings/useListingActions';
 import { NotificationsButton } from '../notifications/NotificationsButton';
 import { useListingPreview } from '../search/queries';
+import { ResultRow } from '../search/ResultRow';
 import { SearchButton } from '../search/SearchButton';
-import { WatchButton } from '../watchlist/WatchButton';
 
 const RECENT_LISTING_COUNT = 8;
 
 export function HomeScreen({ navigation }: DrawerScreenProps<'Home'>) {
   const queryClient = useQueryClient();
   const totalCount = useBrowsePage({}).data?.count;
-  const recentQuery = useListingPreview({ sort: 'newest' });
+  const refreshScreen = () => queryClient.refetchQueries({ type: 'active' });
+  // Its banners head the screen, so their "Try again" reloads the counts and Near you too.
+  const recentQuery = { ...useListingPreview({ sort: 'newest' }), refetch: refreshScreen };
   const recentListings = recentQuery.data?.results.slice(0, RECENT_LISTING_COUNT) ?? [];
   const createListing = useSignInAction('createListing', () =>
     navigation.navigate('ListingEditor', createNewListingParams()),
@@ -55,7 +57,7 @@ export function HomeScreen({ navigation }: DrawerScreenProps<'Home'>) {
           <NotificationsButton />
         </>
       }
-      onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
+      onRefresh={refreshScreen}
     >
       <QueryBanner query={recentQuery} subject="listings" />
       {/* The list is below the fold, so its failure is reported at the top. */}
@@ -92,11 +94,7 @@ export function HomeScreen({ navigation }: DrawerScreenProps<'Home'>) {
         >
           {recentListings.length === 0 && recentFallback}
           {recentListings.map((listing) => (
-            <ListingRow
-              key={listing.id}
-              listing={listing}
-              action={<WatchButton variant="plain" listing={listing} />}
-            />
+            <ResultRow key={listing.id} listing={listing} />
           ))}
         </Section>
       )}

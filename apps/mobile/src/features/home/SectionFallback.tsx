@@ -1,15 +1,14 @@
 import type { ReactNode } from 'react';
 
 import { Banner } from '../../components/ui/Banner';
-import type { QueryState } from '../../components/ui/QueryView';
-import { isNetworkError } from '../../services/api/errors';
+import { createRetryAction, isQueryOffline, type QueryState } from '../../components/ui/QueryView';
 
 /** A Home section without listings. It stays small, because the rest of Home still works. */
 export function SectionFallback({ query, skeleton }: { query: QueryState; skeleton: ReactNode }) {
-  const retry = { label: 'Try again', onPress: () => void query.refetch() };
+  const retry = createRetryAction(query);
   if (query.data)
     return <Banner tone="neutral" message="Nothing is listed yet. Check back soon." />;
-  if (query.isPaused || isNetworkError(query.error)) {
+  if (isQueryOffline(query)) {
     return (
       <Banner
         tone="warning"

@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 
 import type { ListingDetail } from './queries';
 import { Button } from '../../components/ui/Button';
@@ -22,7 +22,7 @@ export function ContactBar({ listing }: { listing: ListingDetail }) {
       <Button
         icon="search"
         label="Find similar"
-        onPress={() => navigation.dispatch(StackActions.push('Results', filters))}
+        onPress={() => navigation.navigate('Results', filters)}
       />
     );
   }
@@ -36,7 +36,7 @@ export function ContactBar({ listing }: { listing: ListingDetail }) {
     );
   }
   return (
-    <Row>
+    <Row wrap>
       <Button
         fill
         variant={seller.phone ? 'secondary' : 'primary'}

@@ -18,7 +18,11 @@ export function DescriptionCard({ description }: { description: string }) {
   return (
     <Card>
       <Section title="Description">
-        <Text selectable numberOfLines={isCollapsed ? COLLAPSED_LINE_COUNT : undefined}>
+        {/* Android does not truncate selectable text (react-native#48921). */}
+        <Text
+          selectable={!isCollapsed}
+          numberOfLines={isCollapsed ? COLLAPSED_LINE_COUNT : undefined}
+        >
           {description}
         </Text>
         {isCollapsed && (

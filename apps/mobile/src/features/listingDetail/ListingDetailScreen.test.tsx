@@ -115,26 +115,47 @@ it.each(['sold', 'removed'] as const)('says that a listing is %s', async (status
   expect(screen.queryByRole('button', { name: 'Message' })).not.toBeOnTheScreen();
 });
 
-it('compares the price with the median asking price', async () => {
-  mockApi.onGet(/price-guide$/).reply(200, {
-    price_guide: {
-      count: 14,
-      currency: 'AUD',
-      price_min: '318000',
-      price_lower_quartile: '360000',
-      price_median: '404000',
-      price_upper_quartile: '440000',
-      price_max: '489000',
-      year_min: 2017,
-      year_max: 2021,
-      filters: {},
-    },
+describe('price guide', () => {
+  beforeEach(() => {
+    mockApi.onGet(/price-guide$/).reply(200, {
+      price_guide: {
+        count: 14,
+        currency: 'AUD',
+        price_min: '318000',
+        price_lower_quartile: '360000',
+        price_median: '404000',
+        price_upper_quartile: '440000',
+        price_max: '489000',
+        year_min: 2017,
+        year_max: 2021,
+        filters: {},
+      },
+    });
   });
 
-  await renderListing({ price: '379500.00' });
+  it('compares the price with the median asking price', async () => {
+    await renderListing({ price: '379500.00' });
 
-  expect(await screen.findByText('6% below median')).toBeOnTheScreen();
-  expect(screen.getByText(/^Asking prices of 14 used Kenworth T909/)).toBeOnTheScreen();
+    expect(await screen.findByText('6% below median')).toBeOnTheScreen();
+    expect(screen.getByText(/^Asking prices of 14 used Kenworth T909/)).toBeOnTheScreen();
+  });
+
+  it('extends its scale to a price above every comparable', async () => {
+    await renderListing({ price: '550000.00' });
+
+    expect(await screen.findByText('$550k')).toBeOnTheScreen();
+    expect(screen.queryByText('$489k')).not.toBeOnTheScreen();
+  });
+});
+
+it('makes a long description selectable only once it is expanded', async () => {
+  const description = 'Fresh service. '.repeat(50);
+  const { user } = await renderListing({ description });
+  expect(screen.getByText(description)).toHaveProp('selectable', false);
+
+  await user.press(screen.getByRole('button', { name: 'Read more' }));
+
+  expect(screen.getByText(description)).toHaveProp('selectable', true);
 });
 
 it('opens a photo at full size', async () => {

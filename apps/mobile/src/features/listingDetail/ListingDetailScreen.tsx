@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ContactBar } from './ContactBar';
 import { Gallery } from './gallery/Gallery';
-import { ListingHeader } from './ListingHeader';
+import { GalleryHeader, ListingHeader } from './ListingHeader';
 import { ListingSections } from './ListingSections';
 import { useListing } from './queries';
 import { QueryBanner, QueryFallback } from '../../components/ui/QueryView';
@@ -21,15 +21,20 @@ import { useListingView } from '../yard/listingActivity';
 
 const GALLERY_ASPECT_RATIO = 4 / 3;
 
-function ListingSkeleton() {
+function ListingSkeleton({ galleryHeight }: { galleryHeight: number }) {
   return (
-    <SkeletonGroup>
-      <Skeleton height={240} radius={radii.card} />
-      <Skeleton width="70%" height={26} />
-      <Skeleton width="50%" />
-      <Skeleton height={136} radius={radii.card} />
-      <Skeleton height={168} radius={radii.card} />
-    </SkeletonGroup>
+    <Page>
+      <GalleryHeader />
+      <SkeletonGroup>
+        <Skeleton height={galleryHeight} radius={0} />
+        <Stack style={styles.skeletonSections}>
+          <Skeleton width="70%" height={26} />
+          <Skeleton width="50%" />
+          <Skeleton height={140} radius={radii.card} />
+          <Skeleton height={186} radius={radii.card} />
+        </Stack>
+      </SkeletonGroup>
+    </Page>
   );
 }
 
@@ -48,9 +53,10 @@ function ListingPage({ listingId }: { listingId: string }) {
   const listing = query.data;
   useListingView(listing?.id);
 
+  if (query.isPending && !query.isPaused) return <ListingSkeleton galleryHeight={galleryHeight} />;
   if (!listing) {
     return (
-      <Screen>
+      <Screen title="Listing">
         {hasStatus(query.error, 404) ? (
           <StatusMessage
             icon="search-outline"
@@ -59,7 +65,7 @@ function ListingPage({ listingId }: { listingId: string }) {
             action={{ label: 'See what’s for sale', onPress: () => openDrawerScreen('Home') }}
           />
         ) : (
-          <QueryFallback query={query} skeleton={<ListingSkeleton />} />
+          <QueryFallback query={query} />
         )}
       </Screen>
     );
@@ -87,4 +93,7 @@ function ListingPage({ listingId }: { listingId: string }) {
   );
 }
 
-const styles = StyleSheet.create({ sections: { padding: spacing.gutter } });
+const styles = StyleSheet.create({
+  sections: { padding: spacing.gutter },
+  skeletonSections: { paddingTop: spacing.xs, paddingHorizontal: spacing.gutter },
+});

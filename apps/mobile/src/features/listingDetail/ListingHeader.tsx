@@ -1,4 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,14 +10,15 @@ import { IconButton } from '../../components/ui/IconButton';
 import { Row } from '../../components/ui/Stack';
 import { TopBar } from '../../components/ui/TopBar';
 import { formatListingPrice } from '../../formatting/prices';
-import { colors, spacing } from '../../theme/theme';
+import { applyOpacity, colors, spacing } from '../../theme/theme';
 import { WatchButton } from '../watchlist/WatchButton';
+
+const STATUS_BAR_SCRIM = [colors.photoOverlay, applyOpacity(colors.page, 0)] as const;
 
 type ListingHeaderProps = { listing: ListingDetail; isOverGallery: boolean };
 
 /** Round buttons over the gallery, and a titled bar once the gallery has scrolled away. */
 export function ListingHeader({ listing, isOverGallery }: ListingHeaderProps) {
-  const navigation = useNavigation();
   const paddingTop = useSafeAreaInsets().top;
   const variant = isOverGallery ? 'overlay' : 'plain';
   const actions = listing.status !== 'removed' && (
@@ -37,8 +40,19 @@ export function ListingHeader({ listing, isOverGallery }: ListingHeaderProps) {
       </View>
     );
   }
+  return <GalleryHeader actions={actions} />;
+}
+
+export function GalleryHeader({ actions }: { actions?: ReactNode }) {
+  const navigation = useNavigation();
+  const paddingTop = useSafeAreaInsets().top;
   return (
     <View style={[styles.header, { paddingTop }]}>
+      {/* Keeps the white status bar legible over a photo's sky. */}
+      <LinearGradient
+        colors={STATUS_BAR_SCRIM}
+        style={[styles.scrim, { height: 2 * paddingTop }]}
+      />
       <Row justify="space-between" style={styles.overlayButtons}>
         <IconButton variant="overlay" icon="arrow-back" label="Back" onPress={navigation.goBack} />
         <Row>{actions}</Row>
@@ -49,6 +63,7 @@ export function ListingHeader({ listing, isOverGallery }: ListingHeaderProps) {
 
 const styles = StyleSheet.create({
   header: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1, pointerEvents: 'box-none' },
+  scrim: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
   solid: { borderBottomWidth: 1, borderColor: colors.divider, backgroundColor: colors.sheet },
   overlayButtons: { padding: spacing.md, pointerEvents: 'box-none' },
 });

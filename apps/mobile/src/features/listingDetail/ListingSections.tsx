@@ -22,11 +22,18 @@ const STATUS_MESSAGES: Partial<Record<ListingDetail['status'], string>> = {
   removed: 'This listing has been removed.',
 };
 
+/** A longer title at the large size pushes the price off a small phone's first screen. */
+const MAX_LARGE_TITLE_LENGTH = 40;
+
 function Summary({ listing }: { listing: ListingDetail }) {
   const origin = useSearchOrigin();
   return (
     <Stack gap="xs">
-      <Text variant="title" role="heading" selectable>
+      <Text
+        variant={listing.title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+        role="heading"
+        selectable
+      >
         {listing.title}
       </Text>
       <Text variant="caption" color="secondary">
@@ -57,22 +64,23 @@ function SimilarListings({ listingId }: { listingId: string }) {
 /** Everything below the gallery. */
 export function ListingSections({ listing }: { listing: ListingDetail }) {
   const statusMessage = STATUS_MESSAGES[listing.status];
+  const isRemoved = listing.status === 'removed';
+  // A part has no figure tiles, and its number and fitment matter more than its description.
+  const isPart = listing.kind === 'part';
+  const specificationCard = !isRemoved && <SpecificationCard listing={listing} />;
   return (
     <>
       {statusMessage && <Banner tone="warning" message={statusMessage} />}
       <Summary listing={listing} />
       <PriceCard listing={listing} />
       <FigureTiles listing={listing} />
+      {isPart && specificationCard}
       <DescriptionCard description={listing.description} />
       {listing.status === 'active' && <PriceGuideCard listing={listing} />}
-      {listing.status !== 'removed' && (
-        <>
-          <SpecificationCard listing={listing} />
-          <SellerCard listing={listing} />
-        </>
-      )}
+      {!isPart && specificationCard}
+      {!isRemoved && <SellerCard listing={listing} />}
       <SimilarListings listingId={listing.id} />
-      {listing.status !== 'removed' && !listing.seller.is_viewer && (
+      {!isRemoved && !listing.seller.is_viewer && (
         <SafetyActions listingId={listing.id} seller={listing.seller} />
       )}
     </>

@@ -2,7 +2,6 @@ import { StyleSheet } from 'react-native';
 
 import type { ListingDetail } from './queries';
 import { ListingBadge } from '../../components/listing/ListingBadge';
-import { Badge } from '../../components/ui/Badge';
 import { HeroCard } from '../../components/ui/Card';
 import { Row, Stack } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
@@ -17,15 +16,6 @@ function describePrice({ poa, currency, price_ex_gst, kind }: ListingDetail): st
   return joinDetails([`${currency} inc GST`, `${formatPrice(exGstAmount, currency)} ex GST`]);
 }
 
-function PriceBadge({ listing }: { listing: ListingDetail }) {
-  const reduction = Number(listing.previous_price) - Number(listing.price);
-  if (listing.status !== 'active' || listing.deposit_paid || !(reduction > 0)) {
-    return <ListingBadge listing={listing} />;
-  }
-  const label = `Down ${formatPrice(reduction.toFixed(2), listing.currency)}`;
-  return <Badge tone="success" icon="trending-down" label={label} />;
-}
-
 export function PriceCard({ listing }: { listing: ListingDetail }) {
   return (
     <HeroCard>
@@ -35,7 +25,7 @@ export function PriceCard({ listing }: { listing: ListingDetail }) {
             {formatListingPrice(listing)}
           </Text>
           <Stack>
-            <PriceBadge listing={listing} />
+            <ListingBadge showReduction listing={listing} />
           </Stack>
         </Row>
         <Text variant="caption" color="secondary">

@@ -1,4 +1,5 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type ListingDetail, usePriceGuide } from './queries';
@@ -6,7 +7,7 @@ import { CONDITION_LABELS } from '../../components/listing/listingText';
 import { Badge } from '../../components/ui/Badge';
 import { Card } from '../../components/ui/Card';
 import { Section } from '../../components/ui/Section';
-import { Row } from '../../components/ui/Stack';
+import { Row, Stack } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { TextButton } from '../../components/ui/TextButton';
 import { formatCompactPrice } from '../../formatting/prices';
@@ -27,23 +28,36 @@ function MedianBadge({ price, median }: { price: number; median: number }) {
   );
 }
 
-/** The whole range, its middle half, and this listing's price. */
+/** Keeps `children` near `percentage` of the row's width, and inside the row. */
+function PositionedLabel({ percentage, children }: { percentage: number; children: ReactNode }) {
+  return (
+    <Row fill gap="none">
+      <View style={{ flexGrow: percentage }} />
+      {children}
+      <View style={{ flexGrow: 100 - percentage }} />
+    </Row>
+  );
+}
+
+/** The range of prices with this listing's among them, its middle half and its median. */
 function RangeBar({ guide, price }: { guide: PriceGuide; price: string | null }) {
-  const min = Number(guide.price_min);
-  const span = Number(guide.price_max) - min;
+  const amounts = [guide.price_min, guide.price_max, price ?? guide.price_median].map(Number);
+  const min = Math.min(...amounts);
+  const max = Math.max(...amounts);
   const getPercentage = (amount: string) =>
-    span === 0 ? 50 : Math.max(0, Math.min(100, ((Number(amount) - min) / span) * 100));
+    min === max ? 50 : ((Number(amount) - min) / (max - min)) * 100;
+  const formatAmount = (amount: string | number) => formatCompactPrice(amount, guide.currency);
+  const medianPercentage = getPercentage(guide.price_median);
 
   return (
-    <View aria-hidden>
+    <Stack gap="xs">
       {price && (
-        // The two spacers keep the label above its marker and inside the card.
-        <Row gap="none">
-          <View style={{ flexGrow: getPercentage(price) }} />
-          <Text variant="badge" color="accentText">
-            This one, {formatCompactPrice(price, guide.currency)}
-          </Text>
-          <View style={{ flexGrow: 100 - getPercentage(price) }} />
+        <Row>
+          <PositionedLabel percentage={getPercentage(price)}>
+            <Text variant="badge" color="accentText">
+              This one, {formatAmount(price)}
+            </Text>
+          </PositionedLabel>
         </Row>
       )}
       <View style={styles.bar}>
@@ -57,9 +71,23 @@ function RangeBar({ guide, price }: { guide: PriceGuide; price: string | null })
             },
           ]}
         />
+        <View style={[styles.medianTick, { left: `${medianPercentage}%` }]} />
         {price && <View style={[styles.marker, { left: `${getPercentage(price)}%` }]} />}
       </View>
-    </View>
+      <Row gap="md">
+        <Text variant="caption" color="secondary">
+          {formatAmount(min)}
+        </Text>
+        <PositionedLabel percentage={medianPercentage}>
+          <Text variant="captionStrong" align="center" style={styles.medianLabel}>
+            Median {formatAmount(guide.price_median)}
+          </Text>
+        </PositionedLabel>
+        <Text variant="caption" color="secondary">
+          {formatAmount(max)}
+        </Text>
+      </Row>
+    </Stack>
   );
 }
 
@@ -75,11 +103,6 @@ export function PriceGuideCard({ listing }: { listing: ListingDetail }) {
   const { data: guide } = usePriceGuide(listing.id);
   if (!guide) return null;
 
-  const labels = [
-    formatCompactPrice(guide.price_min, guide.currency),
-    `Median ${formatCompactPrice(guide.price_median, guide.currency)}`,
-    formatCompactPrice(guide.price_max, guide.currency),
-  ];
   return (
     <Card>
       <Section
@@ -93,25 +116,14 @@ export function PriceGuideCard({ listing }: { listing: ListingDetail }) {
         }
       >
         <RangeBar guide={guide} price={listing.price} />
-        <Row justify="space-between">
-          {labels.map((label, index) => (
-            <Text key={index} variant="captionStrong" color={index === 1 ? 'text' : 'secondary'}>
-              {label}
-            </Text>
-          ))}
-        </Row>
-        <Row gap="lg">
+        <Row wrap gap="lg">
           <Text variant="caption" color="secondary" style={styles.description}>
             {describeComparables(listing, guide)}
           </Text>
           <TextButton
             inline
             label="See them"
-            onPress={() =>
-              navigation.dispatch(
-                StackActions.push('Results', { ...guide.filters, sort: 'price_asc' }),
-              )
-            }
+            onPress={() => navigation.navigate('Results', { ...guide.filters, sort: 'price_asc' })}
           />
         </Row>
       </Section>
@@ -133,6 +145,14 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
     backgroundColor: colors.info,
   },
+  medianTick: {
+    position: 'absolute',
+    width: 2,
+    height: 14,
+    marginLeft: -1,
+    backgroundColor: colors.text,
+  },
+  medianLabel: { flexShrink: 1 },
   marker: {
     position: 'absolute',
     width: MARKER_SIZE,
@@ -143,5 +163,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
     backgroundColor: colors.accent,
   },
-  description: { flex: 1 },
+  description: { flexGrow: 1, flexShrink: 1, flexBasis: '60%' },
 });

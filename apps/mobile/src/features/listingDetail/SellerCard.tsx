@@ -1,20 +1,20 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import type { ListingDetail } from './queries';
-import { describeLocation, SELLER_TYPE_LABELS } from '../../components/listing/listingText';
+import { describeAddress, describeSeller } from '../../components/listing/listingText';
 import { Avatar } from '../../components/ui/Avatar';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { Icon } from '../../components/ui/Icon';
+import { IconCaption } from '../../components/ui/IconCaption';
 import { ListRow } from '../../components/ui/ListRow';
-import { Row } from '../../components/ui/Stack';
-import { Text } from '../../components/ui/Text';
+import { Stack } from '../../components/ui/Stack';
 import { formatNumber } from '../../formatting/numbers';
 import { joinDetails } from '../../formatting/text';
 import { useDeviceServices } from '../../services/device/DeviceServices';
 import { useHandOffs } from '../../services/device/handOffs';
-import { radii } from '../../theme/theme';
+import { radii, spacing } from '../../theme/theme';
 
 const MAP_SPAN_DEGREES = 0.08;
 
@@ -23,22 +23,18 @@ export function SellerCard({ listing }: { listing: ListingDetail }) {
   const { seller } = listing;
   const { dealer } = seller;
   const subtitle = joinDetails([
-    dealer?.is_verified ? 'Verified dealer' : SELLER_TYPE_LABELS[seller.type],
+    describeSeller(seller.type, dealer?.is_verified),
     seller.stock_count !== null && `${formatNumber(seller.stock_count)} in stock`,
   ]);
 
   return (
-    <Card>
+    <Card flush style={styles.card}>
       <ListRow
-        flush
+        emphasized
         title={seller.name}
         subtitle={subtitle}
         leading={<Avatar name={seller.name} imageUrl={dealer?.logo_url} />}
-        onPress={
-          dealer
-            ? () => navigation.dispatch(StackActions.push('Dealer', { dealerId: dealer.id }))
-            : undefined
-        }
+        onPress={dealer ? () => navigation.navigate('Dealer', { dealerId: dealer.id }) : undefined}
       />
       {listing.status === 'active' && <LocationDetails listing={listing} />}
     </Card>
@@ -49,11 +45,11 @@ function LocationDetails({ listing }: { listing: ListingDetail }) {
   const { MapView } = useDeviceServices();
   const { openMaps } = useHandOffs();
   const coordinates = { lat: listing.lat, lng: listing.lng };
-  const address = [listing.street_address, describeLocation(listing)].filter(Boolean).join(', ');
+  const address = describeAddress(listing);
   const pin = <Icon name="location" size={32} color="accent" />;
 
   return (
-    <>
+    <Stack style={styles.location}>
       {MapView && (
         <View aria-hidden style={styles.mapFrame}>
           <MapView
@@ -64,12 +60,9 @@ function LocationDetails({ listing }: { listing: ListingDetail }) {
           />
         </View>
       )}
-      <Row align="flex-start">
-        <Icon name="location-outline" size={18} color="secondary" />
-        <Text variant="caption" color="secondary" selectable style={styles.address}>
-          {listing.seller.dealer ? address : `${address}. Ask the seller for the exact address.`}
-        </Text>
-      </Row>
+      <IconCaption icon="location-outline">
+        {listing.seller.dealer ? address : `${address}. Ask the seller for the exact address.`}
+      </IconCaption>
       <Button
         compact
         variant="secondary"
@@ -77,12 +70,13 @@ function LocationDetails({ listing }: { listing: ListingDetail }) {
         label="Directions"
         onPress={() => void openMaps(coordinates, address)}
       />
-    </>
+    </Stack>
   );
 }
 
 const styles = StyleSheet.create({
+  card: { paddingVertical: 6 },
+  location: { paddingTop: 2, paddingBottom: 10, paddingHorizontal: spacing.lg },
   // A native map takes the drags that should scroll the page, even with its gestures off.
   mapFrame: { height: 132, overflow: 'hidden', borderRadius: radii.photo, pointerEvents: 'none' },
-  address: { flex: 1 },
 });

@@ -1,5 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { ListingDetail } from './queries';
 import { listSpecifications } from './specifications';
@@ -9,6 +9,7 @@ import { Divider, Section } from '../../components/ui/Section';
 import { Row } from '../../components/ui/Stack';
 import { StatTile } from '../../components/ui/StatTile';
 import { TextButton } from '../../components/ui/TextButton';
+import { useIsTextLarge, useScaledWindowWidth } from '../../components/ui/textScale';
 import { useToast } from '../../components/ui/Toast';
 import { useHandOffs } from '../../services/device/handOffs';
 
@@ -22,20 +23,22 @@ const MIN_THREE_COLUMN_WIDTH = 375;
 const MAX_THREE_COLUMN_VALUE_LENGTH = '612,400 km'.length;
 
 export function FigureTiles({ listing }: { listing: ListingDetail }) {
-  const { width, fontScale } = useWindowDimensions();
+  const scaledWidth = useScaledWindowWidth();
+  const isTextLarge = useIsTextLarge();
   const { tiles } = listSpecifications(listing);
   if (tiles.length === 0) return null;
 
   const hasThreeColumns =
-    width / fontScale >= MIN_THREE_COLUMN_WIDTH &&
+    scaledWidth >= MIN_THREE_COLUMN_WIDTH &&
     tiles.length !== 4 &&
     tiles.every(({ value }) => value.length <= MAX_THREE_COLUMN_VALUE_LENGTH);
+  const columnWidth = hasThreeColumns ? '30%' : '45%';
   return (
     <Row wrap align="stretch">
       {tiles.map((tile) => (
         <View
           key={tile.label}
-          style={[styles.tile, { flexBasis: hasThreeColumns ? '30%' : '45%' }]}
+          style={[styles.tile, { flexBasis: isTextLarge ? '100%' : columnWidth }]}
         >
           <StatTile {...tile} />
         </View>

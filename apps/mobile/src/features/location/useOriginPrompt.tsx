@@ -9,8 +9,8 @@ import { useDeviceServices } from '../../services/device/DeviceServices';
 import { type SearchOrigin, setSearchOrigin, useSearchOrigin } from '../../store/searchOrigin';
 
 const FAILURE_MESSAGES = {
-  denied: 'Location access is off. Enter a postcode, town or region and we’ll measure from there.',
-  unavailable: 'We couldn’t find your position. Enter a postcode, town or region instead.',
+  denied: 'Location access is off. Enter a postcode or town instead.',
+  unavailable: 'We couldn’t find your position. Enter a postcode or town instead.',
 };
 
 /**
@@ -50,6 +50,7 @@ export function useOriginPrompt(onOriginSet?: () => void) {
     }
   };
 
+  const settingsAction = { label: 'Settings', onPress: () => void location.openSettings() };
   const sheet = (
     <LocalitySheet
       visible={isSheetOpen}
@@ -57,7 +58,12 @@ export function useOriginPrompt(onOriginSet?: () => void) {
       onSelect={({ lat, lng, label }) => applyOrigin({ lat, lng, label, source: 'typed' })}
       onClose={closeSheet}
     >
-      {failure && <Banner message={FAILURE_MESSAGES[failure]} />}
+      {failure && (
+        <Banner
+          message={FAILURE_MESSAGES[failure]}
+          action={failure === 'denied' ? settingsAction : undefined}
+        />
+      )}
       <Button
         compact
         variant="secondary"

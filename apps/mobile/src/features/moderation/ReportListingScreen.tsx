@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { object, string } from 'yup';
 
-import { ChoiceField, TextField } from '../../components/ui/form/fields';
+import { RadioListField, TextField } from '../../components/ui/form/fields';
 import { FormScreen } from '../../components/ui/form/FormScreen';
 import { useForm } from '../../components/ui/form/useForm';
 import { Text } from '../../components/ui/Text';
@@ -43,8 +43,8 @@ export function ReportListingScreen({ navigation, route }: StackScreenProps<'Rep
   return (
     <FormScreen form={form} leading="close" title="Report listing" submitLabel="Send report">
       <Text color="secondary">Reports go to our staff. The seller isn’t told who sent them.</Text>
-      <ChoiceField name="reason" label="What’s wrong?" options={REASON_OPTIONS} />
-      <TextField name="details" label="Details (optional)" multiline maxLength={1000} />
+      <RadioListField name="reason" label="What’s wrong?" options={REASON_OPTIONS} />
+      <TextField optional name="details" label="Details" multiline maxLength={1000} />
     </FormScreen>
   );
 }

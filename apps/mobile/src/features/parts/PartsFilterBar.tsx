@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
 import { CONDITION_LABELS } from '../../components/listing/listingText';
-import { Button } from '../../components/ui/Button';
 import { Chip, ChipScroller } from '../../components/ui/Chip';
 import { Icon } from '../../components/ui/Icon';
 import { OptionSheet } from '../../components/ui/OptionSheet';
@@ -81,7 +80,7 @@ function SheetFilterChip({ name, title, options, params, onChange }: SheetFilter
   return (
     <>
       <Chip
-        icon="chevron-down"
+        trailingIcon="chevron-down"
         label={selectedLabels.length > 0 ? `${title}: ${selectedLabels.join(', ')}` : title}
         selected={selectedValues.length > 0}
         disabled={options.length === 0}
@@ -95,7 +94,6 @@ function SheetFilterChip({ name, title, options, params, onChange }: SheetFilter
         selectedValues={selectedValues}
         onSelect={(value) => onChange(toggleValue(params, name, value))}
         onClose={() => setIsOpen(false)}
-        footer={<Button label="Done" onPress={() => setIsOpen(false)} />}
       />
     </>
   );

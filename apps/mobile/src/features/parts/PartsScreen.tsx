@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { PartsFilterBar } from './PartsFilterBar';
-import { ListingRow, ListingRowSkeleton } from '../../components/listing/ListingRow';
+import { ListingRowSkeleton } from '../../components/listing/ListingRow';
 import { CONDITION_LABELS, describeLocation } from '../../components/listing/listingText';
 import { Screen } from '../../components/ui/Screen';
 import { Stack } from '../../components/ui/Stack';
@@ -14,6 +14,7 @@ import { SaveSearchControl } from '../alerts/SaveSearchControl';
 import { FLOATING_ACTIONS_CLEARANCE, FloatingActions } from '../search/FloatingActions';
 import { NoResults } from '../search/NoResults';
 import { getCurrentPage, useSearchResults } from '../search/queries';
+import { ResultRow } from '../search/ResultRow';
 import { ResultsList } from '../search/ResultsList';
 import {
   adoptFilters,
@@ -24,7 +25,6 @@ import {
   updateParams,
 } from '../search/searchParams';
 import { SortButton } from '../search/SortButton';
-import { WatchButton } from '../watchlist/WatchButton';
 
 /** Ignores text that is only spaces or separators, which a part number often starts with. */
 function omitEmptyText(params: SearchParams): SearchParams {
@@ -86,7 +86,7 @@ export function PartsScreen({ route }: { route: { params?: { q?: string } } }) {
 
 function PartRow({ part }: { part: SearchPage['results'][number] }) {
   return (
-    <ListingRow listing={part} action={<WatchButton variant="plain" listing={part} />}>
+    <ResultRow listing={part}>
       <Stack gap="none">
         <Text variant="caption" numberOfLines={1}>
           {joinDetails([CONDITION_LABELS[part.condition], part.part_number])}
@@ -95,6 +95,6 @@ function PartRow({ part }: { part: SearchPage['results'][number] }) {
           {describeLocation(part)}
         </Text>
       </Stack>
-    </ListingRow>
+    </ResultRow>
   );
 }

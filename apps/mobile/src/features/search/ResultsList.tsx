@@ -12,11 +12,11 @@ import { formatResultCount } from './resultCount';
 import type { SearchPage, SearchRequest } from './searchParams';
 import { Banner } from '../../components/ui/Banner';
 import { PagedList, QueryList } from '../../components/ui/PagedList';
+import { isQueryOffline } from '../../components/ui/QueryView';
 import { Skeleton } from '../../components/ui/Skeleton';
 import { Spinner } from '../../components/ui/Spinner';
 import { Row } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
-import { isNetworkError } from '../../services/api/errors';
 import { flattenPages } from '../../services/query/pagination';
 
 type SearchResult = SearchPage['results'][number];
@@ -49,7 +49,7 @@ export function ResultsList({
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [requestKey]);
 
-  if (!currentPage && (query.isPaused || isNetworkError(query.error))) {
+  if (!currentPage && isQueryOffline(query)) {
     const lastResults = findLastResults(queryClient, endpoint);
     return (
       <QueryList

@@ -2,9 +2,10 @@ import { FlashList } from '@shopify/flash-list';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { SearchParams } from './searchParams';
+import { createProfile } from '../../testing/accounts';
 import { createCatalog } from '../../testing/catalogFactory';
 import { createListingCard } from '../../testing/listingFactory';
-import { mockApi } from '../../testing/mockApi';
+import { createPage, mockApi } from '../../testing/mockApi';
 import { renderWithProviders } from '../../testing/renderWithProviders';
 import { createSearchPage, getLastResultsQuery } from '../../testing/searchFactory';
 
@@ -149,4 +150,27 @@ it('has no Map button on a device that cannot show a map', async () => {
 
   await screen.findByTestId('listing-card');
   expect(screen.queryByRole('button', { name: 'Map' })).not.toBeOnTheScreen();
+});
+
+it('renders no card and no other heart when a heart is toggled', async () => {
+  const watched = createListingCard({ title: 'First' });
+  mockApi
+    .onGet('/listings')
+    .reply(200, createSearchPage([watched, createListingCard({ title: 'Second' })]));
+  mockApi.onGet('/me/watchlist').reply(200, createPage([]));
+  mockApi.onPut(`/me/watchlist/${watched.id}`).reply(() => new Promise(() => {}));
+  const { user } = await renderWithProviders({ name: 'Results' }, { signedInAs: createProfile() });
+  const otherHeart = await findButton('Watch Second');
+  const elements = [...screen.getAllByTestId('listing-card'), otherHeart];
+  // A render gives a host element a new props object.
+  const propsBeforeToggle = new Set(elements.map((element) => element.props));
+
+  await user.press(await findButton('Watch First'));
+
+  await findButton('Stop watching First');
+  expect(elements.map((element) => propsBeforeToggle.has(element.props))).toEqual([
+    true,
+    true,
+    true,
+  ]);
 });

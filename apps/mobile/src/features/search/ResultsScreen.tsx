@@ -22,7 +22,6 @@ import { SortButton } from './SortButton';
 import { ListingCard, ListingCardSkeleton } from '../../components/listing/ListingCard';
 import { Screen } from '../../components/ui/Screen';
 import type { StackScreenProps } from '../../navigation/routes';
-import { useHardwareBack } from '../../navigation/useHardwareBack';
 import { useDeviceServices } from '../../services/device/DeviceServices';
 import { useSearchOrigin } from '../../store/searchOrigin';
 import { SaveSearchControl } from '../alerts/SaveSearchControl';
@@ -33,7 +32,6 @@ export function ResultsScreen({ navigation, route }: StackScreenProps<'Results'>
   const { MapView } = useDeviceServices();
   const origin = useSearchOrigin();
   const [isMapShown, setIsMapShown] = useState(false);
-  useHardwareBack(isMapShown ? () => setIsMapShown(false) : null);
 
   const routeParams = route.params ?? {};
   const request = createSearchRequest(routeParams, origin);
@@ -92,7 +90,12 @@ export function ResultsScreen({ navigation, route }: StackScreenProps<'Results'>
         />
       </View>
       {isMapShown && MapView && (
-        <ResultsMap MapView={MapView} params={params} onChange={setParams} />
+        <ResultsMap
+          MapView={MapView}
+          params={params}
+          onChange={setParams}
+          onClose={() => setIsMapShown(false)}
+        />
       )}
       <SaveSearchControl search={resolvedRequest}>
         {(saveAction) => (

@@ -7,7 +7,6 @@ import {
   type RecentSearch,
   useRecentSearches,
 } from './recentSearches';
-import { IconTile } from '../../components/ui/IconTile';
 import { ListRow, RowGroup } from '../../components/ui/ListRow';
 import { Screen } from '../../components/ui/Screen';
 import { SearchInput } from '../../components/ui/SearchInput';
@@ -57,7 +56,7 @@ export function SearchScreen({ navigation, route }: StackScreenProps<'Search'>) 
           <Suggestions text={text} onSelect={showResults} />
           <RowGroup>
             <ListRow
-              leading={<IconTile icon="construct-outline" size={32} />}
+              icon="construct-outline"
               title={`Search parts for “${text}”`}
               onPress={() => navigation.replace('PartsSearch', { q: text })}
             />

@@ -49,6 +49,8 @@ export function useListingPreview(request: SearchRequest) {
   return useQuery({
     queryKey: ['search', 'preview', request],
     queryFn: ({ signal }) => api.get('/listings', { query: request, signal }),
+    // The device's position moves a little at most launches, which changes the request.
+    placeholderData: keepPreviousData,
     meta: { persist: 'recent' },
   });
 }

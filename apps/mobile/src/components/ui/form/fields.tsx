@@ -2,10 +2,11 @@ import { StyleSheet } from 'react-native';
 
 import { FormField } from './FormField';
 import { formatPhoneInput } from './phoneMask';
-import { Checkbox } from '../Checkbox';
+import { Checkbox, SelectionMark } from '../Checkbox';
 import { Chip, ChipGroup } from '../Chip';
 import { FieldFrame, type FieldFrameProps } from '../FieldFrame';
 import { Input, type InputProps } from '../Input';
+import { ListRow, RowGroup } from '../ListRow';
 import { INVALID_NUMBER_MESSAGE, NumberInput, type NumberInputProps } from '../NumberInput';
 import { Picker, type PickerProps } from '../Picker';
 import { Select, type SelectProps } from '../Select';
@@ -148,6 +149,34 @@ export function ChoiceField<Value extends string | number>({
               />
             ))}
           </ChipGroup>
+        </FieldFrame>
+      )}
+    </FormField>
+  );
+}
+
+/** One of several options whose labels are too long for chips. */
+export function RadioListField({
+  name,
+  options,
+  ...frameProps
+}: Bound<FieldFrameProps> & { options: readonly Option[] }) {
+  return (
+    <FormField<string> name={name}>
+      {({ value, error, setValue }) => (
+        <FieldFrame error={error} {...frameProps}>
+          <RowGroup>
+            {options.map((option) => (
+              <ListRow
+                key={option.value}
+                role="radio"
+                aria-checked={option.value === value}
+                title={option.label}
+                trailing={<SelectionMark shape="radio" checked={option.value === value} />}
+                onPress={() => setValue(option.value)}
+              />
+            ))}
+          </RowGroup>
         </FieldFrame>
       )}
     </FormField>

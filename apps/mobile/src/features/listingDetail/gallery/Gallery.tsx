@@ -77,9 +77,11 @@ export function Gallery({ listing, height }: { listing: ListingDetail; height: n
           <Badge tone="overlay" icon="play" label="Video" />
         </Touchable>
       )}
-      <View style={[styles.corner, styles.right]}>
-        <Badge tone="overlay" label={`${currentIndex + 1} / ${media.length}`} />
-      </View>
+      {media.length > 1 && (
+        <View style={[styles.corner, styles.right]}>
+          <Badge tone="overlay" label={`${currentIndex + 1} / ${media.length}`} />
+        </View>
+      )}
     </View>
   );
 }

@@ -64,7 +64,6 @@ export function ZoomablePhoto({ photo, label, isZoomed, onZoomChange }: Zoomable
       setOffset(offsetX.get() + changeX, offsetY.get() + changeY, scale.get()),
     );
   const doubleTap = Gesture.Tap()
-    .withTestId('photo-double-tap')
     .numberOfTaps(2)
     .onEnd(({ x, y }) => {
       const targetScale = scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE;

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-import { Button } from '../../../components/ui/Button';
 import { Chip, ChipGroup } from '../../../components/ui/Chip';
 import { FieldFrame } from '../../../components/ui/FieldFrame';
 import { FormField } from '../../../components/ui/form/FormField';
@@ -46,7 +45,6 @@ export function FitsMakesField({ catalog }: { catalog: Catalog }) {
               closeSheet();
             }}
             onClose={closeSheet}
-            footer={<Button label="Done" onPress={closeSheet} />}
           />
         </FieldFrame>
       )}

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-import { Button } from '../../../components/ui/Button';
 import { Chip, ChipGroup } from '../../../components/ui/Chip';
 import { OptionSheet } from '../../../components/ui/OptionSheet';
 import { Section } from '../../../components/ui/Section';
@@ -32,9 +31,14 @@ export function FacetChips({
   maxChipCount = DEFAULT_CHIP_COUNT,
 }: FacetChipsProps) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const hasCounts = options?.some(({ count }) => count !== undefined);
   const unmatchedOptions = selectedValues
     .filter((value) => !options?.some((option) => option.value === value))
-    .map((value): Option => ({ value, label: formatValue(value), count: options && 0 }));
+    .map((value): Option => ({
+      value,
+      label: formatValue(value),
+      count: hasCounts ? 0 : undefined,
+    }));
   const allOptions = [...(options ?? []), ...unmatchedOptions];
   const chipOptions = allOptions.filter(
     ({ value }, index) => index < maxChipCount || selectedValues.includes(value),
@@ -73,7 +77,6 @@ export function FacetChips({
         selectedValues={selectedValues}
         onSelect={onToggle}
         onClose={() => setIsSheetOpen(false)}
-        footer={<Button label="Done" onPress={() => setIsSheetOpen(false)} />}
       />
     </Section>
   );

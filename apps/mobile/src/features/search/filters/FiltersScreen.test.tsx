@@ -94,3 +94,12 @@ it('tells a trailer body from the truck body of the same name', async () => {
   expect(await findChip('Tipper, 20')).toBeOnTheScreen();
   expect(await findChip('Tipper trailer, 3')).toBeOnTheScreen();
 });
+
+it('shows no count on a selected make when counting fails', async () => {
+  mockApi.onGet('/listings/facets').reply(500);
+
+  await renderFilters({ make: ['Mack'] });
+
+  await screen.findByText('We can’t count listings right now.');
+  expect(await findChip('Mack')).toHaveTextContent('Mack', { exact: true });
+});

@@ -4,7 +4,7 @@ import { FilterSections } from './FilterSections';
 import type { Facets } from './types';
 import { Banner } from '../../../components/ui/Banner';
 import { Button } from '../../../components/ui/Button';
-import { QueryFallback } from '../../../components/ui/QueryView';
+import { createRetryAction, QueryFallback } from '../../../components/ui/QueryView';
 import { Screen } from '../../../components/ui/Screen';
 import { TextButton } from '../../../components/ui/TextButton';
 import { useDebouncedInput } from '../../../components/ui/useDebouncedInput';
@@ -75,7 +75,7 @@ export function FiltersScreen({ navigation, route }: StackScreenProps<'Filters'>
           tone="warning"
           icon="cloud-offline-outline"
           message="We can’t count listings right now."
-          action={{ label: 'Try again', onPress: () => void facetsQuery.refetch() }}
+          action={createRetryAction(facetsQuery)}
         />
       )}
       {catalogQuery.data ? (

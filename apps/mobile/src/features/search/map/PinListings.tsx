@@ -1,17 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { Pin } from './pins';
-import { ListingRow, ListingRowSkeleton } from '../../../components/listing/ListingRow';
+import { ListingRowSkeleton } from '../../../components/listing/ListingRow';
+import { describeLocation } from '../../../components/listing/listingText';
 import { Banner } from '../../../components/ui/Banner';
 import { IconButton } from '../../../components/ui/IconButton';
 import { PagedList } from '../../../components/ui/PagedList';
+import { createRetryAction } from '../../../components/ui/QueryView';
 import { Row } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';
 import { formatCount } from '../../../formatting/numbers';
 import { colors, radii, shadows, spacing } from '../../../theme/theme';
-import { WatchButton } from '../../watchlist/WatchButton';
 import { FLOATING_ACTIONS_CLEARANCE } from '../FloatingActions';
 import { usePinListings } from '../queries';
+import { ResultRow, YardStockRow } from '../ResultRow';
 import type { SearchRequest } from '../searchParams';
 
 const UNAVAILABLE_MESSAGE = 'This stock is no longer for sale.';
@@ -23,14 +25,16 @@ export function PinCard({ pin, request }: PinProps) {
   const query = usePinListings({ ...request, ...pin.bounds });
   const listing = query.data?.pages[0]?.results[0];
 
-  if (listing)
+  if (listing) {
     return (
-      <ListingRow
-        listing={listing}
-        style={styles.card}
-        action={<WatchButton variant="plain" listing={listing} />}
-      />
+      <ResultRow listing={listing} style={styles.card}>
+        {/* Wraps, so that a long place name does not cut off the distance. */}
+        <Text variant="caption" color="secondary">
+          {describeLocation(listing)}
+        </Text>
+      </ResultRow>
     );
+  }
   if (query.isFetching) return <ListingRowSkeleton count={1} />;
   return (
     <View style={styles.bannerBackground}>
@@ -40,7 +44,7 @@ export function PinCard({ pin, request }: PinProps) {
         <Banner
           tone="error"
           message="We couldn’t load this listing."
-          action={{ label: 'Try again', onPress: () => void query.refetch() }}
+          action={createRetryAction(query)}
         />
       )}
     </View>
@@ -62,12 +66,7 @@ export function YardPanel({ pin, request, onClose }: PinProps & { onClose: () =>
       </Row>
       <PagedList
         query={query}
-        renderItem={(listing) => (
-          <ListingRow
-            listing={listing}
-            action={<WatchButton variant="plain" listing={listing} />}
-          />
-        )}
+        renderItem={(listing) => <YardStockRow listing={listing} />}
         skeleton={<ListingRowSkeleton count={3} />}
         empty={<Banner message={UNAVAILABLE_MESSAGE} />}
         bottomClearance={FLOATING_ACTIONS_CLEARANCE}

@@ -10,6 +10,7 @@ import { Badge } from '../../../components/ui/Badge';
 import { Chip } from '../../../components/ui/Chip';
 import { QueryBanner, QueryFallback } from '../../../components/ui/QueryView';
 import { Spinner } from '../../../components/ui/Spinner';
+import { useHardwareBack } from '../../../navigation/useHardwareBack';
 import type { MapProps, MapRegion } from '../../../services/device/map';
 import { useSearchOrigin } from '../../../store/searchOrigin';
 import { colors, radii, spacing } from '../../../theme/theme';
@@ -26,6 +27,7 @@ type ResultsMapProps = {
   MapView: ComponentType<MapProps>;
   params: SearchParams;
   onChange: (params: SearchParams) => void;
+  onClose: () => void;
 };
 
 /** The zoomed cluster and the selected pin, which belong to one search. */
@@ -37,7 +39,7 @@ type MapFocus = {
 };
 
 /** Every match as a pin. The server clusters the matches inside the viewport. */
-export function ResultsMap({ MapView, params, onChange }: ResultsMapProps) {
+export function ResultsMap({ MapView, params, onChange, onClose }: ResultsMapProps) {
   const insets = useSafeAreaInsets();
   const origin = useSearchOrigin();
   const position = getSearchPosition(params, origin);
@@ -64,6 +66,7 @@ export function ResultsMap({ MapView, params, onChange }: ResultsMapProps) {
     );
   const searchArea = (area: MapRegion) =>
     onChange(updateParams(params, { ...convertRegionToBounds(area), radius_km: undefined }));
+  useHardwareBack(selectedPin ? clearSelection : onClose);
 
   if (!overview.data) {
     return (
@@ -122,7 +125,7 @@ export function ResultsMap({ MapView, params, onChange }: ResultsMapProps) {
 
 const styles = StyleSheet.create({
   container: { position: 'absolute', inset: 0, backgroundColor: colors.mapWater },
-  fallback: { justifyContent: 'center' },
+  fallback: { justifyContent: 'center', paddingHorizontal: spacing.gutter },
   map: { flex: 1 },
   topOverlay: {
     position: 'absolute',

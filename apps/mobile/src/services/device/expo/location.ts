@@ -1,3 +1,4 @@
+import { openSettings } from 'expo-linking';
 import * as Location from 'expo-location';
 
 import { ensurePermission } from './permissions';
@@ -41,4 +42,6 @@ export const expoLocation: LocationService = {
     const { locationServicesEnabled, networkAvailable } = await Location.getProviderStatusAsync();
     return locationServicesEnabled && networkAvailable !== false;
   },
+
+  openSettings,
 };
