@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { callApi, publishListing, type Schemas } from '../support/api';
+import { answerRequests, dropRequests, emptyRequests } from '../support/interception';
 import { captureScreen, captureWhenVisible, scrollToText } from '../support/screenshots';
 import { signIn } from '../support/signIn';
 
@@ -34,6 +35,13 @@ test('listing photo viewer', async ({ page }) => {
   await captureScreen(page, 'listing-photo');
   await page.mouse.dblclick(200, 330, { delay: 40 });
   await captureScreen(page, 'listing-photo-zoomed');
+});
+
+test('listing offline with earlier content', async ({ page, context }) => {
+  await page.goto(`/listings/${(await findTruck()).id}`);
+  await page.waitForLoadState('networkidle');
+  await context.setOffline(true);
+  await captureWhenVisible(page, /Showing this listing from/, 'listing-offline-cached');
 });
 
 test('part', async ({ page }) => {
@@ -72,8 +80,13 @@ test('enquiry', async ({ page }) => {
 
 test('report', async ({ page }) => {
   await page.goto(`/report/${(await findTruck()).id}`);
+  await page.getByRole('button', { name: 'Send report' }).click();
+  await captureWhenVisible(page, 'Choose a reason', 'report-invalid');
   await page.getByRole('radio', { name: 'Already sold' }).click();
   await captureScreen(page, 'report');
+  await dropRequests(page, /reports$/);
+  await page.getByRole('button', { name: 'Send report' }).click();
+  await captureWhenVisible(page, /We can’t reach/, 'report-offline');
 });
 
 test('dealer', async ({ page }) => {
@@ -81,10 +94,25 @@ test('dealer', async ({ page }) => {
   await captureWhenVisible(page, 'Directions', 'dealer');
 });
 
+test('dealer without stock', async ({ page }) => {
+  const { dealer } = (await findTruck()).seller;
+  await answerRequests(page, /dealers/, { dealer, stock: [], stock_count: 0 });
+  await emptyRequests(page, /listings$/);
+  await page.goto(`/dealers/${dealer?.id}`);
+  await captureWhenVisible(page, 'No stock listed', 'dealer-empty');
+});
+
+test('missing dealer', async ({ page }) => {
+  await page.goto(`/dealers/${MISSING_ID}`);
+  await captureWhenVisible(page, 'We couldn’t find that dealer', 'dealer-missing');
+});
+
 test('blocked sellers', async ({ page }) => {
   const { seller } = await findTruck();
   await callApi('dev-buyer-2', 'POST', '/me/blocked-sellers', { seller_id: seller.id });
   await signIn(page, 'dev-buyer-2');
+  await page.goto(`/dealers/${seller.dealer?.id}`);
+  await captureWhenVisible(page, 'You’ve blocked this dealer', 'dealer-blocked');
   await page.goto('/profile/blocked-sellers');
   await captureWhenVisible(page, seller.name, 'blocked-sellers');
   await page.getByRole('button', { name: /^Unblock/ }).click();

@@ -1,6 +1,13 @@
 import { expect, type Page, test } from '@playwright/test';
 
-import { captureScreen, captureWhenVisible } from '../support/screenshots';
+import {
+  answerRequests,
+  dropRequests,
+  emptyRequests,
+  failRequests,
+  stallRequests,
+} from '../support/interception';
+import { captureScreen, captureWhenVisible, scrollToText } from '../support/screenshots';
 
 const DUBBO = { latitude: -32.245, longitude: 148.605 };
 const PHRASE_PATH = '/search?q=prime mover near dubbo';
@@ -26,12 +33,50 @@ test('home', async ({ page, context }) => {
   await captureScreen(page, 'drawer');
 });
 
+test('home offline with earlier content', async ({ page, context }) => {
+  await page.goto('/');
+  await page.waitForLoadState('networkidle');
+  await context.setOffline(true);
+  await captureWhenVisible(page, /Showing listings from/, 'home-offline-cached');
+});
+
+test('home without listings', async ({ page }) => {
+  await emptyRequests(page, /listings$/);
+  await page.goto('/');
+  await scrollToText(page, 'Nothing is listed yet. Check back soon.', 'center');
+  await captureScreen(page, 'home-empty');
+});
+
 test('location prompt', async ({ page }) => {
   await page.goto('/');
   await pressButton(page, 'Near you');
   await captureWhenVisible(page, /Location access is off/, 'location-denied');
   await page.getByRole('searchbox').fill('6011');
   await captureWhenVisible(page, /6011 · New Zealand/, 'location-postcode');
+});
+
+test('location prompt states', async ({ page }) => {
+  const input = page.getByRole('searchbox');
+  await page.goto('/');
+  await pressButton(page, 'Near you');
+  await stallRequests(page, /localities$/);
+  await input.fill('Dub');
+  await captureScreen(page, 'location-loading');
+  await failRequests(page, /localities$/);
+  await input.fill('Dubb');
+  await captureWhenVisible(page, /We couldn’t load/, 'location-error');
+  await dropRequests(page, /localities$/);
+  await input.fill('Dubbo');
+  await captureWhenVisible(page, /You’re offline/, 'location-offline');
+  await emptyRequests(page, /localities$/);
+  await input.fill('Dubbox');
+  await captureWhenVisible(page, 'No places found', 'location-empty');
+});
+
+test('browse without listings', async ({ page }) => {
+  await answerRequests(page, /browse$/, { count: 0, level: 'make', children: [] });
+  await page.goto('/browse/trucks/tipper');
+  await captureWhenVisible(page, 'None for sale right now', 'browse-empty');
 });
 
 test('browse', async ({ page }) => {
@@ -74,6 +119,25 @@ test('results and filters', async ({ page }) => {
   await captureScreen(page, 'filters-sheet');
 });
 
+test('filters states', async ({ page }) => {
+  await stallRequests(page, /facets$/);
+  await page.goto('/search/filters?make=Volvo');
+  await captureWhenVisible(page, 'Body type', 'filters-loading');
+  await failRequests(page, /facets$/);
+  await page.reload();
+  await captureWhenVisible(page, /We can’t count/, 'filters-error');
+});
+
+test('filter ranges', async ({ page }) => {
+  await page.goto('/search/filters');
+  await page.getByLabel('Price, minimum').fill('400k');
+  await page.getByLabel('Price, maximum').fill('90k');
+  await scrollToText(page, 'Condition', 'end');
+  await captureWhenVisible(page, 'The minimum is above the maximum', 'filters-invalid');
+  await page.getByLabel('Year, minimum').click();
+  await captureScreen(page, 'filters-year');
+});
+
 test('results without matches', async ({ page }) => {
   await page.goto('/search?q=kenworth t909 under 50k near dubbo');
   await captureWhenVisible(page, 'Nothing matches right now', 'results-empty');
@@ -103,6 +167,25 @@ test('map', async ({ page }) => {
   await pressButton(page, /^Map$/);
   await pressButton(page, /at one yard/);
   await captureWhenVisible(page, /listings in /, 'map-yard');
+});
+
+test('map states', async ({ page }) => {
+  await stallRequests(page, /pins$/);
+  await page.goto('/search');
+  await pressButton(page, /^Map$/);
+  await captureScreen(page, 'map-loading');
+  await failRequests(page, /pins$/);
+  await page.reload();
+  await pressButton(page, /^Map$/);
+  await captureWhenVisible(page, /We couldn’t load/, 'map-error');
+  await dropRequests(page, /pins$/);
+  await page.reload();
+  await pressButton(page, /^Map$/);
+  await captureWhenVisible(page, /You’re offline/, 'map-offline');
+  await answerRequests(page, /pins$/, { count: 0, bounds: null, pins: [] });
+  await page.reload();
+  await pressButton(page, /^Map$/);
+  await captureWhenVisible(page, 'No matches in this area', 'map-empty');
 });
 
 test('parts', async ({ page }) => {
