@@ -1,7 +1,7 @@
 import { type Page, test } from '@playwright/test';
 
 import { API_ORIGIN } from '../support/environment';
-import { answerRequests, dropRequests } from '../support/interception';
+import { fulfillRequests, dropRequests } from '../support/interception';
 import { captureScreen, captureWhenVisible } from '../support/screenshots';
 import { createEmailAddress, signIn } from '../support/signIn';
 
@@ -77,7 +77,7 @@ test('profile with an unsynced change', async ({ page }) => {
 
 test('expired session', async ({ page }) => {
   await signIn(page, createEmailAddress());
-  await answerRequests(page, /\/me$|\/auth\/refresh$/, { errors: [] }, 401);
+  await fulfillRequests(page, /\/me$|\/auth\/refresh$/, { errors: [] }, 401);
   await page.goto('/profile');
   await captureWhenVisible(page, /Your session has ended/, 'session-expired');
 });

@@ -6,7 +6,7 @@ import {
   setPushPermission,
 } from '../support/alerts';
 import { callApi, publishListing, type Schemas } from '../support/api';
-import { answerRequests } from '../support/interception';
+import { fulfillRequests } from '../support/interception';
 import { captureScreen, captureWhenVisible } from '../support/screenshots';
 import { createEmailAddress, signIn } from '../support/signIn';
 
@@ -93,8 +93,8 @@ test('a saved search’s new matches', async ({ page }) => {
 
 test('notifications', async ({ page }) => {
   await signIn(page, createEmailAddress());
-  await answerRequests(page, /notifications$/, { count: 5, next: null, results: NOTIFICATIONS });
-  await answerRequests(page, /notifications\/unread-count$/, { unread_count: 2 });
+  await fulfillRequests(page, /notifications$/, { count: 5, next: null, results: NOTIFICATIONS });
+  await fulfillRequests(page, /notifications\/unread-count$/, { unread_count: 2 });
   await page.goto('/');
   const bell = page.getByRole('button', { name: 'Notifications, 2 unread' });
   await expect(bell).toBeVisible();

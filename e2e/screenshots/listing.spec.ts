@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { callApi, publishListing, type Schemas } from '../support/api';
-import { answerRequests, dropRequests, emptyRequests } from '../support/interception';
+import { fulfillRequests, dropRequests, emptyRequests } from '../support/interception';
 import { captureScreen, captureWhenVisible, scrollToText } from '../support/screenshots';
 import { signIn } from '../support/signIn';
 
@@ -96,7 +96,7 @@ test('dealer', async ({ page }) => {
 
 test('dealer without stock', async ({ page }) => {
   const { dealer } = (await findTruck()).seller;
-  await answerRequests(page, /dealers/, { dealer, stock: [], stock_count: 0 });
+  await fulfillRequests(page, /dealers/, { dealer, stock: [], stock_count: 0 });
   await emptyRequests(page, /listings$/);
   await page.goto(`/dealers/${dealer?.id}`);
   await captureWhenVisible(page, 'No stock listed', 'dealer-empty');

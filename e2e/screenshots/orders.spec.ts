@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { callApi, type Schemas } from '../support/api';
-import { answerRequests, dropRequests } from '../support/interception';
+import { fulfillRequests, dropRequests } from '../support/interception';
 import {
   APPROVED_CARD,
   confirmPayment,
@@ -100,7 +100,7 @@ test('order states that need staff or time', async ({ page }) => {
   ];
 
   for (const [name, text, overrides] of states) {
-    await answerRequests(page, /orders\//, { ...order, ...overrides });
+    await fulfillRequests(page, /orders\//, { ...order, ...overrides });
     await page.goto(`/orders/${order.id}`);
     await captureWhenVisible(page, text, `order-${name}`);
   }

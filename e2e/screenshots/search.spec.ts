@@ -1,7 +1,7 @@
 import { expect, type Page, test } from '@playwright/test';
 
 import {
-  answerRequests,
+  fulfillRequests,
   dropRequests,
   emptyRequests,
   failRequests,
@@ -74,7 +74,7 @@ test('location prompt states', async ({ page }) => {
 });
 
 test('browse without listings', async ({ page }) => {
-  await answerRequests(page, /browse$/, { count: 0, level: 'make', children: [] });
+  await fulfillRequests(page, /browse$/, { count: 0, level: 'make', children: [] });
   await page.goto('/browse/trucks/tipper');
   await captureWhenVisible(page, 'None for sale right now', 'browse-empty');
 });
@@ -182,7 +182,7 @@ test('map states', async ({ page }) => {
   await page.reload();
   await pressButton(page, /^Map$/);
   await captureWhenVisible(page, /You’re offline/, 'map-offline');
-  await answerRequests(page, /pins$/, { count: 0, bounds: null, pins: [] });
+  await fulfillRequests(page, /pins$/, { count: 0, bounds: null, pins: [] });
   await page.reload();
   await pressButton(page, /^Map$/);
   await captureWhenVisible(page, 'No matches in this area', 'map-empty');

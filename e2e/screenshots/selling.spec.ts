@@ -2,7 +2,7 @@ import { expect, type Page, test } from '@playwright/test';
 
 import { callApi, createDraft, getOwnListing, publishListing, uploadPhoto } from '../support/api';
 import { addPhotos, openStep, setOnline } from '../support/editor';
-import { answerRequests, stallRequests } from '../support/interception';
+import { fulfillRequests, stallRequests } from '../support/interception';
 import { captureScreen, captureWhenVisible } from '../support/screenshots';
 import { createEmailAddress, signIn } from '../support/signIn';
 
@@ -114,7 +114,7 @@ test('a live, a sold and a removed listing', async ({ page }) => {
   await expect(getButton(page, 'Relist')).toBeVisible();
   await captureScreen(page, 'editor-sold');
 
-  await answerRequests(page, new RegExp(`/me/listings/${id}$`), {
+  await fulfillRequests(page, new RegExp(`/me/listings/${id}$`), {
     ...(await getOwnListing('dev-dealer', id)),
     status: 'removed',
     removal_reason: 'The photos show a different vehicle.',

@@ -1,7 +1,7 @@
 import { expect, type Page, test } from '@playwright/test';
 
 import type { Schemas } from '../support/api';
-import { answerRequests, stallRequests } from '../support/interception';
+import { fulfillRequests, stallRequests } from '../support/interception';
 import { captureScreen, captureWhenVisible, scrollToText } from '../support/screenshots';
 import { createEmailAddress, signIn } from '../support/signIn';
 import { chooseFile, getButton, importFile, signInAsNewDealer } from '../support/stockImport';
@@ -102,7 +102,7 @@ test('an import that is working or has failed', async ({ page }) => {
     expired: { status: 'failed', failure_message: 'This preview has expired.' },
   };
   for (const [name, overrides] of Object.entries(states)) {
-    await answerRequests(page, IMPORT_PATH, { ...preview, ...overrides });
+    await fulfillRequests(page, IMPORT_PATH, { ...preview, ...overrides });
     await page.reload();
     await captureWhenVisible(page, /stock-january\.csv/, `stock-import-${name}`);
   }
@@ -139,7 +139,7 @@ test('figures and bulk actions', async ({ page }) => {
   await captureScreen(page, 'yard-reprice');
   await getButton(page, 'Close').last().click();
   const failures = [{ listing_id: '1', title: '2018 Hino FS', message: 'Add at least one photo' }];
-  await answerRequests(page, /\/bulk$/, { succeeded_count: 6, failures });
+  await fulfillRequests(page, /\/bulk$/, { succeeded_count: 6, failures });
   await getButton(page, 'Publish').click();
   await getButton(page, 'Publish').last().click();
   await captureWhenVisible(page, '6 listings published', 'yard-bulk-report');

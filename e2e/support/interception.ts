@@ -4,7 +4,7 @@ function matchApiPath(pathPattern: RegExp) {
   return (url: URL) => url.pathname.startsWith('/api/v1/') && pathPattern.test(url.pathname);
 }
 
-/** Leaves matching API requests unanswered, for a loading state. */
+/** Leaves matching API requests pending, for a loading state. */
 export async function stallRequests(page: Page, pathPattern: RegExp) {
   await page.route(matchApiPath(pathPattern), () => {});
 }
@@ -14,19 +14,24 @@ export async function dropRequests(page: Page, pathPattern = /./) {
   await page.route(matchApiPath(pathPattern), (route) => route.abort('internetdisconnected'));
 }
 
-export async function answerRequests(page: Page, pathPattern: RegExp, json: unknown, status = 200) {
+export async function fulfillRequests(
+  page: Page,
+  pathPattern: RegExp,
+  json: unknown,
+  status = 200,
+) {
   await page.route(matchApiPath(pathPattern), (route) =>
     route.fulfill({ status, json, headers: { 'Access-Control-Allow-Origin': '*' } }),
   );
 }
 
-/** Answers matching API requests with a 500, for an error state. */
+/** Fulfils matching API requests with a 500, for an error state. */
 export async function failRequests(page: Page, pathPattern: RegExp) {
   const errors = [{ code: 'error', detail: 'Server Error (500)', attr: null }];
-  await answerRequests(page, pathPattern, { type: 'server_error', errors }, 500);
+  await fulfillRequests(page, pathPattern, { type: 'server_error', errors }, 500);
 }
 
-/** Answers matching API requests with an empty page, for an empty state. */
+/** Fulfils matching API requests with an empty page, for an empty state. */
 export async function emptyRequests(page: Page, pathPattern: RegExp) {
-  await answerRequests(page, pathPattern, { count: 0, next: null, previous: null, results: [] });
+  await fulfillRequests(page, pathPattern, { count: 0, next: null, previous: null, results: [] });
 }
