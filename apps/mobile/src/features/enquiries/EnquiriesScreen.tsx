@@ -17,16 +17,18 @@ import { formatCount, formatNumber } from '../../formatting/numbers';
 import { joinDetails } from '../../formatting/text';
 import { openDrawerScreen } from '../../navigation/navigationRef';
 import type { Schema } from '../../services/api/types';
-import { radii, spacing } from '../../theme/theme';
+import { useIsSignedIn } from '../../store/session';
+import { radii } from '../../theme/theme';
 import { SignInGate } from '../account/SignInGate';
 
 function EnquiryGroupCard({ group }: { group: Schema<'EnquiryGroup'> }) {
   const navigation = useNavigation();
   const { listing, latest_enquiry: enquiry, unread_count: unreadCount } = group;
   const enquiryCount = formatCount(group.enquiry_count, 'enquiry', 'enquiries');
+  const latestText = `${enquiry.name}: ${enquiry.message}`;
   return (
     <Card
-      aria-label={`${listing.title}, ${enquiryCount}, ${unreadCount} unread`}
+      aria-label={`${listing.title}, ${enquiryCount}, ${unreadCount} unread. ${latestText}`}
       onPress={() => navigation.navigate('ListingEnquiries', { listingId: listing.id })}
       style={styles.card}
     >
@@ -39,7 +41,7 @@ function EnquiryGroupCard({ group }: { group: Schema<'EnquiryGroup'> }) {
           <CountBadge count={unreadCount} />
         </Row>
         <Text variant="caption" color={unreadCount > 0 ? 'text' : 'secondary'} numberOfLines={2}>
-          {enquiry.name}: {enquiry.message}
+          {latestText}
         </Text>
         <Text variant="caption" color="secondary">
           {joinDetails([enquiryCount, formatAge(enquiry.created_at)])}
@@ -62,17 +64,19 @@ export function EnquiriesGate({ children }: { children: ReactNode }) {
 }
 
 export function EnquiriesScreen() {
-  const query = useEnquiryGroups();
+  const { query, onViewableItemsChanged } = useEnquiryGroups();
   const unreadCount = useUnreadEnquiryCount();
+  const isSignedIn = useIsSignedIn();
   return (
     <Screen
-      scroll={false}
+      scroll={!isSignedIn}
       title="Enquiries"
       subtitle={unreadCount > 0 ? `${formatNumber(unreadCount)} unread` : undefined}
     >
       <EnquiriesGate>
         <PagedList
           query={query}
+          onViewableItemsChanged={onViewableItemsChanged}
           subject="enquiries"
           skeleton={<ListingRowSkeleton />}
           renderItem={(group) => <EnquiryGroupCard group={group} />}
@@ -91,7 +95,7 @@ export function EnquiriesScreen() {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', padding: spacing.md },
-  photo: { width: 84, height: 84, borderRadius: radii.photo },
+  card: { flexDirection: 'row', alignItems: 'center', padding: 10 },
+  photo: { width: '32%', maxWidth: 124, height: 92, borderRadius: radii.photo },
   title: { flex: 1 },
 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createProfile } from '../../testing/accounts';
 import { serveListingDetail } from '../../testing/listingDetailFactory';
@@ -39,6 +39,17 @@ it('fills in a signed-in user’s name', async () => {
   await renderForm({ signedInAs: createProfile({ name: 'Alex Nguyen' }) });
 
   expect(screen.getByLabelText('Your name')).toHaveDisplayValue('Alex Nguyen');
+});
+
+it('saves the typed name to a profile that has none', async () => {
+  mockApi.onPost(ENQUIRIES_URL).reply(201, {});
+  mockApi.onPatch('/me').reply(200, createProfile({ name: 'Pat' }));
+  const { user, submitForm } = await renderForm({ signedInAs: createProfile({ name: '' }) });
+  await user.paste(screen.getByLabelText('Your name'), 'Pat');
+
+  await submitForm();
+
+  await waitFor(() => expect(mockApi.history.patch).toMatchObject([{ data: '{"name":"Pat"}' }]));
 });
 
 it('shows the server’s refusal under its field', async () => {

@@ -11,7 +11,7 @@ import { Screen } from '../../components/ui/Screen';
 import { StatusMessage } from '../../components/ui/StatusMessage';
 import type { StackScreenProps } from '../../navigation/routes';
 import { api } from '../../services/api/client';
-import { useProfile } from '../account/queries';
+import { enqueueProfileChanges, useProfile } from '../account/queries';
 import { type ListingDetail, useListing } from '../listingDetail/queries';
 
 const TITLE = 'Message the seller';
@@ -24,6 +24,7 @@ const validationSchema = object({
 
 function EnquiryForm({ listing, onSent }: { listing: ListingDetail; onSent: () => void }) {
   const { data: profile } = useProfile();
+  const isProfileNameMissing = profile?.name === '';
   // One id for every attempt, so that a retry after a lost response sends one enquiry.
   const [enquiryId] = useState(randomUUID);
   const form = useForm({
@@ -38,6 +39,7 @@ function EnquiryForm({ listing, onSent }: { listing: ListingDetail; onSent: () =
         path: { listing_id: listing.id },
         body: { id: enquiryId, ...values },
       });
+      if (isProfileNameMissing) void enqueueProfileChanges({ name: values.name.trim() });
       onSent();
     },
   });
@@ -54,6 +56,7 @@ function EnquiryForm({ listing, onSent }: { listing: ListingDetail; onSent: () =
       <TextField
         name="name"
         label="Your name"
+        hint={isProfileNameMissing ? 'We’ll save it to your profile.' : undefined}
         autoComplete="name"
         autoCapitalize="words"
         maxLength={100}

@@ -19,6 +19,7 @@ import type { StackScreenProps } from '../../navigation/routes';
 import type { Schema } from '../../services/api/types';
 import { useHandOffs } from '../../services/device/handOffs';
 import { flattenPages } from '../../services/query/pagination';
+import { useIsSignedIn } from '../../store/session';
 import { useListing } from '../listingDetail/queries';
 
 type Enquiry = Schema<'Enquiry'>;
@@ -41,7 +42,7 @@ function EnquiryCard({ enquiry, isNew, replySubject }: EnquiryCardProps) {
         <Stack>{isNew && <Badge tone="accent" label="New" />}</Stack>
       </Row>
       <Text selectable>{enquiry.message}</Text>
-      <Row justify="space-between">
+      <Row wrap justify="space-between">
         <Text variant="caption" color="secondary">
           {formatAge(enquiry.created_at)}
         </Text>
@@ -81,9 +82,13 @@ export function ListingEnquiriesScreen({
   const { data: listing } = useListing(route.params.listingId);
   const newIds = useReadReceipts(useMemo(() => flattenPages(query.data), [query.data]));
   const count = query.data?.pages[0]?.count;
+  const isSignedIn = useIsSignedIn();
 
   return (
-    <Screen scroll={false} title={count ? formatCount(count, 'enquiry', 'enquiries') : 'Enquiries'}>
+    <Screen
+      scroll={!isSignedIn}
+      title={count ? formatCount(count, 'enquiry', 'enquiries') : 'Enquiries'}
+    >
       <EnquiriesGate>
         <PagedList
           query={query}

@@ -1,19 +1,20 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { api } from '../../services/api/client';
 import { pageNumberOptions } from '../../services/query/pagination';
 import { useIsSignedIn } from '../../store/session';
+import { useLongListQuery } from '../yard/useLongListQuery';
 
 const ROOT_KEY = 'enquiries';
 const QUERY_META = { liveTopic: 'enquiries', persist: 'recent' } as const;
 
 export function useEnquiryGroups() {
-  return useInfiniteQuery({
-    ...pageNumberOptions,
+  return useLongListQuery({
     queryKey: [ROOT_KEY, 'groups'],
-    queryFn: ({ pageParam, signal }) =>
-      api.get('/me/enquiries/by-listing', { query: { page: pageParam }, signal }),
+    fetchPage: (page, signal) => api.get('/me/enquiries/by-listing', { query: { page }, signal }),
     enabled: useIsSignedIn(),
+    subscribed: useIsFocused(),
     meta: QUERY_META,
   });
 }

@@ -1,41 +1,55 @@
-import { ActivityIndicator } from 'react-native';
+import { useState } from 'react';
 
 import { cancelDeferredPublication } from './listingRequests';
 import { isOpen, type LocalListing } from './ownListing';
+import { PriceChange } from './PriceChange';
 import { useListingActions } from './useListingActions';
 import { Banner } from '../../components/ui/Banner';
 import { ListRow, RowGroup } from '../../components/ui/ListRow';
 import { Sheet } from '../../components/ui/Sheet';
-import { colors } from '../../theme/theme';
+import { Spinner } from '../../components/ui/Spinner';
 
 type ListingActionsSheetProps = {
   listing: LocalListing;
   onClose: () => void;
   /** Called after a sale, deletion or copy. Defaults to `onClose`. */
   onComplete?: () => void;
-  /** Absent in the editor, which has its own price step. */
-  onChangePrice?: () => void;
+  /** False in the editor, which has its own price step. */
+  canChangePrice?: boolean;
 };
 
 export function ListingActionsSheet({
   listing,
   onClose,
   onComplete = onClose,
-  onChangePrice,
+  canChangePrice,
 }: ListingActionsSheetProps) {
   const actions = useListingActions(listing, onComplete);
+  const [isChangingPrice, setIsChangingPrice] = useState(false);
   const isActive = listing.status === 'active';
   const isSold = listing.status === 'sold';
   // The server copies its own version, which lacks the queued changes.
   const canCopy = listing.syncState !== 'waiting';
   const copyHint = isSold ? 'Start a new draft from this listing' : 'For another one like it';
 
+  // The same Sheet stays open, because iOS can refuse to present a modal while it dismisses another.
+  if (isChangingPrice) {
+    return (
+      <Sheet visible title="Change price" onClose={onClose}>
+        <PriceChange listing={listing} onSaved={onClose} />
+      </Sheet>
+    );
+  }
   return (
     <Sheet visible title={listing.title} onClose={onClose}>
       {actions.copyErrorMessage && <Banner tone="error" message={actions.copyErrorMessage} />}
       <RowGroup>
-        {isOpen(listing) && onChangePrice && (
-          <ListRow icon="pricetag-outline" title="Change price" onPress={onChangePrice} />
+        {isOpen(listing) && canChangePrice && (
+          <ListRow
+            icon="pricetag-outline"
+            title="Change price"
+            onPress={() => setIsChangingPrice(true)}
+          />
         )}
         {isActive && (
           <ListRow
@@ -47,12 +61,20 @@ export function ListingActionsSheet({
             }}
           />
         )}
-        {isActive && <ListRow icon="share-outline" title="Share" onPress={actions.shareListing} />}
+        {isActive && (
+          <ListRow
+            icon="share-outline"
+            title="Share"
+            trailing={null}
+            onPress={actions.shareListing}
+          />
+        )}
         {listing.isPublishDeferred && (
           <ListRow
             icon="pause-circle-outline"
             title="Keep as a draft"
             subtitle="Don’t publish when the uploads finish"
+            trailing={null}
             onPress={() => {
               onClose();
               void cancelDeferredPublication(listing.id);
@@ -65,12 +87,17 @@ export function ListingActionsSheet({
             title={isSold ? 'Relist' : 'Duplicate'}
             subtitle={canCopy ? copyHint : 'Available once this listing has synced'}
             disabled={!canCopy || actions.isCopying}
-            trailing={actions.isCopying ? <ActivityIndicator color={colors.accent} /> : undefined}
+            trailing={actions.isCopying ? <Spinner /> : null}
             onPress={actions.copyListing}
           />
         )}
         {isActive && (
-          <ListRow icon="checkmark-circle-outline" title="Mark sold" onPress={actions.markSold} />
+          <ListRow
+            icon="checkmark-circle-outline"
+            title="Mark sold"
+            trailing={null}
+            onPress={actions.markSold}
+          />
         )}
         <ListRow
           destructive

@@ -4,6 +4,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { createDealerProfile } from '../../testing/accounts';
 import { createFakeConnectivity } from '../../testing/fakeServices';
 import { killApp } from '../../testing/killApp';
+import { createPickedFiles } from '../../testing/mediaFixtures';
 import { mockApi } from '../../testing/mockApi';
 import {
   createOwnListing,
@@ -11,9 +12,16 @@ import {
   mockOwnListings,
 } from '../../testing/ownListingFixtures';
 import { renderWithProviders } from '../../testing/renderWithProviders';
+import { addUploads } from '../media/queue/uploadStore';
 
 const ACTIVE_TITLE = '2019 Kenworth T909';
 const DRAFT_TITLE = '2019 Volvo FH16';
+const draft = createOwnListing({
+  title: DRAFT_TITLE,
+  make: 'Volvo',
+  model: 'FH16',
+  description: 'Tidy',
+});
 
 async function renderMyListings({ isOnline = true } = {}) {
   const { user, services } = await renderWithProviders(
@@ -34,7 +42,7 @@ async function renderMyListings({ isOnline = true } = {}) {
 beforeEach(() =>
   mockOwnListings([
     createOwnListing({ status: 'active', ecommerce_enabled: true, deposit_amount: '5000.00' }),
-    createOwnListing({ title: DRAFT_TITLE, make: 'Volvo', model: 'FH16', description: 'Tidy' }),
+    draft,
   ]),
 );
 
@@ -68,6 +76,25 @@ it('shows a price changed offline as waiting to sync', async () => {
 
   expect(await screen.findByText('$90,000')).toBeOnTheScreen();
   expect(screen.getByText('Waiting to sync')).toBeOnTheScreen();
+});
+
+it('shows an upload as waiting for signal when offline', async () => {
+  const { setOnline } = await renderMyListings();
+  setOnline(false);
+
+  await act(async () =>
+    addUploads({ listingId: draft.id, type: 'photo', order: 1 }, createPickedFiles(1)),
+  );
+
+  expect(screen.getByText('Waiting for signal')).toBeOnTheScreen();
+});
+
+it('says that a draft needs a photo', async () => {
+  mockOwnListings([{ ...draft, photo_count: 0 }]);
+
+  await renderMyListings();
+
+  expect(screen.getByText('Needs a photo')).toBeOnTheScreen();
 });
 
 it('checks the deposit again when the price changes', async () => {

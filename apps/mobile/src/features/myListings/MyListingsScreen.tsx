@@ -1,19 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { ActivityIndicator } from 'react-native';
 
 import { ListingActionsSheet } from './ListingActionsSheet';
 import { NoListings } from './NoListings';
 import { LISTING_RESOURCE_PREFIX } from './ownListing';
 import { OwnListingRow } from './OwnListingRow';
-import { PriceSheet } from './PriceSheet';
 import type { StatusFilter } from './queries';
 import { StatusTabs } from './StatusTabs';
 import { createNewListingParams } from './useListingActions';
 import { useMyListings } from './useMyListings';
 import { ListingRowSkeleton } from '../../components/listing/ListingRow';
 import { IconButton } from '../../components/ui/IconButton';
-import { QueryList } from '../../components/ui/PagedList';
+import { getNextPageProps, QueryList } from '../../components/ui/PagedList';
 import { Screen } from '../../components/ui/Screen';
 import { SearchInput } from '../../components/ui/SearchInput';
 import { Stack } from '../../components/ui/Stack';
@@ -21,11 +19,10 @@ import { useDebouncedInput } from '../../components/ui/useDebouncedInput';
 import { formatNumber } from '../../formatting/numbers';
 import { OutboxRefusals } from '../../services/outbox/OutboxRefusals';
 import { useIsSignedIn } from '../../store/session';
-import { colors } from '../../theme/theme';
 import { useProfile } from '../account/queries';
 import { SignInGate } from '../account/SignInGate';
 import { BulkActionBar } from '../yard/BulkActionBar';
-import { BulkReportSheet } from '../yard/BulkReportSheet';
+import { BulkSheet } from '../yard/BulkSheet';
 import { getSelectionTopBar } from '../yard/selectionTopBar';
 import { useBulkActions } from '../yard/useBulkActions';
 import { useListingSelection } from '../yard/useListingSelection';
@@ -53,19 +50,21 @@ function SellerListings() {
   const [status, setStatus] = useState<StatusFilter>('all');
   const [typedText, setTypedText] = useState('');
   const searchText = useDebouncedInput(typedText.trim());
-  const { query, listings, counts, isOffline, refetch } = useMyListings(status, searchText);
-  const [sheet, setSheet] = useState<{ type: 'actions' | 'price'; listingId: string } | null>(null);
-  const sheetListing = listings.find(({ id }) => id === sheet?.listingId);
-  const selection = useListingSelection(query);
+  const { query, onViewableItemsChanged, listings, counts, isOffline, refetch } = useMyListings(
+    status,
+    searchText,
+  );
+  const [sheetListingId, setSheetListingId] = useState<string | null>(null);
+  const sheetListing = listings.find(({ id }) => id === sheetListingId);
+  const selection = useListingSelection({ status, searchText });
   const bulkActions = useBulkActions(selection);
   const isDealer = Boolean(useProfile().data?.dealer);
 
   const createListing = () => navigation.navigate('ListingEditor', createNewListingParams());
   const openStockImports = () => navigation.navigate('StockImports');
-  const closeSheet = () => setSheet(null);
   const isLoaded = listings.length > 0 || (query.data && (isOffline || !query.isPlaceholderData));
   const hasNoStock = counts?.all === 0 && listings.length === 0 && !typedText && !searchText;
-  const canLoadNextPage = query.hasNextPage && !query.isFetching && !query.isError;
+  const nextPageProps = getNextPageProps(query);
 
   return (
     <Screen
@@ -75,7 +74,11 @@ function SellerListings() {
       actions={
         <>
           {listings.length > 1 && (
-            <IconButton icon="checkbox-outline" label="Select listings" onPress={selection.start} />
+            <IconButton
+              icon="checkbox-outline"
+              label="Select listings"
+              onPress={selection.startSelection}
+            />
           )}
           {isDealer && (
             <IconButton
@@ -88,12 +91,11 @@ function SellerListings() {
         </>
       }
       {...(selection.isActive && getSelectionTopBar(selection))}
-      footer={
-        selection.isActive && <BulkActionBar listings={selection.listings} actions={bulkActions} />
-      }
+      footer={selection.isActive && <BulkActionBar actions={bulkActions} />}
     >
       <QueryList
-        query={{ ...query, data: isLoaded ? listings : undefined, refetch }}
+        {...nextPageProps}
+        query={{ ...nextPageProps.query, data: isLoaded ? listings : undefined, refetch }}
         items={listings}
         getKey={({ id }) => id}
         subject="your listings"
@@ -117,7 +119,7 @@ function SellerListings() {
           <OwnListingRow
             listing={listing}
             selection={selection}
-            onOpenActions={() => setSheet({ type: 'actions', listingId: listing.id })}
+            onOpenActions={() => setSheetListingId(listing.id)}
           />
         )}
         skeleton={<ListingRowSkeleton />}
@@ -130,25 +132,15 @@ function SellerListings() {
             onImport={isDealer && hasNoStock ? openStockImports : undefined}
           />
         }
-        onEndReached={canLoadNextPage ? () => void query.fetchNextPage() : undefined}
-        footer={
-          query.isFetchingNextPage && (
-            <ActivityIndicator aria-label="Loading more" color={colors.accent} />
-          )
-        }
+        onViewableItemsChanged={onViewableItemsChanged}
       />
-      {bulkActions.report && (
-        <BulkReportSheet report={bulkActions.report} onClose={bulkActions.dismissReport} />
-      )}
-      {sheetListing && sheet?.type === 'actions' && (
+      <BulkSheet actions={bulkActions} />
+      {sheetListing && (
         <ListingActionsSheet
+          canChangePrice
           listing={sheetListing}
-          onClose={closeSheet}
-          onChangePrice={() => setSheet({ ...sheet, type: 'price' })}
+          onClose={() => setSheetListingId(null)}
         />
-      )}
-      {sheetListing && sheet?.type === 'price' && (
-        <PriceSheet listing={sheetListing} onClose={closeSheet} />
       )}
     </Screen>
   );

@@ -8,10 +8,11 @@ import { SelectionMark } from '../../components/ui/Checkbox';
 import { IconButton } from '../../components/ui/IconButton';
 import { Row } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
+import { useIsOnline } from '../../services/query/useIsOnline';
 import { type ColorName, spacing, type Tone, tones } from '../../theme/theme';
 import { useHasUnsavedValues } from '../listingEditor/form/unsavedValues';
 import { useUploadProgress } from '../media/useListingMedia';
-import { ListingFigures } from '../yard/ListingFigures';
+import { ListingStats } from '../yard/ListingStats';
 import type { ListingSelection } from '../yard/useListingSelection';
 
 const STATUS_BADGES: Record<LocalListing['status'], { label: string; tone: Tone }> = {
@@ -29,20 +30,23 @@ function ListingStatusBadge({ listing }: { listing: LocalListing }) {
   return <Badge {...STATUS_BADGES[listing.status]} />;
 }
 
-/** The most urgent thing that this device has yet to send. */
+/** The most urgent thing that this device has yet to send, or that the seller has yet to do. */
 function describePendingWork(
   listing: LocalListing,
   uploads: ReturnType<typeof useUploadProgress>,
-  hasUnsavedValues: boolean,
+  { hasUnsavedValues, isOnline }: { hasUnsavedValues: boolean; isOnline: boolean },
 ): { text: string; color: ColorName } | null {
   if (listing.syncState === 'refused') return { text: 'Not saved', color: 'error' };
   if (uploads?.failedCount) return { text: 'Upload failed', color: 'error' };
   if (listing.syncState === 'waiting') return { text: 'Waiting to sync', color: 'secondary' };
   if (uploads && uploads.uploadedCount < uploads.totalCount) {
+    if (!isOnline) return { text: 'Waiting for signal', color: 'warning' };
     const text = `Uploading ${uploads.uploadedCount + 1} of ${uploads.totalCount}`;
     return { text, color: 'secondary' };
   }
-  return hasUnsavedValues && isOpen(listing) ? { text: 'Unsaved changes', color: 'warning' } : null;
+  if (hasUnsavedValues && isOpen(listing)) return { text: 'Unsaved changes', color: 'warning' };
+  const lacksPhoto = listing.status === 'draft' && listing.photo_count === 0 && !uploads;
+  return lacksPhoto ? { text: 'Needs a photo', color: 'secondary' } : null;
 }
 
 type OwnListingRowProps = {
@@ -54,9 +58,12 @@ type OwnListingRowProps = {
 export function OwnListingRow({ listing, selection, onOpenActions }: OwnListingRowProps) {
   const navigation = useNavigation();
   const uploads = useUploadProgress(listing.id);
-  const pendingWork = describePendingWork(listing, uploads, useHasUnsavedValues(listing.id));
+  const pendingWork = describePendingWork(listing, uploads, {
+    hasUnsavedValues: useHasUnsavedValues(listing.id),
+    isOnline: useIsOnline(),
+  });
   const isSelected = selection.isSelected(listing.id);
-  const toggleSelection = () => selection.toggle(listing);
+  const toggleSelection = () => selection.toggleListing(listing);
   const openEditor = () => navigation.navigate('ListingEditor', { listingId: listing.id });
 
   return (
@@ -91,7 +98,7 @@ export function OwnListingRow({ listing, selection, onOpenActions }: OwnListingR
     >
       <Row wrap gap="xs">
         <ListingStatusBadge listing={listing} />
-        {!pendingWork && <ListingFigures stats={listing.stats} />}
+        {!pendingWork && <ListingStats stats={listing.stats} />}
         {pendingWork && (
           <Text variant="caption" color={pendingWork.color}>
             {pendingWork.text}

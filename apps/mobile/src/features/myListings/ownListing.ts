@@ -17,6 +17,7 @@ export type LocalListing = OwnListing & {
 export type ListingOperation =
   { type: 'create'; draft: OwnListing } | { type: 'update' | 'publish' | 'markSold' | 'delete' };
 
+export const UNTITLED_LISTING = 'Untitled listing';
 export const LISTINGS_URL = '/me/listings';
 export const LISTING_RESOURCE_PREFIX = 'listing:';
 
@@ -51,7 +52,7 @@ export function isLive(listing: LocalListing): boolean {
 
 export function buildTitle(names: Pick<ListingChanges, 'year' | 'make' | 'model' | 'variant'>) {
   const { year, make, model, variant } = names;
-  return [year, make, model, variant].filter(Boolean).join(' ') || 'Untitled listing';
+  return [year, make, model, variant].filter(Boolean).join(' ') || UNTITLED_LISTING;
 }
 
 /** `includeRefused` keeps refused values, for the editor in which the seller corrects them. */

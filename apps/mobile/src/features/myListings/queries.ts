@@ -1,14 +1,19 @@
-import { keepPreviousData, queryOptions, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, type QueryClient, queryOptions, useQuery } from '@tanstack/react-query';
 
 import type { OwnListing } from './ownListing';
 import { api } from '../../services/api/client';
-import { fetchAllPages, pageNumberOptions } from '../../services/query/pagination';
+import { invalidateTopic } from '../../services/live/useLiveUpdates';
+import { fetchAllPages } from '../../services/query/pagination';
+import { PAGE_SIZE, useLongListQuery } from '../yard/useLongListQuery';
 
 export type StatusFilter = 'all' | OwnListing['status'];
+export type ListingFilter = { status: StatusFilter; searchText: string };
 
 export const OWN_LISTINGS_TOPIC = 'listings';
-/** 100 drafts. The stored query cache is one AsyncStorage entry, which Android limits to 2 MB. */
-const MAX_STORED_DRAFT_PAGE_COUNT = 5;
+/** The stored query cache is one AsyncStorage entry, which Android limits to 2 MB. */
+const MAX_STORED_DRAFT_COUNT = 100;
+/** This device's writes update the stored drafts at once, so a refetch adds only other devices'. */
+const STORED_DRAFTS_STALE_TIME_MS = 10 * 60_000;
 
 export const ownListingKeys = {
   lists: ['ownListings', 'list'],
@@ -28,16 +33,27 @@ type ListOptions = {
   subscribed: boolean;
 };
 
+function fetchListingPage(
+  { status, searchText }: ListingFilter,
+  page: number,
+  signal?: AbortSignal,
+) {
+  return api.get('/me/listings', {
+    query: { q: searchText, status: status === 'all' ? undefined : status, page },
+    signal,
+  });
+}
+
+export function fetchNewestListings(filter: ListingFilter, maxCount: number, signal?: AbortSignal) {
+  return fetchAllPages((page) => fetchListingPage(filter, page, signal), {
+    maxPageCount: maxCount / PAGE_SIZE,
+  });
+}
+
 export function useOwnListingPages(status: StatusFilter, { searchText, subscribed }: ListOptions) {
-  return useInfiniteQuery({
-    ...pageNumberOptions,
+  return useLongListQuery({
     queryKey: ownListingKeys.getList(status, searchText),
-    queryFn: ({ pageParam, signal }) =>
-      api.get('/me/listings', {
-        query: { q: searchText, status: status === 'all' ? undefined : status, page: pageParam },
-        signal,
-      }),
-    placeholderData: keepPreviousData,
+    fetchPage: (page, signal) => fetchListingPage({ status, searchText }, page, signal),
     subscribed,
     meta: getListMeta(searchText),
   });
@@ -63,17 +79,18 @@ export function getOwnListingOptions(listingId: string) {
   });
 }
 
-function fetchNewestDrafts(signal: AbortSignal): Promise<OwnListing[]> {
-  return fetchAllPages(
-    (page) => api.get('/me/listings', { query: { status: 'draft', page }, signal }),
-    { maxPageCount: MAX_STORED_DRAFT_PAGE_COUNT },
-  );
-}
-
 /** The drafts that stay on the device without expiry, opened or not. */
 export const storedDraftsOptions = queryOptions({
   queryKey: ['ownListings', 'storedDrafts'],
-  queryFn: ({ signal }) => fetchNewestDrafts(signal),
+  queryFn: ({ signal }) =>
+    fetchNewestListings({ status: 'draft', searchText: '' }, MAX_STORED_DRAFT_COUNT, signal),
+  staleTime: STORED_DRAFTS_STALE_TIME_MS,
   gcTime: Infinity,
   meta: { persist: true },
 });
+
+/** For a write that changes many listings. Resolves once the lists on screen have refetched. */
+export function invalidateOwnListings(queryClient: QueryClient): Promise<void> {
+  void queryClient.invalidateQueries({ queryKey: storedDraftsOptions.queryKey });
+  return invalidateTopic(queryClient, OWN_LISTINGS_TOPIC);
+}

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { type InfiniteData, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { applyQueuedRequests, getQueuedDrafts, type OwnListing } from './ownListing';
 import {
@@ -35,13 +35,13 @@ function mergeNewestFirst(listings: OwnListing[]): OwnListing[] {
 export function useMyListings(status: StatusFilter, searchText: string) {
   const queryClient = useQueryClient();
   const subscribed = useIsFocused();
-  const query = useOwnListingPages(status, { searchText, subscribed });
+  const { query, onViewableItemsChanged } = useOwnListingPages(status, { searchText, subscribed });
   const countsQuery = useOwnListingCounts({ searchText, subscribed });
   const storedDrafts = useQuery({ ...storedDraftsOptions, subscribed }).data ?? [];
   const entries = useOutboxEntries();
   const isOffline = !useIsOnline() || isNetworkError(query.error);
 
-  const storedPages = queryClient.getQueryData<{ pages: Page<OwnListing>[]; pageParams: [] }>(
+  const storedPages = queryClient.getQueryData<InfiniteData<Page<OwnListing>>>(
     ownListingKeys.getList('all', ''),
   );
   const serverListings = flattenPages(query.data);
@@ -59,6 +59,7 @@ export function useMyListings(status: StatusFilter, searchText: string) {
   const queuedDraftCount = searchText ? 0 : queuedDrafts.length;
   return {
     query,
+    onViewableItemsChanged,
     listings,
     isOffline,
     counts: counts && {

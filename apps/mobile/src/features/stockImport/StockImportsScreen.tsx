@@ -1,5 +1,4 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { ActivityIndicator } from 'react-native';
 
 import { DealerGate } from './DealerGate';
 import { useStockExport } from './fileTransfers';
@@ -12,13 +11,13 @@ import { PagedList } from '../../components/ui/PagedList';
 import { Screen } from '../../components/ui/Screen';
 import { Section } from '../../components/ui/Section';
 import { CardListSkeleton } from '../../components/ui/Skeleton';
+import { Spinner } from '../../components/ui/Spinner';
 import { Stack } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { formatMoment } from '../../formatting/dates';
 import { formatCount } from '../../formatting/numbers';
 import { joinDetails } from '../../formatting/text';
 import type { Schema } from '../../services/api/types';
-import { colors } from '../../theme/theme';
 
 const TITLE = 'Import and export';
 
@@ -62,7 +61,7 @@ function StockTools() {
         title="Export your stock"
         subtitle="As a CSV file that imports back"
         disabled={stockExport.isPending}
-        trailing={stockExport.isPending ? <ActivityIndicator color={colors.accent} /> : undefined}
+        trailing={stockExport.isPending ? <Spinner /> : undefined}
         onPress={() => stockExport.mutate()}
       />
       <ListRow

@@ -17,7 +17,11 @@ export const ROW_ACTIONS: Record<RowAction, { label: string; icon: IconName; ton
 
 /** "Row 14 · K1051", with the sheet where the file has one. */
 export function describeRow(row: { sheet: string; row: number | null; identifier: string }) {
-  return joinDetails([row.row !== null && `Row ${row.row}`, row.identifier, row.sheet]);
+  return joinDetails([
+    row.row !== null && `Row ${row.row}`,
+    row.identifier,
+    row.sheet !== '' && `Sheet “${row.sheet}”`,
+  ]);
 }
 
 export function describeStatus({ status, commit_requested_at }: Schema<'StockImportHead'>): {
@@ -26,8 +30,9 @@ export function describeStatus({ status, commit_requested_at }: Schema<'StockImp
 } {
   if (status === 'committed') return { label: 'Imported', tone: 'success' };
   if (status === 'ready') return { label: 'To review', tone: 'warning' };
-  if (status === 'failed')
+  if (status === 'failed') {
     return { label: commit_requested_at ? 'Failed' : 'Expired', tone: 'neutral' };
+  }
   return { label: commit_requested_at ? 'Importing' : 'Checking', tone: 'info' };
 }
 
@@ -35,14 +40,18 @@ export function isOpenRequiredQuestion({ is_required, answer }: Schema<'StockImp
   return is_required && answer === null;
 }
 
+export function countRemovals({ summary, remove_missing }: StockImport): number {
+  return remove_missing ? summary.missing_count : 0;
+}
+
 /** The commit button's label, and whether there is anything to commit. */
-export function describeCommit({ summary, questions, remove_missing, publish }: StockImport) {
+export function describeCommit(stockImport: StockImport) {
+  const { summary, questions, publish } = stockImport;
   const openCount = questions.filter(isOpenRequiredQuestion).length;
   if (openCount > 0) {
     return { label: `Answer ${formatCount(openCount, 'question')} first`, canCommit: false };
   }
-  const removalCount = remove_missing ? summary.missing_count : 0;
-  const changeCount = summary.created_count + summary.updated_count + removalCount;
+  const changeCount = summary.created_count + summary.updated_count + countRemovals(stockImport);
   if (changeCount > 0) {
     return { label: `Import ${formatCount(changeCount, 'change')}`, canCommit: true };
   }

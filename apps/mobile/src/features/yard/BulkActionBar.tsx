@@ -1,23 +1,17 @@
-import { useState } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { RepriceSheet } from './RepriceSheet';
-import type { useBulkActions } from './useBulkActions';
+import type { BulkActions } from './useBulkActions';
 import { Icon, type IconName } from '../../components/ui/Icon';
+import { Spinner } from '../../components/ui/Spinner';
 import { Row } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
 import { type ColorName, colors, radii, sizes, spacing } from '../../theme/theme';
-import { isOpen, type OwnListing } from '../myListings/ownListing';
-
-type BulkActionBarProps = { listings: OwnListing[]; actions: ReturnType<typeof useBulkActions> };
 
 /** Each action is available when at least one selected listing can take it. */
-export function BulkActionBar({ listings, actions }: BulkActionBarProps) {
-  const [isRepricing, setIsRepricing] = useState(false);
-  const { confirmAndApply, pendingAction } = actions;
-  const isIdle = pendingAction === null;
-  const hasListing = (test: (listing: OwnListing) => boolean) => isIdle && listings.some(test);
+export function BulkActionBar({ actions }: { actions: BulkActions }) {
+  const { targets, confirmAndApply, pendingAction } = actions;
+  const canApply = (action: keyof typeof targets) => !pendingAction && targets[action].length > 0;
 
   return (
     <Row gap="xs" align="stretch">
@@ -25,20 +19,20 @@ export function BulkActionBar({ listings, actions }: BulkActionBarProps) {
         icon="rocket-outline"
         label="Publish"
         busy={pendingAction === 'publish'}
-        enabled={hasListing(({ status }) => status === 'draft')}
+        enabled={canApply('publish')}
         onPress={() => void confirmAndApply('publish')}
       />
       <BarButton
         icon="pricetag-outline"
         label="Reprice"
-        enabled={hasListing((listing) => isOpen(listing) && listing.price !== null)}
-        onPress={() => setIsRepricing(true)}
+        enabled={canApply('reprice')}
+        onPress={actions.openRepriceSheet}
       />
       <BarButton
         icon="checkmark-circle-outline"
         label="Mark sold"
         busy={pendingAction === 'mark_sold'}
-        enabled={hasListing(({ status }) => status === 'active')}
+        enabled={canApply('mark_sold')}
         onPress={() => void confirmAndApply('mark_sold')}
       />
       <BarButton
@@ -46,16 +40,9 @@ export function BulkActionBar({ listings, actions }: BulkActionBarProps) {
         label="Delete"
         color="error"
         busy={pendingAction === 'delete'}
-        enabled={hasListing(({ status }) => status !== 'removed')}
+        enabled={canApply('delete')}
         onPress={() => void confirmAndApply('delete')}
       />
-      {isRepricing && (
-        <RepriceSheet
-          listings={listings}
-          onSubmit={actions.reprice}
-          onClose={() => setIsRepricing(false)}
-        />
-      )}
     </Row>
   );
 }
@@ -79,11 +66,7 @@ function BarButton({ icon, label, color = 'text', enabled, busy, onPress }: BarB
       style={[styles.button, !enabled && !busy && styles.disabled]}
       pressedStyle={styles.pressed}
     >
-      {busy ? (
-        <ActivityIndicator color={colors[color]} />
-      ) : (
-        <Icon name={icon} size={sizes.iconLarge} color={color} />
-      )}
+      {busy ? <Spinner color={color} /> : <Icon name={icon} size={sizes.iconLarge} color={color} />}
       <Text variant="captionStrong" color={color} align="center" maxFontSizeMultiplier={1.4}>
         {label}
       </Text>

@@ -1,14 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 
-import { STAT_FIGURES } from './statFigures';
+import { STAT_DEFINITIONS } from './statDefinitions';
 import { HeroCard } from '../../components/ui/Card';
 import { Row, Stack } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { formatNumber } from '../../formatting/numbers';
 import { api } from '../../services/api/client';
 
-/** The seller's totals for the last 30 days. A figure is a dash until it has loaded. */
+/** The seller's totals for the last 30 days. A total is a dash until it has loaded. */
 export function YardStatsCard() {
   const { data: stats } = useQuery({
     queryKey: ['listingStats', 'recent'],
@@ -23,7 +23,7 @@ export function YardStatsCard() {
         Last 30 days
       </Text>
       <Row wrap gap="sm" justify="space-between" align="flex-start">
-        {STAT_FIGURES.map(({ name, label }) => {
+        {STAT_DEFINITIONS.map(({ name, label }) => {
           const value = stats ? formatNumber(stats[name]) : '–';
           return (
             <Stack key={name} accessible aria-label={`${label}: ${value}`} gap="none">

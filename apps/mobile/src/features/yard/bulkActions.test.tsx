@@ -1,16 +1,22 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createDealerProfile } from '../../testing/accounts';
 import { createPage, mockApi } from '../../testing/mockApi';
 import { createOwnListing, mockOwnListings } from '../../testing/ownListingFixtures';
 import { renderWithProviders } from '../../testing/renderWithProviders';
+import { getUnsavedValues, storeUnsavedValues } from '../listingEditor/form/unsavedValues';
 
 const stats = { view_count: 412, call_count: 0, enquiry_count: 6, watcher_count: 0 };
 const active = createOwnListing({ title: '2019 Kenworth T909', status: 'active', stats });
-const draft = createOwnListing({ title: '2019 Hino FS', make: 'Hino', model: 'FS' });
+const draft = createOwnListing({
+  title: '2019 Hino FS',
+  make: 'Hino',
+  model: 'FS',
+  stock_number: 'H7',
+});
 
 async function renderMyListings() {
-  const { user } = await renderWithProviders(
+  const { user, services } = await renderWithProviders(
     { name: 'MyListings' },
     { signedInAs: createDealerProfile() },
   );
@@ -22,7 +28,7 @@ async function renderMyListings() {
     await press('Select all');
     await screen.findByText(/^\d+ selected$/);
   };
-  return { user, press, selectAll };
+  return { user, services, press, selectAll };
 }
 
 function getSentBodies(url: string) {
@@ -33,12 +39,17 @@ function getSentBodies(url: string) {
 
 beforeEach(() => mockOwnListings([active, draft]));
 
-it('shows the totals of the last 30 days and the figures of each listing', async () => {
+it('shows the totals of the last 30 days', async () => {
   mockApi.onGet('/me/listing-stats').reply(200, { ...stats, view_count: 8214 });
 
   await renderMyListings();
 
   expect(await screen.findByLabelText('Views: 8,214')).toBeOnTheScreen();
+});
+
+it('shows the stats of each listing', async () => {
+  await renderMyListings();
+
   expect(screen.getByLabelText('Views: 412')).toBeOnTheScreen();
 });
 
@@ -67,6 +78,21 @@ it('selects the listings of pages that have not been shown', async () => {
   expect(await screen.findByText('3 selected')).toBeOnTheScreen();
 });
 
+it('counts and sends only the selected listings that the action applies to', async () => {
+  mockApi.onPost('/me/listings/bulk').reply(200, { succeeded_count: 1, failures: [] });
+  const { press, selectAll } = await renderMyListings();
+  await selectAll();
+
+  await press('Publish');
+  await screen.findByText('Publish 1 listing?');
+  await press('Publish');
+
+  await screen.findByText('1 listing published');
+  expect(getSentBodies('/me/listings/bulk')).toEqual([
+    { action: 'publish', listing_ids: [draft.id] },
+  ]);
+});
+
 it('names the listings that could not be published', async () => {
   const failure = { listing_id: draft.id, title: draft.title, message: 'Add at least one photo' };
   mockApi.onPost('/me/listings/bulk').reply(200, { succeeded_count: 1, failures: [failure] });
@@ -80,6 +106,19 @@ it('names the listings that could not be published', async () => {
   expect(screen.getByText('1 listing published')).toBeOnTheScreen();
 });
 
+it('opens a listing that could not be published from the report', async () => {
+  const failure = { listing_id: draft.id, title: draft.title, message: 'Add at least one photo' };
+  mockApi.onPost('/me/listings/bulk').reply(200, { succeeded_count: 0, failures: [failure] });
+  const { press, selectAll } = await renderMyListings();
+  await selectAll();
+  await press('Publish');
+  await press('Publish');
+
+  await press('2019 Hino FS, #H7');
+
+  expect(await screen.findByText('Draft saved')).toBeOnTheScreen();
+});
+
 it('keeps the selection when the request fails', async () => {
   mockApi.onPost('/me/listings/bulk').networkError();
   const { press, selectAll } = await renderMyListings();
@@ -90,6 +129,35 @@ it('keeps the selection when the request fails', async () => {
 
   expect(await screen.findByText(/We can’t reach Haulyard/)).toBeOnTheScreen();
   expect(screen.getByText('2 selected')).toBeOnTheScreen();
+});
+
+describe('after a deletion', () => {
+  async function deleteAll() {
+    const { services, press, selectAll } = await renderMyListings();
+    await selectAll();
+    mockOwnListings([]);
+    mockApi.onPost('/me/listings/bulk').reply(200, { succeeded_count: 2, failures: [] });
+    await press('Delete');
+    await press('Delete');
+    await screen.findByText('2 listings deleted');
+    return services;
+  }
+
+  it('drops the unsaved values of the listings', async () => {
+    storeUnsavedValues(active.id, { price: '9' });
+
+    await deleteAll();
+
+    expect(getUnsavedValues(active.id)).toEqual({});
+  });
+
+  it('does not list the deleted draft offline', async () => {
+    const { connectivity } = await deleteAll();
+
+    act(() => connectivity.setOnline(false));
+
+    expect(screen.queryByText(draft.title)).toBeNull();
+  });
 });
 
 it('sends a reduction with the prices that the seller saw', async () => {

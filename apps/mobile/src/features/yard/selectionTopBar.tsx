@@ -10,12 +10,12 @@ export function getSelectionTopBar(selection: ListingSelection): TopBarProps {
     title: count === 0 ? 'Select listings' : `${formatNumber(count)} selected`,
     subtitle: undefined,
     leading: 'close',
-    onLeadingPress: selection.end,
+    onLeadingPress: selection.endSelection,
     actions: (
       <TextButton
-        label="Select all"
+        label={selection.isSelectingAll ? 'Selecting…' : 'Select all'}
         disabled={selection.isSelectingAll}
-        onPress={() => void selection.selectAll()}
+        onPress={selection.selectAll}
       />
     ),
   };

@@ -8,12 +8,15 @@ import { useErrorToast } from '../../components/ui/useErrorToast';
 import { formatCount } from '../../formatting/numbers';
 import { api } from '../../services/api/client';
 import type { Schema } from '../../services/api/types';
-import { invalidateTopic } from '../../services/live/useLiveUpdates';
-import { OWN_LISTINGS_TOPIC } from '../myListings/queries';
+import { discardUnsavedValues } from '../listingEditor/form/unsavedValues';
+import { isOpen, type OwnListing } from '../myListings/ownListing';
+import { invalidateOwnListings } from '../myListings/queries';
 
 type BulkAction = Schema<'BulkAction'>;
 export type PriceAdjustment = Pick<Schema<'BulkRepriceRequest'>, 'amount' | 'percent'>;
-export type BulkReport = { summary: string; failures: Schema<'BulkFailure'>[] };
+export type BulkFailure = Schema<'BulkFailure'> & { stockNumber: string | undefined };
+type OpenSheet = { type: 'reprice' } | { type: 'report'; summary: string; failures: BulkFailure[] };
+export type BulkActions = ReturnType<typeof useBulkActions>;
 
 const ACTION_TEXTS = {
   publish: {
@@ -36,31 +39,57 @@ const ACTION_TEXTS = {
   },
 } satisfies Record<BulkAction, unknown>;
 
-/** Applies an action to the selection. `report` is set when some listings could not take it. */
+/** The selected listings that each action applies to. */
+function groupTargets(listings: OwnListing[]) {
+  return {
+    publish: listings.filter(({ status }) => status === 'draft'),
+    reprice: listings.filter(
+      (listing) => isOpen(listing) && !listing.poa && listing.price !== null,
+    ),
+    mark_sold: listings.filter(({ status }) => status === 'active'),
+    delete: listings,
+  };
+}
+
+/** Applies an action to the selection. A report sheet lists the listings that the server refused. */
 export function useBulkActions(selection: ListingSelection) {
   const queryClient = useQueryClient();
   const requestConfirmation = useConfirmation();
   const showToast = useToast();
   const showError = useErrorToast();
-  const [report, setReport] = useState<BulkReport | null>(null);
+  const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  const targets = groupTargets(selection.listings);
 
   const completeAction = async (
     { succeeded_count, failures }: Schema<'BulkResult'>,
     participle: string,
   ) => {
     // Refetched first, so that the summary never appears above the old prices and statuses.
-    await invalidateTopic(queryClient, OWN_LISTINGS_TOPIC);
+    await invalidateOwnListings(queryClient);
     const summary = `${formatCount(succeeded_count, 'listing')} ${participle}`;
-    if (failures.length > 0) setReport({ summary, failures });
-    else showToast({ message: summary });
-    selection.end();
+    const reportedFailures = failures.map((failure) => ({
+      ...failure,
+      stockNumber: selection.listings.find(({ id }) => id === failure.listing_id)?.stock_number,
+    }));
+    setSheet(failures.length > 0 ? { type: 'report', summary, failures: reportedFailures } : null);
+    if (failures.length === 0) showToast({ message: summary });
+    selection.endSelection();
   };
 
   const mutation = useMutation({
-    mutationFn: (action: BulkAction) =>
-      api.post('/me/listings/bulk', {
-        body: { action, listing_ids: selection.listings.map(({ id }) => id) },
-      }),
+    async mutationFn(action: BulkAction) {
+      const listingIds = targets[action].map(({ id }) => id);
+      const result = await api.post('/me/listings/bulk', {
+        body: { action, listing_ids: listingIds },
+      });
+      if (action !== 'publish') {
+        const failedIds = result.failures.map((failure) => failure.listing_id);
+        listingIds
+          .filter((id) => !failedIds.includes(id))
+          .forEach((id) => discardUnsavedValues(id));
+      }
+      return result;
+    },
     onSuccess: (result, action) => completeAction(result, ACTION_TEXTS[action].participle),
     onError: showError,
   });
@@ -68,7 +97,7 @@ export function useBulkActions(selection: ListingSelection) {
   const confirmAndApply = async (action: BulkAction) => {
     const { verb, getQuestion, warning } = ACTION_TEXTS[action];
     const isConfirmed = await requestConfirmation({
-      title: getQuestion(formatCount(selection.listings.length, 'listing')),
+      title: getQuestion(formatCount(targets[action].length, 'listing')),
       message: warning,
       confirmLabel: verb,
       destructive: action === 'delete',
@@ -76,8 +105,8 @@ export function useBulkActions(selection: ListingSelection) {
     if (isConfirmed) mutation.mutate(action);
   };
 
-  const reprice = async (adjustment: PriceAdjustment) => {
-    const listings = selection.listings.map(({ id, price }) => ({ id, price }));
+  const repriceListings = async (adjustment: PriceAdjustment) => {
+    const listings = targets.reprice.map(({ id, price }) => ({ id, price }));
     await completeAction(
       await api.post('/me/listings/reprice', { body: { listings, ...adjustment } }),
       'repriced',
@@ -85,10 +114,12 @@ export function useBulkActions(selection: ListingSelection) {
   };
 
   return {
+    targets,
     confirmAndApply,
-    reprice,
+    repriceListings,
     pendingAction: mutation.isPending ? mutation.variables : null,
-    report,
-    dismissReport: () => setReport(null),
+    sheet,
+    openRepriceSheet: () => setSheet({ type: 'reprice' }),
+    closeSheet: () => setSheet(null),
   };
 }

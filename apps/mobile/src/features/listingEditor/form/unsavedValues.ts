@@ -1,4 +1,4 @@
-/** Typing that is not in the outbox: too recent, invalid, or a live listing's before Save. */
+/** Typed values that are not in the outbox: too recent, invalid, or a live listing's before Save. */
 import { useSyncExternalStore } from 'react';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
@@ -32,7 +32,10 @@ export function getUnsavedValues(listingId: string): Partial<ListingFormValues> 
 
 export function storeUnsavedValues(listingId: string, values: Partial<ListingFormValues>): void {
   const valuesByListingId = { ...useUnsavedValuesStore.getState().valuesByListingId };
-  if (Object.keys(values).length > 0) valuesByListingId[listingId] = values;
+  const hasValues = Object.keys(values).length > 0;
+  // Each `setState` is a storage write, and a bulk action calls this for up to 500 listings.
+  if (!hasValues && !(listingId in valuesByListingId)) return;
+  if (hasValues) valuesByListingId[listingId] = values;
   else delete valuesByListingId[listingId];
   useUnsavedValuesStore.setState({ valuesByListingId });
 }

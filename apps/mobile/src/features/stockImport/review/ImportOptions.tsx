@@ -24,7 +24,7 @@ export function ImportOptions({ stockImport, disabled, onChange }: ImportOptions
         {draftCount > 0 && (
           <SwitchRow
             label="Publish when ready"
-            description="Drafts go live once they have a photo and a price."
+            description="Rows with a price and photo links go live once those photos arrive."
             value={stockImport.publish}
             disabled={disabled}
             onChange={(publish) => onChange({ publish })}

@@ -9,20 +9,19 @@ import { Banner } from '../../../components/ui/Banner';
 import { Button } from '../../../components/ui/Button';
 import { Screen } from '../../../components/ui/Screen';
 import { openDrawerScreen } from '../../../navigation/navigationRef';
-import { invalidateTopic } from '../../../services/live/useLiveUpdates';
-import { OWN_LISTINGS_TOPIC } from '../../myListings/queries';
+import { invalidateOwnListings } from '../../myListings/queries';
 import type { StockImport } from '../queries';
 
 function describeNextStep({ summary, publish }: StockImport): string {
   if (summary.created_count === 0) return 'Your stock is up to date.';
   return publish
-    ? 'Your stock is in. New listings go live as their photos arrive, and any without a photo stay drafts.'
+    ? 'Your stock is in. Rows with photo links go live as those photos arrive. Add photos to the rest, then publish them.'
     : 'Your stock is in. New listings are drafts: once they have a photo, select and publish them in My listings.';
 }
 
 export function ImportResult({ stockImport, subtitle, banner }: StepProps) {
   const queryClient = useQueryClient();
-  useEffect(() => void invalidateTopic(queryClient, OWN_LISTINGS_TOPIC), [queryClient]);
+  useEffect(() => void invalidateOwnListings(queryClient), [queryClient]);
 
   return (
     <Screen

@@ -11,7 +11,7 @@ import { useConfirmation } from '../../../components/ui/Confirmation';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Screen } from '../../../components/ui/Screen';
 import { formatCount } from '../../../formatting/numbers';
-import { describeCommit } from '../importText';
+import { countRemovals, describeCommit } from '../importText';
 import { useCommitImport, useDiscardImport, useUpdateImport } from '../queries';
 
 export function ImportReview({ stockImport, subtitle, banner }: StepProps) {
@@ -24,7 +24,7 @@ export function ImportReview({ stockImport, subtitle, banner }: StepProps) {
   const isBusy = update.isPending || commit.isPending || discard.isPending;
 
   const confirmAndCommit = async () => {
-    const removalCount = stockImport.remove_missing ? stockImport.summary.missing_count : 0;
+    const removalCount = countRemovals(stockImport);
     const isConfirmed =
       removalCount === 0 ||
       (await requestConfirmation({

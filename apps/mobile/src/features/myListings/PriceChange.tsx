@@ -3,7 +3,6 @@ import type { LocalListing } from './ownListing';
 import { Form, FormError, SubmitButton } from '../../components/ui/form/Form';
 import { useForm } from '../../components/ui/form/useForm';
 import { QueryFallback } from '../../components/ui/QueryView';
-import { Sheet } from '../../components/ui/Sheet';
 import { Text } from '../../components/ui/Text';
 import { useToast } from '../../components/ui/Toast';
 import { formatListingPrice } from '../../formatting/prices';
@@ -18,26 +17,26 @@ import {
   toPriceValues,
 } from '../listingEditor/form/values';
 
-type PriceSheetProps = { listing: LocalListing; onClose: () => void };
+type PriceChangeProps = { listing: LocalListing; onSaved: () => void };
 
 /** Changes a listing's price without opening the editor. */
-export function PriceSheet({ listing, onClose }: PriceSheetProps) {
+export function PriceChange({ listing, onSaved }: PriceChangeProps) {
   const catalogQuery = useCatalog();
   return (
-    <Sheet visible title="Change price" onClose={onClose}>
+    <>
       <Text color="secondary">
         {listing.title} · {formatListingPrice(listing)}
       </Text>
       {catalogQuery.data ? (
-        <PriceForm listing={listing} catalog={catalogQuery.data} onClose={onClose} />
+        <PriceForm listing={listing} catalog={catalogQuery.data} onSaved={onSaved} />
       ) : (
         <QueryFallback query={catalogQuery} />
       )}
-    </Sheet>
+    </>
   );
 }
 
-function PriceForm({ listing, catalog, onClose }: PriceSheetProps & { catalog: Catalog }) {
+function PriceForm({ listing, catalog, onSaved }: PriceChangeProps & { catalog: Catalog }) {
   const showToast = useToast();
   const form = useForm({
     initialValues: toFormValues(listing),
@@ -46,7 +45,7 @@ function PriceForm({ listing, catalog, onClose }: PriceSheetProps & { catalog: C
     async onSubmit(values) {
       await enqueueChanges(listing, toPriceValues(values, catalog));
       discardUnsavedValues(listing.id, PRICE_FIELDS);
-      onClose();
+      onSaved();
       showToast({ message: 'Price changed' });
     },
   });

@@ -5,11 +5,8 @@ import { ChoiceField, NumberField } from '../../components/ui/form/fields';
 import { Form, FormError, SubmitButton } from '../../components/ui/form/Form';
 import { useForm } from '../../components/ui/form/useForm';
 import { INVALID_NUMBER_MESSAGE } from '../../components/ui/NumberInput';
-import { Sheet } from '../../components/ui/Sheet';
 import { Row } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
-import { formatCount } from '../../formatting/numbers';
-import type { OwnListing } from '../myListings/ownListing';
 
 type Values = { direction: 'reduce' | 'raise'; unit: 'percent' | 'amount'; size: number | null };
 
@@ -34,13 +31,9 @@ const validationSchema = object({
     }),
 });
 
-type RepriceSheetProps = {
-  listings: OwnListing[];
-  onSubmit: (adjustment: PriceAdjustment) => Promise<void>;
-  onClose: () => void;
-};
+type RepriceFormProps = { onSubmit: (adjustment: PriceAdjustment) => Promise<void> };
 
-export function RepriceSheet({ listings, onSubmit, onClose }: RepriceSheetProps) {
+export function RepriceForm({ onSubmit }: RepriceFormProps) {
   const form = useForm<Values>({
     initialValues: { direction: 'reduce', unit: 'percent', size: null },
     validationSchema,
@@ -51,26 +44,24 @@ export function RepriceSheet({ listings, onSubmit, onClose }: RepriceSheetProps)
   const { direction, unit } = form.values;
 
   return (
-    <Sheet visible title={`Reprice ${formatCount(listings.length, 'listing')}`} onClose={onClose}>
-      <Form form={form}>
-        <Row wrap gap="xl" align="flex-start">
-          <ChoiceField name="direction" label="Change" options={DIRECTION_OPTIONS} />
-          <ChoiceField name="unit" label="By" options={UNIT_OPTIONS} />
-        </Row>
-        <NumberField
-          decimal
-          autoFocus
-          name="size"
-          label={unit === 'percent' ? 'Percentage of each price' : 'Dollars on each price'}
-          prefix={unit === 'amount' ? '$' : undefined}
-          suffix={unit === 'percent' ? '%' : undefined}
-        />
-        <Text variant="caption" color="secondary">
-          This applies to the total that a buyer pays. POA listings stay as they are.
-        </Text>
-        <FormError />
-        <SubmitButton label={direction === 'reduce' ? 'Reduce prices' : 'Raise prices'} />
-      </Form>
-    </Sheet>
+    <Form form={form}>
+      <Row wrap gap="xl" align="flex-start">
+        <ChoiceField name="direction" label="Change" options={DIRECTION_OPTIONS} />
+        <ChoiceField name="unit" label="By" options={UNIT_OPTIONS} />
+      </Row>
+      <NumberField
+        decimal
+        autoFocus
+        name="size"
+        label={unit === 'percent' ? 'Percentage of each price' : 'Dollars on each price'}
+        prefix={unit === 'amount' ? '$' : undefined}
+        suffix={unit === 'percent' ? '%' : undefined}
+      />
+      <Text variant="caption" color="secondary">
+        This applies to the total that a buyer pays. POA listings stay as they are.
+      </Text>
+      <FormError />
+      <SubmitButton label={direction === 'reduce' ? 'Reduce prices' : 'Raise prices'} />
+    </Form>
   );
 }
