@@ -19,6 +19,4 @@ export const browserMediaPicker: MediaPicker = {
     }));
     return { status: 'picked', files };
   },
-
-  openSettings: async () => window.alert('A phone opens the system settings here.'),
 };

@@ -12,7 +12,6 @@ export function createFakeMediaServices() {
       pick: jest.fn().mockResolvedValue({ status: 'picked', files: [] }),
       recoverInterruptedPick: jest.fn().mockResolvedValue([]),
       resizeImage: jest.fn(async (uri) => `${uri}.resized`),
-      openSettings: jest.fn().mockResolvedValue(undefined),
     }),
     fileStorage: jest.mocked<FileStorage>({
       save: jest.fn(async (name) => void storedNames.add(name)),

@@ -1,9 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 
 import type { Schema } from '../../services/api/types';
 import { createDealerProfile, createProfile } from '../../testing/accounts';
 import { killApp } from '../../testing/killApp';
-import { createMedia, createPickedFiles } from '../../testing/mediaFixtures';
+import { createMedia, createPickedFiles, mockUploadApi } from '../../testing/mediaFixtures';
 import { createValidationError, mockApi } from '../../testing/mockApi';
 import {
   createOwnListing,
@@ -85,6 +86,38 @@ describe('a new listing', () => {
     expect(await screen.findByText('Kenworth W925')).toBeOnTheScreen();
   });
 
+  it('offers the body types as soon as a category is chosen', async () => {
+    const { press } = await openNewListing();
+
+    await press('Trailers', 'radio');
+
+    expect(screen.getByRole('heading', { name: 'Body type' })).toBeOnTheScreen();
+  });
+
+  it('keeps the order of the open make picker when the common makes arrive', async () => {
+    let sendResponse: (response: [number, object]) => void;
+    mockApi
+      .onGet('/listings/facets')
+      .reply(() => new Promise((resolve) => (sendResponse = resolve)));
+    const { press } = await openNewListing();
+    await press('Make');
+
+    await act(async () => sendResponse([200, { makes: [{ label: 'Volvo', count: 9 }] }]));
+
+    const [firstMake] = screen.getAllByRole('radio', { name: /^(Isuzu|Volvo)$/ });
+    expect(firstMake).toHaveAccessibleName('Isuzu');
+  });
+
+  it('moves the focus to the kilometres after the year’s last digit', async () => {
+    const { fill } = await openNewListing();
+
+    await fill('Year', '2018');
+
+    expect(jest.mocked(TextInput.prototype.focus).mock.contexts).toMatchObject([
+      { props: { 'aria-label': 'Kilometres' } },
+    ]);
+  });
+
   it('shows a part’s fields in place of a vehicle’s', async () => {
     const { press } = await openNewListing();
 
@@ -96,6 +129,16 @@ describe('a new listing', () => {
 });
 
 describe('a draft', () => {
+  it.each([
+    ['Photos', { photo_count: 0, media: [] }],
+    ['Details', { photo_count: 0, media: [], model: '' }],
+    ['Details', {}],
+  ])('opens on %s with %j', async (expectedStep, overrides) => {
+    await openListing(overrides);
+
+    expect(await screen.findByRole('tab', { name: expectedStep })).toBeSelected();
+  });
+
   it('saves the registration expiry', async () => {
     const { press } = await openListing();
 
@@ -105,7 +148,7 @@ describe('a draft', () => {
     await waitForSentValues({ registration_expires_on: '2027-08-31' });
   });
 
-  it('keeps invalid typing, with its error, across a restart', async () => {
+  it('keeps an invalid value, with its error, across a restart', async () => {
     const { listing, fill } = await openListing();
     await fill('Kilometres', 'about 600');
 
@@ -155,13 +198,15 @@ describe('a draft', () => {
     await waitForSentValues({ ...coordinates, locality: '', street_address: '' });
   });
 
-  it('explains a refused location permission', async () => {
-    const { openStep, press } = await openListing();
+  it('leads to the settings when location access is refused', async () => {
+    const { services, openStep, press } = await openListing();
     await openStep('Price');
 
     await press('Use current location');
+    await screen.findByText(/Location is off/);
+    await press('Settings');
 
-    expect(await screen.findByText(/Location is off/)).toBeOnTheScreen();
+    expect(services.linkOpener.openSettings).toHaveBeenCalled();
   });
 
   it('does not ask a private seller for a street', async () => {
@@ -221,6 +266,23 @@ describe('publishing', () => {
     await press('Publish');
 
     await waitFor(() => expect(countPublications()).toBe(1));
+  });
+
+  it('offers a retry when an upload fails while the publication waits for it', async () => {
+    const { listing, openStep, press } = await openListing();
+    mockUploadApi();
+    await openStep('Review');
+    await act(async () => {
+      addUploads({ listingId: listing.id, type: 'photo', order: 1 }, createPickedFiles(1));
+      updateActivity(getUploads()[0]!.id, { notBefore: Infinity });
+    });
+    await press('Publish when ready');
+    await screen.findByText('Goes live after its uploads');
+    act(() => updateActivity(getUploads()[0]!.id, { errorCount: MAX_ERROR_COUNT }));
+
+    await press('Try again');
+
+    expect(await screen.findByText('Your listing is live')).toBeOnTheScreen();
   });
 
   it('first saves a missing phone number to the profile', async () => {

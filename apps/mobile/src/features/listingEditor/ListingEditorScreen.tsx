@@ -1,9 +1,11 @@
 import { useState } from 'react';
 
 import { ClosedListing } from './ClosedListing';
+import { EditorSkeleton } from './EditorSkeleton';
 import { useAreUnsavedValuesRestored } from './form/unsavedValues';
 import { ListingForm } from './ListingForm';
 import { PublishResult } from './PublishResult';
+import { getInitialStep } from './steps/steps';
 import { useEditedListing } from './useEditedListing';
 import { QueryFallback, type QueryState } from '../../components/ui/QueryView';
 import { Screen } from '../../components/ui/Screen';
@@ -44,7 +46,7 @@ function EditorFallback({ query }: { query: QueryState }) {
         title="Sign in to edit your listing"
         message="Your listings and drafts are kept with your account."
       >
-        <QueryFallback query={query} />
+        <QueryFallback query={query} skeleton={<EditorSkeleton />} />
       </SignInGate>
     </Screen>
   );
@@ -65,7 +67,7 @@ function ListingEditor(props: EditorScreenProps & { profile: Profile; catalog: C
     <ListingForm
       {...{ listing, media, catalog, profile, isNew }}
       // A refused publication returns to the step that lists what blocks it.
-      initialStep={isPublishRequested ? 'Review' : 'Details'}
+      initialStep={isPublishRequested ? 'Review' : getInitialStep(listing)}
       onCreate={() => navigation.setParams({ isNew: undefined })}
       onPublish={() => setIsPublishRequested(true)}
     />

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { use, useEffect, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 
 import { EditorActionsButton } from './EditorActionsButton';
 import { EditorFooter } from './EditorFooter';
@@ -50,6 +50,9 @@ export function ListingForm(props: ListingEditorOptions & { initialStep: Step })
     editor.revealRejectedFields();
     void editor.saveDraft();
     setPosition({ step: nextStep });
+    AccessibilityInfo.announceForAccessibility(
+      `${nextStep}, step ${STEPS.indexOf(nextStep) + 1} of ${STEPS.length}`,
+    );
   }
 
   function openField(fieldName: ErrorName) {

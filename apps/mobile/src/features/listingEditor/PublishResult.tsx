@@ -1,14 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { UploadProgress } from './UploadProgress';
 import { ListingCard } from '../../components/listing/ListingCard';
+import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { HeroCard } from '../../components/ui/Card';
 import { IconTile } from '../../components/ui/IconTile';
 import { Screen } from '../../components/ui/Screen';
 import { Row, Stack } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
+import { formatCount } from '../../formatting/numbers';
 import { useIsOnline } from '../../services/query/useIsOnline';
+import { retryUpload } from '../media/queue/retries';
 import { useUploadProgress } from '../media/useListingMedia';
 import type { LocalListing } from '../myListings/ownListing';
 import { createNewListingParams, useListingActions } from '../myListings/useListingActions';
@@ -46,9 +51,15 @@ export function PublishResult({ listing }: { listing: LocalListing }) {
   const { viewListing, shareListing } = useListingActions(listing, closeEditor);
   const isActive = listing.status === 'active';
   const onlineResult = listing.isPublishDeferred ? RESULTS.uploading : RESULTS.sending;
-  const pendingResult = useIsOnline() ? onlineResult : RESULTS.offline;
-  const localCoverUri = useUploadProgress(listing.id)?.coverUri ?? null;
+  const isOnline = useIsOnline();
+  const pendingResult = isOnline ? onlineResult : RESULTS.offline;
+  const uploads = useUploadProgress(listing.id);
+  const retryableIds = uploads?.retryableIds ?? [];
   const { icon, tone, title, message } = isActive ? RESULTS.live : pendingResult;
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
 
   return (
     <Screen
@@ -65,7 +76,7 @@ export function PublishResult({ listing }: { listing: LocalListing }) {
         </Row>
       }
     >
-      <HeroCard aria-live="polite">
+      <HeroCard>
         <IconTile icon={icon} tone={tone} size={48} />
         <Stack gap="xs">
           <Text variant="title" role="heading">
@@ -74,6 +85,13 @@ export function PublishResult({ listing }: { listing: LocalListing }) {
           <Text color="secondary">{message}</Text>
         </Stack>
         {listing.isPublishDeferred && <UploadProgress listingId={listing.id} />}
+        {isOnline && retryableIds.length > 0 && (
+          <Banner
+            tone="error"
+            message={`${formatCount(retryableIds.length, 'upload')} failed. Check your signal.`}
+            action={{ label: 'Try again', onPress: () => retryableIds.forEach(retryUpload) }}
+          />
+        )}
         {isActive && (
           <Row>
             <Button
@@ -97,7 +115,7 @@ export function PublishResult({ listing }: { listing: LocalListing }) {
       </HeroCard>
       <ListingCard
         isStatic
-        listing={{ ...listing, photo_url: listing.photo_url ?? localCoverUri }}
+        listing={{ ...listing, photo_url: listing.photo_url ?? uploads?.coverUri ?? null }}
       />
     </Screen>
   );

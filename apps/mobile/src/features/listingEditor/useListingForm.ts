@@ -109,9 +109,9 @@ export function useListingForm(options: ListingFormOptions) {
 
   // The form opens on a stored version. It takes a newer one until the seller starts typing.
   const handleListingChange = useEffectEvent(() => {
-    const hasTyping = form.dirty || Object.keys(getUnsavedValues(listing.id)).length > 0;
+    const hasEdits = form.dirty || Object.keys(getUnsavedValues(listing.id)).length > 0;
     const hasNewValues = Object.keys(findUnsavedValues(toFormValues(listing), form.values)).length;
-    if (!hasTyping && hasNewValues) loadListing();
+    if (!hasEdits && hasNewValues) loadListing();
   });
   useEffect(() => handleListingChange(), [listing.updated_at]);
 

@@ -18,7 +18,7 @@ const BUTTONS = {
 
 export function AddMediaButtons(target: PickTarget) {
   const { type } = target;
-  const { pick, activeSource, error, isFull } = useMediaPicking(target);
+  const { pickFiles, activeSource, error, isFull } = useMediaPicking(target);
   return (
     <Stack>
       {error && <Banner tone="warning" {...error} />}
@@ -39,7 +39,7 @@ export function AddMediaButtons(target: PickTarget) {
               icon={icon}
               busy={activeSource === source}
               disabled={activeSource !== null && activeSource !== source}
-              onPress={() => void pick(source)}
+              onPress={() => void pickFiles(source)}
             />
           ))}
         </Row>

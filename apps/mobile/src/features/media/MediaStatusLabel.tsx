@@ -28,7 +28,7 @@ export function MediaStatusLabel({ item, name }: MediaStatusLabelProps) {
   if (status.kind === 'failed') {
     return (
       <Stack gap="xs" align="flex-start">
-        <Text variant="caption" color="error" aria-live="polite">
+        <Text variant="caption" color="error" accessibilityLiveRegion="polite">
           {status.message}
         </Text>
         {status.canRetry && (

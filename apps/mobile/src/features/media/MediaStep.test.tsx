@@ -17,6 +17,10 @@ import { renderWithProviders } from '../../testing/renderWithProviders';
 
 const MEGABYTE = 1024 * 1024;
 
+// The list renders its rows in batches, on a timer that would otherwise fire outside `act`.
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 function createPhotos(count: number) {
   return Array.from({ length: count }, (_, order) => createMedia(`photo-${order}`, { order }));
 }
@@ -86,14 +90,14 @@ describe('adding', () => {
   });
 
   it('leads to the settings when camera access is refused', async () => {
-    const { mediaPicker, press } = await renderStep([]);
+    const { mediaPicker, linkOpener, press } = await renderStep([]);
     mediaPicker.pick.mockResolvedValue({ status: 'denied' });
 
     await press('Camera');
     await screen.findByText(/Camera access is off/);
     await press('Settings');
 
-    expect(mediaPicker.openSettings).toHaveBeenCalled();
+    expect(linkOpener.openSettings).toHaveBeenCalled();
   });
 
   it.each([
@@ -142,8 +146,7 @@ describe('reordering', () => {
     await press('Camera');
     await screen.findByText('Waiting for signal');
 
-    // `user.press` holds for 130 ms of real time, which can overrun into the drag's long press.
-    fireEvent.press(screen.getByRole('button', { name: 'Move photo 2' }));
+    await press('Move photo 2');
     await press('Make it the cover');
 
     expect(screen.getAllByTestId('photo-row')[0]).toHaveTextContent(/Cover.*Waiting for signal/);
@@ -152,7 +155,7 @@ describe('reordering', () => {
     expect(getSentPhotoOrders()).toEqual([[getUploadUrlRequests()[0]?.id, 'photo-0']]);
   });
 
-  it('passes over a failed photo for the cover', async () => {
+  it('skips a failed photo for the cover', async () => {
     const failedPhoto = createMedia('failed', { upload_state: 'failed', order: -1 });
     await renderStep([failedPhoto, ...createPhotos(1)]);
 

@@ -131,7 +131,7 @@ function PhotosHint({ photoCount, hasAllPhotos }: { photoCount: number; hasAllPh
   if (photoCount > 0) {
     return (
       <Text variant="caption" color="secondary">
-        Drag to reorder. The first photo is the cover.
+        {photoCount > 1 && 'Drag to reorder. '}The first photo is the cover.
       </Text>
     );
   }
@@ -140,8 +140,7 @@ function PhotosHint({ photoCount, hasAllPhotos }: { photoCount: number; hasAllPh
       <Icon name="camera-outline" size={32} color="accentText" />
       <Text variant="bodyStrong">No photos yet</Text>
       <Text variant="caption" color="secondary" align="center">
-        Start with your best angle, then show every side and any wear. You can add them without
-        signal.
+        Start with your best angle, then show every side and any wear.
       </Text>
     </Stack>
   );

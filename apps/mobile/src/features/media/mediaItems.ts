@@ -89,6 +89,7 @@ export function mergeMediaItems(
 }
 
 export const isFailed = ({ status }: MediaItem) => status.kind === 'failed';
+export const isRetryable = ({ status }: MediaItem) => status.kind === 'failed' && status.canRetry;
 export const isUploaded = ({ status }: MediaItem) => status.kind === 'uploaded';
 export const isPending = (item: MediaItem) => !isFailed(item) && !isUploaded(item);
 

@@ -6,6 +6,7 @@ import {
   findCover,
   isFailed,
   isPending,
+  isRetryable,
   isUploaded,
   type MediaItem,
   mergeMediaItems,
@@ -48,6 +49,7 @@ export function useUploadProgress(listingId: string) {
     uploadedCount: items.filter(isUploaded).length,
     totalCount: items.length,
     failedCount: items.filter(isFailed).length,
+    retryableIds: items.filter(isRetryable).map(({ id }) => id),
     coverUri:
       findCover([...items].sort((left, right) => left.order - right.order))?.previewUri ?? null,
   };

@@ -6,6 +6,7 @@ import { addUploads, setPickDestination } from './queue/uploadStore';
 import type { Action } from '../../components/ui/types';
 import { reportError } from '../../services/crashReports';
 import { useDeviceServices } from '../../services/device/DeviceServices';
+import { useHandOffs } from '../../services/device/handOffs';
 import type { PickedFile, PickRequest } from '../../services/device/mediaPicker';
 
 /** Sorts after the items that have not loaded, whose orders are unknown but far lower. */
@@ -24,6 +25,7 @@ export type PickTarget = {
 /** Adds files of one type to a listing, within the limits. */
 export function useMediaPicking({ listingId, type, items, unloadedCount = 0 }: PickTarget) {
   const { mediaPicker, fileStorage } = useDeviceServices();
+  const { openSettings } = useHandOffs();
   const [activeSource, setActiveSource] = useState<PickRequest['source'] | null>(null);
   const [error, setError] = useState<PickError | null>(null);
   const freeCount = MAX_COUNTS[type] - items.length - unloadedCount;
@@ -51,7 +53,7 @@ export function useMediaPicking({ listingId, type, items, unloadedCount = 0 }: P
     if (message) setError({ message });
   }
 
-  async function pick(source: PickRequest['source']) {
+  async function pickFiles(source: PickRequest['source']) {
     setError(null);
     setActiveSource(source);
     setPickDestination(destination);
@@ -66,7 +68,7 @@ export function useMediaPicking({ listingId, type, items, unloadedCount = 0 }: P
       else {
         setError({
           message: 'Camera access is off. Turn it on in Settings, or choose from your library.',
-          action: { label: 'Settings', onPress: () => void mediaPicker.openSettings() },
+          action: { label: 'Settings', onPress: openSettings },
         });
       }
     } catch (pickError) {
@@ -78,5 +80,5 @@ export function useMediaPicking({ listingId, type, items, unloadedCount = 0 }: P
     }
   }
 
-  return { pick, activeSource, error, isFull: freeCount <= 0 };
+  return { pickFiles, activeSource, error, isFull: freeCount <= 0 };
 }

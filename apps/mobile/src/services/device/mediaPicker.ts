@@ -22,6 +22,4 @@ export type MediaPicker = {
   recoverInterruptedPick(): Promise<PickedFile[]>;
   /** Writes an upright copy without metadata to a temporary file, and returns its URI. */
   resizeImage(uri: string, options: ResizeOptions): Promise<string>;
-  /** Opens the system settings, where a refused permission can be granted. */
-  openSettings(): Promise<void>;
 };

@@ -1,5 +1,4 @@
 import { useFormikContext } from 'formik';
-import { useState } from 'react';
 
 import { useMakeOptions } from './useMakeOptions';
 import { FormField } from '../../../components/ui/form/FormField';
@@ -9,7 +8,7 @@ import type { Option } from '../../../components/ui/types';
 import { type Catalog, findCategory, listModelOptions } from '../../../services/catalog';
 import type { ListingFormValues } from '../form/values';
 
-type PickerName = 'subcategory' | 'make' | 'model';
+export type PickerName = 'subcategory' | 'make' | 'model';
 /** `maxCustomLength` is set when typed text that the catalog lacks is accepted. */
 type PickerDefinition = {
   name: PickerName;
@@ -43,11 +42,17 @@ function listPickers(
   return [...pickers, { name: 'model', label: 'Model', options, maxCustomLength: 100 }];
 }
 
+type IdentityPickersProps = {
+  catalog: Catalog;
+  openName: PickerName | undefined;
+  setOpenName: (name: PickerName | undefined) => void;
+};
+
 /** Body type, make and model. Each choice opens the next empty picker, which saves a tap each. */
-export function IdentityPickers({ catalog }: { catalog: Catalog }) {
+export function IdentityPickers({ catalog, openName, setOpenName }: IdentityPickersProps) {
   const { values, setValues } = useFormikContext<ListingFormValues>();
-  const [openName, setOpenName] = useState<PickerName | undefined>();
-  const pickers = listPickers(values, catalog, useMakeOptions(catalog, values.category));
+  const makeOptions = useMakeOptions(catalog, values.category, openName === 'make');
+  const pickers = listPickers(values, catalog, makeOptions);
   const openPicker = pickers.find(({ name }) => name === openName);
 
   function selectValue(picker: PickerDefinition, value: string) {

@@ -12,14 +12,18 @@ import { Button } from '../../../components/ui/Button';
 import { FormField } from '../../../components/ui/form/FormField';
 import { TextButton } from '../../../components/ui/TextButton';
 import { useDeviceServices } from '../../../services/device/DeviceServices';
+import { useHandOffs } from '../../../services/device/handOffs';
 import type { Coordinates } from '../../../services/device/location';
+import { useIsOnline } from '../../../services/query/useIsOnline';
 import type { Profile } from '../../account/queries';
 import { type ListingFormValues, LOCATION_FIELDS, pickLocation } from '../form/values';
 
 const POSITION_FAILURE_MESSAGES = {
-  denied: 'Location is off for Haulyard. Search for the town, or allow location in Settings.',
+  denied: 'Location is off for Haulyard. Allow it in Settings, or search for the town.',
   unavailable: 'We couldn’t get your position. Try again outdoors, or search for the town.',
 };
+
+const OFFLINE_HINT = 'Searching for a town needs signal. Use your current location instead.';
 
 const NO_PLACE = { country: '', region: '', locality: '', postcode: '' } as const;
 const NO_POSITION = { lat: null, lng: null };
@@ -49,8 +53,11 @@ function describePlace({ locality, region, postcode, lat }: Place): string {
 
 export function LocationFields({ dealer }: { dealer: Profile['dealer'] }) {
   const { location } = useDeviceServices();
+  const { openSettings } = useHandOffs();
+  const isOnline = useIsOnline();
   const { values, setValues } = useFormikContext<ListingFormValues>();
   const isAtYard = dealer && LOCATION_FIELDS.every((name) => values[name] === dealer[name]);
+  const privacyHint = dealer ? undefined : 'Buyers see the town only, never your address.';
 
   const setPlace = (place: Place) =>
     void setValues((current) => {
@@ -84,7 +91,7 @@ export function LocationFields({ dealer }: { dealer: Profile['dealer'] }) {
             <LocalityPicker
               label="Suburb or town"
               valueText={describePlace(values)}
-              hint={dealer ? undefined : 'Buyers see the town only, never your address.'}
+              hint={isOnline || describePlace(values) ? privacyHint : OFFLINE_HINT}
               error={error}
               onSelect={(locality) => setPlace(toPlace(locality))}
             />
@@ -101,7 +108,13 @@ export function LocationFields({ dealer }: { dealer: Profile['dealer'] }) {
         onPress={() => positioning.mutate()}
       />
       {positioning.data && positioning.data !== 'granted' && (
-        <Banner tone="warning" message={POSITION_FAILURE_MESSAGES[positioning.data]} />
+        <Banner
+          tone="warning"
+          message={POSITION_FAILURE_MESSAGES[positioning.data]}
+          action={
+            positioning.data === 'denied' ? { label: 'Settings', onPress: openSettings } : undefined
+          }
+        />
       )}
       {dealer && !isAtYard && (
         <Button

@@ -13,7 +13,7 @@ type NumberTextFieldProps = Omit<InputProps, 'value' | 'suffix'> & {
   offersThousands?: boolean;
 };
 
-/** Holds a number as it was typed, such as "450k", and tidies it on losing focus. */
+/** Holds a number as it was typed, such as "450k", and formats it on blur. */
 export function NumberTextField({
   name,
   fill,

@@ -39,14 +39,14 @@ it.each<[Edits, string]>([
   expect(Object.keys(findErrors(edits))).toEqual([expectedName]);
 });
 
-it('lists every field that a live listing lacks', () => {
+it('lists every field that a live listing lacks, in the form’s order', () => {
   const blankValues = { ...values, make: '', model: '', price: '', locality: '', lat: null };
 
   expect(Object.keys(findMissingFields(blankValues))).toEqual([
     'make',
     'model',
-    'locality',
     'price',
+    'locality',
   ]);
 });
 

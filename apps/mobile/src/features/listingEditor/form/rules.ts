@@ -70,22 +70,27 @@ export function findInvalidFields(values: ListingFormValues, catalog: Catalog): 
     else if (value > maxValue) errors[name] = `Enter up to ${formatNumber(maxValue)}`;
   }
   if (gvm_kg && gcm_kg && gcm_kg < gvm_kg) errors.gcm_kg ??= 'GCM can’t be less than GVM';
-  if (vin && !VIN_PATTERN.test(vin))
+  if (vin && !VIN_PATTERN.test(vin)) {
     errors.vin = 'Enter the VIN or chassis number as it is stamped';
+  }
   if (country === 'other' && !locality.trim()) errors.locality = 'Enter the town or city';
 
   return { ...errors, ...findInvalidPriceFields(values, catalog) };
 }
 
-/** What a live listing needs and these values lack. */
+/** What a live listing needs and these values lack, in the form's order. */
 export function findMissingFields(values: ListingFormValues): ListingErrors {
   const errors: ListingErrors = {};
   if (!values.make.trim()) errors.make = 'Add the make';
   if (!values.model.trim()) {
     errors.model = values.category === 'parts' ? 'Name the part' : 'Add the model';
   }
-  if (!values.locality && values.lat === null) errors.locality = 'Add a location';
-  return { ...errors, ...findMissingPrice(values) };
+  const hasLocation = values.locality !== '' || values.lat !== null;
+  return {
+    ...errors,
+    ...findMissingPrice(values),
+    ...(!hasLocation && { locality: 'Add a location' }),
+  };
 }
 
 /** `pendingCount` leaves out this device's uploads, for which the publication waits by itself. */

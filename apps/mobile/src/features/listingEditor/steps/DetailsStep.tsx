@@ -1,21 +1,29 @@
 import { useFormikContext } from 'formik';
+import { useState } from 'react';
 
 import { CategoryChoice } from '../../../components/listing/CategoryChoice';
 import { FieldCard } from '../../../components/ui/form/FieldCard';
 import { ChoiceField, TextField } from '../../../components/ui/form/fields';
 import { Row } from '../../../components/ui/Stack';
-import type { Catalog } from '../../../services/catalog';
+import type { Catalog, Category } from '../../../services/catalog';
 import { FitsMakesField } from '../fields/FitsMakesField';
-import { IdentityPickers } from '../fields/IdentityPickers';
+import { IdentityPickers, type PickerName } from '../fields/IdentityPickers';
 import { NumberTextField } from '../fields/NumberTextField';
 import { CODE_INPUT_PROPS, SpecificationFields } from '../fields/SpecificationFields';
 import { VariantField } from '../fields/VariantField';
+import { YearField } from '../fields/YearField';
 import type { ListingFormValues } from '../form/values';
 
 export function DetailsStep({ catalog }: { catalog: Catalog }) {
   const { values, setValues } = useFormikContext<ListingFormValues>();
   const { category } = values;
   const isPart = category === 'parts';
+  const [openPickerName, setOpenPickerName] = useState<PickerName | undefined>();
+
+  function selectCategory(nextCategory: Category) {
+    void setValues({ ...values, category: nextCategory, subcategory: '' });
+    setOpenPickerName('subcategory');
+  }
 
   return (
     <>
@@ -23,10 +31,14 @@ export function DetailsStep({ catalog }: { catalog: Catalog }) {
         catalog={catalog}
         value={category}
         subcategory={values.subcategory}
-        onChange={(slug) => void setValues({ ...values, category: slug, subcategory: '' })}
+        onChange={selectCategory}
       />
       <FieldCard title="What are you selling?">
-        <IdentityPickers catalog={catalog} />
+        <IdentityPickers
+          catalog={catalog}
+          openName={openPickerName}
+          setOpenName={setOpenPickerName}
+        />
         {isPart ? <PartFields catalog={catalog} /> : <VehicleFields catalog={catalog} />}
         <ChoiceField name="condition" label="Condition" options={catalog.conditions} />
       </FieldCard>
@@ -55,7 +67,7 @@ function VehicleFields({ catalog }: { catalog: Catalog }) {
   return (
     <>
       <Row gap="md">
-        <TextField fill name="year" label="Year" inputMode="numeric" maxLength={4} />
+        <YearField />
         <NumberTextField fill offersThousands name="odometer_km" label="Kilometres" />
       </Row>
       <VariantField catalog={catalog} />

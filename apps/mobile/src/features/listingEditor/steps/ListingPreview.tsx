@@ -14,11 +14,11 @@ import { buildTitle, type OwnListing } from '../../myListings/ownListing';
 import { collectChanges } from '../form/changes';
 import { type ListingFormValues, toFormValues } from '../form/values';
 
-/** The facts that the card leaves out. */
-function listFacts(listing: OwnListing, catalog: Catalog) {
+/** The attributes that the card leaves out. */
+function listAttributes(listing: OwnListing, catalog: Catalog) {
   const { registration_expires_on: expiryDate, deposit_amount: deposit } = listing;
   const paymentText = deposit ? `${formatPrice(deposit, listing.currency)} deposit` : 'In full';
-  const facts: [label: string, value: string][] = [
+  const attributes: [label: string, value: string][] = [
     ['Type', findSubcategory(catalog, listing.subcategory)?.label ?? ''],
     ['Power', formatQuantity(listing.power_hp, 'hp')],
     ['GVM', formatQuantity(listing.gvm_kg, 'kg')],
@@ -31,7 +31,7 @@ function listFacts(listing: OwnListing, catalog: Catalog) {
     ...Object.entries(listing.specs),
     ['Online payment', listing.ecommerce_enabled ? paymentText : ''],
   ];
-  return facts.filter(([, value]) => value !== '');
+  return attributes.filter(([, value]) => value !== '');
 }
 
 type ListingPreviewProps = { listing: OwnListing; catalog: Catalog };
@@ -41,14 +41,14 @@ export function ListingPreview({ listing, catalog }: ListingPreviewProps) {
   const { values } = useFormikContext<ListingFormValues>();
   const { changes } = collectChanges(values, toFormValues(listing), catalog);
   const preview: OwnListing = Object.assign({}, listing, changes);
-  const facts = listFacts(preview, catalog);
+  const attributes = listAttributes(preview, catalog);
 
   return (
     <Section variant="label" title="What buyers see">
       <ListingCard isStatic listing={{ ...preview, title: buildTitle(preview) }} />
-      {facts.length > 0 && (
+      {attributes.length > 0 && (
         <Card>
-          {facts.map(([label, value], index) => (
+          {attributes.map(([label, value], index) => (
             <KeyValueRow key={index} label={label} value={value} />
           ))}
         </Card>

@@ -1,5 +1,7 @@
-import type { ListingErrors } from '../form/rules';
-import { LOCATION_FIELDS, PRICE_FIELDS } from '../form/values';
+import type { OwnListing } from '../../myListings/ownListing';
+import { findMissingFields, type ListingErrors } from '../form/rules';
+import { getUnsavedValues } from '../form/unsavedValues';
+import { LOCATION_FIELDS, PRICE_FIELDS, toFormValues } from '../form/values';
 
 export const STEPS = ['Details', 'Photos', 'Price', 'Review'] as const;
 export type Step = (typeof STEPS)[number];
@@ -21,4 +23,14 @@ export function listErrors(errors: ListingErrors) {
     step: getFieldStep(name as ErrorName),
   }));
   return STEPS.flatMap((step) => items.filter((item) => item.step === step));
+}
+
+/** A draft that lacks only photos, as an imported one usually does, opens on them. */
+export function getInitialStep(listing: OwnListing): Step {
+  const unfinishedFields = {
+    ...findMissingFields(toFormValues(listing)),
+    ...getUnsavedValues(listing.id),
+  };
+  const lacksOnlyPhotos = listing.photo_count === 0 && Object.keys(unfinishedFields).length === 0;
+  return lacksOnlyPhotos ? 'Photos' : 'Details';
 }

@@ -10,7 +10,7 @@ const UNREADABLE_FILE_MESSAGE = 'We couldn’t read or save this file. Check you
 
 /** Decides what follows a failed step: discard, send again, repeat the step, or ask the user. */
 export async function handleStepError(upload: Upload, error: unknown): Promise<void> {
-  if (isListingGone(upload, error)) {
+  if (isListingClosed(upload, error)) {
     removeUploads(({ id }) => id === upload.id);
   } else if (upload.stage === 'picked') {
     updateUpload(upload.id, { failure: { message: UNREADABLE_FILE_MESSAGE, canRetry: true } });
@@ -25,10 +25,10 @@ export async function handleStepError(upload: Upload, error: unknown): Promise<v
   }
 }
 
-function isListingGone(upload: Upload, error: unknown): boolean {
+function isListingClosed(upload: Upload, error: unknown): boolean {
   if (!(error instanceof ApiError)) return false;
   if (error.hasCode('listing_sold') || error.hasCode('listing_removed')) return true;
-  // A 404 may precede the draft's creation, so only the last attempt's is believed.
+  // A 404 may precede the draft's creation, so only the last attempt's counts.
   const isLastAttempt = getActivity(upload.id).errorCount + 1 >= MAX_ERROR_COUNT;
   return error.status === 404 && upload.stage === 'stored' && isLastAttempt;
 }

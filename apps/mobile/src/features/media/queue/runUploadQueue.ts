@@ -1,16 +1,16 @@
 import { getActivity, useActivityStore } from './activityStore';
 import { handleStepError } from './handleStepError';
 import { MAX_ERROR_COUNT } from './retries';
-import { getFileName, STEPS, type UploadServices } from './steps';
+import { getFileName, UPLOAD_STEPS, type UploadServices } from './steps';
 import { getUploads, updateUpload, type Upload, useUploadStore } from './uploadStore';
 import { reportError } from '../../../services/crashReports';
 
-type UnfinishedUpload = Upload & { stage: keyof typeof STEPS };
+type UnfinishedUpload = Upload & { stage: keyof typeof UPLOAD_STEPS };
 type RunningStep = { stage: UnfinishedUpload['stage']; controller: AbortController };
 
 type UploadQueue = {
-  /** Starts whatever can start. Call it when the result of `canSend` may have changed. */
-  advance(): void;
+  /** Call it when the result of `canSend` may have changed. */
+  startReadySteps(): void;
   stop(): void;
 };
 
@@ -32,12 +32,12 @@ export function runUploadQueue(
     const peers = [...runningSteps.values()].filter(({ stage }) => stage === upload.stage);
     return (
       !runningSteps.has(upload.id) &&
-      peers.length < STEPS[upload.stage].concurrency &&
+      peers.length < UPLOAD_STEPS[upload.stage].concurrency &&
       (upload.stage === 'picked' || canSend(upload))
     );
   }
 
-  function advance(): void {
+  function startReadySteps(): void {
     if (isStopped) return;
     const now = Date.now();
     let nextStartTime = Infinity;
@@ -47,41 +47,44 @@ export function runUploadQueue(
       else if (isStartable(upload)) void runStep(upload);
     }
     clearTimeout(backoffTimer);
-    if (nextStartTime < Infinity) backoffTimer = setTimeout(advance, nextStartTime - now);
+    if (nextStartTime < Infinity) backoffTimer = setTimeout(startReadySteps, nextStartTime - now);
   }
 
   async function runStep(upload: UnfinishedUpload): Promise<void> {
     const controller = new AbortController();
     runningSteps.set(upload.id, { stage: upload.stage, controller });
     try {
-      updateUpload(upload.id, await STEPS[upload.stage].run(upload, services, controller.signal));
+      updateUpload(
+        upload.id,
+        await UPLOAD_STEPS[upload.stage].run(upload, services, controller.signal),
+      );
     } catch (error) {
       if (!controller.signal.aborted) await handleStepError(upload, error);
     }
     runningSteps.delete(upload.id);
     // A removal during the step may have preceded the file's creation.
-    if (!isQueued(upload)) discard(upload);
-    advance();
+    if (!isQueued(upload)) discardUpload(upload);
+    startReadySteps();
   }
 
   const isQueued = (upload: Upload) => getUploads().some(({ id }) => id === upload.id);
 
-  function discard(upload: Upload): void {
+  function discardUpload(upload: Upload): void {
     runningSteps.get(upload.id)?.controller.abort();
     services.fileStorage.remove(getFileName(upload)).catch(reportError);
   }
 
   const subscriptions = [
     useUploadStore.subscribe((_state, previousState) => {
-      previousState.uploads.filter((upload) => !isQueued(upload)).forEach(discard);
-      advance();
+      previousState.uploads.filter((upload) => !isQueued(upload)).forEach(discardUpload);
+      startReadySteps();
     }),
-    useActivityStore.subscribe(advance),
+    useActivityStore.subscribe(startReadySteps),
   ];
-  advance();
+  startReadySteps();
 
   return {
-    advance,
+    startReadySteps,
     stop() {
       isStopped = true;
       subscriptions.forEach((unsubscribe) => unsubscribe());

@@ -121,7 +121,7 @@ function readOutcome(media: Schema<'Media'>): Partial<Upload> {
 }
 
 /** The step that follows each stage, and how many uploads may run it at once. */
-export const STEPS = {
+export const UPLOAD_STEPS = {
   // A decoded 48-megapixel photo takes about 200 MB.
   picked: { run: storeFile, concurrency: 1 },
   stored: { run: sendFile, concurrency: 3 },

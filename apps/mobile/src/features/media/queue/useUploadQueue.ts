@@ -39,8 +39,8 @@ export function useUploadQueue(): void {
     if (!isRestored) return;
     const queue = runUploadQueue(services, canSend);
     const unsubscribers = [
-      useOutboxStore.subscribe(queue.advance),
-      useSessionStore.subscribe(queue.advance),
+      useOutboxStore.subscribe(queue.startReadySteps),
+      useSessionStore.subscribe(queue.startReadySteps),
       onlineManager.subscribe(retryAllWhen),
       focusManager.subscribe(retryAllWhen),
     ];

@@ -8,7 +8,6 @@ import {
   requestCameraPermissionsAsync,
   UIImagePickerPreferredAssetRepresentationMode,
 } from 'expo-image-picker';
-import { openSettings } from 'expo-linking';
 
 import type { MediaPicker, PickedFile } from '../mediaPicker';
 
@@ -70,6 +69,4 @@ export const expoMediaPicker: MediaPicker = {
       [scaledImage, uprightImage, context].forEach((resource) => resource.release());
     }
   },
-
-  openSettings,
 };
