@@ -8,7 +8,13 @@ import {
   type Schemas,
   uploadPhoto,
 } from './support/api';
-import { chooseFiles, openPhotosStep, UPLOAD_URL_PATTERN, VIDEO_PATH } from './support/media';
+import {
+  addPhotos,
+  chooseFiles,
+  openPhotosStep,
+  UPLOAD_URL_PATTERN,
+  VIDEO_PATH,
+} from './support/media';
 import { signIn } from './support/signIn';
 
 const ACCOUNT = 'dev-dealer-2';
@@ -42,7 +48,7 @@ async function createSidewaysJpeg(page: Page, width: number, height: number) {
 test('uploads finish once after the app is killed during them', async ({ page }) => {
   await page.route(UPLOAD_URL_PATTERN, () => {});
   await openPhotosStep(page, listingId);
-  await chooseFiles(page, 'Library', Array(4).fill(PHOTO_PATH));
+  await addPhotos(page, 4);
   await expect(page.getByText('Waiting to upload')).toBeVisible();
   await expect.poll(getUploadStates).toEqual(Array(3).fill('pending'));
   const startedIds = await getMediaIds();
@@ -58,7 +64,7 @@ test('uploads finish once after the app is killed during them', async ({ page })
 test('photos chosen offline upload on reconnection', async ({ page, context }) => {
   await openPhotosStep(page, listingId);
   await context.setOffline(true);
-  await chooseFiles(page, 'Library', [PHOTO_PATH, PHOTO_PATH]);
+  await addPhotos(page, 2);
   await expect(page.getByText('Waiting for signal')).toHaveCount(2);
 
   await context.setOffline(false);

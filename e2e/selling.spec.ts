@@ -8,12 +8,11 @@ import {
   type Schemas,
   uploadPhoto,
 } from './support/api';
-import { addPhotos, chooseOption, openStep, setOnline } from './support/editor';
+import { chooseOption, openStep, setOnline } from './support/editor';
 import { dropRequests, stallRequests } from './support/interception';
+import { getButton, getInput } from './support/locators';
+import { addPhotos, openPhotosStep } from './support/media';
 import { chooseTestAccount, createEmailAddress, signIn } from './support/signIn';
-
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
-const getInput = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 
 function waitForStoredText(page: Page, key: string, text: string) {
   return expect
@@ -24,6 +23,17 @@ function waitForStoredText(page: Page, key: string, text: string) {
 async function findOwnListings(searchText: string) {
   const url = `/me/listings?q=${searchText}`;
   return (await callApi<Schemas['PaginatedOwnListingList']>('dev-dealer', 'GET', url)).results;
+}
+
+async function publishDuringStalledUpload(page: Page, listingId: string) {
+  await signIn(page, 'dev-dealer');
+  await stallRequests(page, /upload-url$/);
+  await openPhotosStep(page, listingId);
+  await addPhotos(page, 1);
+  await waitForStoredText(page, 'haulyard.uploads', '"stored"');
+  await openStep(page, 'Review');
+  await getButton(page, 'Publish when ready').click();
+  await expect(page.getByText('Goes live after its uploads')).toBeVisible();
 }
 
 test('acceptance check 6: a draft without a photo cannot be published', async ({ page }) => {
@@ -45,6 +55,7 @@ test('acceptance check 11: a draft’s description edited offline syncs on recon
   const draft = await createDraft('dev-dealer');
   await signIn(page, 'dev-dealer');
   await page.goto(`/my-listings/${draft.id}`);
+  await openStep(page, 'Details');
   await expect(page.getByText('Draft saved')).toBeVisible();
 
   await setOnline(page, false);
@@ -118,16 +129,8 @@ test('a draft made offline, with a photo, survives a restart and syncs', async (
 test('a draft submitted during its uploads goes live only after them', async ({ page }) => {
   const draft = await createDraft('dev-dealer');
   await uploadPhoto('dev-dealer', draft.id);
-  await signIn(page, 'dev-dealer');
-  await stallRequests(page, /upload-url$/);
-  await page.goto(`/my-listings/${draft.id}`);
-  await openStep(page, 'Photos');
-  await addPhotos(page, 1);
-  await waitForStoredText(page, 'haulyard.uploads', '"stored"');
-  await openStep(page, 'Review');
 
-  await getButton(page, 'Publish when ready').click();
-  await expect(page.getByText('Goes live after its uploads')).toBeVisible();
+  await publishDuringStalledUpload(page, draft.id);
   await page.reload();
   await expect(page.getByText('Goes live after its uploads')).toBeVisible();
   expect((await getOwnListing('dev-dealer', draft.id)).status).toBe('draft');
@@ -141,15 +144,7 @@ test('a draft submitted during its uploads goes live only after them', async ({ 
 
 test('Keep as a draft cancels a publication that waits for uploads', async ({ page }) => {
   const draft = await createDraft('dev-dealer', { variant: 'Deferred' });
-  await signIn(page, 'dev-dealer');
-  await stallRequests(page, /upload-url$/);
-  await page.goto(`/my-listings/${draft.id}`);
-  await openStep(page, 'Photos');
-  await addPhotos(page, 1);
-  await waitForStoredText(page, 'haulyard.uploads', '"stored"');
-  await openStep(page, 'Review');
-  await getButton(page, 'Publish when ready').click();
-  await expect(page.getByText('Goes live after its uploads')).toBeVisible();
+  await publishDuringStalledUpload(page, draft.id);
 
   await page.goto('/my-listings');
   await getButton(page, `Actions for ${draft.title}`).click();
@@ -256,6 +251,7 @@ test('a stock number that is already in use is shown and can be corrected', asyn
   const draft = await createDraft('dev-dealer');
   await signIn(page, 'dev-dealer');
   await page.goto(`/my-listings/${draft.id}`);
+  await openStep(page, 'Details');
 
   await getInput(page, 'Stock number').fill('TAKEN1');
   await expect(page.getByText(/is on another of your listings/).last()).toBeVisible();

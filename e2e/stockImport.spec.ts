@@ -1,7 +1,8 @@
 import { expect, test } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 
-import { chooseFile, getButton, importFile, signInAsNewDealer } from './support/stockImport';
+import { getButton } from './support/locators';
+import { chooseFile, importFile, signInAsNewDealer } from './support/stockImport';
 
 const TWO_PRICE_FILE = `Orana Truck Sales stock list
 

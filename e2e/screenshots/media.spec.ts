@@ -1,7 +1,13 @@
 import { expect, type Page, test } from '@playwright/test';
 
-import { callApi, createDraft, PHOTO_PATH, type Schemas } from '../support/api';
-import { chooseFiles, openPhotosStep, UPLOAD_URL_PATTERN, VIDEO_PATH } from '../support/media';
+import { callApi, createDraft, type Schemas } from '../support/api';
+import {
+  addPhotos,
+  chooseFiles,
+  openPhotosStep,
+  UPLOAD_URL_PATTERN,
+  VIDEO_PATH,
+} from '../support/media';
 import { captureScreen, captureWhenVisible } from '../support/screenshots';
 import { signIn } from '../support/signIn';
 
@@ -36,11 +42,11 @@ test('empty, and camera access refused', async ({ page, context }) => {
 test('failed and uploading', async ({ page }) => {
   await page.route(UPLOAD_URL_PATTERN, (route) => route.abort());
   await openDraftWithPhotos(page);
-  await chooseFiles(page, 'Library', PHOTO_PATH);
+  await addPhotos(page, 1);
   await captureWhenVisible(page, 'Upload failed', 'media-failed');
 
   await page.route(UPLOAD_URL_PATTERN, () => {});
-  await chooseFiles(page, 'Library', PHOTO_PATH);
+  await addPhotos(page, 1);
   await expect(page.getByRole('progressbar', { name: 'Uploading photo 4' })).toBeVisible();
   await captureScreen(page, 'media-uploading');
 });
@@ -49,7 +55,7 @@ test('offline', async ({ page, context }) => {
   await openDraftWithPhotos(page);
   await expect(page.getByText('Cover', { exact: true })).toBeVisible();
   await context.setOffline(true);
-  await chooseFiles(page, 'Library', PHOTO_PATH);
+  await addPhotos(page, 1);
   await captureWhenVisible(page, 'Waiting for signal', 'media-offline');
 });
 

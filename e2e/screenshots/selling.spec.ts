@@ -1,12 +1,13 @@
 import { expect, type Page, test } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
 
 import { callApi, createDraft, getOwnListing, publishListing, uploadPhoto } from '../support/api';
-import { addPhotos, openStep, setOnline } from '../support/editor';
+import { openStep, setOnline } from '../support/editor';
 import { fulfillRequests, stallRequests } from '../support/interception';
+import { getButton, getInput } from '../support/locators';
+import { addPhotos, UPLOAD_URL_PATTERN } from '../support/media';
 import { captureScreen, captureWhenVisible } from '../support/screenshots';
 import { createEmailAddress, signIn } from '../support/signIn';
-
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 async function openAsDealer(page: Page, url: string) {
   await signIn(page, 'dev-dealer');
@@ -26,6 +27,9 @@ test('my listings and its sheets', async ({ page }) => {
     .getByRole('button', { name: /^Actions for/ })
     .click();
   await captureScreen(page, 'my-listings-actions');
+  await getButton(page, 'Delete').click();
+  await captureScreen(page, 'my-listings-confirm-deletion');
+  await getButton(page, 'Cancel').click();
   await getButton(page, 'Change price').click();
   await captureScreen(page, 'my-listings-change-price');
   await getButton(page, 'Close').click();
@@ -33,7 +37,8 @@ test('my listings and its sheets', async ({ page }) => {
   await captureWhenVisible(page, /Nothing matches/, 'my-listings-no-match');
 });
 
-test('a first listing', async ({ page }) => {
+test('a first listing', async ({ page, context }) => {
+  await context.grantPermissions([]);
   await signIn(page, createEmailAddress());
   await page.goto('/my-listings');
   await getButton(page, 'New listing').click();
@@ -43,6 +48,8 @@ test('a first listing', async ({ page }) => {
   await captureScreen(page, 'editor-make-picker');
   await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
   await page.getByRole('radio', { name: 'Parts' }).click();
+  await captureScreen(page, 'editor-type-picker');
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
   await captureScreen(page, 'editor-part');
   await openStep(page, 'Photos');
   await captureScreen(page, 'editor-photos-empty');
@@ -50,6 +57,9 @@ test('a first listing', async ({ page }) => {
   await openStep(page, 'Price');
   await captureScreen(page, 'editor-price-offline');
   await setOnline(page, true);
+  await getButton(page, 'Use current location').click();
+  await page.getByText(/Location is off/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'editor-location-refused');
   await openStep(page, 'Review');
   await captureScreen(page, 'editor-review-incomplete');
   await getButton(page, 'Publish').click();
@@ -98,6 +108,35 @@ test('a complete draft, step by step', async ({ page }) => {
   await captureScreen(page, 'editor-published');
 });
 
+test('a publication that waits for a failed upload', async ({ page }) => {
+  await openAsDealer(page, `/my-listings/${(await createDraft('dev-dealer')).id}`);
+  await stallRequests(page, /upload-url$/);
+  await openStep(page, 'Photos');
+  await addPhotos(page, 1);
+  await openStep(page, 'Review');
+  await getButton(page, 'Publish when ready').click();
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await page.route(UPLOAD_URL_PATTERN, (route) => route.abort());
+  await expect(getButton(page, 'Try again')).toBeVisible({ timeout: 40_000 });
+  await captureScreen(page, 'editor-publish-upload-failed');
+});
+
+test('a refused edit', async ({ page }) => {
+  const stockNumber = `DUP${page.viewportSize()?.width}`;
+  await createDraft('dev-dealer', { stock_number: stockNumber });
+  await openAsDealer(page, `/my-listings/${(await createDraft('dev-dealer')).id}`);
+  await openStep(page, 'Details');
+  await getInput(page, 'Stock number').fill(stockNumber);
+  await captureWhenVisible(page, 'Not saved', 'editor-refused');
+  await page.goto('/my-listings');
+  await captureWhenVisible(page, 'Not saved', 'my-listings-refused');
+});
+
+test('the editor when signed out', async ({ page }) => {
+  await page.goto(`/my-listings/${randomUUID()}`);
+  await captureWhenVisible(page, 'Sign in or register', 'editor-signed-out');
+});
+
 test('a live, a sold and a removed listing', async ({ page }) => {
   const { id } = await publishListing('dev-dealer', {
     ecommerce_enabled: true,
@@ -105,7 +144,7 @@ test('a live, a sold and a removed listing', async ({ page }) => {
   });
   await openAsDealer(page, `/my-listings/${id}`);
   await openStep(page, 'Price');
-  await page.getByRole('textbox', { name: 'Asking price' }).fill('9000');
+  await getInput(page, 'Asking price').fill('9000');
   await captureScreen(page, 'editor-live-unsaved');
   await getButton(page, 'Save changes').click();
   await captureScreen(page, 'editor-deposit-error');

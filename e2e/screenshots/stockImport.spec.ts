@@ -1,10 +1,11 @@
 import { expect, type Page, test } from '@playwright/test';
 
-import type { Schemas } from '../support/api';
+import { callApi, type Schemas } from '../support/api';
 import { fulfillRequests, stallRequests } from '../support/interception';
+import { getButton } from '../support/locators';
 import { captureScreen, captureWhenVisible, scrollToText } from '../support/screenshots';
 import { createEmailAddress, signIn } from '../support/signIn';
-import { chooseFile, getButton, importFile, signInAsNewDealer } from '../support/stockImport';
+import { chooseFile, importFile, signInAsNewDealer } from '../support/stockImport';
 
 const IMPORT_PATH = /\/stock-imports\/[\w-]+$/;
 const HEADER = 'Stock #,Vehicle,Body,Kms,Cost,Retail ex GST,Salesperson';
@@ -127,18 +128,26 @@ test('API keys', async ({ page }) => {
   await captureScreen(page, 'stock-import-keys');
 });
 
-test('figures and bulk actions', async ({ page }) => {
+test('bulk actions', async ({ page }) => {
   await signIn(page, 'dev-dealer');
   await page.goto('/my-listings');
   await expect(page.getByTestId('listing-row').first()).toBeVisible();
-  await captureScreen(page, 'yard-figures');
   await getButton(page, 'Select listings').click();
   await getButton(page, 'Select all').click();
   await captureScreen(page, 'yard-selection');
   await getButton(page, 'Reprice').click();
   await captureScreen(page, 'yard-reprice');
   await getButton(page, 'Close').last().click();
-  const failures = [{ listing_id: '1', title: '2018 Hino FS', message: 'Add at least one photo' }];
+  const { results } = await callApi<Schemas['PaginatedOwnListingList']>(
+    'dev-dealer',
+    'GET',
+    '/me/listings',
+  );
+  const failures = results.slice(0, 8).map(({ id, title }, index) => ({
+    listing_id: id,
+    title,
+    message: index === 0 ? 'Add a price, or choose POA' : 'Add at least one photo',
+  }));
   await fulfillRequests(page, /\/bulk$/, { succeeded_count: 6, failures });
   await getButton(page, 'Publish').click();
   await getButton(page, 'Publish').last().click();

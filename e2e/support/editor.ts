@@ -1,7 +1,5 @@
 import type { Page } from '@playwright/test';
 
-import { PHOTO_PATH } from './api';
-
 export async function openStep(page: Page, step: 'Details' | 'Photos' | 'Price' | 'Review') {
   await page.getByRole('tab', { name: step }).click();
 }
@@ -11,12 +9,6 @@ export async function chooseOption(page: Page, title: string, option: string) {
   const sheet = page.getByRole('dialog', { name: title });
   await sheet.getByRole('searchbox').fill(option);
   await sheet.getByRole('radio', { name: option, exact: true }).click();
-}
-
-export async function addPhotos(page: Page, photoCount: number) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Library', exact: true }).click();
-  await (await fileChooser).setFiles(Array<string>(photoCount).fill(PHOTO_PATH));
 }
 
 /** Chromium's own events depend on the host having a network, so this also dispatches them. */

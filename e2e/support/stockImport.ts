@@ -1,11 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 
 import { API_ORIGIN } from './environment';
+import { getButton } from './locators';
+import { chooseFiles } from './media';
 import { createEmailAddress, signIn } from './signIn';
-
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).filter({ visible: true });
-}
 
 /** Signs in as a dealer with no stock, so that an import's counts depend on no other spec. */
 export async function signInAsNewDealer(page: Page) {
@@ -29,9 +27,11 @@ export async function signInAsNewDealer(page: Page) {
 
 /** Picks a file on the "Import and export" screen. */
 export async function chooseFile(page: Page, name: string, content: string | Buffer) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Choose a file').click();
-  await (await fileChooser).setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(content) });
+  await chooseFiles(page, 'Choose a file', {
+    name,
+    mimeType: 'text/csv',
+    buffer: Buffer.from(content),
+  });
 }
 
 export async function importFile(page: Page, name: string, content: string) {
