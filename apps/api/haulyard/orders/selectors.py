@@ -3,11 +3,12 @@ from decimal import Decimal
 from uuid import UUID
 
 from django.conf import settings
-from django.db.models import Q, QuerySet
+from django.db.models import Prefetch, Q, QuerySet
 from django.utils import timezone
 
 from haulyard.accounts.models import User
 from haulyard.core.selectors import get_row_or_404
+from haulyard.listings.cards import select_card_columns
 from haulyard.listings.models import Listing
 from haulyard.orders.choices import OrderKind, OrderStatus
 from haulyard.orders.models import EXCLUSIVE_STATUSES, Order
@@ -22,9 +23,15 @@ class PaymentTerms:
 
 def get_user_orders(user: User) -> QuerySet[Order]:
     """Return the user's purchases and sales, newest first."""
+    users = User.objects.select_related("dealer")
     return (
         Order.objects.filter(Q(buyer=user) | Q(seller=user))
-        .select_related("listing__dealer", "buyer__dealer", "seller__dealer")
+        # A join would read these rows for every order that a later page skips.
+        .prefetch_related(
+            Prefetch("listing", select_card_columns(Listing.objects.all())),
+            Prefetch("buyer", users),
+            Prefetch("seller", users),
+        )
         .order_by("-created_at", "id")
     )
 

@@ -31,13 +31,13 @@ def test_list_filters_by_listing(create_client):
     assert get_result_ids(response) == [str(order.id)]
 
 
-def test_list_takes_two_queries(create_client, django_assert_num_queries):
+def test_list_takes_five_queries(create_client, django_assert_num_queries):
     buyer = UserFactory()
     for _ in range(3):
         create_paid_order(buyer=buyer)
     client = create_client(buyer)
 
-    with django_assert_num_queries(2):
+    with django_assert_num_queries(5):
         client.get("/api/v1/orders")
 
 
