@@ -28,6 +28,7 @@ def mail_confirmation_once(application_id: str) -> None:
     if application is None:
         return
 
+    currency = application.currency
     try:
         # A guest can give any address, so the message repeats none of the form's free text.
         send_templated_mail(
@@ -37,8 +38,8 @@ def mail_confirmation_once(application_id: str) -> None:
             context={
                 "reference": application.reference,
                 "listing": application.listing,
-                "amount": format_price(application.amount, application.currency),
-                "deposit": format_price(application.deposit, application.currency),
+                "amount": format_price(application.amount, currency, home_currency=None),
+                "deposit": format_price(application.deposit, currency, home_currency=None),
                 "term_months": application.term_months,
             },
         )

@@ -3,6 +3,7 @@
 from dataclasses import dataclass, replace
 
 from haulyard.core.realtime import publish_change
+from haulyard.listings.prices import format_price
 from haulyard.notifications.choices import NotificationKind, NotificationTarget
 from haulyard.notifications.models import Notification
 from haulyard.notifications.services import notify_users
@@ -66,22 +67,24 @@ ANNOUNCEMENTS_BY_FAILURE_REASON = {
 
 
 def announce_order_change(order: Order, announcement: Announcement) -> None:
-    bodies_by_user_id = {
-        order.buyer_id: announcement.buyer_body,
-        order.seller_id: announcement.seller_body,
-    }
+    bodies_by_user = {order.buyer: announcement.buyer_body, order.seller: announcement.seller_body}
     notify_users(
         [
             Notification(
-                user_id=user_id,
+                user=user,
                 kind=NotificationKind.ORDER,
                 title=announcement.title,
-                body=body.format(amount=order.formatted_amount, listing=order.listing.title),
+                body=body.format(
+                    amount=format_price(
+                        order.amount, order.currency, home_currency=user.home_currency
+                    ),
+                    listing=order.listing.title,
+                ),
                 target_type=NotificationTarget.ORDER,
                 target_id=order.id,
             )
-            for user_id, body in bodies_by_user_id.items()
+            for user, body in bodies_by_user.items()
             if body
         ]
     )
-    publish_change(user_ids=bodies_by_user_id, topic=LIVE_TOPIC)
+    publish_change(user_ids=[order.buyer_id, order.seller_id], topic=LIVE_TOPIC)

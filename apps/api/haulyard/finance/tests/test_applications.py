@@ -152,6 +152,12 @@ def test_reference_is_mailed_to_applicant(guest_client, mailoutbox):
     assert response.json()["reference"] in mailoutbox[0].body
 
 
+def test_mail_marks_the_currency(guest_client, mailoutbox):
+    post_application(guest_client)
+
+    assert "Loan amount: A$100,000" in mailoutbox[0].body
+
+
 def test_refused_mail_is_retried_until_sent(guest_client, mailoutbox):
     with refuse_mail():
         post_application(guest_client)

@@ -46,6 +46,13 @@ def test_payment_notifies_both_sides():
     assert {notification.user for notification in notifications} == {order.buyer, order.seller}
 
 
+def test_notification_marks_a_currency_that_is_not_its_readers():
+    order = create_paid_order(buyer__time_zone="Pacific/Auckland")
+
+    assert order.buyer.notifications.get().body.startswith("You paid A$5,000")
+    assert order.seller.notifications.get().body.startswith("A buyer paid $5,000")
+
+
 def test_each_side_is_mailed_contact_of_other(mailoutbox):
     order = create_paid_order()
 
