@@ -2,6 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
 
 import { API_ORIGIN } from './support/environment';
+import { createEmailAddress, readMailedCode } from './support/signIn';
 import { listWebsitePages } from './support/website';
 
 for (const width of [320, 1440]) {
@@ -54,5 +55,28 @@ test.describe('without JavaScript', () => {
     await page.getByRole('button', { name: 'Send message' }).click();
 
     await expect(page.getByText('Message sent')).toBeVisible();
+  });
+
+  test('a visitor changes the order from the sort menu', async ({ page }) => {
+    await page.goto(`${API_ORIGIN}/trucks`);
+
+    await page.locator('summary', { hasText: 'Newest first' }).click();
+    await page.getByRole('link', { name: 'Lowest price' }).click();
+
+    await expect(page.locator('summary', { hasText: 'Lowest price' })).toBeVisible();
+  });
+
+  test('a user signs in and deletes their account', async ({ page }) => {
+    const email = createEmailAddress();
+    await page.goto(`${API_ORIGIN}/delete-account`);
+
+    await page.getByRole('link', { name: 'Sign in to continue' }).click();
+    await page.getByLabel('Email').fill(email);
+    await page.getByRole('button', { name: 'Email me a code' }).click();
+    await page.getByLabel('Code').fill(await readMailedCode(email));
+    await page.getByRole('button', { name: 'Sign in' }).click();
+    await page.getByRole('button', { name: 'Delete my account' }).click();
+
+    await expect(page.getByText('Your account has been deleted')).toBeVisible();
   });
 });

@@ -8,11 +8,11 @@ from typing import Any
 from django.utils import timezone
 
 from haulyard.catalog.choices import Currency
-from haulyard.listings.prices import format_price
 from haulyard.search.choices import RADIUS_CHOICES_KM
 from haulyard.search.facets import get_facets
 from haulyard.search.parameters import SearchFilters, is_parts_search, split_make_model
 from haulyard.search.value_counts import ValueCount
+from haulyard.website.prices import format_marked_price
 from haulyard.website.searching import PageSearch
 
 VISIBLE_OPTION_COUNT = 6
@@ -97,7 +97,7 @@ def build_select(
 
 def build_bounds(filters: SearchFilters) -> list[Control]:
     def format_amount(amount: Decimal) -> str:
-        return format_price(amount, filters.get("price_currency", Currency.AUD))
+        return format_marked_price(amount, filters.get("price_currency", Currency.AUD))
 
     is_parts = is_parts_search(filters)
     prices = PART_PRICES if is_parts else VEHICLE_PRICES

@@ -1,10 +1,11 @@
 """Reads a results page's query string: the API's parameters, and a town in `near`."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from django.http import QueryDict
 from rest_framework.exceptions import ValidationError
 
+from haulyard.core.errors import get_first_message
 from haulyard.core.validation import validate_input
 from haulyard.locations.selectors import search_localities
 from haulyard.search.choices import ListingSort
@@ -22,12 +23,27 @@ MAX_PLACE_LENGTH = 80
 @dataclass(frozen=True)
 class PageSearch:
     filters: SearchFilters
-    sort: str = ListingSort.NEWEST
+    sort: ListingSort = ListingSort.NEWEST
     place_label: str | None = None
     corrected_query: str | None = None
+    error_message: str = ""
 
 
 def read_search(query_string: QueryDict, path_filters: SearchFilters) -> PageSearch:
+    """A bad parameter is left out and explained in error_message. The others still apply."""
+    try:
+        return parse_search(query_string, path_filters)
+    except ValidationError as error:
+        valid_parameters = query_string.copy()
+        for name in error.detail:
+            valid_parameters.pop(str(name), None)
+        if valid_parameters == query_string:
+            valid_parameters.clear()
+        search = read_search(valid_parameters, path_filters)
+        return replace(search, error_message=get_first_message(error.detail))
+
+
+def parse_search(query_string: QueryDict, path_filters: SearchFilters) -> PageSearch:
     """Raise ValidationError for a bad parameter or an unknown town."""
     parameters = query_string.copy()
     place_label = apply_place(parameters)
@@ -36,7 +52,7 @@ def read_search(query_string: QueryDict, path_filters: SearchFilters) -> PageSea
     search = resolve_search(query, drop_makes_with_chosen_models(filters))
 
     default_sort = ListingSort.DISTANCE if place_label else search.default_sort
-    sort = requested_sort or default_sort
+    sort = ListingSort(requested_sort or default_sort)
     if sort == ListingSort.DISTANCE and "lat" not in search.filters:
         sort = ListingSort.NEWEST
     return PageSearch(

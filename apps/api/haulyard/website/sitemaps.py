@@ -16,6 +16,7 @@ from haulyard.search.parameters import SearchFilters
 from haulyard.search.results import ORDERINGS
 from haulyard.website.paths import build_browse_path, build_dealer_path
 
+SITEMAP_PAGE_SIZE = 1_000
 INFORMATION_PATHS = ["/", "/safe-buying", "/contact", "/terms", "/privacy"]
 
 
@@ -33,8 +34,10 @@ class PageSitemap(Sitemap[str]):
 
 
 class DealerSitemap(Sitemap[Dealer]):
+    limit = SITEMAP_PAGE_SIZE
+
     def items(self) -> QuerySet[Dealer]:
-        return Dealer.objects.filter(user__is_active=True).order_by("id")
+        return Dealer.objects.filter(user__is_active=True).only("business_name").order_by("id")
 
     def location(self, item: Dealer) -> str:
         return build_dealer_path(item)
@@ -51,7 +54,7 @@ class ListingPaginator(Paginator[Any]):
 
 
 class ListingSitemap(Sitemap[Any]):
-    limit = 1_000
+    limit = SITEMAP_PAGE_SIZE
 
     def __init__(self, filters: SearchFilters) -> None:
         self.filters = filters

@@ -27,10 +27,17 @@ urlpatterns = [
     path("terms", pages.show_information_page, {"name": "terms"}),
     path("contact", pages.show_information_page, {"name": "contact"}),
     path("delete-account", pages.show_information_page, {"name": "account_deletion"}),
-    path("delete-account/confirm", account.confirm_account_deletion),
+    path(
+        "delete-account/confirm", account.confirm_account_deletion, name="confirm_account_deletion"
+    ),
     path("robots.txt", pages.show_robots_rules),
     path("sitemap.xml", sitemap_views.index, {"sitemaps": SITEMAPS, "sitemap_url_name": "sitemap"}),
-    path("sitemap-<section>.xml", sitemap_views.sitemap, {"sitemaps": SITEMAPS}, name="sitemap"),
+    path(
+        "sitemap-<section>.xml",
+        sitemap_views.sitemap,
+        {"sitemaps": SITEMAPS, "template_name": "website/sitemap.xml"},
+        name="sitemap",
+    ),
     path(".well-known/apple-app-site-association", app_links.show_apple_association),
     path(".well-known/assetlinks.json", app_links.show_android_asset_links),
 ]

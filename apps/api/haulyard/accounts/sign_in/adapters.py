@@ -49,9 +49,11 @@ class AccountAdapter(DefaultAccountAdapter):  # type: ignore[misc]  # allauth ha
         return super().pre_login(request, user, **kwargs)
 
     def add_message(self, request: HttpRequest, level: int, *args: Any, **kwargs: Any) -> None:
-        """Keep errors only: each page's own text already says what succeeded."""
+        """Each page's own text already says what succeeded, except after a resend."""
         if level == messages.ERROR:
             super().add_message(request, level, *args, **kwargs)
+        elif request.POST.get("action") == "resend":
+            messages.success(request, "We sent a new code.")
 
 
 class SocialAccountAdapter(DefaultSocialAccountAdapter):  # type: ignore[misc]  # allauth has no type information.

@@ -22,7 +22,7 @@ def explain_outage(view: View) -> View:
         try:
             return view(request)
         except RedisError:
-            logger.warning("Redis is unreachable; email sign-in is refused")
+            logger.warning("Redis is unreachable; %s is refused", request.path)
         except MailError as error:
             logger.error("The login code was not sent: %s", error)
         return render(request, "accounts/outage.html", status=HTTPStatus.SERVICE_UNAVAILABLE)

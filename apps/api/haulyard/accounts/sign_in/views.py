@@ -1,7 +1,7 @@
 """The first and last steps of a hosted sign-in. allauth's pages run between them."""
 
 import logging
-from typing import cast
+from typing import Any, cast
 from urllib.parse import urlencode, urlsplit
 
 from allauth.account.views import RequestLoginCodeView
@@ -10,6 +10,7 @@ from django.conf import settings
 from django.contrib.auth import logout
 from django.http import HttpRequest, HttpResponse, HttpResponseRedirect
 from django.shortcuts import redirect, render
+from django.urls import reverse
 from django.utils.decorators import method_decorator
 from django.views.decorators.cache import never_cache
 from django.views.decorators.http import require_GET
@@ -31,6 +32,10 @@ class AppRedirect(HttpResponseRedirect):
 @method_decorator(rate_limit(action="login"), name="dispatch")
 class EmailView(RequestLoginCodeView):  # type: ignore[misc]  # allauth has no type information.
     form_class = EmailForm
+
+    def get_context_data(self, **kwargs: Any) -> dict[str, Any]:
+        is_deleting_account = self.get_next_url() == reverse("confirm_account_deletion")
+        return {**super().get_context_data(**kwargs), "is_deleting_account": is_deleting_account}
 
     def form_valid(self, form: EmailForm) -> HttpResponse:
         if self.request.user.is_authenticated:

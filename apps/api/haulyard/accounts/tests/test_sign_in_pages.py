@@ -162,6 +162,14 @@ def test_resent_code_signs_in(client):
     assert response.url == "/accounts/complete"
 
 
+def test_resend_is_confirmed(client):
+    request_code(client, "pat@example.com")
+
+    response = client.post("/accounts/code", {"action": "resend"}, follow=True)
+
+    assert "We sent a new code." in response.text
+
+
 def test_another_address_can_be_entered_while_a_code_is_pending(client):
     request_code(client, "mistyped@example.com")
 

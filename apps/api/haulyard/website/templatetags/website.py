@@ -1,5 +1,4 @@
 import json
-from decimal import Decimal
 from typing import Any
 
 import phonenumbers
@@ -11,12 +10,13 @@ from haulyard.accounts.models import Dealer
 from haulyard.core.links import build_public_url
 from haulyard.core.storage import build_media_url
 from haulyard.listings.models import Listing
-from haulyard.listings.prices import format_price
 from haulyard.website.paths import build_browse_path, build_dealer_path
+from haulyard.website.prices import format_marked_price
 
 register = template.Library()
 register.simple_tag(build_browse_path, name="browse_path")
 register.filter("dealer_path", build_dealer_path)
+register.filter("price", format_marked_price)
 
 # A script element's text has no entities, so these are written as JSON escapes.
 SCRIPT_ESCAPES = {ord("<"): "\\u003C", ord(">"): "\\u003E", ord("&"): "\\u0026"}
@@ -30,11 +30,6 @@ def get_media_url(context: RequestContext, key: str) -> str:
 @register.simple_tag(takes_context=True, name="public_url")
 def get_public_url(context: RequestContext, path: str) -> str:
     return build_public_url(path, context.request)
-
-
-@register.filter(name="price")
-def format_amount(amount: Decimal | None, currency: str) -> str:
-    return format_price(amount, currency)
 
 
 @register.filter(name="phone")

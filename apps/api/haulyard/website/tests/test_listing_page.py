@@ -53,7 +53,7 @@ def test_link_preview_has_title_price_and_photo(client, listing):
 
     page = client.get(listing.get_absolute_url()).text
 
-    assert 'og:title" content="2019 Kenworth T909 · $100,000"' in page
+    assert 'og:title" content="2019 Kenworth T909 · A$100,000"' in page
     assert f'og:image" content="http://testserver/media/{media.asset.gallery_key}"' in page
 
 

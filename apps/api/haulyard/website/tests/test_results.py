@@ -1,4 +1,5 @@
 import html
+import re
 
 import pytest
 
@@ -92,6 +93,31 @@ def test_bad_parameter_is_explained(client, parameters, expected_message):
 
     assert response.status_code == 400
     assert expected_message in html.unescape(response.text)
+
+
+@pytest.mark.parametrize(
+    "bad_parameters",
+    [
+        {"near": "Atlantis", "radius_km": 100},
+        {"year_min": "soon"},
+        {"near": "Atlantis", "year_min": "soon"},
+    ],
+)
+def test_bad_parameter_keeps_other_filters(client, listing, bad_parameters):
+    ListingFactory(make="Mack")
+
+    assert get_listings(client, "/listings", make="Kenworth", **bad_parameters) == [listing]
+
+
+@pytest.mark.parametrize("url", ["/", "/listings?price_max=150000", "/listings?price_max=5000"])
+def test_every_australian_amount_is_marked(client, listing, url):
+    assert set(re.findall(r"[A-Z]*\$", client.get(url).text)) == {"A$"}
+
+
+def test_parts_have_no_year_sort(client):
+    ListingFactory(category="parts", subcategory="engines")
+
+    assert "Latest year" not in client.get("/parts").text
 
 
 def test_empty_search_offers_wider_one(client, listing):

@@ -4,11 +4,9 @@ from django.core.paginator import Page, Paginator
 from django.http import Http404, HttpRequest, HttpResponse
 from django.shortcuts import render
 from django.views.decorators.http import require_safe
-from rest_framework.exceptions import ValidationError
 
 from haulyard.catalog.choices import Category
 from haulyard.catalog.selectors import get_subcategory
-from haulyard.core.errors import get_first_message
 from haulyard.core.pagination import PAGE_SIZE
 from haulyard.search.choices import ListingSort
 from haulyard.search.labels import describe_filters
@@ -27,33 +25,39 @@ def get_results_page(request: HttpRequest, results: Any) -> Page[Any]:
 @require_safe
 def show_results(request: HttpRequest, category: str = "", subcategory: str = "") -> HttpResponse:
     heading, path_filters = read_path(category.replace("-", "_"), subcategory.replace("-", "_"))
-    try:
-        search, error_message = read_search(request.GET, path_filters), ""
-    except ValidationError as error:
-        search, error_message = PageSearch(path_filters), get_first_message(error.detail)
-
+    search = read_search(request.GET, path_filters)
     results = SearchResults(search.filters, search.sort)
-    relaxations = [] if results else find_relaxations(search.filters)
+    relaxations = [] if results else find_relaxations(search.filters, home_currency=None)
     context = {
         "heading": heading,
         "search": search,
         "is_parts": is_parts_search(search.filters),
-        "error_message": error_message,
         "results": results,
         "page": get_results_page(request, results),
         "form": build_filter_form(search),
         "chips": [
             (item.label, build_search_link(search, item.remaining_filters))
-            for item in describe_filters(search.filters, place_label=search.place_label)
+            for item in describe_filters(
+                search.filters, place_label=search.place_label, home_currency=None
+            )
         ],
         "sort_links": [
             (sort, build_search_link(search, search.filters, sort))
-            for sort in ListingSort
-            if sort != ListingSort.DISTANCE or "lat" in search.filters
+            for sort in list_sorts(search.filters)
         ],
         "relaxations": [(item, build_search_link(search, item.filters)) for item in relaxations],
     }
-    return render(request, "website/results.html", context, status=400 if error_message else 200)
+    status = 400 if search.error_message else 200
+    return render(request, "website/results.html", context, status=status)
+
+
+def list_sorts(filters: SearchFilters) -> list[ListingSort]:
+    sorts = list(ListingSort)
+    if "lat" not in filters:
+        sorts.remove(ListingSort.DISTANCE)
+    if is_parts_search(filters):
+        sorts.remove(ListingSort.YEAR)
+    return sorts
 
 
 def read_path(category: str, subcategory_slug: str) -> tuple[str, SearchFilters]:

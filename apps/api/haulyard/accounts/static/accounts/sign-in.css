@@ -5,16 +5,10 @@
 }
 
 .sign-in-heading strong {
+  display: inline-block;
+  max-width: 100%;
   color: var(--text);
   font-weight: 600;
-}
-
-.sign-in-alert {
-  padding: 12px 14px;
-  border: 1px solid rgb(248 113 113 / 45%);
-  border-radius: 10px;
-  background: rgb(248 113 113 / 16%);
-  color: var(--error);
 }
 
 .sign-in-note {
@@ -44,10 +38,6 @@
   font-weight: 600;
   text-align: center;
   text-decoration: none;
-}
-
-.field input[aria-invalid="true"] {
-  border-color: var(--error);
 }
 
 #code {

@@ -1,7 +1,7 @@
 {% extends "base.html" %}
 {% load static %}
 
-{% block title %}Sign in · Haulyard{% endblock %}
+{% block title %}Sign in | Haulyard{% endblock %}
 
 {% block head %}
   <meta name="robots" content="noindex">
@@ -13,7 +13,7 @@
     <h1>{% block heading %}{% endblock %}</h1>
     <p class="secondary-text">{% block introduction %}{% endblock %}</p>
   </header>
-  {% for message in messages %}<p class="sign-in-alert" role="alert">{{ message }}</p>{% endfor %}
+  {% for message in messages %}<p class="notice notice-{{ message.level_tag }}" role="alert">{{ message }}</p>{% endfor %}
   {% block main %}
     <a class="button" href="{% url 'account_login' %}">Back to sign-in</a>
   {% endblock %}

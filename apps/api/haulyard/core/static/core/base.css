@@ -62,6 +62,8 @@ body {
   color: var(--text);
   font: 15px/22px "Plus Jakarta Sans", system-ui, sans-serif;
   overflow-wrap: break-word;
+  /* Hinting closes this font's narrow spaces on a low-density screen. */
+  text-rendering: geometricPrecision;
 }
 
 h1,
@@ -73,6 +75,7 @@ p {
 h1 {
   font-size: 28px;
   line-height: 34px;
+  text-wrap: balance;
 }
 
 h2 {
@@ -124,7 +127,23 @@ a {
   padding: 0;
   color: var(--error);
   font-size: 13px;
+  line-height: 18px;
   list-style: none;
+}
+
+.notice {
+  padding: 12px 16px;
+  border-radius: 10px;
+  background: color-mix(in srgb, currentcolor 16%, transparent);
+  color: var(--link);
+}
+
+.notice-success {
+  color: var(--success);
+}
+
+.notice-error {
+  color: var(--error);
 }
 
 .card,
@@ -168,6 +187,15 @@ textarea {
   font-size: 16px;
 }
 
+:is(input[type="search"], .field > *):focus-visible {
+  outline-offset: -1px;
+}
+
+.field [aria-invalid="true"] {
+  border-color: var(--error);
+  outline-color: var(--error);
+}
+
 ::placeholder {
   color: var(--placeholder);
 }
@@ -185,8 +213,13 @@ textarea {
   color: var(--on-accent);
   font: inherit;
   font-weight: 700;
+  text-align: center;
   text-decoration: none;
   cursor: pointer;
+}
+
+.button:hover {
+  filter: brightness(1.1);
 }
 
 .button:active {
@@ -197,6 +230,10 @@ textarea {
   border-color: var(--input-border);
   background: transparent;
   color: var(--text);
+}
+
+.button-secondary:hover {
+  border-color: var(--text-secondary);
 }
 
 .button-destructive {

@@ -1,3 +1,11 @@
+.order-paid {
+  color: var(--success);
+}
+
+.order-failed {
+  color: var(--error);
+}
+
 .order-summary {
   display: grid;
   gap: 4px;
@@ -21,6 +29,12 @@
   gap: 0 16px;
   justify-content: space-between;
   padding: 14px 0;
+}
+
+@media (width < 380px) {
+  .account-details > div {
+    flex-direction: column;
+  }
 }
 
 .account-details > div + div {
@@ -49,6 +63,10 @@
   gap: 10px;
   margin: 0;
   padding-left: 22px;
+}
+
+.checkout-steps strong {
+  display: inline-block;
 }
 
 .checkout-steps ::marker {

@@ -5,7 +5,7 @@
   <link rel="stylesheet" href="{% static 'orders/checkout.css' %}">
 {% endblock %}
 {% block content %}
-  <h1>{% block heading %}{% endblock %}</h1>
+  <h1 class="order-{{ order.status }}">{% block heading %}{% endblock %}</h1>
   <section class="hero-card order-summary" aria-label="Order">
     <p class="secondary-text">{{ order.get_kind_display }} in {{ order.currency }}</p>
     <p class="order-amount">{{ order.formatted_amount }}</p>

@@ -34,7 +34,7 @@ main.container {
 }
 
 .site-header {
-  padding-block: 16px 12px;
+  padding-block: clamp(12px, 2vw, 24px) clamp(8px, 2vw, 20px);
 }
 
 .site-header nav,
@@ -53,6 +53,7 @@ main.container {
   text-decoration: none;
 }
 
+.site-header nav a[aria-current],
 .site-header nav a:hover,
 .site-footer nav a:hover {
   color: var(--accent-text);
@@ -60,10 +61,20 @@ main.container {
 
 .site-footer {
   margin-top: 48px;
-  padding-block: 20px 32px;
-  border-top: 1px solid var(--divider);
+  padding-bottom: 32px;
   color: var(--text-secondary);
   font-size: 13px;
+}
+
+.site-footer::before {
+  content: "";
+  width: 100%;
+  margin-bottom: 12px;
+  border-top: 1px solid var(--divider);
+}
+
+.site-footer p a {
+  color: inherit;
 }
 
 .site-footer nav a {
@@ -85,7 +96,7 @@ main.container {
 }
 
 .chip {
-  padding: 9px 14px;
+  padding: 10px 14px;
   border: 1px solid var(--chip-border);
   border-radius: 10px;
   background: var(--card);
@@ -94,33 +105,31 @@ main.container {
   text-decoration: none;
 }
 
+.chip:hover {
+  border-color: var(--accent);
+}
+
+.chip span {
+  margin-left: 4px;
+  opacity: 0.8;
+}
+
 .chip-selected {
   border-color: rgb(255 107 0 / 45%);
   background: rgb(255 107 0 / 16%);
   color: var(--accent-text);
 }
 
-.badge,
-.notice {
-  background: color-mix(in srgb, currentcolor 16%, transparent);
-}
-
 .badge {
   display: inline-block;
   padding: 2px 10px;
   border-radius: 999px;
+  background: color-mix(in srgb, currentcolor 16%, transparent);
   font-size: 12px;
   font-weight: 600;
 }
 
-.notice {
-  padding: 12px 16px;
-  border-radius: 10px;
-  color: var(--link);
-}
-
-.badge-success,
-.notice-success {
+.badge-success {
   color: var(--success);
 }
 
@@ -128,25 +137,41 @@ main.container {
   color: var(--information);
 }
 
-.notice-error {
-  color: var(--error);
-}
-
 .search-box {
-  display: flex;
-  gap: 8px;
+  position: relative;
 }
 
-.search-box input {
-  min-width: 0;
+.search-box input[type="search"] {
+  padding-right: 52px;
   text-overflow: ellipsis;
+}
+
+.search-box .button {
+  position: absolute;
+  top: 4px;
+  right: 4px;
+  width: 44px;
+  min-height: 44px;
+  padding: 0;
+  border-radius: 6px;
+}
+
+.section-heading {
+  margin-top: 12px;
+}
+
+.section-heading a {
+  margin-block: -11px;
+  padding: 11px 0 11px 16px;
+  font-weight: 600;
+  text-decoration: none;
 }
 
 .home-hero {
   display: grid;
   gap: 48px;
   align-items: center;
-  padding: clamp(20px, 4.5vw, 56px);
+  padding: clamp(16px, 4.5vw, 56px);
   border-radius: 24px;
 }
 
@@ -191,6 +216,10 @@ main.container {
   padding: clamp(12px, 2vw, 20px);
 }
 
+.category-tiles strong {
+  font-size: clamp(13px, 4vw, 15px);
+}
+
 .category-tiles img {
   align-self: center;
   height: auto;
@@ -207,6 +236,7 @@ main.container {
 }
 
 .listing-card {
+  position: relative;
   overflow: hidden;
   border: 1px solid var(--card-border);
   border-radius: 18px;
@@ -219,6 +249,15 @@ main.container {
   aspect-ratio: 20 / 13;
   object-fit: cover;
   background: var(--card-pressed);
+}
+
+.photo-badges {
+  position: absolute;
+  inset: 10px 10px auto;
+}
+
+.photo-badges .badge {
+  background: rgb(10 14 20 / 85%);
 }
 
 .listing-card > div {
@@ -244,12 +283,34 @@ main.container {
   line-height: 30px;
 }
 
+.location-line {
+  flex-wrap: nowrap;
+  white-space: nowrap;
+}
+
+.location-line > :first-child {
+  overflow: hidden;
+  text-overflow: ellipsis;
+}
+
+.verified-text {
+  color: var(--information);
+}
+
 .pagination {
   display: flex;
-  gap: 16px;
+  gap: 12px;
   align-items: center;
   justify-content: center;
   margin-top: 8px;
+  font-size: 14px;
+  text-align: center;
+}
+
+.pagination .button {
+  flex: none;
+  min-height: 44px;
+  padding-inline: 14px;
 }
 
 .seller {
@@ -264,8 +325,13 @@ main.container {
 }
 
 .seller a {
-  color: var(--text);
+  color: var(--link);
   font-weight: 600;
+  text-decoration: none;
+}
+
+.seller a:hover {
+  text-decoration: underline;
 }
 
 .avatar {
@@ -292,8 +358,11 @@ main.container {
   line-height: 1.25;
 }
 
-.dealer-heading .button {
-  flex: 1 1 auto;
+.dealer-heading .seller > div {
+  display: grid;
+  gap: 4px;
+  justify-items: start;
+  overflow-wrap: anywhere;
 }
 
 .message-card {
@@ -322,11 +391,27 @@ main.container {
   margin-top: 14px;
 }
 
+.prose :is(.card, .button-row) {
+  margin-top: 8px;
+}
+
 .prose ul {
   display: grid;
   gap: 8px;
   margin: 0;
   padding-left: 20px;
+}
+
+@media (width < 480px) {
+  .site-header nav {
+    justify-content: space-between;
+    width: 100%;
+  }
+
+  .button-row,
+  .button-row .button {
+    flex: 1 1 auto;
+  }
 }
 
 @media (width >= 720px) {

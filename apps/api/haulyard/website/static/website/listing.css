@@ -9,6 +9,16 @@
   line-height: 1.2;
 }
 
+.listing-heading nav a {
+  padding-block: 13px;
+  color: inherit;
+  text-decoration: none;
+}
+
+.listing-heading nav a:hover {
+  color: var(--link);
+}
+
 .listing-columns {
   display: grid;
   grid-template-columns: minmax(0, 1fr);
@@ -22,11 +32,24 @@
   line-height: 42px;
 }
 
+.contact-buttons .button {
+  flex: 1 1 0;
+  padding-inline: 8px;
+}
+
+.contact-buttons .call-button {
+  flex-basis: 100%;
+}
+
+#enquiry {
+  scroll-margin-top: 16px;
+}
+
 .gallery-slides {
   display: flex;
   overflow-x: auto;
   border-radius: 18px;
-  background: var(--sheet);
+  background: var(--card);
   scroll-snap-type: x mandatory;
   scrollbar-width: none;
 }
@@ -46,6 +69,15 @@
   width: 100%;
   aspect-ratio: 3 / 2;
   object-fit: contain;
+}
+
+.gallery-slides .landscape-photo {
+  object-fit: cover;
+}
+
+.gallery-placeholder {
+  padding-inline: 20%;
+  opacity: 0.4;
 }
 
 .gallery-thumbnails {
@@ -97,6 +129,8 @@
 }
 
 .specifications dt {
+  flex: none;
+  max-width: 60%;
   color: var(--text-secondary);
 }
 
@@ -123,6 +157,11 @@
 
   .listing-offer {
     grid-area: offer;
+  }
+
+  /* The form is beside the button at this width. */
+  .message-button {
+    display: none;
   }
 
   .listing-details {

@@ -17,17 +17,17 @@
       </div>
     </div>
     <div class="button-row">
-      <a class="button button-secondary" href="{{ dealer|directions_url }}" rel="noreferrer">Directions</a>
       <a class="button" href="tel:{{ dealer.phone }}">Call {{ dealer.phone|phone }}</a>
+      <a class="button button-secondary" href="{{ dealer|directions_url }}" rel="noreferrer">Directions</a>
     </div>
   </section>
 
   <section class="stack">
-    <h2>{{ dealer_page.stock_count|intcomma }} in stock</h2>
+    <h2 class="section-heading">{{ dealer_page.stock_count|intcomma }} in stock</h2>
     {% if page %}
       <nav class="chips" aria-label="Stock categories">
         {% for item in dealer_page.stock %}
-          <a href="?category={{ item.value }}" {% if item.value == category %}class="chip chip-selected" aria-current="true"{% else %}class="chip"{% endif %}>{{ item.label }} {{ item.count|intcomma }}</a>
+          <a href="?category={{ item.value }}" {% if item.value == category %}class="chip chip-selected" aria-current="true"{% else %}class="chip"{% endif %}>{{ item.label }} <span>{{ item.count|intcomma }}</span></a>
         {% endfor %}
       </nav>
       {% include "website/includes/cards.html" with listings=page %}

@@ -10,8 +10,8 @@
   <section class="hero-card home-hero">
     <div class="stack">
       <h1>Find your next <span>truck</span></h1>
-      <p class="secondary-text">{{ browse.count|intcomma }} trucks, trailers and parts for sale across Australia and New Zealand</p>
-      {% include "website/includes/search_box.html" with action="/listings" placeholder="Try “Kenworth T909 near Dubbo”" %}
+      <p class="secondary-text">{{ browse.count|intcomma }} for sale across Australia and New Zealand</p>
+      {% include "website/includes/search_box.html" with action="/listings" placeholder="Try “T909 near Dubbo”" %}
     </div>
     <img src="{% static 'website/art/trucks.svg' %}" alt="" width="420" height="210">
   </section>
@@ -29,7 +29,7 @@
   </ul>
 
   <section class="stack">
-    <div class="spread"><h2>Recently added</h2><a href="/listings">See all</a></div>
+    <div class="spread section-heading"><h2>Recently added</h2><a href="/listings">See all</a></div>
     {% if listings %}
       {% include "website/includes/cards.html" %}
     {% else %}

@@ -13,10 +13,10 @@
   <header class="site-header container">
     <a class="wordmark" href="/"><img src="{% static 'core/logo-mark.svg' %}" width="30" height="30" alt="">Haulyard</a>
     <nav aria-label="Categories">
-      <a href="/trucks">Trucks</a>
-      <a href="/trailers">Trailers</a>
-      <a href="/light-commercial">Utes and vans</a>
-      <a href="/parts">Parts</a>
+      <a href="/trucks"{% if request.path == "/trucks" %} aria-current="page"{% endif %}>Trucks</a>
+      <a href="/trailers"{% if request.path == "/trailers" %} aria-current="page"{% endif %}>Trailers</a>
+      <a href="/light-commercial"{% if request.path == "/light-commercial" %} aria-current="page"{% endif %}>Utes and vans</a>
+      <a href="/parts"{% if request.path == "/parts" %} aria-current="page"{% endif %}>Parts</a>
     </nav>
   </header>
   <main id="main" class="container">{% block content %}{% endblock %}</main>

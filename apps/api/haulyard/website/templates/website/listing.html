@@ -28,24 +28,25 @@
       <section class="hero-card stack listing-offer" aria-label="Price and seller">
         <div>
           <p class="spread"><strong class="listing-price">{{ listing.price|price:listing.currency }}</strong>{% include "website/includes/listing_badge.html" %}</p>
-          <p class="caption">
-            {% if listing.poa %}Price on application{% else %}{{ listing.currency }}{% endif %}
-            {% if listing.price_ex_gst %} inc GST · {{ listing.price_ex_gst|price:listing.currency }} ex GST{% endif %}
-          </p>
+          {% if listing.poa %}<p class="caption">Price on application</p>{% endif %}
+          {% if listing.price_ex_gst %}<p class="caption">Inc GST · {{ listing.price_ex_gst|price:listing.currency }} ex GST</p>{% endif %}
         </div>
         <div class="seller">
           {% include "website/includes/seller_avatar.html" with dealer=seller.dealer name=seller.name %}
           <div>
             {% if seller.dealer %}<a href="{{ seller.dealer|dealer_path }}">{{ seller.name }}</a>{% else %}<strong>{{ seller.name }}</strong>{% endif %}
             <p class="caption">
-              {% if seller.dealer.is_verified %}Verified dealer{% else %}{{ seller.type.label }}{% endif %}
+              {% if seller.dealer.is_verified %}<span class="verified-text">Verified dealer</span>{% else %}{{ seller.type.label }}{% endif %}
               {% if seller.dealer %} · {{ seller.stock_count|intcomma }} in stock{% endif %}
             </p>
           </div>
         </div>
         {% if listing.status == "active" %}
-          {% if seller.phone %}<a class="button" href="tel:{{ seller.phone }}">Call {{ seller.phone|phone }}</a>{% endif %}
-          <a class="button button-secondary" href="{{ listing|directions_url }}" rel="noreferrer">Directions</a>
+          <div class="button-row contact-buttons">
+            {% if seller.phone %}<a class="button call-button" href="tel:{{ seller.phone }}">Call {{ seller.phone|phone }}</a>{% endif %}
+            <a class="button button-secondary message-button" href="#enquiry">Message</a>
+            <a class="button button-secondary" href="{{ listing|directions_url }}" rel="noreferrer">Directions</a>
+          </div>
           <p class="caption">{% if listing.street_address %}{{ listing.street_address }}, {% endif %}{{ listing|place }}</p>
         {% endif %}
       </section>
@@ -63,7 +64,7 @@
 
   {% if similar_listings %}
     <section class="stack">
-      <h2>Similar listings</h2>
+      <h2 class="section-heading">Similar listings</h2>
       {% include "website/includes/cards.html" with listings=similar_listings %}
     </section>
   {% endif %}

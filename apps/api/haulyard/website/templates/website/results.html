@@ -11,37 +11,47 @@
   {% with search_path=is_parts|yesno:"/parts,/listings" %}
     <div class="results-heading">
       <h1>{{ heading }} for sale</h1>
-      {% include "website/includes/search_box.html" with action=search_path placeholder=is_parts|yesno:"Part name or number,Make or model or town" %}
+      {% if is_parts %}
+        {% include "website/includes/search_box.html" with action=search_path placeholder="Part name or number" %}
+      {% else %}
+        {% include "website/includes/search_box.html" with action=search_path placeholder="Make, model or town" %}
+      {% endif %}
     </div>
-    {% if error_message %}<p class="notice notice-error" role="alert">{{ error_message }}</p>{% endif %}
+    {% if search.error_message %}<p class="notice notice-error" role="alert">{{ search.error_message }}</p>{% endif %}
 
     <div class="results-columns">
       {% include "website/includes/filters.html" %}
       <section class="stack">
         {% if search.corrected_query %}<p class="notice">Showing results for “{{ search.corrected_query }}”.</p>{% endif %}
         {% if chips %}
-          <div class="chips">
-            {% for label, url in chips %}<a class="chip chip-selected" href="{{ url }}" aria-label="Remove {{ label }}">{{ label }} ×</a>{% endfor %}
+          <div class="chips filter-chips">
+            {% for label, url in chips %}<a class="chip chip-selected" href="{{ url }}" aria-label="Remove {{ label }}">{{ label }} <span>×</span></a>{% endfor %}
           </div>
         {% endif %}
         {% if page %}
           <div class="spread results-summary">
             <h2>{{ page.paginator.count|intcomma }}{% if results.is_count_capped %}+{% endif %} for sale</h2>
-            <nav class="sort-links" aria-label="Sort">
-              {% for sort, url in sort_links %}<a href="{{ url }}"{% if sort == search.sort %} aria-current="true"{% endif %}>{{ sort.label }}</a>{% endfor %}
-            </nav>
+            <details class="sort-menu">
+              <summary>{{ search.sort.label }}</summary>
+              <nav aria-label="Sort">
+                {% for sort, url in sort_links %}<a href="{{ url }}"{% if sort == search.sort %} aria-current="true"{% endif %}>{{ sort.label }}</a>{% endfor %}
+              </nav>
+            </details>
           </div>
           {% include "website/includes/cards.html" with listings=page %}
           {% include "website/includes/pagination.html" %}
         {% else %}
           <div class="card message-card">
             <h2>Nothing matches that search</h2>
-            <div class="chips">
-              {% for relaxation, url in relaxations %}
-                <a class="chip" href="{{ url }}">{{ relaxation.count|intcomma }}{% if relaxation.is_count_capped %}+{% endif %} {{ relaxation.label }}</a>
-              {% endfor %}
-            </div>
-            <a href="{{ search_path }}">See everything for sale</a>
+            {% if relaxations %}
+              <p class="secondary-text">These wider searches have stock.</p>
+              <div class="chips">
+                {% for relaxation, url in relaxations %}
+                  <a class="chip" href="{{ url }}">{{ relaxation.count|intcomma }}{% if relaxation.is_count_capped %}+{% endif %} {{ relaxation.label }}</a>
+                {% endfor %}
+              </div>
+            {% endif %}
+            <a class="button button-secondary" href="{{ search_path }}">See everything for sale</a>
           </div>
         {% endif %}
       </section>

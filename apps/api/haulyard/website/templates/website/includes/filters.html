@@ -1,4 +1,4 @@
-<details class="filters">
+<details class="filters"{% if search.error_message %} open{% endif %}>
   <summary class="button button-secondary">Filters{% if chips %} · {{ chips|length }}{% endif %}</summary>
   <form class="card stack" action="{{ search_path }}" aria-label="Filters">
     {% for name, value in form.hidden_values %}<input type="hidden" name="{{ name }}" value="{{ value }}">{% endfor %}
@@ -33,6 +33,6 @@
         {% endif %}
       </fieldset>
     {% endfor %}
-    <button class="button">Apply filters</button>
+    <div class="filters-submit"><button class="button">Apply filters</button></div>
   </form>
 </details>

@@ -6,6 +6,6 @@
   <article class="prose">
     <h1>Your account has been deleted</h1>
     <p>You can still browse and contact sellers without one.</p>
-    <p><a class="button" href="/">See what’s for sale</a></p>
+    <p class="button-row"><a class="button" href="/">See what’s for sale</a></p>
   </article>
 {% endblock %}

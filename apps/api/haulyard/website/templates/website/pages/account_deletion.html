@@ -14,6 +14,6 @@
       <li>Your active listings are removed, and pending orders are cancelled. The photos and descriptions of all your listings are deleted.</li>
       <li>We keep the record of a paid order, so that its refund or payout can be completed.</li>
     </ul>
-    <p><a class="button button-secondary" href="/delete-account/confirm">Sign in to continue</a></p>
+    <p class="button-row"><a class="button button-secondary" href="{% url 'confirm_account_deletion' %}">Sign in to continue</a></p>
   </article>
 {% endblock %}

@@ -13,7 +13,7 @@
     <ul>
       <li>Your email address, name, phone number and time zone, if you register.</li>
       <li>What you create: listings, photos, videos, enquiries, saved searches, want-to-buy requests, your watch list, orders and finance applications.</li>
-      <li>Your position, only when you ask for stock near you or locate a listing. It is stored only in a search that you save or a listing that you place.</li>
+      <li>Your position, only when you ask for stock near you or locate a listing or your yard. It is stored only in a search that you save, a listing that you place or your dealer profile.</li>
       <li>A token for your phone, if you switch on notifications.</li>
       <li>Error reports, which hold no name, contact details or position.</li>
     </ul>

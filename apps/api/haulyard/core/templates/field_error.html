@@ -1,0 +1,1 @@
+{% if errors %}<p class="error-text" id="{{ name }}-error" role="alert">{{ errors.0 }}</p>{% endif %}
