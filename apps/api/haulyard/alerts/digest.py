@@ -78,19 +78,23 @@ def send_digest(*, user_id: UUID, local_date: date) -> None:
 
 
 def _build_section(search: SavedSearch, listing_ids: list[UUID]) -> DigestSection:
-    listings = Listing.objects.filter(id__in=listing_ids[:MAX_LISTINGS_PER_SECTION])
+    listings = Listing.objects.filter(id__in=listing_ids[:MAX_LISTINGS_PER_SECTION]).order_by(
+        "-published_at"
+    )
     return DigestSection(
         name=search.name,
         match_count=len(listing_ids),
         results_url=build_public_url(f"/listings?{urlencode(search.filters, doseq=True)}"),
-        listings=[_describe_listing(listing) for listing in listings.order_by("-published_at")],
+        listings=[_describe_listing(listing, search.user) for listing in listings],
     )
 
 
-def _describe_listing(listing: Listing) -> dict[str, str]:
+def _describe_listing(listing: Listing, recipient: User) -> dict[str, str]:
     return {
         "title": listing.title,
-        "price": format_price(listing.price, listing.currency),
+        "price": format_price(
+            listing.price, listing.currency, home_currency=recipient.home_currency
+        ),
         "location": ", ".join(filter(None, [listing.locality, listing.region])),
         "url": build_public_url(listing.get_absolute_url()),
         "photo_url": build_media_url(listing.cover_key) if listing.cover_key else "",

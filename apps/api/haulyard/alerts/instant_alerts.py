@@ -30,7 +30,9 @@ def send_alert_batch() -> int:
             Q(last_notified_at=None) | Q(last_notified_at__lte=now - MIN_ALERT_INTERVAL),
             id__in=pending_batches.values("saved_search"),
             instant_push=True,
-        ).select_for_update(skip_locked=True, no_key=True)[:BATCH_SIZE]
+        )
+        .select_related("user")
+        .select_for_update(of=["self"], skip_locked=True, no_key=True)[:BATCH_SIZE]
     )
     # The ids are fixed here, so that a batch recorded from now on stays pending.
     batch_ids = list(pending_batches.filter(saved_search__in=searches).values_list("id", flat=True))
@@ -67,7 +69,9 @@ def _build_notification(
             target_type=NotificationTarget.SAVED_SEARCH,
             target_id=search.id,
         )
-    price = format_price(newest_listing.price, newest_listing.currency)
+    price = format_price(
+        newest_listing.price, newest_listing.currency, home_currency=search.user.home_currency
+    )
     return Notification(
         user_id=search.user_id,
         kind=NotificationKind.SEARCH_MATCH,

@@ -2,16 +2,19 @@
 
 from django.utils.text import Truncator, capfirst
 
-from haulyard.alerts.models import NAME_MAX_LENGTH
+from haulyard.alerts.models import NAME_MAX_LENGTH, SavedSearch
 from haulyard.catalog.choices import Category
 from haulyard.catalog.selectors import get_subcategory
 from haulyard.search.labels import describe_filters
 from haulyard.search.parameters import SearchFilters, is_parts_search
 
 
-def list_filter_labels(filters: SearchFilters, locality_name: str) -> list[str]:
-    labels = [item.label for item in describe_filters(filters, place_label=locality_name)]
-    return [Category.PARTS.label, *labels] if is_parts_search(filters) else labels
+def list_filter_labels(search: SavedSearch) -> list[str]:
+    descriptions = describe_filters(
+        search.filters, place_label=search.locality_name, home_currency=search.user.home_currency
+    )
+    labels = [description.label for description in descriptions]
+    return [Category.PARTS.label, *labels] if is_parts_search(search.filters) else labels
 
 
 def suggest_name(filters: SearchFilters, locality_name: str) -> str:

@@ -55,7 +55,7 @@ class SavedSearchSerializer(serializers.ModelSerializer[SavedSearch]):
         read_only_fields = fields
 
     def get_filter_labels(self, search: SavedSearch) -> list[str]:
-        return list_filter_labels(search.filters, search.locality_name)
+        return list_filter_labels(search)
 
     def get_new_match_count(self, search: SavedSearch) -> int:
         new_match_count: int = self.context["new_match_counts"][search.id]

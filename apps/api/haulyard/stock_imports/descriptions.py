@@ -63,8 +63,9 @@ class RowError(TypedDict):
 
 
 def describe_price(listing: Listing) -> str:
-    has_price = listing.price is not None or listing.poa
-    return format_price(listing.price, listing.currency) if has_price else ""
+    if listing.price is None and not listing.poa:
+        return ""
+    return format_price(listing.price, listing.currency, home_currency=listing.seller.home_currency)
 
 
 def describe_changes(original: Listing, change: ListingChange) -> list[FieldChange]:

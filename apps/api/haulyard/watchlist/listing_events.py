@@ -28,7 +28,7 @@ def notify_price_drops(listing_ids: set[UUID]) -> None:
         )
         .exclude(user=F("listing__seller"))
         .exclude(user__seller_blocks__seller=F("listing__seller"))
-        .select_related("listing")
+        .select_related("listing", "user")
     )
     notify_users(
         [build_notification(item) for item in watch_items if not was_added_at_or_below_price(item)]
@@ -45,8 +45,10 @@ def was_added_at_or_below_price(item: WatchItem) -> bool:
 
 def build_notification(item: WatchItem) -> Notification:
     listing = item.listing
-    price = format_price(listing.price, listing.currency)
-    previous_price = format_price(listing.previous_price, listing.currency)
+    price, previous_price = (
+        format_price(amount, listing.currency, home_currency=item.user.home_currency)
+        for amount in (listing.price, listing.previous_price)
+    )
     return Notification(
         user_id=item.user_id,
         kind=NotificationKind.PRICE_DROP,

@@ -89,6 +89,14 @@ def test_digest_lists_the_match_in_text_and_html(search):
         )
 
 
+def test_digest_marks_a_foreign_currency(search):
+    create_match(SavedSearchFactory(user__time_zone="Pacific/Auckland"), currency="AUD")
+
+    enqueue_due_digests()
+
+    assert "A$100,000" in mail.outbox[0].body
+
+
 def test_digest_is_skipped_without_an_available_match_from_the_past_week(search):
     create_match(search, MONDAY_MORNING - timedelta(days=8))
     create_match(search, status="sold")

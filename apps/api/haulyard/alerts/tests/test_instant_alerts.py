@@ -53,7 +53,6 @@ def run_periodic_tasks(time_machine):
 
     def run_tasks(*, minutes_later):
         time_machine.move_to(timezone.now() + timedelta(minutes=minutes_later))
-        celery_app.loader.import_default_modules()
         with TestCase.captureOnCommitCallbacks(execute=connection.in_atomic_block):
             for task_name in ALERT_TASK_NAMES:
                 celery_app.tasks[settings.CELERY_BEAT_SCHEDULE[task_name]["task"]]()
@@ -74,6 +73,14 @@ def test_matching_listing_sends_one_push_that_opens_it(device, publish_listing):
     assert push["title"] == "New match: Kenworth prime movers"
     assert push["body"] == "2019 Kenworth T909 · $100,000 · Dubbo"
     assert get_push_targets(device) == [("listing", str(listing.id))]
+
+
+def test_push_marks_a_foreign_currency(publish_listing):
+    device = Device(SavedSearchFactory(user__time_zone="Pacific/Auckland").user)
+
+    publish_listing(currency="AUD")
+
+    assert device.get_pushes()[0]["body"] == "2019 Kenworth T909 · A$100,000 · Dubbo"
 
 
 def test_other_listing_sends_nothing(device, publish_listing):

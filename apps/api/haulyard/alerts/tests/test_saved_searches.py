@@ -68,6 +68,20 @@ def test_same_search_is_not_saved_twice(buyer_client, first_body, second_body):
     assert second_response.json()["id"] == first_response.json()["id"]
 
 
+def test_price_label_marks_only_a_foreign_currency(create_client):
+    client = create_client(UserFactory(time_zone="Pacific/Auckland"))
+
+    searches = [
+        client.post(URL, {"filters": {"price_max": 90_000, "price_currency": currency}}).json()
+        for currency in ("NZD", "AUD")
+    ]
+
+    assert [search["filter_labels"] for search in searches] == [
+        ["Up to $90,000"],
+        ["Up to A$90,000"],
+    ]
+
+
 def test_invalid_filter_is_named(buyer_client):
     response = buyer_client.post(URL, {"filters": {"radius_km": 100}})
 

@@ -2,7 +2,7 @@ from decimal import Decimal
 
 import pytest
 
-from haulyard.accounts.tests.factories import UserFactory
+from haulyard.accounts.tests.factories import DealerUserFactory, UserFactory
 from haulyard.listings.models import ListingEvent
 from haulyard.listings.tests.factories import ListingFactory
 from haulyard.stock_imports.tests.helpers import (
@@ -45,6 +45,14 @@ def test_preview_describes_each_change(client, listing):
 
     [row] = list_rows(client, preview, "updated")
     assert row["changes"] == [{"label": "Price", "before": "$100,000", "after": "$90,000"}]
+
+
+def test_preview_marks_a_foreign_currency(create_client):
+    client = create_client(DealerUserFactory(time_zone="Pacific/Auckland"))
+
+    preview = preview_file(client, build_csv(build_truck_row(Price="90000 AUD")))
+
+    assert list_rows(client, preview, "created")[0]["note"] == "A$90,000 · Dubbo"
 
 
 def test_new_rows_are_drafts(client, seller):

@@ -39,6 +39,14 @@ def test_other_price_changes_notify_nobody(item, changes):
     assert get_notification_bodies(item.user) == []
 
 
+def test_price_drop_marks_a_foreign_currency():
+    item = WatchItemFactory(user__time_zone="Pacific/Auckland", listing__currency="AUD")
+
+    edit_listing(item.listing, price="90000")
+
+    assert get_notification_bodies(item.user) == ["Now A$90,000, down from A$100,000."]
+
+
 def test_drop_that_stays_above_the_first_price_notifies_nobody(item):
     for price in ["120000", "110000"]:
         edit_listing(item.listing, price=price)
