@@ -26,7 +26,7 @@ def copy_listing(*, seller: User, source_id: UUID, copy_id: UUID) -> Listing:
     if existing_copy := find_existing_row(Listing, copy_id, seller_id=seller.id):
         return existing_copy
     if source.status == ListingStatus.REMOVED:
-        raise ConflictError("A removed listing can't be listed again.", code="listing_removed")
+        raise ConflictError("A removed listing can’t be listed again.", code="listing_removed")
 
     values = {name: getattr(source, name) for name in COPIED_FIELDS}
     if source.status != ListingStatus.SOLD or is_stock_number_in_use(source):

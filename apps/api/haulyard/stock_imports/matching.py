@@ -112,6 +112,7 @@ class RowMatcher:
                 match.listing_id = listing.id if listing else None
             return
 
+        # The report shows the cell as written if parsing it fails.
         match.identifier = cells[0].text
         match.identifier = parse_identifier(cells[0])
         if listing is None and (listing := self._find_listing(cells)):

@@ -13,6 +13,7 @@ from rest_framework.exceptions import APIException
 
 from haulyard.listings.choices import ListingStatus
 from haulyard.listings.models import Listing
+from haulyard.listings.selectors import lock_listings
 from haulyard.listings.transitions import publish_listings
 from haulyard.media.failures import InvalidMediaError
 from haulyard.media.images import decode_image
@@ -57,7 +58,7 @@ def publish_drafts_without_pending_photos(listing_ids: Collection[UUID]) -> None
     drafts = Listing.objects.filter(
         id__in=listing_ids, status=ListingStatus.DRAFT, photo_count__gt=0
     ).exclude(id__in=pending_photos.values("listing_id"))
-    publish_listings(list(drafts.select_for_update(no_key=True).order_by("id")))
+    publish_listings(lock_listings(drafts))
 
 
 def fetch_photo_batch(stock_import: StockImport) -> bool:

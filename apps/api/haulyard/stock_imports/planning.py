@@ -90,10 +90,8 @@ class ImportPlanner:
             plan = RowPlan(self._build_report(position, row, match), match.fingerprint)
             self._plan_row(plan, row, match)
             if plan.change and not plan.change.is_new:
-                listing_id = plan.change.listing.id
-                _add_photo_change(
-                    plan, sum((listing_id, u) not in known_photos for u in plan.photo_urls)
-                )
+                photos = {(plan.change.listing.id, url) for url in plan.photo_urls}
+                _add_photo_change(plan, new_photo_count=len(photos - known_photos))
             plans.append(plan)
         return plans
 
@@ -137,8 +135,8 @@ class ImportPlanner:
         cell_errors = self._parser.read_values(row)
         report.title = report.title or _build_title(row)
         if match.error:
-            other_errors = (error for error in cell_errors if error.cell != match.error.cell)
-            report.errors = [describe_cell_error(e) for e in (match.error, *other_errors)]
+            other_errors = [error for error in cell_errors if error.cell != match.error.cell]
+            report.errors = [describe_cell_error(error) for error in [match.error, *other_errors]]
         elif row.sale_status == SOLD and row.get_value("status") == ListingStatus.ACTIVE:
             plan.is_sold = True
             report.action = RowAction.UPDATED
@@ -224,7 +222,7 @@ def _set_change(plan: RowPlan, row: Row, change: ListingChange) -> None:
         report.action = RowAction.UNCHANGED
 
 
-def _add_photo_change(plan: RowPlan, new_photo_count: int) -> None:
+def _add_photo_change(plan: RowPlan, *, new_photo_count: int) -> None:
     if new_photo_count:
         plan.report.action = RowAction.UPDATED
         plan.report.changes.append(

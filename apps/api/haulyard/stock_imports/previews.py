@@ -31,13 +31,14 @@ def build_preview(stock_import_id: UUID) -> StockImport | None:
         for column in planner.columns
     ]
     questionnaire = planner.questionnaire
+    questions = sorted(questionnaire.questions.values(), key=lambda item: not item.is_required)
     stock_import.questions = [
         asdict(question)
         | {
             "options": [option._asdict() for option in question.options],
             "answer": questionnaire.get_answer(question),
         }
-        for question in sorted(questionnaire.questions.values(), key=lambda q: not q.is_required)
+        for question in questions
     ]
     stock_import.status = StockImportStatus.READY
     stock_import.progressed_at, stock_import.resume_count = timezone.now(), 0

@@ -77,11 +77,15 @@ def _lock_own_import(seller: User, stock_import_id: UUID) -> StockImport:
     return get_import_or_404(seller.stock_imports.select_for_update(no_key=True), stock_import_id)
 
 
+def _ensure_is_not_committed(stock_import: StockImport) -> None:
+    if stock_import.commit_requested_at:
+        raise ConflictError("This file has already been imported.", code="import_committed")
+
+
 def _ensure_is_ready(stock_import: StockImport) -> None:
     if stock_import.status == StockImportStatus.FAILED:
         raise ConflictError(stock_import.failure_message, code="import_failed")
-    if stock_import.commit_requested_at:
-        raise ConflictError("This file has already been imported.", code="import_committed")
+    _ensure_is_not_committed(stock_import)
     if stock_import.status != StockImportStatus.READY:
         raise ConflictError("We’re still checking this file.", code="import_processing")
 
@@ -148,8 +152,7 @@ def commit_import(*, seller: User, stock_import_id: UUID) -> None:
 @transaction.atomic
 def discard_import(*, seller: User, stock_import_id: UUID) -> None:
     stock_import = _lock_own_import(seller, stock_import_id)
-    if stock_import.commit_requested_at:
-        raise ConflictError("This file has already been imported.", code="import_committed")
+    _ensure_is_not_committed(stock_import)
     stock_import.delete()
 
 

@@ -10,6 +10,7 @@ from haulyard.accounts.models import Dealer
 from haulyard.catalog.selectors import get_subcategory, resolve_make, resolve_model
 from haulyard.core.choices import Country
 from haulyard.listings.cards import ListingCardSerializer
+from haulyard.listings.inputs import MIN_YEAR
 from haulyard.listings.prices import MAX_PRICE
 from haulyard.locations.regions import find_region
 from haulyard.want_to_buy.models import WantToBuyRequest, WantToBuyResponse, WantToBuyStatus
@@ -28,7 +29,7 @@ CRITERIA_FIELDS = [
     "region",
     "notes",
 ]
-YEAR_RANGE = {"min_value": 1900, "max_value": 2100}
+YEAR_RANGE = {"min_value": MIN_YEAR, "max_value": 2100}
 
 
 class WantToBuyCreateSerializer(serializers.ModelSerializer[WantToBuyRequest]):

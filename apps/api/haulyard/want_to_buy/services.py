@@ -97,7 +97,7 @@ def _get_listing_to_offer(dealer: Dealer, request: WantToBuyRequest, listing_id:
     if listing is None:
         raise ValidationError({"listing_id": "Choose one of your active listings."})
     if request.responses.filter(listing=listing).exists():
-        raise ValidationError({"listing_id": "You've already sent this listing to the buyer."})
+        raise ValidationError({"listing_id": "You’ve already sent this listing to the buyer."})
     return listing
 
 

@@ -2,19 +2,9 @@ from decimal import Decimal
 
 import pytest
 
-from haulyard.accounts.tests.factories import DealerUserFactory
 from haulyard.core.tests.helpers import get_errors
+from haulyard.listings.models import Listing
 from haulyard.listings.tests.factories import ListingFactory
-
-
-@pytest.fixture
-def seller(db):
-    return DealerUserFactory()
-
-
-@pytest.fixture
-def client(create_client, seller):
-    return create_client(seller)
 
 
 def apply_action(client, action, listings):
@@ -27,57 +17,59 @@ def post_reprice(client, listings, **change):
     return client.post("/api/v1/me/listings/reprice", body)
 
 
-def read_stored(listings, field_name):
-    return [getattr(type(item).objects.get(id=item.id), field_name) for item in listings]
+def list_stored_values(listings, field_name):
+    return [getattr(Listing.objects.get(id=item.id), field_name) for item in listings]
 
 
 def get_messages(result):
     return [failure["message"] for failure in result["failures"]]
 
 
-def test_publish_reports_the_drafts_that_are_not_ready(client, seller):
-    ready = ListingFactory(seller=seller, status="draft")
-    without_photo = ListingFactory(seller=seller, status="draft", photo_count=0)
+def test_publish_reports_the_drafts_that_are_not_ready(dealer_client, dealer):
+    ready = ListingFactory(seller=dealer, status="draft")
+    without_photo = ListingFactory(seller=dealer, status="draft", photo_count=0)
 
-    result = apply_action(client, "publish", [ready, without_photo])
+    result = apply_action(dealer_client, "publish", [ready, without_photo])
 
-    assert read_stored([ready, without_photo], "status") == ["active", "draft"]
+    assert list_stored_values([ready, without_photo], "status") == ["active", "draft"]
     assert (result["succeeded_count"], get_messages(result)) == (1, ["Add at least one photo"])
 
 
-def test_publish_does_not_revive_a_sold_listing(client, seller):
-    sold = ListingFactory(seller=seller, status="sold")
+def test_publish_does_not_revive_a_sold_listing(dealer_client, dealer):
+    sold = ListingFactory(seller=dealer, status="sold")
 
-    result = apply_action(client, "publish", [sold])
+    result = apply_action(dealer_client, "publish", [sold])
 
-    assert read_stored([sold], "status") == ["sold"]
+    assert list_stored_values([sold], "status") == ["sold"]
     assert get_messages(result) == ["It has been sold"]
 
 
-def test_mark_sold_leaves_drafts(client, seller):
-    listings = [ListingFactory(seller=seller), ListingFactory(seller=seller, status="draft")]
+def test_mark_sold_leaves_drafts(dealer_client, dealer):
+    listings = [ListingFactory(seller=dealer), ListingFactory(seller=dealer, status="draft")]
 
-    result = apply_action(client, "mark_sold", listings)
+    result = apply_action(dealer_client, "mark_sold", listings)
 
-    assert read_stored(listings, "status") == ["sold", "draft"]
+    assert list_stored_values(listings, "status") == ["sold", "draft"]
     assert get_messages(result) == ["Only a published listing can be marked sold"]
 
 
-def test_delete_removes_every_state(client, seller):
-    listings = [ListingFactory(seller=seller, status=s) for s in ("draft", "active", "sold")]
+def test_delete_removes_every_state(dealer_client, dealer):
+    listings = [
+        ListingFactory(seller=dealer, status=status) for status in ("draft", "active", "sold")
+    ]
 
-    result = apply_action(client, "delete", listings)
+    result = apply_action(dealer_client, "delete", listings)
 
-    assert read_stored(listings, "status") == ["removed"] * 3
+    assert list_stored_values(listings, "status") == ["removed"] * 3
     assert result == {"succeeded_count": 3, "failures": []}
 
 
-def test_action_does_not_touch_or_name_another_sellers_listing(client):
+def test_action_does_not_touch_or_name_another_sellers_listing(dealer_client):
     listing = ListingFactory()
 
-    result = apply_action(client, "delete", [listing])
+    result = apply_action(dealer_client, "delete", [listing])
 
-    assert read_stored([listing], "status") == ["active"]
+    assert list_stored_values([listing], "status") == ["active"]
     assert [failure["title"] for failure in result["failures"]] == [""]
 
 
@@ -90,21 +82,21 @@ def test_action_does_not_touch_or_name_another_sellers_listing(client):
         ("189", {"percent": "2.5"}, "193.73"),
     ],
 )
-def test_reprice_changes_the_price(client, seller, price, change, expected_price):
-    listing = ListingFactory(seller=seller, price=Decimal(price))
+def test_reprice_changes_the_price(dealer_client, dealer, price, change, expected_price):
+    listing = ListingFactory(seller=dealer, price=Decimal(price))
 
-    post_reprice(client, [listing], **change)
+    post_reprice(dealer_client, [listing], **change)
 
-    assert read_stored([listing], "price") == [Decimal(expected_price)]
+    assert list_stored_values([listing], "price") == [Decimal(expected_price)]
 
 
-def test_repeated_reprice_applies_once(client, seller):
-    listing = ListingFactory(seller=seller)
+def test_repeated_reprice_applies_once(dealer_client, dealer):
+    listing = ListingFactory(seller=dealer)
 
-    post_reprice(client, [listing], percent="-10")
-    post_reprice(client, [listing], percent="-10")
+    post_reprice(dealer_client, [listing], percent="-10")
+    post_reprice(dealer_client, [listing], percent="-10")
 
-    assert read_stored([listing], "price") == [Decimal(90_000)]
+    assert list_stored_values([listing], "price") == [Decimal(90_000)]
 
 
 @pytest.mark.parametrize(
@@ -118,17 +110,19 @@ def test_repeated_reprice_applies_once(client, seller):
         ),
     ],
 )
-def test_reprice_reports_a_listing_that_cannot_take_it(client, seller, fields, expected_message):
-    refused, other = ListingFactory(seller=seller, **fields), ListingFactory(seller=seller)
+def test_reprice_reports_a_listing_that_cannot_take_it(
+    dealer_client, dealer, fields, expected_message
+):
+    refused, other = ListingFactory(seller=dealer, **fields), ListingFactory(seller=dealer)
 
-    result = post_reprice(client, [refused, other], amount="-50000").json()
+    result = post_reprice(dealer_client, [refused, other], amount="-50000").json()
 
-    assert read_stored([refused, other], "price") == [refused.price, Decimal(50_000)]
+    assert list_stored_values([refused, other], "price") == [refused.price, Decimal(50_000)]
     assert get_messages(result) == [expected_message]
 
 
 @pytest.mark.parametrize("change", [{}, {"amount": "0"}, {"amount": "5", "percent": "5"}])
-def test_reprice_needs_exactly_one_change(client, seller, change):
-    response = post_reprice(client, [ListingFactory(seller=seller)], **change)
+def test_reprice_needs_exactly_one_change(dealer_client, dealer, change):
+    response = post_reprice(dealer_client, [ListingFactory(seller=dealer)], **change)
 
     assert get_errors(response) == {"amount": "Enter either an amount or a percentage."}

@@ -113,12 +113,8 @@ def read_transmission(row: Row) -> None:
 
 def _find_synonym_value(text: str, attribute_name: str) -> str:
     """Return the one value of a catalog synonym's attribute that a phrase of `text` stands for."""
-    return next(
-        filter(
-            None, map(_index_synonyms(get_catalog(), attribute_name).get, list_phrase_keys(text))
-        ),
-        "",
-    )
+    values_by_key = _index_synonyms(get_catalog(), attribute_name)
+    return next((values_by_key[key] for key in list_phrase_keys(text) if key in values_by_key), "")
 
 
 @lru_cache(maxsize=4)

@@ -50,7 +50,9 @@ def read_names(row: Row) -> None:
         names["model"] = part_name
     elif title and not names.get("model"):
         names = _read_title(row, title, names)
-    if row.listing and all(is_same_text(getattr(row.listing, n), t) for n, t in names.items()):
+    if row.listing and all(
+        is_same_text(getattr(row.listing, name), text) for name, text in names.items()
+    ):
         return
     if names.get("model") and not is_part_row(row):
         parts = _split_model(names.get("make", row.get_value("make")), names["model"])
@@ -83,8 +85,8 @@ def _read_title(row: Row, title: str, names: dict[str, str]) -> dict[str, str]:
 
     parts = split_title(title)
     make = names.get("make", "")
-    names_make = find_make(_correct_make(parts.make, parts.model))
-    if names_make or build_lookup_key(parts.make) == build_lookup_key(make):
+    title_make = find_make(_correct_make(parts.make, parts.model))
+    if title_make or build_lookup_key(parts.make) == build_lookup_key(make):
         parts = _split_model(parts.make, f"{parts.model} {parts.variant}")
     elif make or _find_distinctive_model(title):
         parts = _split_model(make, title)

@@ -40,7 +40,9 @@ class RowParser:
         self.dealer = dealer
         self.questionnaire = questionnaire
         mapped_columns = [column for column in columns if column.field != ImportField.IGNORED]
-        self.multi_columns = [c for c in mapped_columns if c.field in MULTI_COLUMN_FIELDS]
+        self.multi_columns = [
+            column for column in mapped_columns if column.field in MULTI_COLUMN_FIELDS
+        ]
         self.single_columns = [
             (get_base_field(column.field), column)
             for column in sorted(mapped_columns, key=lambda column: -column.priority)

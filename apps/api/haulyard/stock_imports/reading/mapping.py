@@ -142,19 +142,19 @@ def _choose_between_columns(
             and _share_sheet(table, column, other)
         ):
             column.field = ImportField.IGNORED
-    rivals = [column for column in candidates if column.field != ImportField.IGNORED]
-    if not any(_disagree(table, *pair) for pair in combinations(rivals, 2)):
+    tied_columns = [column for column in candidates if column.field != ImportField.IGNORED]
+    if not any(_disagree(table, *pair) for pair in combinations(tied_columns, 2)):
         return
 
-    rivals = [column for column in rivals if column.samples]
-    choices = [[column] for column in rivals] + [
-        list(pair) for pair in permutations(rivals, 2) if _fills_gaps(table, *pair)
+    tied_columns = [column for column in tied_columns if column.samples]
+    choices = [[column] for column in tied_columns] + [
+        list(pair) for pair in permutations(tied_columns, 2) if _fills_gaps(table, *pair)
     ]
     options = tuple(_build_column_option(choice) for choice in choices)
     subject = "price" if field == ImportField.PRICE else field.label.lower()
     answer = questionnaire.ask(
         Question(
-            key=f"column:{field}:" + "|".join(sorted(column.header for column in rivals)),
+            key=f"column:{field}:" + "|".join(sorted(column.header for column in tied_columns)),
             prompt=f"Which column is the {subject} that buyers should see?",
             options=options,
             is_required=True,

@@ -65,7 +65,7 @@ def test_price_header_says_whether_gst_is_extra(client, seller, header, expected
 @pytest.mark.parametrize(
     "text", ["0", "$0.00", "$ -", "P.O.A.", "poa", "POA ex GST", "Call for price", "EOI"]
 )
-def test_price_on_application(client, seller, text):
+def test_zero_or_an_invitation_to_call_is_poa(client, seller, text):
     assert import_cells(client, seller, {"Price": text}, "price", "poa") == (None, True)
 
 
@@ -130,7 +130,7 @@ def test_unreadable_cell_is_an_error_that_names_it(client, header, text):
         ({"Kms": "TBA", "Engine Hours": "1200.0"}, (None, 1200)),
     ],
 )
-def test_odometer_and_hours(client, seller, cells, expected_values):
+def test_reading_is_converted_to_km_and_hours(client, seller, cells, expected_values):
     assert import_cells(client, seller, cells, "odometer_km", "hours") == expected_values
 
 
@@ -138,7 +138,7 @@ def test_odometer_and_hours(client, seller, cells, expected_values):
     "text",
     ["2019.0", "2,019", "19", "MY19", "2019/2020", "2019-20", "03/2019", "Mar-19", "2019-03-01"],
 )
-def test_year(client, seller, text):
+def test_year_is_read_from_each_notation(client, seller, text):
     assert import_cells(client, seller, {"Year": text}, "year") == (2019,)
 
 
@@ -208,7 +208,7 @@ def test_title_is_split(client, seller, title, expected_values):
         ("Kenworth", "T909", "P/Mover", "prime_mover"),
     ],
 )
-def test_body_type_in_trade_words(client, seller, make, model, body, expected_subcategory):
+def test_trade_word_gives_its_body_type(client, seller, make, model, body, expected_subcategory):
     cells = {"Make": make, "Model": model, "Body": body}
 
     assert import_cells(client, seller, cells, "subcategory") == (expected_subcategory,)
@@ -251,7 +251,7 @@ def test_wreckers_part_is_named_after_its_donor_and_group(client, seller):
         ({"Suburb": "Laverton North", "State": "Vic", "Postcode": ""}, ("Laverton North", "VIC")),
     ],
 )
-def test_location(client, seller, cells, expected_values):
+def test_location_gives_its_town_and_region(client, seller, cells, expected_values):
     assert import_cells(client, seller, cells, "locality", "region") == expected_values
 
 

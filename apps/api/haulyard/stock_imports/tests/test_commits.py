@@ -148,9 +148,8 @@ def test_uncommitted_cells_are_kept_for_24_hours(client, hours, expected_count):
 
     run_periodic_task_after(tasks.delete_expired_imports, timedelta(hours=hours))
 
-    assert (StockImportTable.objects.count(), StockImportRow.objects.count()) == (
-        expected_count,
-    ) * 2
+    assert StockImportTable.objects.count() == expected_count
+    assert StockImportRow.objects.count() == expected_count
 
 
 def test_expired_preview_cannot_be_committed(client):

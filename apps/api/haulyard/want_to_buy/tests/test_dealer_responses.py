@@ -122,7 +122,7 @@ def test_dealer_cannot_offer_a_listing_twice(dealer_user, dealer_client):
 
     response = send_response(dealer_client, request, listing_id=listing.id)
 
-    assert get_errors(response) == {"listing_id": "You've already sent this listing to the buyer."}
+    assert get_errors(response) == {"listing_id": "You’ve already sent this listing to the buyer."}
 
 
 @pytest.mark.parametrize("state", ["is_expired", "is_closed"])
