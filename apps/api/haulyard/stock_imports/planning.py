@@ -204,9 +204,12 @@ def _find_skip_reason(row: Row) -> str:
         return "Already marked sold. Relist it from My listings to sell it again."
     if row.listing and row.listing.status not in OPEN_STATUSES:
         return "This listing has been removed."
-    return {SOLD: "Sold in your file.", NOT_FOR_SALE: "Not for sale in your file."}.get(
-        row.sale_status, ""
-    )
+    if row.sale_status not in {SOLD, NOT_FOR_SALE}:
+        return ""
+    status = "Sold" if row.sale_status == SOLD else "Not for sale"
+    cell = row.sale_status_cell
+    cause = f"{cell.header} is {cell.quoted_text}" if cell else f"it’s below “{row.source.heading}”"
+    return f"{status} in your file: {cause}."
 
 
 def _set_change(plan: RowPlan, row: Row, change: ListingChange) -> None:

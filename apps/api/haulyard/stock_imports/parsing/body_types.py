@@ -29,6 +29,9 @@ _MOTORISED_CATEGORIES = (Category.TRUCKS, Category.LIGHT_COMMERCIAL)
 _VEHICLE_CATEGORIES = (*_MOTORISED_CATEGORIES, Category.TRAILERS)
 # What follows is equipment: a "tray with crane" is a tray.
 _EQUIPMENT_SEPARATOR = re.compile(r" (?:with|w/|c/w) ?", re.IGNORECASE)
+_COMBINATION_SEPARATOR = re.compile(r"[&+]|\b(?:and|with|w/)", re.IGNORECASE)
+# A higher rank is tried later: a "fridge pantech" is refrigerated, and a "pantech van" a pantech.
+_GENERIC_KEY_RANKS = {"pan": 1, "pantech": 1, "van": 2, "vantrailer": 2}
 
 
 def read_body_type(row: Row) -> None:
@@ -44,10 +47,15 @@ def read_body_type(row: Row) -> None:
     hints = [*reversed(body_texts), *_list_other_hints(row)]
     allowed_categories = stated_categories or _VEHICLE_CATEGORIES
     likely_categories = _narrow_categories(row, allowed_categories)
+    catalog_categories = _list_catalog_categories(row)
     for hint in hints:
         # A word of a title or heading counts only if it suits the make and model.
         categories = allowed_categories if hint in body_texts else likely_categories
-        if candidates := _find_candidates(hint, categories):
+        # An Isuzu FRR "fridge van" is a truck, so a phrase that suits the catalog's entry wins.
+        preferred_categories = [item for item in categories if item in catalog_categories]
+        if candidates := (
+            _find_candidates(hint, preferred_categories) or _find_candidates(hint, categories)
+        ):
             _choose_subcategory(row, hint, candidates)
             return
 
@@ -62,8 +70,21 @@ def _find_stated_categories(row: Row, texts: list[str]) -> list[str]:
     for text in texts:
         if category := CATEGORIES.get(build_lookup_key(text)):
             return [category]
-    is_part = is_part_row(row) or (row.listing and row.listing.category == Category.PARTS)
-    return [Category.PARTS] if is_part else []
+    if is_part_row(row) or (row.listing and row.listing.category == Category.PARTS):
+        return [Category.PARTS]
+    return [Category.TRAILERS] if any(map(_names_trailer, texts)) else []
+
+
+def _names_trailer(text: str) -> bool:
+    """A "fridge van trailer" is a trailer, and a "tipper and dog trailer" is led by its truck."""
+    return text.lower().endswith("trailer") and not _COMBINATION_SEPARATOR.search(text)
+
+
+def _list_catalog_categories(row: Row) -> list[str]:
+    """Return the categories of the row's model, else of its make, if the catalog has either."""
+    make_name = row.get_value("make")
+    entry = find_model(make_name, row.get_value("model")) or find_make(make_name)
+    return entry.categories if entry else []
 
 
 def _list_other_hints(row: Row) -> list[str]:
@@ -85,7 +106,8 @@ def _find_candidates(text: str, categories: Collection[str]) -> list[Subcategory
 @lru_cache(maxsize=4096)
 def _list_phrase_matches(catalog: Catalog, text: str) -> list[list[Subcategory]]:
     body_text = _EQUIPMENT_SEPARATOR.split(text)[0]
-    keys = dict.fromkeys([build_lookup_key(body_text), *list_phrase_keys(body_text)])
+    phrase_keys = dict.fromkeys([build_lookup_key(body_text), *list_phrase_keys(body_text)])
+    keys = sorted(phrase_keys, key=lambda key: _GENERIC_KEY_RANKS.get(key, 0))
     # Sizes such as "6x4" name a box trailer only on their own.
     matches = (_match_phrase(catalog, key) for key in keys if key.isalpha() or len(keys) <= 6)
     return [subcategories for subcategories in matches if subcategories]
@@ -112,8 +134,9 @@ def _narrow_categories(row: Row, categories: Collection[str]) -> list[str]:
     evidence: list[Collection[str]] = [
         model.categories if model else [],
         [row.listing.category] if row.listing else [],
-        [CATEGORIES[key] for key in context_keys if key in CATEGORIES],
         make.categories if make else [],
+        # A heading is weaker than the make, because it may be a name: "Riverina Truck Sales".
+        [CATEGORIES[key] for key in context_keys if key in CATEGORIES],
         _MOTORISED_CATEGORIES if row.get_value("odometer_km", None) else [],
     ]
     remaining = [category for category in _CATEGORIES if category in categories]

@@ -49,6 +49,8 @@ class Row:
     specs: dict[str, str] = field(default_factory=dict)
     photo_urls: list[str] = field(default_factory=list)
     sale_status: str = ""
+    # The cell that gave `sale_status`. None if a heading did.
+    sale_status_cell: Cell | None = None
 
     def get_text(self, import_field: ImportField) -> str:
         cell = self.cells.get(import_field)

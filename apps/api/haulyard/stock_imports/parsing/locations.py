@@ -11,7 +11,7 @@ from haulyard.listings.models import Listing
 from haulyard.locations.geometry import calculate_distance_km
 from haulyard.locations.models import Locality
 from haulyard.locations.regions import COUNTRY_NAMES, find_region
-from haulyard.locations.selectors import find_locality
+from haulyard.locations.selectors import find_locality, search_localities
 from haulyard.stock_imports.parsing.attributes import is_same_text
 from haulyard.stock_imports.parsing.cells import InvalidCellError, Row
 from haulyard.stock_imports.parsing.phrases import list_phrase_keys
@@ -23,6 +23,7 @@ from haulyard.stock_imports.reading.text import fold_text
 MAX_POSTCODE_DISTANCE_KM = 80
 # Perth means the one in WA, but Richmond has to be asked about.
 DOMINANT_POPULATION_RATIO = 10
+MAX_SUGGESTION_COUNT = 5
 YARD = "yard"
 
 _STORED_NAMES = {
@@ -56,6 +57,7 @@ class LocationReader:
 
     dealer: Dealer
     _localities_by_address: dict[Address, list[Locality]] = field(default_factory=dict)
+    _suggestions_by_address: dict[Address, list[Locality]] = field(default_factory=dict)
 
     def read_location(self, row: Row) -> None:
         cells = [row.cells[name] for name in _STORED_NAMES if row.get_text(name)]
@@ -77,14 +79,15 @@ class LocationReader:
         if len(localities) == 1:
             _set_locality(row, localities[0])
             return
-        answer = row.questionnaire.ask(_build_question(row, address, localities))
+        options = localities or self._list_suggestions(address)
+        answer = row.questionnaire.ask(_build_question(row, address, options))
         if answer is None:
             problem = "could be several towns." if localities else "isn’t a place that we know."
             raise InvalidCellError(
                 cells[0]._replace(text=" ".join(cell.text for cell in cells)),
                 f"{problem} Give a town with its state or postcode.",
             )
-        _set_locality(row, next((item for item in localities if str(item) == answer), None))
+        _set_locality(row, next((item for item in options if str(item) == answer), None))
 
     def _find_localities(self, address: Address) -> list[Locality]:
         """Return the one locality that `address` means, else each that it could mean."""
@@ -97,6 +100,13 @@ class LocationReader:
                 # A mistyped postcode is more likely than stock in the other country.
                 break
         return []
+
+    def _list_suggestions(self, address: Address) -> list[Locality]:
+        """Return the towns whose names begin with an unknown place, such as "Wagga"."""
+        if address not in self._suggestions_by_address:
+            localities = search_localities(address.place, preferred_country=self.dealer.country)
+            self._suggestions_by_address[address] = localities[:MAX_SUGGESTION_COUNT]
+        return self._suggestions_by_address[address]
 
     def _list_countries(self) -> list[str]:
         return sorted(COUNTRY_NAMES, key=lambda country: country != self.dealer.country)

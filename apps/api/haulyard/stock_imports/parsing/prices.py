@@ -59,7 +59,7 @@ def read_price(row: Row) -> None:
         # A POA listing has no price to clear.
         row.values["price"] = None
     elif (sale_status := SALE_STATUSES.get(build_lookup_key(cell.text))) in {SOLD, NOT_FOR_SALE}:
-        row.sale_status = sale_status
+        row.sale_status, row.sale_status_cell = sale_status, cell
     else:
         _read_amount(row, cell)
 

@@ -34,9 +34,9 @@ _STATUS_OPTIONS = (
 def read_sale_status(row: Row) -> None:
     cell = row.cells.get(ImportField.STATUS)
     if cell and cell.text:
-        row.sale_status = _parse_status_cell(row, cell)
+        row.sale_status, row.sale_status_cell = _parse_status_cell(row, cell), cell
     elif _SOLD_TITLE.search(row.get_text(ImportField.TITLE)):
-        row.sale_status = SOLD
+        row.sale_status, row.sale_status_cell = SOLD, row.cells[ImportField.TITLE]
     else:
         row.sale_status = _parse_heading(row, row.source.heading)
 

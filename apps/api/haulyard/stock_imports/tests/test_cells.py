@@ -206,6 +206,15 @@ def test_title_is_split(client, seller, title, expected_values):
         ("Smithco", "Tri-axle", "Side Tipper", "side_tipper_trailer"),
         ("Smithco", "Tri-axle", "Tipper Trailer", "tipper_trailer"),
         ("Kenworth", "T909", "P/Mover", "prime_mover"),
+        ("FTE", "3A", "Fridge Van Trailer", "refrigerated_trailer"),
+        ("FTE", "3A", "Refrigerated Van", "refrigerated_trailer"),
+        ("Smithco", "Tri-axle", "Refrigerated Van Trailer", "refrigerated_trailer"),
+        ("Isuzu", "FRR", "Fridge Van", "refrigerated"),
+        ("Isuzu", "FRR", "Refrigerated Pantech", "refrigerated"),
+        ("FTE", "3A", "Fridge Pan", "refrigerated_trailer"),
+        ("Isuzu", "FRR", "Pantech Van", "pantech"),
+        ("Mack", "Trident", "Tipper & Quad Dog", "tipper"),
+        ("Mack", "Trident", "Tipper and dog trailer", "tipper"),
     ],
 )
 def test_trade_word_gives_its_body_type(client, seller, make, model, body, expected_subcategory):
@@ -219,6 +228,12 @@ def test_description_column_of_vehicle_names_is_the_title(client, seller, header
     import_file(client, build_csv({"Stock": "1", header: "2019 KENWORTH T909"}))
 
     assert list_values(seller, "make", "model", "description") == [("Kenworth", "T909", "")]
+
+
+def test_dealers_name_in_the_title_row_does_not_make_a_trailer_a_truck(client, seller):
+    import_file(client, "Riverina Truck Sales\nStock,Make,Body\n1,MaxiTRANS,Curtainsider\n")
+
+    assert list_values(seller, "subcategory") == [("curtainsider_trailer",)]
 
 
 def test_application_column_of_body_types_is_not_read_as_fitment(client, seller):

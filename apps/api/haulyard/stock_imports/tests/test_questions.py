@@ -156,6 +156,14 @@ def test_unknown_place_is_invalid_until_answered(client):
     assert (get_counts(preview), get_counts(answered)) == ({"invalid": 1}, {"created": 1})
 
 
+def test_shortened_town_is_offered_in_full(client, seller):
+    preview = preview_file(client, build_csv(build_truck_row(Branch="Wagga")))
+
+    commit_import(client, answer_question(client, preview, "Wagga Wagga, NSW 2650"))
+
+    assert list_values(seller, "locality") == [("Wagga Wagga",)]
+
+
 def test_town_that_contradicts_its_postcode_is_asked_about(client):
     preview = preview_file(client, build_csv(build_truck_row(Location="Tamworth 2650")))
 

@@ -215,6 +215,19 @@ def test_only_a_heading_of_sold_stock_marks_its_rows_sold(
     assert list_values(seller, "status") == [(expected_status,)]
 
 
+@pytest.mark.parametrize(
+    ("cells", "expected_note"),
+    [
+        ({"Status": "Deposit taken"}, "Not for sale in your file: Status is “Deposit taken”."),
+        ({"Price": "SOLD"}, "Sold in your file: Price is “SOLD”."),
+    ],
+)
+def test_skipped_row_names_the_cell_that_caused_it(client, cells, expected_note):
+    preview = preview_file(client, build_csv(build_truck_row(**cells)))
+
+    assert [row["note"] for row in list_rows(client, preview, "skipped")] == [expected_note]
+
+
 def test_inactive_row_creates_no_listing(client, seller):
     stock_import = import_file(client, build_csv(build_truck_row(Status="Inactive")))
 
