@@ -1,55 +1,14 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 
-import type { Schema } from '../../services/api/types';
-import { createDealerProfile, createProfile } from '../../testing/accounts';
+import { createProfile } from '../../testing/accounts';
 import { killApp } from '../../testing/killApp';
-import { createMedia, createPickedFiles, mockUploadApi } from '../../testing/mediaFixtures';
+import { openListing, openNewListing, renderEditor } from '../../testing/listingEditor';
 import { createValidationError, mockApi } from '../../testing/mockApi';
-import {
-  createOwnListing,
-  getSentListingValues,
-  mockOwnListings,
-} from '../../testing/ownListingFixtures';
-import { renderWithProviders } from '../../testing/renderWithProviders';
-import { updateActivity } from '../media/queue/activityStore';
-import { MAX_ERROR_COUNT } from '../media/queue/retries';
-import { addUploads, getUploads } from '../media/queue/uploadStore';
-
-async function renderEditor(listingId: string, signedInAs = createDealerProfile(), isNew = false) {
-  const { user, services } = await renderWithProviders(
-    { name: 'ListingEditor', params: { listingId, isNew } },
-    { signedInAs },
-  );
-  await screen.findByRole('button', { name: 'Close' });
-  return {
-    services,
-    openStep: async (name: string) => user.press(await screen.findByRole('tab', { name })),
-    press: async (name: string | RegExp, role = 'button') =>
-      user.press(await screen.findByRole(role, { name })),
-    fill: async (label: string, text: string) =>
-      user.paste(await screen.findByLabelText(label), text),
-  };
-}
-
-async function openListing(
-  overrides: Partial<Schema<'OwnListingDetail'>> = {},
-  profile = createDealerProfile(),
-) {
-  const listing = createOwnListing(overrides);
-  mockOwnListings([listing]);
-  return { listing, ...(await renderEditor(listing.id, profile)) };
-}
-
-function openNewListing(profile = createDealerProfile()) {
-  mockOwnListings([]);
-  return renderEditor('new-id', profile, true);
-}
+import { getSentListingValues } from '../../testing/ownListingFixtures';
 
 const waitForSentValues = (expected: object) =>
   waitFor(() => expect(getSentListingValues().at(-1)).toMatchObject(expected));
-const countPublications = () =>
-  mockApi.history.post.filter(({ url }) => url?.endsWith('/publish')).length;
 
 describe('a new listing', () => {
   it('creates no draft until something is entered', async () => {
@@ -225,87 +184,6 @@ describe('a draft', () => {
     await press('USD', 'radio');
 
     expect(screen.queryByLabelText('Take payment online')).toBeNull();
-  });
-});
-
-describe('publishing', () => {
-  it('links a blocker to its field', async () => {
-    const { openStep, press } = await openListing({ price: null });
-    await openStep('Review');
-
-    await press(/^Add a price, or choose POA/);
-
-    await waitFor(() =>
-      expect(screen.getByLabelText('Asking price')).toHaveProp(
-        'accessibilityHint',
-        'Add a price, or choose POA',
-      ),
-    );
-  });
-
-  it('is blocked by a pending upload', async () => {
-    const media = [createMedia('done'), createMedia('pending', { upload_state: 'pending' })];
-    const { openStep, press } = await openListing({ media });
-    await openStep('Review');
-
-    await press('Publish');
-
-    expect(await screen.findByText('You can’t publish yet')).toBeOnTheScreen();
-    expect(countPublications()).toBe(0);
-  });
-
-  it('does not wait for an upload that is shown as failed', async () => {
-    const { listing, openStep, press } = await openListing();
-    await openStep('Review');
-    act(() => {
-      addUploads({ listingId: listing.id, type: 'photo', order: 1 }, createPickedFiles(1));
-      updateActivity(getUploads()[0]!.id, { errorCount: MAX_ERROR_COUNT });
-    });
-    await screen.findByText('1 upload failed and won’t be shown.');
-
-    await press('Publish');
-
-    await waitFor(() => expect(countPublications()).toBe(1));
-  });
-
-  it('offers a retry when an upload fails while the publication waits for it', async () => {
-    const { listing, openStep, press } = await openListing();
-    mockUploadApi();
-    await openStep('Review');
-    await act(async () => {
-      addUploads({ listingId: listing.id, type: 'photo', order: 1 }, createPickedFiles(1));
-      updateActivity(getUploads()[0]!.id, { notBefore: Infinity });
-    });
-    await press('Publish when ready');
-    await screen.findByText('Goes live after its uploads');
-    act(() => updateActivity(getUploads()[0]!.id, { errorCount: MAX_ERROR_COUNT }));
-
-    await press('Try again');
-
-    expect(await screen.findByText('Your listing is live')).toBeOnTheScreen();
-  });
-
-  it('first saves a missing phone number to the profile', async () => {
-    const { openStep, press, fill } = await openListing({}, createProfile({ phone: '' }));
-    mockApi.onPatch('/me').reply(200, createProfile());
-    await openStep('Review');
-
-    await fill('Phone', '0491570006');
-    await press('Publish');
-
-    expect(await screen.findByText('Your listing is live')).toBeOnTheScreen();
-    expect(mockApi.history.patch[0]?.data).toBe('{"phone":"0491 570 006"}');
-  });
-
-  it('returns to the review when the server refuses', async () => {
-    const { openStep, press } = await openListing();
-    mockApi.onPost(/\/publish$/).reply(400, createValidationError({ media: 'Still processing' }));
-    await openStep('Review');
-
-    await press('Publish');
-
-    expect(await screen.findByText('Still processing')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Publish' })).toBeOnTheScreen();
   });
 });
 

@@ -4,16 +4,15 @@ import { AccessibilityInfo } from 'react-native';
 
 import { UploadProgress } from './UploadProgress';
 import { ListingCard } from '../../components/listing/ListingCard';
-import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { HeroCard } from '../../components/ui/Card';
 import { IconTile } from '../../components/ui/IconTile';
 import { Screen } from '../../components/ui/Screen';
 import { Row, Stack } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
-import { formatCount } from '../../formatting/numbers';
+import { OutboxRefusals } from '../../services/outbox/OutboxRefusals';
 import { useIsOnline } from '../../services/query/useIsOnline';
-import { retryUpload } from '../media/queue/retries';
+import { PROFILE_RESOURCE_KEY } from '../account/queries';
 import { useUploadProgress } from '../media/useListingMedia';
 import type { LocalListing } from '../myListings/ownListing';
 import { createNewListingParams, useListingActions } from '../myListings/useListingActions';
@@ -51,10 +50,8 @@ export function PublishResult({ listing }: { listing: LocalListing }) {
   const { viewListing, shareListing } = useListingActions(listing, closeEditor);
   const isActive = listing.status === 'active';
   const onlineResult = listing.isPublishDeferred ? RESULTS.uploading : RESULTS.sending;
-  const isOnline = useIsOnline();
-  const pendingResult = isOnline ? onlineResult : RESULTS.offline;
-  const uploads = useUploadProgress(listing.id);
-  const retryableIds = uploads?.retryableIds ?? [];
+  const pendingResult = useIsOnline() ? onlineResult : RESULTS.offline;
+  const localCoverUri = useUploadProgress(listing.id)?.coverUri ?? null;
   const { icon, tone, title, message } = isActive ? RESULTS.live : pendingResult;
 
   useEffect(() => {
@@ -65,7 +62,7 @@ export function PublishResult({ listing }: { listing: LocalListing }) {
     <Screen
       leading="close"
       footer={
-        <Row>
+        <Row wrap>
           <Button
             fill
             variant="secondary"
@@ -76,6 +73,7 @@ export function PublishResult({ listing }: { listing: LocalListing }) {
         </Row>
       }
     >
+      <OutboxRefusals resourceKeyPrefix={PROFILE_RESOURCE_KEY} />
       <HeroCard>
         <IconTile icon={icon} tone={tone} size={48} />
         <Stack gap="xs">
@@ -85,15 +83,8 @@ export function PublishResult({ listing }: { listing: LocalListing }) {
           <Text color="secondary">{message}</Text>
         </Stack>
         {listing.isPublishDeferred && <UploadProgress listingId={listing.id} />}
-        {isOnline && retryableIds.length > 0 && (
-          <Banner
-            tone="error"
-            message={`${formatCount(retryableIds.length, 'upload')} failed. Check your signal.`}
-            action={{ label: 'Try again', onPress: () => retryableIds.forEach(retryUpload) }}
-          />
-        )}
         {isActive && (
-          <Row>
+          <Row wrap>
             <Button
               fill
               compact
@@ -115,7 +106,7 @@ export function PublishResult({ listing }: { listing: LocalListing }) {
       </HeroCard>
       <ListingCard
         isStatic
-        listing={{ ...listing, photo_url: listing.photo_url ?? uploads?.coverUri ?? null }}
+        listing={{ ...listing, photo_url: listing.photo_url ?? localCoverUri }}
       />
     </Screen>
   );

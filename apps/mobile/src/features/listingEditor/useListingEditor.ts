@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 
 import { findContactErrors, listMissingContactFields, toProfileChanges } from './form/contact';
+import { summarizeMedia } from './form/mediaSummary';
 import { findMediaBlocker } from './form/rules';
 import { toFormValues, toRequestValues } from './form/values';
 import { useListingForm } from './useListingForm';
@@ -8,7 +9,6 @@ import { useToast } from '../../components/ui/Toast';
 import type { Schema } from '../../services/api/types';
 import type { Catalog } from '../../services/catalog';
 import { type Profile, useProfileSaver } from '../account/queries';
-import { isFailed } from '../media/mediaItems';
 import { useListingMedia } from '../media/useListingMedia';
 import { enqueueCreation, enqueuePublication } from '../myListings/listingRequests';
 import { buildTitle, isLive, type LocalListing } from '../myListings/ownListing';
@@ -34,17 +34,11 @@ export function useListingEditor(options: ListingEditorOptions) {
   const isListingLive = isLive(listing);
   const contactFields = isListingLive ? [] : listMissingContactFields(profile);
 
-  const { photos, videos, coverUri, pendingCount, failedCount } = useListingMedia(
-    listing.id,
-    media ?? [],
+  const { photos, videos, coverUri } = useListingMedia(listing.id, media ?? []);
+  const { photoCount, failedCount, pendingElsewhereCount, isUploading } = summarizeMedia(
+    [...photos, ...videos],
+    media ? 0 : listing.photo_count,
   );
-  const unloadedPhotoCount = media ? 0 : listing.photo_count;
-  const photoCount = unloadedPhotoCount + photos.filter((photo) => !isFailed(photo)).length;
-
-  const pendingElsewhereCount = [...photos, ...videos].filter(
-    ({ status }) => status.kind === 'pendingElsewhere',
-  ).length;
-  const isUploading = pendingCount > pendingElsewhereCount;
 
   function createDraft() {
     if (isCreated.current) return;

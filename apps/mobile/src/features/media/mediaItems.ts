@@ -7,7 +7,8 @@ export type MediaStatus =
   | { kind: 'preparing' | 'waiting' | 'uploading' | 'processing' | 'uploaded' }
   /** Pending on the server, from another device or an import. */
   | { kind: 'pendingElsewhere' }
-  | ({ kind: 'failed' } & UploadFailure);
+  /** `isStalled`: the cause is the connection, so the upload resumes when that recovers. */
+  | ({ kind: 'failed'; isStalled?: boolean } & UploadFailure);
 
 /** A photo or video as its owner sees it, whether it is on the server or only on the device. */
 export type MediaItem = {
@@ -37,7 +38,7 @@ function getUploadStatus({ stage, failure }: Upload, activity: UploadActivity): 
   if (failure) return { kind: 'failed', ...failure };
   if (activity.isTransferring) return { kind: 'uploading' };
   if (activity.errorCount >= VISIBLE_ERROR_COUNT && (stage === 'stored' || stage === 'sent')) {
-    return { kind: 'failed', message: 'Upload failed', canRetry: true };
+    return { kind: 'failed', message: 'Upload failed', canRetry: true, isStalled: true };
   }
   return { kind: STATUS_KINDS[stage] };
 }
@@ -89,7 +90,8 @@ export function mergeMediaItems(
 }
 
 export const isFailed = ({ status }: MediaItem) => status.kind === 'failed';
-export const isRetryable = ({ status }: MediaItem) => status.kind === 'failed' && status.canRetry;
+export const isStalled = ({ status }: MediaItem) =>
+  status.kind === 'failed' && Boolean(status.isStalled);
 export const isUploaded = ({ status }: MediaItem) => status.kind === 'uploaded';
 export const isPending = (item: MediaItem) => !isFailed(item) && !isUploaded(item);
 

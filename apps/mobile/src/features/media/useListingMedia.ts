@@ -5,8 +5,7 @@ import { useMediaEdits } from './mediaEdits';
 import {
   findCover,
   isFailed,
-  isPending,
-  isRetryable,
+  isStalled,
   isUploaded,
   type MediaItem,
   mergeMediaItems,
@@ -36,8 +35,6 @@ export function useListingMedia(listingId: string, serverMedia: readonly Schema<
     photos: items.filter(({ type }) => type === 'photo'),
     videos: items.filter(({ type }) => type === 'video'),
     coverUri: findCover(items)?.previewUri ?? null,
-    pendingCount: items.filter(isPending).length,
-    failedCount: items.filter(isFailed).length,
   };
 }
 
@@ -49,7 +46,7 @@ export function useUploadProgress(listingId: string) {
     uploadedCount: items.filter(isUploaded).length,
     totalCount: items.length,
     failedCount: items.filter(isFailed).length,
-    retryableIds: items.filter(isRetryable).map(({ id }) => id),
+    stalledIds: items.filter(isStalled).map(({ id }) => id),
     coverUri:
       findCover([...items].sort((left, right) => left.order - right.order))?.previewUri ?? null,
   };

@@ -19,7 +19,7 @@ import { useDebouncedInput } from '../../components/ui/useDebouncedInput';
 import { formatNumber } from '../../formatting/numbers';
 import { OutboxRefusals } from '../../services/outbox/OutboxRefusals';
 import { useIsSignedIn } from '../../store/session';
-import { useProfile } from '../account/queries';
+import { PROFILE_RESOURCE_KEY, useProfile } from '../account/queries';
 import { SignInGate } from '../account/SignInGate';
 import { BulkActionBar } from '../yard/BulkActionBar';
 import { BulkSheet } from '../yard/BulkSheet';
@@ -101,6 +101,7 @@ function SellerListings() {
         subject="your listings"
         header={
           <>
+            <OutboxRefusals resourceKeyPrefix={PROFILE_RESOURCE_KEY} />
             <OutboxRefusals resourceKeyPrefix={LISTING_RESOURCE_PREFIX} />
             {!hasNoStock && <YardStatsCard />}
             {!hasNoStock && (
