@@ -12,6 +12,7 @@ import { Screen } from '../../components/ui/Screen';
 import { Row, Stack } from '../../components/ui/Stack';
 import { StatusMessage } from '../../components/ui/StatusMessage';
 import { Text } from '../../components/ui/Text';
+import { useIsTextLarge } from '../../components/ui/textScale';
 import { formatAge } from '../../formatting/dates';
 import { formatCount, formatNumber } from '../../formatting/numbers';
 import { joinDetails } from '../../formatting/text';
@@ -23,6 +24,7 @@ import { SignInGate } from '../account/SignInGate';
 
 function EnquiryGroupCard({ group }: { group: Schema<'EnquiryGroup'> }) {
   const navigation = useNavigation();
+  const isTextLarge = useIsTextLarge();
   const { listing, latest_enquiry: enquiry, unread_count: unreadCount } = group;
   const enquiryCount = formatCount(group.enquiry_count, 'enquiry', 'enquiries');
   const latestText = `${enquiry.name}: ${enquiry.message}`;
@@ -32,7 +34,7 @@ function EnquiryGroupCard({ group }: { group: Schema<'EnquiryGroup'> }) {
       onPress={() => navigation.navigate('ListingEnquiries', { listingId: listing.id })}
       style={styles.card}
     >
-      <ListingPhoto listing={listing} style={styles.photo} />
+      {!isTextLarge && <ListingPhoto listing={listing} style={styles.photo} />}
       <Stack fill gap="xs">
         <Row>
           <Text variant="bodyStrong" numberOfLines={2} style={styles.title}>

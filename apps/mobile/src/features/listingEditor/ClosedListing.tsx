@@ -28,7 +28,7 @@ export function ClosedListing({ listing }: { listing: LocalListing }) {
         (isSold || listing.removal_reason !== '') && (
           <>
             {actions.copyErrorMessage && <Banner tone="error" message={actions.copyErrorMessage} />}
-            <Row>
+            <Row wrap>
               <Button
                 fill
                 variant="destructiveOutline"

@@ -35,7 +35,7 @@ export function EditorFooter(props: EditorFooterProps) {
 
   if (isLive && hasUnsavedValues) {
     return (
-      <Row>
+      <Row wrap align="stretch">
         <Button fill variant="secondary" label="Discard" onPress={discardChanges} />
         <Button fill label="Save changes" busy={isSubmitting} onPress={onSubmit} />
       </Row>
@@ -43,7 +43,7 @@ export function EditorFooter(props: EditorFooterProps) {
   }
   if (!isLive && !nextStep) {
     return (
-      <Row>
+      <Row wrap align="stretch">
         <Button fill variant="secondary" label="Save draft" onPress={props.onSaveDraft} />
         <Button
           fill
@@ -55,7 +55,7 @@ export function EditorFooter(props: EditorFooterProps) {
     );
   }
   return (
-    <Row>
+    <Row wrap align="stretch">
       {previousStep && (
         <Button fill variant="secondary" label="Back" onPress={() => onChangeStep(previousStep)} />
       )}

@@ -27,7 +27,7 @@ export function AddMediaButtons(target: PickTarget) {
           That’s all {MAX_COUNTS[type]} {type}s. Delete one to add another.
         </Text>
       ) : (
-        <Row align="stretch">
+        <Row wrap align="stretch">
           {BUTTONS[type].map(({ source, label, icon, name }) => (
             <Button
               key={source}

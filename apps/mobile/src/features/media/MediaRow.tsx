@@ -7,6 +7,7 @@ import { MediaThumbnail } from './MediaThumbnail';
 import { Badge } from '../../components/ui/Badge';
 import { IconButton } from '../../components/ui/IconButton';
 import { Row, Stack } from '../../components/ui/Stack';
+import { useIsTextLarge } from '../../components/ui/textScale';
 import { spacing } from '../../theme/theme';
 
 type MediaRowProps = {
@@ -19,27 +20,34 @@ type MediaRowProps = {
 
 export function MediaRow({ item, index, isCover, leading, onDelete }: MediaRowProps) {
   const name = `${item.type} ${index + 1}`;
+  const isTextLarge = useIsTextLarge();
+  const statusLabel = !(isCover && isUploaded(item)) && (
+    <MediaStatusLabel item={item} name={name} />
+  );
   return (
-    <Row gap="none" testID={`${item.type}-row`}>
-      {leading}
-      <View style={styles.thumbnail}>
-        <MediaThumbnail item={item} />
-      </View>
-      <Stack fill gap="xs" style={styles.status}>
-        {isCover && (
-          <Row>
-            <Badge tone="accent" label="Cover" />
-          </Row>
-        )}
-        {!(isCover && isUploaded(item)) && <MediaStatusLabel item={item} name={name} />}
-      </Stack>
-      <IconButton
-        icon="trash-outline"
-        color="secondary"
-        label={`Delete ${name}`}
-        onPress={() => onDelete(item)}
-      />
-    </Row>
+    <View testID={`${item.type}-row`}>
+      <Row gap="none">
+        {leading}
+        <View style={styles.thumbnail}>
+          <MediaThumbnail item={item} />
+        </View>
+        <Stack fill gap="xs" style={styles.status}>
+          {isCover && (
+            <Row>
+              <Badge tone="accent" label="Cover" />
+            </Row>
+          )}
+          {!isTextLarge && statusLabel}
+        </Stack>
+        <IconButton
+          icon="trash-outline"
+          color="secondary"
+          label={`Delete ${name}`}
+          onPress={() => onDelete(item)}
+        />
+      </Row>
+      {isTextLarge && <View style={styles.status}>{statusLabel}</View>}
+    </View>
   );
 }
 

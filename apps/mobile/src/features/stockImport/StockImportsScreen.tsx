@@ -6,8 +6,10 @@ import { describeStatus } from './importText';
 import { useStockImports } from './queries';
 import { UploadCard } from './UploadCard';
 import { Badge } from '../../components/ui/Badge';
+import { Banner } from '../../components/ui/Banner';
 import { ListRow, RowGroup } from '../../components/ui/ListRow';
-import { PagedList } from '../../components/ui/PagedList';
+import { getNextPageProps, QueryList } from '../../components/ui/PagedList';
+import { createRetryAction, isQueryOffline } from '../../components/ui/QueryView';
 import { Screen } from '../../components/ui/Screen';
 import { Section } from '../../components/ui/Section';
 import { CardListSkeleton } from '../../components/ui/Skeleton';
@@ -18,6 +20,7 @@ import { formatMoment } from '../../formatting/dates';
 import { formatCount } from '../../formatting/numbers';
 import { joinDetails } from '../../formatting/text';
 import type { Schema } from '../../services/api/types';
+import { flattenPages } from '../../services/query/pagination';
 
 const TITLE = 'Import and export';
 
@@ -31,10 +34,17 @@ export function StockImportsScreen() {
 
 function DealerImports() {
   const query = useStockImports({ subscribed: useIsFocused() });
+  // The list is a small part of the screen, so a Banner stands in for the full-size failure state.
+  const hasLoadFailed = !query.data && (query.isError || query.isPaused);
+  const nextPageProps = getNextPageProps(query);
+
   return (
     <Screen scroll={false} title={TITLE}>
-      <PagedList
-        query={query}
+      <QueryList
+        {...nextPageProps}
+        query={hasLoadFailed ? { ...query, data: [], error: null } : nextPageProps.query}
+        items={flattenPages(query.data)}
+        getKey={({ id }) => id}
         subject="your imports"
         header={
           <Stack gap="lg">
@@ -45,7 +55,17 @@ function DealerImports() {
         }
         renderItem={(stockImport) => <ImportRow stockImport={stockImport} />}
         skeleton={<CardListSkeleton count={2} />}
-        empty={<Text color="secondary">No imports yet. Choose a file to see how it reads.</Text>}
+        empty={
+          hasLoadFailed ? (
+            <Banner
+              tone={isQueryOffline(query) ? 'warning' : 'error'}
+              message={isQueryOffline(query) ? 'You’re offline.' : 'We couldn’t load your imports.'}
+              action={createRetryAction(query)}
+            />
+          ) : (
+            <Text color="secondary">No imports yet. Choose a file to see how it reads.</Text>
+          )
+        }
       />
     </Screen>
   );

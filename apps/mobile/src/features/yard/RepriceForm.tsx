@@ -5,7 +5,7 @@ import { ChoiceField, NumberField } from '../../components/ui/form/fields';
 import { Form, FormError, SubmitButton } from '../../components/ui/form/Form';
 import { useForm } from '../../components/ui/form/useForm';
 import { INVALID_NUMBER_MESSAGE } from '../../components/ui/NumberInput';
-import { Row } from '../../components/ui/Stack';
+import { Stack } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 
 type Values = { direction: 'reduce' | 'raise'; unit: 'percent' | 'amount'; size: number | null };
@@ -16,8 +16,8 @@ const DIRECTION_OPTIONS = [
   { value: 'raise', label: 'Raise' },
 ];
 const UNIT_OPTIONS = [
-  { value: 'percent', label: 'Percent' },
-  { value: 'amount', label: 'Amount' },
+  { value: 'percent', label: 'By percent' },
+  { value: 'amount', label: 'By amount' },
 ];
 
 const validationSchema = object({
@@ -45,10 +45,10 @@ export function RepriceForm({ onSubmit }: RepriceFormProps) {
 
   return (
     <Form form={form}>
-      <Row wrap gap="xl" align="flex-start">
-        <ChoiceField name="direction" label="Change" options={DIRECTION_OPTIONS} />
-        <ChoiceField name="unit" label="By" options={UNIT_OPTIONS} />
-      </Row>
+      <Stack gap="xs">
+        <ChoiceField hideLabel name="direction" label="Change" options={DIRECTION_OPTIONS} />
+        <ChoiceField hideLabel name="unit" label="By" options={UNIT_OPTIONS} />
+      </Stack>
       <NumberField
         decimal
         autoFocus

@@ -5,8 +5,12 @@ import { STAT_DEFINITIONS } from './statDefinitions';
 import { HeroCard } from '../../components/ui/Card';
 import { Row, Stack } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
+import { useScaledWindowWidth } from '../../components/ui/textScale';
 import { formatNumber } from '../../formatting/numbers';
 import { api } from '../../services/api/client';
+
+/** Narrower, totals in the heading size run into each other. */
+const MIN_HEADING_WINDOW_WIDTH = 360;
 
 /** The seller's totals for the last 30 days. A total is a dash until it has loaded. */
 export function YardStatsCard() {
@@ -16,6 +20,7 @@ export function YardStatsCard() {
     subscribed: useIsFocused(),
     meta: { persist: 'recent' },
   });
+  const variant = useScaledWindowWidth() < MIN_HEADING_WINDOW_WIDTH ? 'subheading' : 'heading';
 
   return (
     <HeroCard>
@@ -27,7 +32,7 @@ export function YardStatsCard() {
           const value = stats ? formatNumber(stats[name]) : '–';
           return (
             <Stack key={name} accessible aria-label={`${label}: ${value}`} gap="none">
-              <Text variant="heading" color="accentText">
+              <Text variant={variant} color="accentText">
                 {value}
               </Text>
               <Text variant="caption" color="secondary">

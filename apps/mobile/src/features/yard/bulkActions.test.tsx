@@ -166,7 +166,7 @@ it('sends a reduction with the prices that the seller saw', async () => {
   await user.longPress(screen.getByText(active.title));
 
   await press('Reprice');
-  await press('Amount', 'radio');
+  await press('By amount', 'radio');
   await user.paste(screen.getByLabelText('Dollars on each price'), '2.5k');
   await press('Reduce prices');
 

@@ -16,13 +16,12 @@ type NumberTextFieldProps = Omit<InputProps, 'value' | 'suffix'> & {
 /** Holds a number as it was typed, such as "450k", and formats it on blur. */
 export function NumberTextField({
   name,
-  fill,
   unit,
   offersThousands,
   ...inputProps
 }: NumberTextFieldProps) {
   return (
-    <FormField<string> name={name} fill={fill}>
+    <FormField<string> name={name}>
       {({ value, error, setValue, markTouched, inputRef }) => (
         <Input
           ref={inputRef}

@@ -1,9 +1,9 @@
+import { FieldPair } from './FieldPair';
 import { NumberTextField } from './NumberTextField';
 import { RegistrationExpiryField } from './RegistrationExpiryField';
 import { SpecsField } from './SpecsField';
 import { listAxleOptions } from '../../../components/listing/listingText';
 import { SelectField, TextField } from '../../../components/ui/form/fields';
-import { Row } from '../../../components/ui/Stack';
 import type { Catalog, Category } from '../../../services/catalog';
 import { type FieldName, isFieldApplicable } from '../form/values';
 
@@ -25,22 +25,21 @@ export function SpecificationFields({ catalog, category }: SpecificationFieldsPr
         />
       )}
       {isShown('axle_configuration') && (
-        <Row gap="md">
+        <FieldPair>
           <SelectField
-            fill
             name="axle_configuration"
             label="Drive"
             clearLabel="Not stated"
             options={listAxleOptions(catalog)}
           />
-          <NumberTextField fill name="power_hp" label="Power" unit="hp" />
-        </Row>
+          <NumberTextField name="power_hp" label="Power" unit="hp" />
+        </FieldPair>
       )}
       {isShown('gvm_kg') && (
-        <Row gap="md">
-          <NumberTextField fill name="gvm_kg" label="GVM" unit="kg" />
-          <NumberTextField fill name="gcm_kg" label="GCM" unit="kg" />
-        </Row>
+        <FieldPair>
+          <NumberTextField name="gvm_kg" label="GVM" unit="kg" />
+          <NumberTextField name="gcm_kg" label="GCM" unit="kg" />
+        </FieldPair>
       )}
       {isShown('atm_kg') && <NumberTextField name="atm_kg" label="ATM" unit="kg" />}
       {isShown('hours') && <NumberTextField name="hours" label="Hours" unit="hrs" />}

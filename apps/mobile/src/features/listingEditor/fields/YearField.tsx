@@ -16,7 +16,7 @@ export function YearField() {
   const canMoveFocus = !useIsScreenReaderEnabled() && values.odometer_km === '';
 
   return (
-    <FormField<string> fill name="year">
+    <FormField<string> name="year">
       {({ value, error, setValue, markTouched, inputRef }) => (
         <Input
           ref={inputRef}

@@ -4,8 +4,8 @@ import { useState } from 'react';
 import { CategoryChoice } from '../../../components/listing/CategoryChoice';
 import { FieldCard } from '../../../components/ui/form/FieldCard';
 import { ChoiceField, TextField } from '../../../components/ui/form/fields';
-import { Row } from '../../../components/ui/Stack';
 import type { Catalog, Category } from '../../../services/catalog';
+import { FieldPair } from '../fields/FieldPair';
 import { FitsMakesField } from '../fields/FitsMakesField';
 import { IdentityPickers, type PickerName } from '../fields/IdentityPickers';
 import { NumberTextField } from '../fields/NumberTextField';
@@ -66,10 +66,10 @@ export function DetailsStep({ catalog }: { catalog: Catalog }) {
 function VehicleFields({ catalog }: { catalog: Catalog }) {
   return (
     <>
-      <Row gap="md">
+      <FieldPair>
         <YearField />
-        <NumberTextField fill offersThousands name="odometer_km" label="Kilometres" />
-      </Row>
+        <NumberTextField offersThousands name="odometer_km" label="Kilometres" />
+      </FieldPair>
       <VariantField catalog={catalog} />
     </>
   );
