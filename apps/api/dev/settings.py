@@ -52,7 +52,7 @@ STATIC_ROOT = None  # type: ignore[assignment]  # Static files are served from t
 # Django's default logging, which is easier to read in a terminal than JSON.
 LOGGING = {}
 
-EMAIL_BACKEND = env.str("EMAIL_BACKEND", default="django.core.mail.backends.console.EmailBackend")
+EMAIL_BACKEND = env.str("EMAIL_BACKEND", default="dev.mail.PlainTextConsoleBackend")
 EMAIL_FILE_PATH = VAR_DIRECTORY / "mail"
 
 CELERY_BEAT_SCHEDULE_FILENAME = str(VAR_DIRECTORY / "beat-schedule")
