@@ -2,10 +2,10 @@ from django.urls import include, path, re_path
 
 from dev.finance_partner import receive_application
 from dev.logins import sign_in_test_account
+from dev.media_serving import serve_media
 from dev.payments.views import show_test_card_page
 from dev.push import list_pushes
 from dev.staging import receive_upload
-from dev.views import serve_media
 from haulyard.urls import handler404 as handler404
 
 urlpatterns = [

@@ -14,12 +14,12 @@ CALLS_PER_VIEW = 0.012
 def create_activity(listings: list[Listing]) -> None:
     """Give each published listing views and calls for its recent days on the market."""
     generator, now = random.Random(0), timezone.now()
-    days = []
+    daily_activities = []
     for listing in listings:
         age_days = (now - listing.published_at).days + 1 if listing.published_at else 0
         for days_ago in range(min(age_days, RECENT_DAY_COUNT)):
             view_count = generator.randint(0, MAX_DAILY_VIEW_COUNT)
-            days.append(
+            daily_activities.append(
                 DailyActivity(
                     listing=listing,
                     date=timezone.localdate(now) - timedelta(days=days_ago),
@@ -27,4 +27,4 @@ def create_activity(listings: list[Listing]) -> None:
                     call_count=int(generator.random() < view_count * CALLS_PER_VIEW),
                 )
             )
-    DailyActivity.objects.bulk_create(days)
+    DailyActivity.objects.bulk_create(daily_activities)

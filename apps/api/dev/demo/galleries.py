@@ -55,11 +55,11 @@ def create_galleries(items: list[StockItem], photo_directory: Path | None) -> di
 
     # Largest first, so that no thread starts a long job last.
     drawings = sorted(listing_ids_by_drawing, key=lambda name: -len(listing_ids_by_drawing[name]))
-    results = map_in_threads(create_drawing_galleries, drawings)
+    galleries_per_drawing = map_in_threads(create_drawing_galleries, drawings)
     # Items are in date order, so cycling gives neighbouring search results different covers.
     return {
         listing_id: galleries[index % len(galleries)]
-        for drawing, galleries in zip(drawings, results, strict=True)
+        for drawing, galleries in zip(drawings, galleries_per_drawing, strict=True)
         for index, listing_id in enumerate(listing_ids_by_drawing[drawing])
     }
 

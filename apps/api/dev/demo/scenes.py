@@ -38,10 +38,10 @@ class Scene:
 
 def choose_scene(drawing: str, index: int, *, is_part: bool) -> Scene:
     """Return the drawing's scene number index. Consecutive scenes differ in colour and backdrop."""
-    position = crc32(drawing.encode()) + index
+    offset = crc32(drawing.encode()) + index
     colors = list(PAINT_COLORS)
     backdrops = INDOOR_BACKDROPS if is_part else OUTDOOR_BACKDROPS
-    return Scene(drawing, colors[position % len(colors)], backdrops[position % len(backdrops)])
+    return Scene(drawing, colors[offset % len(colors)], backdrops[offset % len(backdrops)])
 
 
 def render_scene(scene: Scene) -> Image.Image:

@@ -36,8 +36,8 @@ def create_sellers() -> dict[str, Seller]:
         for token, user in test_users.items()
         if user.dealer
     }
-    home = resolve_location({"country": "AU", "locality": "Bathurst", "postcode": "2795"})
-    sellers["dev-seller"] = Seller(test_users["dev-seller"], home, "AU")
+    location = resolve_location({"country": "AU", "locality": "Bathurst", "postcode": "2795"})
+    sellers["dev-seller"] = Seller(test_users["dev-seller"], location, "AU")
     for entry in read_toml("sellers.toml")["sellers"]:
         sellers[slugify(entry["name"])] = create_seller(entry)
     return sellers

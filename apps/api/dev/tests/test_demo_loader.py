@@ -18,7 +18,7 @@ def test_load_creates_illustrated_stock_with_three_isuzu_tippers():
     listing_count = load_demo_data()
 
     isuzu_tippers = Listing.objects.filter(status="active", make_key="isuzu", subcategory="tipper")
-    assert 380 <= listing_count == Listing.objects.count() <= 420
+    assert listing_count == Listing.objects.count() == 400
     assert isuzu_tippers.count() == 3
     assert not Listing.objects.filter(photo_count__lt=3).exists()
     assert Listing.objects.filter(status="active", video_count=1).exists()

@@ -79,15 +79,19 @@ def test_popular_model_has_enough_priced_stock_for_a_price_guide(active_listings
 
 
 def test_only_current_model_year_vehicles_are_new(listings):
-    for listing in listings:
-        if listing.year:
-            assert (listing.condition == "new") == (listing.year == CURRENT_MODEL_YEAR)
+    vehicles = [listing for listing in listings if listing.year]
+    new_years = {vehicle.year for vehicle in vehicles if vehicle.condition == "new"}
+    used_years = {vehicle.year for vehicle in vehicles if vehicle.condition == "used"}
+
+    assert new_years == {CURRENT_MODEL_YEAR}
+    assert max(used_years) < CURRENT_MODEL_YEAR
 
 
 def test_description_states_the_odometer_reading(listings):
-    for listing in listings:
-        if listing.odometer_km:
-            assert f"{listing.odometer_km:,} km" in listing.description
+    vehicles = [listing for listing in listings if listing.odometer_km]
+
+    assert vehicles
+    assert all(f"{vehicle.odometer_km:,} km" in vehicle.description for vehicle in vehicles)
 
 
 def test_price_changes_are_drops(active_listings):

@@ -1,3 +1,5 @@
+"""Stands in for the public media bucket."""
+
 import re
 from pathlib import Path
 
