@@ -1,5 +1,4 @@
 import shutil
-from pathlib import Path
 from typing import Any
 
 from django.conf import settings
@@ -7,6 +6,7 @@ from django.core.management import BaseCommand, CommandError, CommandParser, cal
 from redis import Redis, RedisError
 
 from dev.databases import create_database_if_missing, drop_database
+from dev.management.arguments import parse_directory
 from dev.redis_keys import delete_redis_keys
 from haulyard.listings.models import Listing
 
@@ -26,7 +26,9 @@ class Command(BaseCommand):
         parser.add_argument(
             "--reset", action="store_true", help="First delete the database, media and Redis keys."
         )
-        parser.add_argument("--photo-directory", type=Path, help="Passed to load_demo_data.")
+        parser.add_argument(
+            "--photo-directory", type=parse_directory, help="Passed to load_demo_data."
+        )
 
     def handle(self, *args: Any, **options: Any) -> None:
         database_name = str(settings.DATABASES["default"]["NAME"])
