@@ -30,7 +30,7 @@ const ACCOUNT_LISTS: DataScreen[] = [
   ['my-listings', '/my-listings', /me\/listings$/],
   ['enquiries', '/enquiries', /by-listing$/],
   ['blocked-sellers', '/profile/blocked-sellers', /blocked-sellers$/],
-  ['buyer-requests', '/buyer-requests', /want-to-buy$/],
+  ['buyer-requests', '/buyer-requests', /want-to-buy(\/unanswered-count)?$/],
   ['stock-imports', '/stock-imports', /stock-imports$/],
   ['stock-import-keys', '/stock-import-keys', /stock-import-keys$/],
 ];

@@ -21,6 +21,4 @@ export const browserLocation: LocationService = {
     const { state } = await navigator.permissions.query({ name: 'geolocation' });
     return state === 'granted';
   },
-
-  openSettings: async () => window.alert('A phone opens the system settings here.'),
 };

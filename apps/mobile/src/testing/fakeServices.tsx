@@ -71,7 +71,6 @@ export function createFakeServices() {
     location: jest.mocked<LocationService>({
       requestPosition: jest.fn().mockResolvedValue({ status: 'denied' }),
       canLocateWithoutPrompt: jest.fn().mockResolvedValue(false),
-      openSettings: jest.fn().mockResolvedValue(undefined),
     }),
     MapView: FakeMap as DeviceServices['MapView'],
     push: createFakePushGateway(),

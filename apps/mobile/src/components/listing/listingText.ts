@@ -1,7 +1,8 @@
 import { formatCount, formatDistance, formatKilometres } from '../../formatting/numbers';
-import { formatListingPrice } from '../../formatting/prices';
+import { formatListingPrice, formatPrice, roundToCents } from '../../formatting/prices';
 import { joinDetails } from '../../formatting/text';
 import type { Schema } from '../../services/api/types';
+import type { BadgeProps } from '../ui/Badge';
 
 export type ListingCardData = Schema<'ListingCard'> & { distance_km?: number | null };
 
@@ -65,13 +66,30 @@ export function describeSeller(type: ListingCardData['seller_type'], isVerified?
   return isVerified ? 'Verified dealer' : SELLER_TYPE_LABELS[type];
 }
 
+/** The one fact about a listing's state or price that a buyer most needs. */
+export function getListingBadge(
+  { status, deposit_paid, price, previous_price, currency }: ListingCardData,
+  { showReduction = false } = {},
+): BadgeProps | null {
+  if (status === 'sold') return { label: 'Sold' };
+  if (status === 'removed') return { label: 'Removed' };
+  if (deposit_paid) return { tone: 'info', label: 'Deposit paid' };
+  if (!price || !previous_price) return null;
+
+  const reduction = roundToCents(Number(previous_price) - Number(price));
+  if (reduction <= 0) return null;
+  const label = showReduction ? `Down ${formatPrice(reduction, currency)}` : 'Price drop';
+  return { tone: 'success', icon: 'trending-down', label };
+}
+
 /** A card's accessible name. */
 export function describeListing(listing: ListingCardData): string {
   const parts = [
     listing.title,
     formatListingPrice(listing),
+    getListingBadge(listing)?.label,
     describeSpecifications(listing),
     describeLocation(listing),
   ];
-  return parts.join(', ');
+  return parts.filter(Boolean).join(', ');
 }

@@ -11,6 +11,9 @@ import type { Option } from './types';
 import { useIsScreenReaderEnabled } from './useIsScreenReaderEnabled';
 import { colors, radii, shadows, sizes, typography } from '../../theme/theme';
 
+/** Six and a half rows: the half row shows that the menu scrolls. */
+const MAX_MENU_HEIGHT = 312;
+
 export type SelectProps<Value extends string | number> = FieldFrameProps & {
   options: readonly Option<Value>[];
   value: Value | null;
@@ -90,7 +93,7 @@ function DropdownSelect<Value extends string | number>({
           dropdownPosition={isInLowerHalf ? 'top' : 'auto'}
           inverted={false}
           autoScroll={false}
-          maxHeight={340}
+          maxHeight={MAX_MENU_HEIGHT}
           activeColor={colors.cardPressed}
           style={[getControlStyle({ error: frameProps.error, disabled }), styles.control]}
           containerStyle={styles.menu}

@@ -62,6 +62,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.huge,
   },
   compact: { flexGrow: 0, gap: spacing.md, paddingTop: spacing.sm, paddingBottom: spacing.sm },
-  text: { maxWidth: 300 },
+  text: { maxWidth: 288 },
   action: { minWidth: 220, paddingHorizontal: spacing.xxl },
 });

@@ -15,6 +15,8 @@ const LEADING_BUTTONS = {
 export type TopBarProps = {
   title?: string;
   subtitle?: string;
+  /** A smaller title, for one that is long, such as a listing's. */
+  compact?: boolean;
   /** Replaces the title and subtitle, for example with a search input. */
   titleContent?: ReactNode;
   /** Defaults to `menu` on a drawer screen and `back` elsewhere. */
@@ -26,6 +28,7 @@ export type TopBarProps = {
 export function TopBar({
   title,
   subtitle,
+  compact,
   titleContent,
   leading,
   onLeadingPress,
@@ -43,7 +46,12 @@ export function TopBar({
         {titleContent ?? (
           <>
             {title ? (
-              <Text variant="heading" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+              <Text
+                variant={compact ? 'bodyStrong' : 'heading'}
+                role="heading"
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.5}
+              >
                 {title}
               </Text>
             ) : null}

@@ -97,7 +97,7 @@ it('offers the system settings when the location is denied', async () => {
   await user.press(getButton('Near you'));
   await user.press(await screen.findByRole('button', { name: 'Settings' }));
 
-  expect(services.location.openSettings).toHaveBeenCalledTimes(1);
+  expect(services.linkOpener.openSettings).toHaveBeenCalledTimes(1);
 });
 
 it('keeps the nearest stock on screen while it loads for a new position', async () => {

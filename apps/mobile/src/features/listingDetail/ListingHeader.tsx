@@ -36,7 +36,12 @@ export function ListingHeader({ listing, isOverGallery }: ListingHeaderProps) {
   if (!isOverGallery) {
     return (
       <View style={[styles.header, styles.solid, { paddingTop }]}>
-        <TopBar title={listing.title} subtitle={formatListingPrice(listing)} actions={actions} />
+        <TopBar
+          compact
+          title={listing.title}
+          subtitle={formatListingPrice(listing)}
+          actions={actions}
+        />
       </View>
     );
   }

@@ -6,6 +6,7 @@ import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { TextButton } from '../../components/ui/TextButton';
 import { useDeviceServices } from '../../services/device/DeviceServices';
+import { useHandOffs } from '../../services/device/handOffs';
 import { type SearchOrigin, setSearchOrigin, useSearchOrigin } from '../../store/searchOrigin';
 
 const FAILURE_MESSAGES = {
@@ -19,6 +20,7 @@ const FAILURE_MESSAGES = {
  */
 export function useOriginPrompt(onOriginSet?: () => void) {
   const { location } = useDeviceServices();
+  const { openSettings } = useHandOffs();
   const hasOrigin = useSearchOrigin() !== null;
   const [isLocating, setIsLocating] = useState(false);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -50,7 +52,7 @@ export function useOriginPrompt(onOriginSet?: () => void) {
     }
   };
 
-  const settingsAction = { label: 'Settings', onPress: () => void location.openSettings() };
+  const settingsAction = { label: 'Settings', onPress: openSettings };
   const sheet = (
     <LocalitySheet
       visible={isSheetOpen}

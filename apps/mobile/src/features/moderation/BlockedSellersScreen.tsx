@@ -8,13 +8,15 @@ import { StatusMessage } from '../../components/ui/StatusMessage';
 import { TextButton } from '../../components/ui/TextButton';
 import { formatDate } from '../../formatting/dates';
 import type { StackScreenProps } from '../../navigation/routes';
+import { useIsSignedIn } from '../../store/session';
 import { SignInGate } from '../account/SignInGate';
 
 export function BlockedSellersScreen({ navigation }: StackScreenProps<'BlockedSellers'>) {
+  const isSignedIn = useIsSignedIn();
   const query = useBlockedSellers();
   const { mutate: unblockSeller } = useUnblockSeller();
   return (
-    <Screen scroll={false} title="Blocked sellers">
+    <Screen scroll={!isSignedIn} title="Blocked sellers">
       <SignInGate
         icon="ban-outline"
         title="Choose who you hear from"

@@ -10,6 +10,4 @@ export type LocationService = {
   requestPosition(): Promise<PositionResult>;
   /** True when `requestPosition` would show no permission prompt or settings dialog. */
   canLocateWithoutPrompt(): Promise<boolean>;
-  /** Opens the app's system settings, the only way to undo a permanent denial. */
-  openSettings(): Promise<void>;
 };

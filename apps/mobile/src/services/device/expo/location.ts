@@ -1,4 +1,3 @@
-import { openSettings } from 'expo-linking';
 import * as Location from 'expo-location';
 
 import { ensurePermission } from './permissions';
@@ -42,6 +41,4 @@ export const expoLocation: LocationService = {
     const { locationServicesEnabled, networkAvailable } = await Location.getProviderStatusAsync();
     return locationServicesEnabled && networkAvailable !== false;
   },
-
-  openSettings,
 };
