@@ -19,6 +19,7 @@ import { Icon } from '../ui/Icon';
 import { Skeleton, SkeletonGroup } from '../ui/Skeleton';
 import { Row, Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
+import { useIsTextLarge } from '../ui/textScale';
 
 type ListingCardProps = {
   listing: ListingCardData;
@@ -31,6 +32,7 @@ type ListingCardProps = {
 /** The full-width card of a results list. It opens the listing. */
 export function ListingCard({ listing, action, isStatic }: ListingCardProps) {
   const openListing = useOpenListing();
+  const isTextLarge = useIsTextLarge();
   return (
     <View>
       <Card
@@ -69,7 +71,7 @@ export function ListingCard({ listing, action, isStatic }: ListingCardProps) {
             </Row>
             <ListingBadge listing={listing} />
           </Row>
-          <Row wrap justify="space-between" style={styles.footer}>
+          <Row wrap={isTextLarge} justify="space-between" style={styles.footer}>
             <Row gap="xs" style={styles.shrinking}>
               {listing.locality ? (
                 <Icon name="location-outline" size={sizes.iconSmall} color="secondary" />
