@@ -9,6 +9,13 @@ export const mockApi = new MockAdapter(httpClient);
 
 afterEach(() => mockApi.reset());
 
+/** The parsed bodies of the requests sent with `method`, to `url` or to any URL. */
+export function getSentBodies(method: 'post' | 'put' | 'patch', url?: string) {
+  return mockApi.history[method]
+    .filter((request) => url === undefined || request.url === url)
+    .map(({ data }) => JSON.parse(data));
+}
+
 export function createPage<Item>(
   results: Item[],
   overrides: { count?: number; next?: string } = {},
@@ -24,4 +31,9 @@ export function createValidationError(fieldErrors: Record<string, string>) {
     detail,
   }));
   return { type: 'validation_error', errors };
+}
+
+/** The body of a refusal that names no field. */
+export function createClientError(code: string, detail = 'Refused.') {
+  return { type: 'client_error', errors: [{ code, detail, attr: null }] };
 }

@@ -5,7 +5,11 @@ import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeabl
 
 import { enqueueUnwatch, enqueueWatch, type WatchItem } from './watchItems';
 import { ListingRow } from '../../components/listing/ListingRow';
-import { describeListing } from '../../components/listing/listingText';
+import {
+  describeListing,
+  describeLocation,
+  describeUsage,
+} from '../../components/listing/listingText';
 import { useOpenListing } from '../../components/listing/useOpenListing';
 import { Badge, type BadgeProps } from '../../components/ui/Badge';
 import { Icon } from '../../components/ui/Icon';
@@ -16,6 +20,7 @@ import { TextButton } from '../../components/ui/TextButton';
 import { useToast } from '../../components/ui/Toast';
 import { Touchable } from '../../components/ui/Touchable';
 import { formatListingPrice } from '../../formatting/prices';
+import { joinDetails } from '../../formatting/text';
 import { colors, radii, spacing } from '../../theme/theme';
 
 const REMOVE_ACTION_WIDTH = 96;
@@ -105,6 +110,11 @@ export const WatchListRow = memo(function WatchListRow({ item, isQueued }: Watch
           />
         }
       >
+        {isForSale && (
+          <Text variant="caption" color="secondary" numberOfLines={2}>
+            {joinDetails([describeUsage(listing), describeLocation(listing)])}
+          </Text>
+        )}
         {badge && (
           <Row wrap>
             <Badge {...badge} />
@@ -122,7 +132,7 @@ function RemoveAction({ onPress }: { onPress: () => void }) {
   return (
     <Touchable aria-label="Remove" onPress={onPress} style={styles.removeAction}>
       <Icon name="trash-outline" color="onDestructive" />
-      <Text variant="captionStrong" color="onDestructive">
+      <Text variant="captionStrong" color="onDestructive" maxFontSizeMultiplier={1.5}>
         Remove
       </Text>
     </Touchable>

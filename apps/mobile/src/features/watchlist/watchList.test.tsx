@@ -10,7 +10,7 @@ import { acceptSignIn, createProfile } from '../../testing/accounts';
 import { createFakeConnectivity, createFakeServices } from '../../testing/fakeServices';
 import { killApp } from '../../testing/killApp';
 import { createListingCard, createListingDetail } from '../../testing/listingFactory';
-import { createPage, mockApi } from '../../testing/mockApi';
+import { createPage, getSentBodies, mockApi } from '../../testing/mockApi';
 import { publishChange } from '../../testing/mockSocket';
 import { renderWithProviders } from '../../testing/renderWithProviders';
 
@@ -52,10 +52,7 @@ describe('WatchButton', () => {
 
   it('does not render another listing’s button', async () => {
     serveWatchList([]);
-    mockApi.onPut(itemUrl).reply(() => {
-      serveWatchList([createItem()]);
-      return [200, createItem()];
-    });
+    mockApi.onPut(itemUrl).reply(200, createItem());
     const recordRender = jest.fn();
     const { user, queryClient } = await renderWithProviders(
       <>
@@ -69,10 +66,7 @@ describe('WatchButton', () => {
     await waitFor(() => expect(queryClient.isFetching()).toBe(0));
     await user.press(getButton('Watch 2019 Kenworth T909'));
     await waitFor(() => expect(getOutboxEntries()).toEqual([]));
-    mockApi.onDelete(itemUrl).reply(() => {
-      serveWatchList([]);
-      return [204];
-    });
+    mockApi.onDelete(itemUrl).reply(204);
     recordRender.mockClear();
 
     await user.press(getButton('Stop watching 2019 Kenworth T909'));
@@ -177,6 +171,15 @@ describe('WatchListScreen', () => {
     expect(screen.queryByText('Price drop')).toBeNull();
   });
 
+  it('shows the kilometres and town beside a badge', async () => {
+    const usedListing = { ...listing, odometer_km: 773_700 };
+    serveWatchList([createItem({ listing: usedListing, price_change: 'dropped' })]);
+
+    await renderWatchList();
+
+    expect(await screen.findByText(/^773,700\skm · Dubbo, NSW/)).toBeOnTheScreen();
+  });
+
   it('searches for the same make and type from a sold listing', async () => {
     serveWatchList([createItem({ listing: { ...listing, status: 'sold' } })]);
     const { user } = await renderWatchList();
@@ -237,8 +240,7 @@ describe('WatchListScreen', () => {
 
     await user.press(getButton('Undo'));
 
-    await waitFor(() => expect(mockApi.history.put).toHaveLength(1));
-    expect(JSON.parse(mockApi.history.put[0]!.data)).toMatchObject(original);
+    await waitFor(() => expect(getSentBodies('put')).toMatchObject([original]));
   });
 
   it('marks a listing that was watched offline as waiting to sync', async () => {
