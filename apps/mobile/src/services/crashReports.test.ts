@@ -16,8 +16,8 @@ it('removes the user and the request from an event', () => {
     request: { url: 'https://a.test' },
   });
 
-  expect(Object.keys(event)).not.toEqual(expect.arrayContaining(['user']));
-  expect(Object.keys(event)).not.toEqual(expect.arrayContaining(['request']));
+  expect(event).not.toHaveProperty('user');
+  expect(event).not.toHaveProperty('request');
 });
 
 it('removes contact details and URL queries from an exception message', () => {

@@ -3,12 +3,10 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getIsSignedIn } from '../../store/session';
 import { createDealerProfile, createProfile } from '../../testing/accounts';
 import { createFakeConnectivity, createFakeServices } from '../../testing/fakeServices';
-import { createValidationError, mockApi } from '../../testing/mockApi';
+import { createValidationError, getSentBodies, mockApi } from '../../testing/mockApi';
 import { renderWithProviders } from '../../testing/renderWithProviders';
 
 const findButton = (name: string | RegExp) => screen.findByRole('button', { name });
-const getSentBodies = (method: 'patch' | 'put') =>
-  mockApi.history[method].map(({ data }) => JSON.parse(data));
 
 describe('your details', () => {
   async function savePhone(phone: string) {

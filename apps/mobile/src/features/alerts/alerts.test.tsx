@@ -5,32 +5,29 @@ import { navigationRef } from '../../navigation/navigationRef';
 import { acceptSignIn, createProfile } from '../../testing/accounts';
 import { createSavedSearch } from '../../testing/alertFactory';
 import { createFakePushGateway } from '../../testing/fakePushGateway';
-import { createPage, mockApi } from '../../testing/mockApi';
+import { createClientError, createPage, getSentBodies, mockApi } from '../../testing/mockApi';
 import { renderWithProviders } from '../../testing/renderWithProviders';
 
-const URL = '/me/saved-searches';
+const LIST_URL = '/me/saved-searches';
 const signedInAs = createProfile();
 const filters = { make: ['Kenworth'], subcategory: ['prime_mover'] };
 
 /** Serves the list, and applies each create, edit and deletion to it. */
 function serveSavedSearches(searches: SavedSearch[]) {
-  mockApi.onGet(URL).reply(() => [200, createPage(searches)]);
-  mockApi.onPost(URL).reply(({ data }) => {
+  mockApi.onGet(LIST_URL).reply(() => [200, createPage(searches)]);
+  mockApi.onPost(LIST_URL).reply(({ data }) => {
     searches = [createSavedSearch({ id: JSON.parse(data).id })];
     return [201, searches[0]];
   });
-  mockApi.onPatch(`${URL}/search-1`).reply(({ data }) => {
+  mockApi.onPatch(`${LIST_URL}/search-1`).reply(({ data }) => {
     searches = [{ ...searches[0], ...JSON.parse(data) }];
     return [200, searches[0]];
   });
-  mockApi.onDelete(`${URL}/search-1`).reply(() => {
+  mockApi.onDelete(`${LIST_URL}/search-1`).reply(() => {
     searches = [];
     return [204];
   });
 }
-
-const getSavedBody = () => JSON.parse(mockApi.history.post.find(({ url }) => url === URL)?.data);
-const getPatchBodies = () => mockApi.history.patch.map(({ data }) => JSON.parse(data));
 
 async function setSwitch(name: string, isOn: boolean) {
   const control = await screen.findByRole('switch', { name });
@@ -57,7 +54,7 @@ describe('Save search', () => {
 
     expect(await screen.findByText('Search saved')).toBeOnTheScreen();
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Kenworth prime movers');
-    expect(getSavedBody()).toMatchObject({ filters });
+    expect(getSentBodies('post', LIST_URL)[0]).toMatchObject({ filters });
   });
 
   it('saves a parts search in the parts category', async () => {
@@ -68,7 +65,10 @@ describe('Save search', () => {
 
     await user.press(await findSaveButton());
 
-    expect(getSavedBody()).toMatchObject({ query: 'turbo', filters: { category: ['parts'] } });
+    expect(getSentBodies('post', LIST_URL)[0]).toMatchObject({
+      query: 'turbo',
+      filters: { category: ['parts'] },
+    });
   });
 
   it('asks for permission and sends the token', async () => {
@@ -94,7 +94,7 @@ describe('Save search', () => {
   });
 
   it('says when the search was already saved', async () => {
-    mockApi.onPost(URL).reply(200, createSavedSearch());
+    mockApi.onPost(LIST_URL).reply(200, createSavedSearch());
     const { user } = await renderWithProviders(resultsRoute, { signedInAs });
 
     await user.press(await findSaveButton());
@@ -104,7 +104,7 @@ describe('Save search', () => {
 
   it('shows the server’s refusal at the limit', async () => {
     const detail = 'You can save up to 25 searches. Delete one first.';
-    mockApi.onPost(URL).reply(400, { errors: [{ code: 'limit_reached', detail, attr: null }] });
+    mockApi.onPost(LIST_URL).reply(400, createClientError('limit_reached', detail));
     const { user } = await renderWithProviders(resultsRoute, { signedInAs });
 
     await user.press(await findSaveButton());
@@ -120,7 +120,7 @@ describe('Alerts', () => {
   it('lists the searches of every page', async () => {
     const secondSearch = createSavedSearch({ id: 'search-2', name: 'Volvo FH16' });
     mockApi
-      .onGet(URL)
+      .onGet(LIST_URL)
       .reply(({ params }) => [
         200,
         params.page === 1
@@ -140,7 +140,7 @@ describe('Alerts', () => {
     await user.press(await screen.findByRole('button', { name: /3 new matches/ }));
 
     expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'Results', params: filters });
-    expect(mockApi.history.post).toMatchObject([{ url: `${URL}/search-1/mark-viewed` }]);
+    expect(mockApi.history.post).toMatchObject([{ url: `${LIST_URL}/search-1/mark-viewed` }]);
   });
 
   it('asks for permission when instant push is switched on', async () => {
@@ -163,7 +163,7 @@ describe('Alerts', () => {
     expect(screen.getByText('Waiting to sync')).toBeOnTheScreen();
     await act(async () => services.connectivity.setOnline(true));
 
-    await waitFor(() => expect(getPatchBodies()).toEqual([{ weekly_digest: false }]));
+    await waitFor(() => expect(getSentBodies('patch')).toEqual([{ weekly_digest: false }]));
   });
 
   it('renames a search', async () => {
@@ -175,7 +175,7 @@ describe('Alerts', () => {
     await user.press(screen.getByRole('button', { name: 'Done' }));
 
     expect(await screen.findByText('Next truck')).toBeOnTheScreen();
-    await waitFor(() => expect(getPatchBodies()).toEqual([{ name: 'Next truck' }]));
+    await waitFor(() => expect(getSentBodies('patch')).toEqual([{ name: 'Next truck' }]));
   });
 
   it('deletes a search after confirmation', async () => {
@@ -194,8 +194,8 @@ describe('Alerts', () => {
 describe('a batched alert', () => {
   const route = { name: 'SavedSearch', params: { savedSearchId: 'search-1' } } as const;
 
-  it('opens the search’s results in its own place', async () => {
-    mockApi.onGet(`${URL}/search-1`).reply(200, createSavedSearch());
+  it('replaces its own route with the search’s results', async () => {
+    mockApi.onGet(`${LIST_URL}/search-1`).reply(200, createSavedSearch());
 
     await renderWithProviders(route, { signedInAs });
 
@@ -208,7 +208,7 @@ describe('a batched alert', () => {
   });
 
   it('says when the search was deleted', async () => {
-    mockApi.onGet(`${URL}/search-1`).reply(404);
+    mockApi.onGet(`${LIST_URL}/search-1`).reply(404);
 
     await renderWithProviders(route, { signedInAs });
 

@@ -8,7 +8,7 @@ import { accountStores } from '../../accountStores';
 import { createProfile } from '../../testing/accounts';
 import { createFakeServices } from '../../testing/fakeServices';
 import { createListingDetail } from '../../testing/listingFactory';
-import { createValidationError, mockApi } from '../../testing/mockApi';
+import { createValidationError, getSentBodies, mockApi } from '../../testing/mockApi';
 import { renderWithProviders } from '../../testing/renderWithProviders';
 
 const listing = createListingDetail({ price: '200000.00' });
@@ -33,10 +33,7 @@ beforeEach(() => {
 });
 
 const onPostApplication = () => mockApi.onPost('/finance-applications');
-const getSentRequests = (): FinanceRequest[] =>
-  mockApi.history.post
-    .filter(({ url }) => url === '/finance-applications')
-    .map(({ data }) => JSON.parse(data));
+const getSentRequests = () => getSentBodies('post', '/finance-applications');
 
 async function renderForm() {
   const result = await renderWithProviders(route, { signedInAs: createProfile() });

@@ -5,7 +5,7 @@ import type { PushEvent } from '../../services/device/push';
 import { createProfile } from '../../testing/accounts';
 import { createNotification } from '../../testing/alertFactory';
 import { createFakePushGateway } from '../../testing/fakePushGateway';
-import { createPage, mockApi } from '../../testing/mockApi';
+import { createPage, getSentBodies, mockApi } from '../../testing/mockApi';
 import { publishChange } from '../../testing/mockSocket';
 import { renderWithProviders } from '../../testing/renderWithProviders';
 
@@ -26,8 +26,6 @@ function createPushEvent(type: PushEvent['type'], targetType = 'listing'): PushE
 function setUnreadCount(count: number) {
   mockApi.onGet('/me/notifications/unread-count').reply(200, { unread_count: count });
 }
-
-const getMarkReadBodies = () => mockApi.history.post.map(({ data }) => JSON.parse(data));
 
 beforeEach(() => {
   setUnreadCount(1);
@@ -53,7 +51,7 @@ describe('the notification list', () => {
     await user.press(await screen.findByRole('button', { name: /^Unread. New match/ }));
 
     expect(navigationRef.getCurrentRoute()).toMatchObject(LISTING_ROUTE);
-    expect(getMarkReadBodies()).toEqual([{ ids: ['notification-1'] }]);
+    expect(getSentBodies('post')).toEqual([{ ids: ['notification-1'] }]);
   });
 
   it('marks all as read', async () => {
@@ -61,7 +59,7 @@ describe('the notification list', () => {
 
     await user.press(await screen.findByRole('button', { name: 'Mark all read' }));
 
-    expect(getMarkReadBodies()).toEqual([{}]);
+    expect(getSentBodies('post')).toEqual([{}]);
   });
 });
 
@@ -131,8 +129,7 @@ describe('the push token', () => {
 
     await renderWithProviders({ name: 'Home' }, { signedInAs, services: { push } });
 
-    await waitFor(() => expect(mockApi.history.put).toHaveLength(1));
-    expect(JSON.parse(mockApi.history.put[0]?.data)).toMatchObject({ token: 'device-token' });
+    await waitFor(() => expect(getSentBodies('put')).toMatchObject([{ token: 'device-token' }]));
   });
 
   it('is not asked for at launch', async () => {

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { createProfile } from '../../testing/accounts';
 import { createListingDetail } from '../../testing/listingFactory';
-import { mockApi } from '../../testing/mockApi';
+import { createClientError, getSentBodies, mockApi } from '../../testing/mockApi';
 import { createOrder } from '../../testing/orderFactory';
 import { renderWithProviders } from '../../testing/renderWithProviders';
 
@@ -13,14 +13,8 @@ const listing = createListingDetail({
 });
 const order = createOrder();
 
-function createConflict(code: string) {
-  return { type: 'client_error', errors: [{ code, detail: 'Refused.', attr: null }] };
-}
-
 const findConfirmButton = (amount = '$5,000') =>
   screen.findByRole('button', { name: `Confirm and pay ${amount}` });
-const getSentBodies = () =>
-  mockApi.history.post.filter(({ url }) => url === '/orders').map(({ data }) => JSON.parse(data));
 
 async function renderCheckout() {
   mockApi.onGet(`/listings/${listing.id}`).reply(200, listing);
@@ -41,13 +35,13 @@ it('places the order, opens its checkout page and shows it as pending', async ()
 
   expect(await screen.findByText('Waiting for payment')).toBeOnTheScreen();
   expect(services.linkOpener.open).toHaveBeenCalledWith(order.checkout_url);
-  expect(getSentBodies()).toMatchObject([
+  expect(getSentBodies('post', '/orders')).toMatchObject([
     { kind: 'deposit', expected_amount: '5000.00', expected_price: '100000.00' },
   ]);
 });
 
 it('asks the buyer to confirm again after a price change', async () => {
-  mockApi.onPost('/orders').reply(409, createConflict('amount_changed'));
+  mockApi.onPost('/orders').reply(409, createClientError('amount_changed'));
   const { user, services } = await renderCheckout();
   mockApi.onGet(`/listings/${listing.id}`).reply(200, { ...listing, deposit_amount: '6000.00' });
 
@@ -65,7 +59,7 @@ it.each([
   ['too_many_pending', 'Finish an order first'],
   ['listing_unavailable', 'You can’t pay for this online'],
 ])('explains the conflict %s', async (code, expectedTitle) => {
-  mockApi.onPost('/orders').reply(409, createConflict(code));
+  mockApi.onPost('/orders').reply(409, createClientError(code));
   const { user } = await renderCheckout();
 
   await user.press(await findConfirmButton());
@@ -74,7 +68,7 @@ it.each([
 });
 
 it('leads from a conflict to the listing, even when the checkout began elsewhere', async () => {
-  mockApi.onPost('/orders').reply(409, createConflict('listing_held'));
+  mockApi.onPost('/orders').reply(409, createClientError('listing_held'));
   const { user } = await renderCheckout();
   await user.press(await findConfirmButton());
 
@@ -93,7 +87,7 @@ it('repeats the order id after a lost response', async () => {
   await user.press(await findConfirmButton());
 
   await screen.findByText('Waiting for payment');
-  const [firstBody, secondBody] = getSentBodies();
+  const [firstBody, secondBody] = getSentBodies('post', '/orders');
   expect(secondBody.id).toBe(firstBody.id);
 });
 

@@ -4,15 +4,13 @@ import { acceptSignIn, createDealerProfile, createProfile } from '../../testing/
 import { createCatalog } from '../../testing/catalogFactory';
 import { killApp } from '../../testing/killApp';
 import { createListingCard } from '../../testing/listingFactory';
-import { createPage, mockApi } from '../../testing/mockApi';
+import { createPage, getSentBodies, mockApi } from '../../testing/mockApi';
 import { publishChange } from '../../testing/mockSocket';
 import { renderWithProviders } from '../../testing/renderWithProviders';
 import { createDealerResponse, createWantToBuyRequest } from '../../testing/wantToBuyFactory';
 
 const request = createWantToBuyRequest();
 const dealerResponse = createDealerResponse();
-
-const getPostBodies = () => mockApi.history.post.map(({ data }) => JSON.parse(data));
 
 describe('the buyer', () => {
   const signedInAs = createProfile();
@@ -39,7 +37,7 @@ describe('the buyer', () => {
     expect(screen.getByText('2 responses')).toBeOnTheScreen();
   });
 
-  it('posts a request and lands on its detail', async () => {
+  it('posts a request and opens its detail', async () => {
     mockApi
       .onPost('/me/want-to-buy')
       .reply(({ data }) => [201, { ...request, id: JSON.parse(data).id }]);
@@ -49,10 +47,10 @@ describe('the buyer', () => {
     await submit();
 
     expect(await screen.findByText('No responses yet')).toBeOnTheScreen();
-    expect(getPostBodies()).toMatchObject([{ category: 'trucks', max_price: '400000.00' }]);
+    expect(getSentBodies('post')).toMatchObject([{ category: 'trucks', max_price: '400000.00' }]);
   });
 
-  it('loses the chosen type, but not the category, on changing category', async () => {
+  it('clears the body type by changing the category', async () => {
     const { user, submit } = await renderForm();
     await user.press(screen.getByRole('button', { name: 'Body type' }));
     await user.press(await screen.findByRole('radio', { name: 'Tipper' }));
@@ -61,7 +59,7 @@ describe('the buyer', () => {
     await submit();
 
     await waitFor(() =>
-      expect(getPostBodies()).toMatchObject([{ category: 'trailers', subcategory: '' }]),
+      expect(getSentBodies('post')).toMatchObject([{ category: 'trailers', subcategory: '' }]),
     );
   });
 
@@ -84,7 +82,7 @@ describe('the buyer', () => {
     await submit();
 
     expect(await screen.findByText('Enter 2020 or later')).toBeOnTheScreen();
-    expect(getPostBodies()).toEqual([]);
+    expect(getSentBodies('post')).toEqual([]);
   });
 
   it('keeps the form after a failure, and retries with the same id', async () => {
@@ -96,7 +94,7 @@ describe('the buyer', () => {
     await screen.findByText(/can’t reach Haulyard/);
     await submit();
 
-    const [firstBody, secondBody] = getPostBodies();
+    const [firstBody, secondBody] = getSentBodies('post');
     expect(secondBody).toMatchObject({ id: firstBody.id, notes: 'Road train rated' });
   });
 
@@ -181,7 +179,9 @@ describe('the dealer', () => {
     await user.press(await findSendButton());
 
     await waitFor(() =>
-      expect(getPostBodies()).toMatchObject([{ listing_id: listing.id, note: 'Ready to work.' }]),
+      expect(getSentBodies('post')).toMatchObject([
+        { listing_id: listing.id, note: 'Ready to work.' },
+      ]),
     );
   });
 
@@ -191,7 +191,7 @@ describe('the dealer', () => {
     await user.press(await findSendButton());
 
     expect(await screen.findByText('Choose a listing or write a note')).toBeOnTheScreen();
-    expect(getPostBodies()).toEqual([]);
+    expect(getSentBodies('post')).toEqual([]);
   });
 
   it('gets the form after signing in from a link to a request', async () => {

@@ -14,7 +14,7 @@ import {
 } from '../../testing/accounts';
 import { createFakeServices, type FakeServices } from '../../testing/fakeServices';
 import { killApp } from '../../testing/killApp';
-import { mockApi } from '../../testing/mockApi';
+import { getSentBodies, mockApi } from '../../testing/mockApi';
 import { renderWithProviders } from '../../testing/renderWithProviders';
 import { httpClient } from '../api/client';
 
@@ -71,7 +71,7 @@ describe('sign-in', () => {
     await pressSaveAsGuest(services);
 
     await waitFor(() => expect(getIsSignedIn()).toBe(true));
-    const { code_verifier } = JSON.parse(getRequests('/auth/exchange')[0]!.data);
+    const { code_verifier } = getSentBodies('post', '/auth/exchange')[0];
     expect(new URL(getAuthorizeUrl(services)).searchParams.get('code_challenge')).toBe(
       createHash('sha256').update(code_verifier).digest('base64url'),
     );
@@ -201,7 +201,7 @@ describe('token refresh', () => {
     await requestResource();
 
     expect(await requestResource()).toEqual(['fulfilled']);
-    expect(getRequests('/auth/refresh').map(({ data }) => JSON.parse(data))).toEqual([
+    expect(getSentBodies('post', '/auth/refresh')).toEqual([
       { refresh_token: 'stored-refresh' },
       { refresh_token: 'stored-refresh' },
     ]);

@@ -35,7 +35,6 @@ function createPermission(status: string, canAskAgain = status === 'undetermined
 }
 
 beforeEach(() => {
-  jest.clearAllMocks();
   notifications.getPermissionsAsync.mockResolvedValue(createPermission('undetermined'));
   notifications.requestPermissionsAsync.mockResolvedValue(createPermission('granted'));
   notifications.getDevicePushTokenAsync.mockResolvedValue({ type: 'ios', data: 'device-token' });
