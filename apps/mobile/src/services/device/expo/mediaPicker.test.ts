@@ -10,6 +10,7 @@ import { expoMediaPicker } from './mediaPicker';
 
 jest.mock('expo-image-picker', () => ({
   ...jest.requireActual('expo-image-picker'),
+  getCameraPermissionsAsync: async () => ({ granted: false }),
   getPendingResultAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),

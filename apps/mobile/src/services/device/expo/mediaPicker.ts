@@ -1,5 +1,6 @@
 import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
 import {
+  getCameraPermissionsAsync,
   getPendingResultAsync,
   type ImagePickerOptions,
   type ImagePickerResult,
@@ -10,6 +11,7 @@ import {
 } from 'expo-image-picker';
 
 import type { MediaPicker, PickedFile } from '../mediaPicker';
+import { ensurePermission } from './permissions';
 
 const JPEG_QUALITY = 0.8;
 const SAVE_FORMATS = { jpeg: SaveFormat.JPEG, png: SaveFormat.PNG };
@@ -30,8 +32,11 @@ export const expoMediaPicker: MediaPicker = {
   async pick({ type, source, maxCount, maxDurationSeconds }) {
     const options: ImagePickerOptions = { mediaTypes: type === 'video' ? 'videos' : 'images' };
     if (source === 'camera') {
-      const { granted } = await requestCameraPermissionsAsync();
-      if (!granted) return { status: 'denied' };
+      const isGranted = await ensurePermission(
+        getCameraPermissionsAsync,
+        requestCameraPermissionsAsync,
+      );
+      if (!isGranted) return { status: 'denied' };
       const result = await launchCameraAsync({ ...options, videoMaxDuration: maxDurationSeconds });
       return { status: 'picked', files: toPickedFiles(result) };
     }
