@@ -6,6 +6,13 @@ import type { Schema } from './api/types';
 export type Catalog = Schema<'Catalog'>;
 export type Category = Schema<'Category'>;
 
+/** Shorter than the catalog's labels, so that the three choices share a line. */
+export const COUNTRY_OPTIONS = [
+  { value: 'AU', label: 'Australia' },
+  { value: 'NZ', label: 'New Zealand' },
+  { value: 'other', label: 'Other' },
+] as const;
+
 const STALE_TIME_MS = 60 * 60 * 1000;
 
 export const catalogOptions = queryOptions({

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import { StyleSheet } from 'react-native';
 
 import {
-  createDealerFormValues,
-  createDealerRequest,
+  createInitialValues,
+  buildRequestBody,
   type DealerFormValues,
   dealerFormSchema,
 } from './dealerForm';
@@ -12,13 +11,14 @@ import { ProfileBoundary } from './ProfileBoundary';
 import { type Profile, profileQueryOptions } from './queries';
 import { YardFields } from './YardFields';
 import { Banner } from '../../components/ui/Banner';
-import { Chip, ChipGroup } from '../../components/ui/Chip';
+import { Checkbox } from '../../components/ui/Checkbox';
 import { FieldFrame } from '../../components/ui/FieldFrame';
 import { FieldCard } from '../../components/ui/form/FieldCard';
 import { PhoneField, TextField } from '../../components/ui/form/fields';
 import { FormField } from '../../components/ui/form/FormField';
 import { FormScreen } from '../../components/ui/form/FormScreen';
 import { useForm } from '../../components/ui/form/useForm';
+import { Stack } from '../../components/ui/Stack';
 import { useToast } from '../../components/ui/Toast';
 import { api } from '../../services/api/client';
 import { useCatalog } from '../../services/catalog';
@@ -37,10 +37,10 @@ function DealerForm({ profile }: { profile: Profile }) {
   const queryClient = useQueryClient();
   const showToast = useToast();
   const form = useForm({
-    initialValues: createDealerFormValues(profile),
+    initialValues: createInitialValues(profile),
     validationSchema: dealerFormSchema,
     async onSubmit(values) {
-      const dealer = await api.put('/me/dealer', { body: createDealerRequest(values) });
+      const dealer = await api.put('/me/dealer', { body: buildRequestBody(values) });
       queryClient.setQueryData(
         profileQueryOptions.queryKey,
         (cachedProfile) => cachedProfile && { ...cachedProfile, role: 'dealer' as const, dealer },
@@ -103,29 +103,24 @@ function CategoriesField() {
           hint="You’ll see buyer requests in these categories."
           error={error}
         >
-          <ChipGroup>
+          <Stack gap="none">
             {catalog?.categories.map(({ slug, label }) => (
-              <Chip
+              <Checkbox
                 key={slug}
-                role="checkbox"
-                style={styles.category}
                 label={label}
-                selected={categories.includes(slug)}
-                onPress={() =>
+                value={categories.includes(slug)}
+                onChange={(isChecked) =>
                   setValue(
-                    categories.includes(slug)
-                      ? categories.filter((category) => category !== slug)
-                      : [...categories, slug],
+                    isChecked
+                      ? [...categories, slug]
+                      : categories.filter((category) => category !== slug),
                   )
                 }
               />
             ))}
-          </ChipGroup>
+          </Stack>
         </FieldFrame>
       )}
     </FormField>
   );
 }
-
-// Two columns, or fewer with large text.
-const styles = StyleSheet.create({ category: { flexGrow: 1, minWidth: '48%' } });

@@ -12,12 +12,14 @@ import { ListRow, RowGroup } from '../../components/ui/ListRow';
 import { QueryView } from '../../components/ui/QueryView';
 import { Screen } from '../../components/ui/Screen';
 import { Section } from '../../components/ui/Section';
+import { Skeleton, SkeletonGroup } from '../../components/ui/Skeleton';
 import { Row, Stack } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { joinDetails } from '../../formatting/text';
 import { useOutboxEntries } from '../../services/outbox/outbox';
 import { OutboxRefusals } from '../../services/outbox/OutboxRefusals';
 import { useAccountId, useIsSignedIn } from '../../store/session';
+import { radii } from '../../theme/theme';
 
 export function ProfileScreen() {
   const navigation = useNavigation();
@@ -34,7 +36,7 @@ export function ProfileScreen() {
         message="Keep a watch list on all your devices, get alerts and sell your own gear."
       >
         <OutboxRefusals />
-        <QueryView query={query} subject="your profile">
+        <QueryView query={query} subject="your profile" skeleton={<ProfileSkeleton />}>
           {(profile) => (
             <>
               <ProfileSummary profile={profile} />
@@ -62,6 +64,16 @@ export function ProfileScreen() {
         )}
       </RowGroup>
     </Screen>
+  );
+}
+
+function ProfileSkeleton() {
+  return (
+    <SkeletonGroup>
+      <Skeleton height={110} radius={radii.card} />
+      <Skeleton width="20%" />
+      <Skeleton height={230} radius={radii.card} />
+    </SkeletonGroup>
   );
 }
 

@@ -14,15 +14,10 @@ import { FieldFrame } from '../../components/ui/FieldFrame';
 import { ChoiceField } from '../../components/ui/form/fields';
 import { FormField } from '../../components/ui/form/FormField';
 import { describeError } from '../../services/api/errors';
+import { COUNTRY_OPTIONS } from '../../services/catalog';
 import { useDeviceServices } from '../../services/device/DeviceServices';
 import { useHandOffs } from '../../services/device/handOffs';
 import type { Coordinates } from '../../services/device/location';
-
-const COUNTRY_OPTIONS = [
-  { value: 'AU', label: 'Australia' },
-  { value: 'NZ', label: 'New Zealand' },
-  { value: 'other', label: 'Other' },
-] as const;
 
 const EMPTY_YARD = { locality: '', region: '', postcode: '', position: null };
 
@@ -73,6 +68,18 @@ export function YardFields() {
           )}
         </FormField>
       )}
+      {/* Above the button, which ends the form: below it they would be off screen. */}
+      {positioning.data === 'denied' && (
+        <Banner
+          tone="warning"
+          message="Location is off for Haulyard. Allow it to pin your yard exactly."
+          action={{ label: 'Settings', onPress: openSettings }}
+        />
+      )}
+      {positioning.data === 'unavailable' && (
+        <Banner tone="warning" message="We couldn’t get your position. Try again outdoors." />
+      )}
+      {positioning.error && <Banner tone="warning" message={describeError(positioning.error)} />}
       <FormField<Coordinates | null> name="position">
         {({ value, error }) => (
           <FieldFrame
@@ -96,17 +103,6 @@ export function YardFields() {
           </FieldFrame>
         )}
       </FormField>
-      {positioning.data === 'denied' && (
-        <Banner
-          tone="warning"
-          message="Location is off for Haulyard. Allow it to pin your yard exactly."
-          action={{ label: 'Settings', onPress: openSettings }}
-        />
-      )}
-      {positioning.data === 'unavailable' && (
-        <Banner tone="warning" message="We couldn’t get your position. Try again outdoors." />
-      )}
-      {positioning.error && <Banner tone="warning" message={describeError(positioning.error)} />}
     </>
   );
 }

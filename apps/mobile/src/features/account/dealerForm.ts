@@ -21,7 +21,7 @@ export const dealerFormSchema = yup.object({
   position: yup.mixed().required('Set your yard’s position, so that buyers can find it'),
 });
 
-export function createDealerFormValues({ dealer, phone }: Profile): DealerFormValues {
+export function createInitialValues({ dealer, phone }: Profile): DealerFormValues {
   return {
     business_name: dealer?.business_name ?? '',
     phone: formatPhoneInput(dealer?.phone ?? phone),
@@ -35,7 +35,7 @@ export function createDealerFormValues({ dealer, phone }: Profile): DealerFormVa
   };
 }
 
-export function createDealerRequest({ position, ...fields }: DealerFormValues): DealerRequest {
-  if (!position) throw new Error('createDealerRequest requires values.position, got null');
+export function buildRequestBody({ position, ...fields }: DealerFormValues): DealerRequest {
+  if (!position) throw new Error('buildRequestBody requires values.position, got null');
   return { ...fields, ...position };
 }

@@ -3,7 +3,7 @@ import { useCallback, useState } from 'react';
 
 import {
   enqueueSavedSearchDeletion,
-  RESOURCE_KEY_PREFIX,
+  SAVED_SEARCH_RESOURCE_PREFIX,
   type SavedSearch,
   useSavedSearches,
 } from './queries';
@@ -62,7 +62,7 @@ export function AlertsScreen({ navigation }: DrawerScreenProps<'Alerts'>) {
           subject="alerts"
           header={
             <>
-              <OutboxRefusals resourceKeyPrefix={RESOURCE_KEY_PREFIX} />
+              <OutboxRefusals resourceKeyPrefix={SAVED_SEARCH_RESOURCE_PREFIX} />
               {searches.some((search) => search.instant_push) && <PushPermissionNote />}
             </>
           }

@@ -13,10 +13,10 @@ import { useIsSignedIn } from '../../store/session';
 export type SavedSearch = Schema<'SavedSearch'>;
 type SavedSearchChanges = Schema<'PatchedSavedSearchUpdateRequest'>;
 
-export const RESOURCE_KEY_PREFIX = 'saved-search:';
+export const SAVED_SEARCH_RESOURCE_PREFIX = 'saved-search:';
 const SAVED_SEARCHES_KEY = ['saved-searches'] as const;
 
-const getResourceKey = (search: SavedSearch) => `${RESOURCE_KEY_PREFIX}${search.id}`;
+const getResourceKey = (search: SavedSearch) => `${SAVED_SEARCH_RESOURCE_PREFIX}${search.id}`;
 
 /** A user has at most 25 searches, so the list loads every page. */
 function fetchSavedSearches(signal: AbortSignal): Promise<SavedSearch[]> {
@@ -36,7 +36,7 @@ export function useSavedSearches() {
 
   // Without this, a switch would show its old value between the response and the refetch.
   useOutboxResponseHandler((entry, data) => {
-    if (!entry.resourceKey.startsWith(RESOURCE_KEY_PREFIX)) return;
+    if (!entry.resourceKey.startsWith(SAVED_SEARCH_RESOURCE_PREFIX)) return;
     const replacement = entry.method === 'delete' ? [] : [data as SavedSearch];
     queryClient.setQueryData<SavedSearch[]>(SAVED_SEARCHES_KEY, (searches) =>
       searches?.flatMap((search) =>

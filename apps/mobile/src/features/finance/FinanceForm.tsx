@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import {
   BUSINESS_TYPE_OPTIONS,
-  convertToRequest,
+  buildRequestBody,
   financeSchema,
   type FinanceValues,
   TERM_OPTIONS,
@@ -48,7 +48,7 @@ export function FinanceForm({ listing, initialValues, initialErrors = {} }: Fina
     initialTouched: Object.fromEntries(Object.keys(initialErrors).map((name) => [name, true])),
     validationSchema: financeSchema,
     onSubmit(values) {
-      const request = convertToRequest(values, { id: applicationId, listing_id: listing.id });
+      const request = buildRequestBody(values, { id: applicationId, listing_id: listing.id });
       return submitApplication(secureStorage, { request, listingTitle, currency });
     },
   });

@@ -89,7 +89,13 @@ export function SubmissionStatus({ submission, onEdit }: SubmissionStatusProps) 
             <Text variant="label" color="secondary">
               Your reference
             </Text>
-            <Text selectable variant="title" color="accentText">
+            <Text
+              selectable
+              adjustsFontSizeToFit
+              numberOfLines={1}
+              variant="title"
+              color="accentText"
+            >
               {submission.reference}
             </Text>
           </Stack>

@@ -78,13 +78,13 @@ export function createInitialValues(
   };
 }
 
-export function convertToRequest(
+export function buildRequestBody(
   values: FinanceValues,
   ids: { id: string; listing_id: string },
 ): FinanceRequest {
   const { amount, business_type } = values;
   if (amount === null || business_type === null) {
-    throw new Error('convertToRequest requires values that passed financeSchema');
+    throw new Error('buildRequestBody requires values that passed financeSchema');
   }
   return {
     ...values,

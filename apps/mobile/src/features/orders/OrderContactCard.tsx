@@ -30,7 +30,7 @@ export function OrderContactCard({ order, contact }: OrderContactCardProps) {
       <Text selectable color="secondary">
         {[formatPhoneInput(contact.phone), contact.email].filter(Boolean).join('\n')}
       </Text>
-      <Row>
+      <Row wrap>
         <Button
           fill
           compact

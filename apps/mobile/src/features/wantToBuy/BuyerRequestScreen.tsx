@@ -5,7 +5,7 @@ import { object, string } from 'yup';
 
 import { useFeedRequest, useSendResponse } from './dealerQueries';
 import { OfferPicker, type RankedListing } from './OfferPicker';
-import { RequestHero } from './RequestHero';
+import { RequestHero, RequestSkeleton } from './RequestHero';
 import type { RequestSummary } from './requestText';
 import { Banner } from '../../components/ui/Banner';
 import { TextField } from '../../components/ui/form/fields';
@@ -39,7 +39,7 @@ export function BuyerRequestScreen({ route }: StackScreenProps<'BuyerRequest'>) 
         title="Sign in to respond"
         message="Only dealers can see buyers’ requests."
       >
-        <QueryView query={query} subject="this request">
+        <QueryView query={query} subject="this request" skeleton={<RequestSkeleton />}>
           {(request) => (
             <>
               <Banner message="This request is no longer open." />

@@ -46,7 +46,7 @@ export function DealerResponseCard({ response }: { response: Schema<'DealerRespo
           ) : undefined}
         </ListingRow>
       )}
-      <Row>
+      <Row wrap>
         <Button
           fill
           compact

@@ -8,6 +8,7 @@ import { Row } from '../../components/ui/Stack';
 import { getCurrencySymbol } from '../../formatting/prices';
 import {
   type Catalog,
+  COUNTRY_OPTIONS,
   findCategory,
   listMakeOptions,
   listModelOptions,
@@ -110,7 +111,7 @@ export function BudgetAndRegionFields({ catalog }: { catalog: Catalog }) {
       <ChoiceField
         name="country"
         label="Country"
-        options={catalog.countries}
+        options={COUNTRY_OPTIONS}
         onValueChange={() => clearFields('region')}
       />
       {regions.length > 0 ? (

@@ -12,8 +12,10 @@ import { Badge } from '../../components/ui/Badge';
 import { HeroCard } from '../../components/ui/Card';
 import { KeyValueRow } from '../../components/ui/ListRow';
 import { Divider } from '../../components/ui/Section';
+import { Skeleton, SkeletonGroup } from '../../components/ui/Skeleton';
 import { Row, Stack } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
+import { radii } from '../../theme/theme';
 
 /** A request in full, at the top of the buyer's detail screen and the dealer's response form. */
 export function RequestHero({ request }: { request: RequestSummary }) {
@@ -47,6 +49,17 @@ export function RequestHero({ request }: { request: RequestSummary }) {
         </>
       ) : null}
     </HeroCard>
+  );
+}
+
+/** The hero, and the heading and card that follow it on both screens. */
+export function RequestSkeleton() {
+  return (
+    <SkeletonGroup>
+      <Skeleton height={200} radius={radii.card} />
+      <Skeleton width="40%" height={20} />
+      <Skeleton height={180} radius={radii.card} />
+    </SkeletonGroup>
   );
 }
 

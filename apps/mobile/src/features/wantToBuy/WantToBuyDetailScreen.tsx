@@ -1,6 +1,6 @@
 import { useCloseRequest, useOwnRequest } from './buyerQueries';
 import { DealerResponseCard } from './DealerResponseCard';
-import { RequestHero } from './RequestHero';
+import { RequestHero, RequestSkeleton } from './RequestHero';
 import { useConfirmation } from '../../components/ui/Confirmation';
 import { QueryList } from '../../components/ui/PagedList';
 import { Screen } from '../../components/ui/Screen';
@@ -38,6 +38,7 @@ export function WantToBuyDetailScreen({ navigation, route }: StackScreenProps<'W
           items={request?.responses ?? []}
           getKey={(response) => response.id}
           subject="responses"
+          skeleton={<RequestSkeleton />}
           header={
             request && (
               <>

@@ -72,7 +72,7 @@ function RefusalCard({ entry, isOnFixScreen }: { entry: OutboxEntry; isOnFixScre
           </Text>
         </Stack>
       </Row>
-      <Row>
+      <Row wrap>
         <Button fill compact variant="secondary" label="Discard" onPress={discardEntry} />
         <Button fill compact variant="accentOutline" {...action} />
       </Row>
