@@ -22,6 +22,8 @@ test('sign-in pages', async ({ page }) => {
   await page.getByLabel('Code').fill('12345');
   await clickButton(page, 'Sign in');
   await captureWhenVisible(page, /That code isn’t right/, 'sign-in-code-invalid');
+  await page.goto('/profile/details');
+  await captureWhenVisible(page, 'Sign in to continue', 'profile-details-signed-out');
   await page.goto(`${API_ORIGIN}/accounts/authorize`);
   await captureWhenVisible(page, 'Start from the app', 'sign-in-invalid-link');
 });
@@ -33,9 +35,12 @@ test('dealer’s profile', async ({ page }) => {
   await clickButton(page, 'Open menu');
   await captureScreen(page, 'drawer-signed-in');
   await page.goto('/profile/dealer');
-  await captureWhenVisible(page, 'Light Commercial', 'dealer-profile');
+  await captureWhenVisible(page, 'Business name', 'dealer-profile');
   await page.getByRole('button', { name: 'Use current location' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'dealer-profile-yard');
+  await clickButton(page, 'Use current location');
+  await page.getByRole('button', { name: 'Settings' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'dealer-profile-location-refused');
 });
 
 test('buyer’s profile', async ({ page }) => {
@@ -46,6 +51,7 @@ test('buyer’s profile', async ({ page }) => {
   await clickButton(page, 'Save');
   await captureWhenVisible(page, /with its area code/, 'profile-details-invalid');
   await page.goto('/profile/dealer');
+  await captureWhenVisible(page, 'Dealers get a public page', 'dealer-profile-new');
   await clickButton(page, 'Create dealer profile');
   await captureWhenVisible(page, 'Enter your business name', 'dealer-profile-invalid');
   await page.goto('/profile/notifications');

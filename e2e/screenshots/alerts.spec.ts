@@ -89,6 +89,10 @@ test('a saved search’s new matches', async ({ page }) => {
   await signIn(page, 'dev-buyer');
   await page.goto(`/alerts/${search.id}`);
   await captureWhenVisible(page, listing.title, 'saved-search');
+
+  await deleteSavedSearches('dev-buyer');
+  await page.goto(`/alerts/${search.id}`);
+  await captureWhenVisible(page, 'This search was deleted', 'saved-search-deleted');
 });
 
 test('notifications', async ({ page }) => {
@@ -102,4 +106,11 @@ test('notifications', async ({ page }) => {
 
   await bell.click();
   await captureScreen(page, 'notifications');
+});
+
+test('a screen that fails to render', async ({ page }) => {
+  await signIn(page, createEmailAddress());
+  await fulfillRequests(page, /notifications$/, { count: 1, next: null, results: [null] });
+  await page.goto('/notifications');
+  await captureWhenVisible(page, 'Start again', 'render-error');
 });

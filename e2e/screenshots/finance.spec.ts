@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { publishListing } from '../support/api';
+import { callApi, publishListing } from '../support/api';
 import { dropRequests } from '../support/interception';
 import { fillFinanceForm, sendFinanceForm } from '../support/payments';
 import { captureScreen, captureWhenVisible } from '../support/screenshots';
@@ -42,4 +42,11 @@ test('finance application waiting, then refused', async ({ page }) => {
   await page.unrouteAll();
   await expect(page.getByRole('button', { name: 'Fix application' })).toBeVisible();
   await captureScreen(page, 'finance-refused');
+});
+
+test('finance for a sold listing', async ({ page }) => {
+  const { id } = await publishListing('dev-dealer-2');
+  await callApi('dev-dealer-2', 'POST', `/me/listings/${id}/mark-sold`);
+  await page.goto(`/finance/${id}`);
+  await captureWhenVisible(page, 'No longer for sale', 'finance-sold');
 });

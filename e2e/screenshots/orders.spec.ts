@@ -52,6 +52,8 @@ test('paying a deposit', async ({ page }) => {
 
   await page.goto('/orders');
   await captureWhenVisible(page, 'Declined', 'orders');
+  await page.getByRole('radio', { name: 'Sales' }).click();
+  await captureWhenVisible(page, 'No sales yet', 'orders-sales-empty');
   await dropRequests(page);
   await page.reload();
   await captureWhenVisible(page, 'You’re offline', 'orders-offline-cached');
@@ -65,6 +67,8 @@ test('a held listing, the bank transfer page and the seller’s cancellation', a
   await page.goto(bankTransferUrl);
   await captureWhenVisible(page, 'BSB', 'checkout-page-bank-transfer');
 
+  await page.goto(`/checkout/${listing.id}/full`);
+  await captureWhenVisible(page, 'Sign in to pay', 'checkout-signed-out');
   await signIn(page, createEmailAddress());
   await page.goto(`/checkout/${listing.id}/full`);
   await expect(page.getByText('What happens next')).toBeVisible();

@@ -86,3 +86,25 @@ test('the dealer’s feed and response', async ({ page }) => {
   await page.getByRole('button', { name: /^See all/ }).click();
   await captureScreen(page, 'buyer-request-stock');
 });
+
+test('a closed request', async ({ page }) => {
+  const { id } = await createRequests();
+  await closeRequests(BUYER);
+  await page.goto(`/buyer-requests/${id}`);
+  await captureWhenVisible(page, 'Sign in to respond', 'buyer-request-signed-out');
+
+  await signIn(page, 'dev-dealer');
+  await page.goto(`/buyer-requests/${id}`);
+  await captureWhenVisible(page, 'no longer open', 'buyer-request-closed');
+});
+
+test('a buyer’s closed request, and the dealers’ feed', async ({ page }) => {
+  const { id } = await createRequests();
+  await closeRequests(BUYER);
+  await signIn(page, BUYER);
+  await page.goto(`/want-to-buy/${id}`);
+  await captureWhenVisible(page, 'Dealers no longer see', 'want-to-buy-detail-closed');
+
+  await page.goto('/buyer-requests');
+  await captureWhenVisible(page, 'For dealers', 'buyer-requests-not-dealer');
+});

@@ -11,17 +11,24 @@ test('watch list', async ({ page }) => {
   const soldListing = await publishListing('dev-dealer-2', { make: 'Western Star', model: '4900' });
   await watchListing(tokens, soldListing.id);
   await callApi('dev-dealer-2', 'POST', `/me/listings/${soldListing.id}/mark-sold`);
-  const { results } = await callApi<Schemas['SearchPage']>(null, 'GET', '/listings?sort=year');
-  const pricedListings = results.filter(({ price, deposit_paid }) => price && !deposit_paid);
+  const { results } = await callApi<Schemas['SearchPage']>(
+    null,
+    'GET',
+    '/listings?category=trucks&sort=price_desc',
+  );
+  const listings = results.filter(
+    ({ title, deposit_paid }, index) =>
+      !deposit_paid && results.findIndex((other) => other.title === title) === index,
+  );
   // A rise, two unchanged prices and a drop.
   for (const [index, earlierPriceOffset] of [-2000, 0, 0, 11_000].entries()) {
-    const { id, price } = pricedListings[index]!;
+    const { id, price } = listings[index]!;
     await watchListing(tokens, id, { price_at_add: String(Number(price) + earlierPriceOffset) });
   }
   await page.goto('/watch-list');
   await captureWhenVisible(page, '5 listings', 'watch-list');
 
-  await swipeLeft(page, getWatchListRow(page, pricedListings[2]!.title).first());
+  await swipeLeft(page, getWatchListRow(page, listings[2]!.title).first());
   await captureScreen(page, 'watch-list-swiped');
 
   await dropRequests(page);
