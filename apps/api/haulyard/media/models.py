@@ -134,6 +134,10 @@ class Media(BaseModel):
         return f"{self.type} {self.id}"
 
     @property
+    def failure_message(self) -> str:
+        return str(FailureCode(self.failure_code).label) if self.failure_code else ""
+
+    @property
     def is_awaiting_upload(self) -> bool:
         return self.upload_state == UploadState.PENDING and self.submitted_at is None
 

@@ -34,7 +34,7 @@ class MediaSerializer(serializers.ModelSerializer[Media]):
         source="asset.duration_seconds", read_only=True, allow_null=True
     )
     failure_code = serializers.ChoiceField(FailureCode.choices, allow_blank=True, read_only=True)
-    failure_message = serializers.CharField(source="get_failure_code_display", read_only=True)
+    failure_message = serializers.CharField(read_only=True)
 
     class Meta:
         model = Media
