@@ -1,4 +1,4 @@
-import { mockApi } from './mockApi';
+import { getSentBodies, mockApi } from './mockApi';
 import type { Schema } from '../services/api/types';
 import type { PickedFile } from '../services/device/mediaPicker';
 
@@ -45,9 +45,7 @@ export function mockUploadApi(outcome: Partial<Schema<'Media'>> = {}): void {
 }
 
 export function getUploadUrlRequests(): Schema<'UploadUrlInputRequest'>[] {
-  return mockApi.history.post
-    .filter(({ url }) => url === '/media/upload-url')
-    .map(({ data }) => JSON.parse(data));
+  return getSentBodies('post', '/media/upload-url');
 }
 
 export function getReportedStates(): string[] {

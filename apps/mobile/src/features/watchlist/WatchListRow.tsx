@@ -111,7 +111,7 @@ export const WatchListRow = memo(function WatchListRow({ item, isQueued }: Watch
         }
       >
         {isForSale && (
-          <Text variant="caption" color="secondary" numberOfLines={2}>
+          <Text variant="caption" color="secondary" numberOfLines={badge ? 1 : 2}>
             {joinDetails([describeUsage(listing), describeLocation(listing)])}
           </Text>
         )}
