@@ -31,6 +31,13 @@ class LiveUpdatesConsumer(AsyncWebsocketConsumer):
     session: DeviceSession | None = None
     close_task: asyncio.Task[None] | None = None
 
+    async def __call__(self, scope: Any, receive: Any, send: Any) -> None:
+        # Channels skips `disconnect` when a send fails because the client has gone.
+        try:
+            await super().__call__(scope, receive, send)
+        finally:
+            await self.release_resources()
+
     async def connect(self) -> None:
         await self.accept()
         self.schedule_close(AUTHENTICATION_TIMEOUT_SECONDS)
@@ -49,7 +56,7 @@ class LiveUpdatesConsumer(AsyncWebsocketConsumer):
         await self.channel_layer.group_add(group_name, self.channel_name)
         await self.send(json.dumps({"type": "ready"}))
 
-    async def disconnect(self, code: int) -> None:
+    async def release_resources(self) -> None:
         if self.close_task:
             self.close_task.cancel()
         if self.session:

@@ -19,4 +19,6 @@ class Command(BaseCommand):
             reload=options["reload"],
             lifespan="off",
             access_log=False,
+            # docs/deployment.md says why a shutdown needs a limit.
+            timeout_graceful_shutdown=2,
         )

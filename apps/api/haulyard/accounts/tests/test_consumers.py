@@ -1,4 +1,7 @@
+import asyncio
+import json
 from datetime import timedelta
+from unittest import mock
 
 import pytest
 from channels.db import database_sync_to_async
@@ -131,3 +134,17 @@ async def test_sign_out_closes_only_its_own_socket(open_socket):
 
     assert await phone_socket.receive_output(RECEIVE_TIMEOUT_SECONDS) == UNAUTHORIZED_CLOSE
     assert await receive_topic(tablet_socket) == "watchlist"
+
+
+async def test_close_timer_ends_when_client_is_gone_before_the_reply():
+    tokens, consumer, incoming = await sign_in(), consumers.LiveUpdatesConsumer(), asyncio.Queue()
+    incoming.put_nowait({"type": "websocket.connect"})
+    text = json.dumps({"access_token": tokens.access_token})
+    incoming.put_nowait({"type": "websocket.receive", "text": text})
+    # The accept succeeds. An ASGI server raises OSError for a send on a closed connection.
+    send = mock.AsyncMock(side_effect=[None, OSError])
+
+    with pytest.raises(OSError):  # noqa: PT011 (the mock raises it without a message)
+        await consumer({"type": "websocket"}, incoming.get, send)
+
+    assert consumer.close_task.cancelling()
