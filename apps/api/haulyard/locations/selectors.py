@@ -135,7 +135,7 @@ def match_locality_prefix(
 ) -> tuple[Locality | None, int]:
     """Return the locality that the most leading `words` name, and the number of those words.
 
-    The words are a postcode, or a town with an optional region and postcode after it.
+    The words are a postcode or a town, with an optional region and postcode after it.
     """
     if _POSTCODE_PATTERN.fullmatch(words[0]):
         is_named = Q(postcode=words[0], is_main=True)
@@ -144,7 +144,7 @@ def match_locality_prefix(
         name_keys = {build_place_key(" ".join(words[:count])) for count in name_word_counts}
         is_named = Q(name_key__in=name_keys) & (Q(is_suggested=True) | Q(postcode__in=words))
     matches = [
-        (locality, _count_address_words(words, locality) or 1)
+        (locality, _count_address_words(words, locality))
         for locality in Locality.objects.filter(is_named).order_by("country", "postcode")
     ]
     return max(
@@ -168,9 +168,10 @@ def match_address_suffix(words: list[str]) -> tuple[Locality | None, int]:
 
 
 def _count_address_words(words: list[str], locality: Locality) -> int:
-    """Count the leading `words` that spell locality's name, then its region, then its postcode."""
+    """Count the leading `words` that name locality, then its region, then its postcode."""
+    names = (locality.name_key, locality.postcode)
     word_count = _count_leading_words(
-        words, _MAX_NAME_WORD_COUNT, lambda text: build_place_key(text) == locality.name_key
+        words, _MAX_NAME_WORD_COUNT, lambda text: build_place_key(text) in names
     )
     if not word_count:
         return 0

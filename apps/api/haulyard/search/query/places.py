@@ -22,7 +22,7 @@ TASMAN_SEA_LNG = 162
 
 _PREPOSITION_PATTERN = re.compile(
     r"(?<!\S)(?:(?:within )?(?P<radius_km>[0-9]{1,5}) ?kms? (?:of|from)"
-    r"|near|close to|(?P<around>around)|(?P<in>in|at)) ",
+    r"|near|close to|(?P<around>around)|(?P<in>in)|(?P<at>at)) ",
     re.IGNORECASE,
 )
 
@@ -51,8 +51,10 @@ def _read_place_after(match: re.Match[str], given_filters: SearchFilters) -> Pla
     if words[0].lower() in ("me", "here"):
         filters = {"radius_km": radius_km} if "lat" in given_filters else {}
         return PlacePhrase(leading_text + " ".join(words[1:]), filters)
-    # "built in 2018" names a year and "around 5000" a price, although both are postcodes too.
-    if words[0].isdecimal() and (match["around"] or (match["in"] and is_year(int(words[0])))):
+    # These numbers are postcodes too: "built in 2018", "around 5000" and "at 3000 psi".
+    if words[0].isdecimal() and (
+        match["around"] or match["at"] or (match["in"] and is_year(int(words[0])))
+    ):
         return None
 
     locality, word_count = match_locality_prefix(words, _guess_country(given_filters))
@@ -60,7 +62,7 @@ def _read_place_after(match: re.Match[str], given_filters: SearchFilters) -> Pla
         (count for count in (3, 2, 1) if find_region(" ".join(words[:count]))), 0
     )
     # "in Auckland" and "near Victoria" mean the region, which the vocabulary reads.
-    means_city = locality and locality.name == locality.region and not match["in"]
+    means_city = locality and locality.name == locality.region and not (match["in"] or match["at"])
     if region_word_count and region_word_count >= word_count and not means_city:
         return PlacePhrase(leading_text + " ".join(words), {})
     if locality is None:

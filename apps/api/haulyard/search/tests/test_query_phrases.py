@@ -101,6 +101,7 @@ def test_place_phrase_sets_position(query, given_filters, expected_label, expect
         ("ute in 2830", "Dubbo, NSW"),
         ("ute near Dubbo, NSW 2830", "Dubbo, NSW"),
         ("near richmond 7025 ute", "Richmond, TAS"),
+        ("ute near 3214 VIC", "Corio, VIC"),
         ("ute young 2594", "Young, NSW"),
         ("ute Dubbo NSW 2830", "Dubbo, NSW"),
         ("ute dandenong south victoria 3175", "Dandenong South, VIC"),
@@ -112,8 +113,8 @@ def test_postcode_is_read_as_part_of_place(query, expected_label):
     assert (search.place_label, search.filters.get("keywords")) == (expected_label, None)
 
 
-@pytest.mark.parametrize("query", ["actros 2644", "dubbo 3175"])
-def test_number_that_is_not_preceding_towns_postcode_stays_keyword(query):
+@pytest.mark.parametrize("query", ["actros 2644", "dubbo 3175", "pump rated at 3000"])
+def test_other_number_that_is_also_a_postcode_stays_keyword(query):
     assert resolve_search(query, {}).filters["keywords"].endswith(query[-4:])
 
 
