@@ -111,6 +111,19 @@ it('keeps the nearest stock on screen while it loads for a new position', async 
   expect(screen.getByTestId('carousel-card')).toBeOnTheScreen();
 });
 
+it('drops the nearest stock of the previous town while it loads for another', async () => {
+  setSearchOrigin(SYDNEY_ORIGIN);
+  await renderWithProviders({ name: 'Home' });
+  await screen.findByTestId('carousel-card');
+  mockApi.onGet('/listings').reply(() => new Promise(() => {}));
+
+  await act(async () =>
+    setSearchOrigin({ lat: -31.95, lng: 115.86, label: 'Perth, WA', source: 'typed' }),
+  );
+
+  expect(screen.queryByTestId('carousel-card')).not.toBeOnTheScreen();
+});
+
 it('updates a device origin at launch while the permission holds', async () => {
   setSearchOrigin(SYDNEY_ORIGIN);
   const { location } = createFakeServices();

@@ -33,7 +33,8 @@ export function NearYouSection() {
             />
           }
         >
-          <NearestListings origin={origin} />
+          {/* The key stops one town’s stock from showing while another’s loads. */}
+          <NearestListings key={origin.label} origin={origin} />
         </Section>
       ) : (
         <PromptCard
