@@ -1,8 +1,9 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 
 import type { IconName } from '../../components/ui/Icon';
 import { StatusMessage } from '../../components/ui/StatusMessage';
 import { openDrawerScreen } from '../../navigation/navigationRef';
+import type { StackScreenProps } from '../../navigation/routes';
 import type { ApiError } from '../../services/api/errors';
 import type { Schema } from '../../services/api/types';
 
@@ -36,13 +37,19 @@ type CheckoutRefusalProps = {
 };
 
 export function CheckoutRefusal({ conflict, listing }: CheckoutRefusalProps) {
-  const navigation = useNavigation();
+  const navigation = useNavigation<StackScreenProps<'Checkout'>['navigation']>();
   const { code = listing.deposit_paid ? 'listing_locked' : '', detail } =
     conflict?.details[0] ?? {};
   const { icon, title, message, opensOrders } = REFUSAL_TEXTS[code] ?? UNAVAILABLE_TEXT;
-  // A checkout that began from a declined order or a link has no listing beneath it.
-  const openListing = () =>
-    navigation.dispatch(StackActions.popTo('ListingDetail', { listingId: listing.id }));
+
+  function openListing() {
+    // A checkout that began from a declined order can have another listing beneath it.
+    const { name, params = {} } = navigation.getState().routes.at(-2) ?? {};
+    const isListingBeneath =
+      name === 'ListingDetail' && 'listingId' in params && params.listingId === listing.id;
+    if (isListingBeneath) navigation.goBack();
+    else navigation.replace('ListingDetail', { listingId: listing.id });
+  }
 
   return (
     <StatusMessage

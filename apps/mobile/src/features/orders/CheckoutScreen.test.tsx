@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { navigationRef, openStackScreen } from '../../navigation/navigationRef';
 import { createProfile } from '../../testing/accounts';
 import { createListingDetail } from '../../testing/listingFactory';
 import { createClientError, getSentBodies, mockApi } from '../../testing/mockApi';
@@ -75,6 +76,24 @@ it('leads from a conflict to the listing, even when the checkout began elsewhere
   await user.press(await screen.findByRole('button', { name: 'Back to the listing' }));
 
   expect(await screen.findByText('Directions')).toBeOnTheScreen();
+});
+
+it('keeps another listing that is open beneath a refused checkout', async () => {
+  const otherListing = createListingDetail();
+  mockApi.onGet(`/listings/${otherListing.id}`).reply(200, otherListing);
+  mockApi.onGet(`/listings/${listing.id}`).reply(200, { ...listing, deposit_paid: true });
+  const { user } = await renderWithProviders(
+    { name: 'ListingDetail', params: { listingId: otherListing.id } },
+    { signedInAs: createProfile() },
+  );
+  act(() => openStackScreen('Checkout', { listingId: listing.id, kind: 'deposit' }));
+
+  await user.press(await screen.findByRole('button', { name: 'Back to the listing' }));
+
+  expect(navigationRef.getRootState()?.routes.slice(1)).toMatchObject([
+    { params: { listingId: otherListing.id } },
+    { params: { listingId: listing.id } },
+  ]);
 });
 
 it('repeats the order id after a lost response', async () => {
