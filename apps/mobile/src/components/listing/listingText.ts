@@ -68,12 +68,13 @@ export function describeSeller(type: ListingCardData['seller_type'], isVerified?
 
 /** The one fact about a listing's state or price that a buyer most needs. */
 export function getListingBadge(
-  { status, deposit_paid, price, previous_price, currency }: ListingCardData,
+  listing: ListingCardData,
   { showReduction = false } = {},
 ): BadgeProps | null {
-  if (status === 'sold') return { label: 'Sold' };
-  if (status === 'removed') return { label: 'Removed' };
-  if (deposit_paid) return { tone: 'info', label: 'Deposit paid' };
+  const availabilityBadge = getAvailabilityBadge(listing);
+  if (availabilityBadge) return availabilityBadge;
+
+  const { price, previous_price, currency } = listing;
   if (!price || !previous_price) return null;
 
   const reduction = roundToCents(Number(previous_price) - Number(price));
@@ -82,12 +83,22 @@ export function getListingBadge(
   return { tone: 'success', icon: 'trending-down', label };
 }
 
+/** Null for a listing that anyone can still buy. */
+export function getAvailabilityBadge({ status, deposit_paid }: ListingCardData): BadgeProps | null {
+  if (status === 'sold') return { label: 'Sold' };
+  if (status === 'removed') return { label: 'Removed' };
+  return deposit_paid ? { tone: 'info', label: 'Deposit paid' } : null;
+}
+
 /** A card's accessible name. */
-export function describeListing(listing: ListingCardData): string {
+export function describeListing(
+  listing: ListingCardData,
+  badge = getListingBadge(listing),
+): string {
   const parts = [
     listing.title,
     formatListingPrice(listing),
-    getListingBadge(listing)?.label,
+    badge?.label,
     describeSpecifications(listing),
     describeLocation(listing),
   ];

@@ -9,6 +9,7 @@ import {
   describeListing,
   describeLocation,
   describeUsage,
+  getAvailabilityBadge,
 } from '../../components/listing/listingText';
 import { useOpenListing } from '../../components/listing/useOpenListing';
 import { Badge, type BadgeProps } from '../../components/ui/Badge';
@@ -33,9 +34,8 @@ const ACCESSIBILITY_ACTIONS = [
 
 function getBadge({ listing, price_change }: WatchItem, isQueued: boolean): BadgeProps | null {
   if (isQueued) return { tone: 'warning', label: 'Waiting to sync' };
-  if (listing.status === 'sold') return { label: 'Sold' };
-  if (listing.status === 'removed') return { label: 'Removed' };
-  if (listing.deposit_paid) return { tone: 'info', label: 'Deposit paid' };
+  const availabilityBadge = getAvailabilityBadge(listing);
+  if (availabilityBadge) return availabilityBadge;
   if (price_change === 'dropped') {
     return { tone: 'success', icon: 'trending-down', label: 'Price drop' };
   }
@@ -58,7 +58,7 @@ export const WatchListRow = memo(function WatchListRow({ item, isQueued }: Watch
   const isForSale = listing.status === 'active';
   const badge = getBadge(item, isQueued);
   const earlierPrice = formatEarlierPrice(item);
-  const label = [describeListing(listing), badge?.label, earlierPrice && `was ${earlierPrice}`];
+  const label = [describeListing(listing, badge), earlierPrice && `was ${earlierPrice}`];
 
   const removeItem = () => {
     void enqueueUnwatch(listing);

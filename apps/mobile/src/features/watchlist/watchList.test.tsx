@@ -180,6 +180,15 @@ describe('WatchListScreen', () => {
     expect(await screen.findByText(/^773,700\skm · Dubbo, NSW/)).toBeOnTheScreen();
   });
 
+  it('reads a sold listing’s status once to a screen reader', async () => {
+    serveWatchList([createItem({ listing: { ...listing, status: 'sold' } })]);
+    await renderWatchList();
+
+    const row = await screen.findByLabelText(/Sold/);
+
+    expect(row).not.toHaveAccessibleName(/Sold.*Sold/);
+  });
+
   it('searches for the same make and type from a sold listing', async () => {
     serveWatchList([createItem({ listing: { ...listing, status: 'sold' } })]);
     const { user } = await renderWatchList();
