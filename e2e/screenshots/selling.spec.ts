@@ -6,7 +6,7 @@ import { openStep, setOnline } from '../support/editor';
 import { fulfillRequests, stallRequests } from '../support/interception';
 import { getButton, getInput } from '../support/locators';
 import { addPhotos, UPLOAD_URL_PATTERN } from '../support/media';
-import { captureScreen, captureWhenVisible } from '../support/screenshots';
+import { captureScreen, captureWhenVisible, scrollToText } from '../support/screenshots';
 import { createEmailAddress, signIn } from '../support/signIn';
 
 async function openAsDealer(page: Page, url: string) {
@@ -126,6 +126,7 @@ test('a refused edit', async ({ page }) => {
   await createDraft('dev-dealer', { stock_number: stockNumber });
   await openAsDealer(page, `/my-listings/${(await createDraft('dev-dealer')).id}`);
   await openStep(page, 'Details');
+  await scrollToText(page, 'Stock number', 'center');
   await getInput(page, 'Stock number').fill(stockNumber);
   await captureWhenVisible(page, 'Not saved', 'editor-refused');
   await page.goto('/my-listings');

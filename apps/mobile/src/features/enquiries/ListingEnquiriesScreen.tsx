@@ -13,6 +13,7 @@ import { Screen } from '../../components/ui/Screen';
 import { Row, Stack } from '../../components/ui/Stack';
 import { StatusMessage } from '../../components/ui/StatusMessage';
 import { Text } from '../../components/ui/Text';
+import { useIsTextLarge } from '../../components/ui/textScale';
 import { formatAge } from '../../formatting/dates';
 import { formatCount } from '../../formatting/numbers';
 import type { StackScreenProps } from '../../navigation/routes';
@@ -27,12 +28,13 @@ type EnquiryCardProps = { enquiry: Enquiry; isNew: boolean; replySubject: string
 
 function EnquiryCard({ enquiry, isNew, replySubject }: EnquiryCardProps) {
   const { callPhone, composeEmail } = useHandOffs();
+  const isTextLarge = useIsTextLarge();
   const { name, contact } = enquiry;
   const isEmail = contact.includes('@');
   return (
     <Card>
       <Row gap="md">
-        <Avatar name={name} />
+        {!isTextLarge && <Avatar name={name} />}
         <Stack fill gap="none">
           <Text variant="bodyStrong">{name}</Text>
           <Text variant="caption" color="secondary" selectable>

@@ -10,6 +10,11 @@ import { getSentListingValues } from '../../testing/ownListingFixtures';
 const waitForSentValues = (expected: object) =>
   waitFor(() => expect(getSentListingValues().at(-1)).toMatchObject(expected));
 
+function refuseStockNumber() {
+  const errorBody = createValidationError({ stock_number: 'K1 is in use' });
+  mockApi.onPatch(/^\/me\/listings\/[\w-]+$/).reply(400, errorBody);
+}
+
 describe('a new listing', () => {
   it('creates no draft until something is entered', async () => {
     const { press } = await openNewListing();
@@ -121,8 +126,7 @@ describe('a draft', () => {
 
   it('shows the server’s refusal under its field', async () => {
     const { fill } = await openListing();
-    const errorBody = createValidationError({ stock_number: 'K1 is in use' });
-    mockApi.onPatch(/^\/me\/listings\/[\w-]+$/).reply(400, errorBody);
+    refuseStockNumber();
 
     await fill('Stock number', 'K1');
 
@@ -131,15 +135,26 @@ describe('a draft', () => {
     );
   });
 
-  it('drops the values of a refused write that is discarded', async () => {
-    const { fill, press } = await openListing({ stock_number: 'K0' });
-    const errorBody = createValidationError({ stock_number: 'K1 is in use' });
-    mockApi.onPatch(/^\/me\/listings\/[\w-]+$/).reply(400, errorBody);
+  it('adds no card above the field that shows a refusal', async () => {
+    const { fill } = await openListing();
+    refuseStockNumber();
+
     await fill('Stock number', 'K1');
+
+    await screen.findByText('Not saved');
+    expect(screen.queryByRole('button', { name: 'Discard' })).toBeNull();
+  });
+
+  it('drops the values of a refused write that is discarded', async () => {
+    const { fill, press, openStep } = await openListing({ stock_number: 'K0' });
+    refuseStockNumber();
+    await fill('Stock number', 'K1');
+    await openStep('Review');
 
     await press('Discard');
     await press('Discard change');
 
+    await openStep('Details');
     expect(await screen.findByDisplayValue('K0')).toBeOnTheScreen();
   });
 

@@ -4,6 +4,7 @@ import { AccessibilityInfo, Keyboard } from 'react-native';
 
 import { EditorActionsButton } from './EditorActionsButton';
 import { EditorFooter } from './EditorFooter';
+import { EditorNotices } from './EditorNotices';
 import { useHasUnsavedValues } from './form/unsavedValues';
 import { DetailsStep } from './steps/DetailsStep';
 import { PriceStep } from './steps/PriceStep';
@@ -11,15 +12,12 @@ import { ReviewStep } from './steps/ReviewStep';
 import { type ErrorName, getFieldStep, listErrors, type Step, STEPS } from './steps/steps';
 import { StepTabs } from './steps/StepTabs';
 import { type ListingEditorOptions, useListingEditor } from './useListingEditor';
-import { Banner } from '../../components/ui/Banner';
 import { FieldRegistryContext, Form, FormError } from '../../components/ui/form/Form';
 import { Screen } from '../../components/ui/Screen';
 import { useToast } from '../../components/ui/Toast';
 import { useHardwareBack } from '../../navigation/useHardwareBack';
-import { OutboxRefusals } from '../../services/outbox/OutboxRefusals';
-import { useIsOnline } from '../../services/query/useIsOnline';
 import { MediaStep } from '../media/MediaStep';
-import { getResourceKey, isLive, type LocalListing } from '../myListings/ownListing';
+import { isLive, type LocalListing } from '../myListings/ownListing';
 
 /** `fieldName` is the field to bring into view when the step opens. */
 type EditorPosition = { step: Step; fieldName?: ErrorName };
@@ -86,7 +84,7 @@ export function ListingForm(props: ListingEditorOptions & { initialStep: Step })
   const previousStep = STEPS[STEPS.indexOf(step) - 1];
   useHardwareBack(previousStep ? () => openStep(previousStep) : closeEditor);
 
-  const notices = <EditorNotices listingId={listing.id} />;
+  const notices = <EditorNotices listingId={listing.id} step={step} />;
   return (
     <Form form={form}>
       <Screen
@@ -143,21 +141,6 @@ export function ListingForm(props: ListingEditorOptions & { initialStep: Step })
       </Screen>
       <FieldFocus position={position} />
     </Form>
-  );
-}
-
-function EditorNotices({ listingId }: { listingId: string }) {
-  return (
-    <>
-      {!useIsOnline() && (
-        <Banner
-          tone="warning"
-          icon="cloud-offline-outline"
-          message="You’re offline. Keep going: your work is kept on this phone."
-        />
-      )}
-      <OutboxRefusals resourceKey={getResourceKey(listingId)} />
-    </>
   );
 }
 

@@ -96,5 +96,6 @@ export const isUploaded = ({ status }: MediaItem) => status.kind === 'uploaded';
 export const isPending = (item: MediaItem) => !isFailed(item) && !isUploaded(item);
 
 export function findCover(items: MediaItem[]): MediaItem | undefined {
-  return items.find((item) => item.type === 'photo' && !isFailed(item));
+  const photos = items.filter(({ type }) => type === 'photo');
+  return photos.find((photo) => !isFailed(photo)) ?? photos.find(isStalled);
 }

@@ -23,6 +23,10 @@ import type { Schema } from '../../services/api/types';
 import { flattenPages } from '../../services/query/pagination';
 
 const TITLE = 'Import and export';
+const LOAD_FAILURES = {
+  offline: { tone: 'warning', icon: 'cloud-offline-outline', message: 'You’re offline.' },
+  error: { tone: 'error', message: 'We couldn’t load your imports.' },
+} as const;
 
 export function StockImportsScreen() {
   return (
@@ -58,8 +62,7 @@ function DealerImports() {
         empty={
           hasLoadFailed ? (
             <Banner
-              tone={isQueryOffline(query) ? 'warning' : 'error'}
-              message={isQueryOffline(query) ? 'You’re offline.' : 'We couldn’t load your imports.'}
+              {...(isQueryOffline(query) ? LOAD_FAILURES.offline : LOAD_FAILURES.error)}
               action={createRetryAction(query)}
             />
           ) : (

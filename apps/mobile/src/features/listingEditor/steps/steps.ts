@@ -1,4 +1,4 @@
-import type { OwnListing } from '../../myListings/ownListing';
+import type { LocalListing } from '../../myListings/ownListing';
 import { findMissingFields, type ListingErrors } from '../form/rules';
 import { getUnsavedValues } from '../form/unsavedValues';
 import { LOCATION_FIELDS, PRICE_FIELDS, toFormValues } from '../form/values';
@@ -26,11 +26,11 @@ export function listErrors(errors: ListingErrors) {
 }
 
 /** A draft that lacks only photos, as an imported one usually does, opens on them. */
-export function getInitialStep(listing: OwnListing): Step {
+export function getInitialStep(listing: LocalListing): Step {
   const unfinishedFields = {
     ...findMissingFields(toFormValues(listing)),
     ...getUnsavedValues(listing.id),
   };
   const lacksOnlyPhotos = listing.photo_count === 0 && Object.keys(unfinishedFields).length === 0;
-  return lacksOnlyPhotos ? 'Photos' : 'Details';
+  return lacksOnlyPhotos && listing.syncState !== 'refused' ? 'Photos' : 'Details';
 }
