@@ -22,6 +22,7 @@ export function ClosedListing({ listing }: { listing: LocalListing }) {
   return (
     <Screen
       leading="close"
+      compact
       title={listing.title}
       subtitle={isWaiting ? 'Waiting to sync' : undefined}
       footer={

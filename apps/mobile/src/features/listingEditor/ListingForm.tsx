@@ -91,6 +91,7 @@ export function ListingForm(props: ListingEditorOptions & { initialStep: Step })
         key={step}
         leading="close"
         onLeadingPress={closeEditor}
+        compact={listing.make !== ''}
         title={listing.make ? listing.title : 'New listing'}
         subtitle={isNew ? 'Saves as you type' : describeSaveState(listing, hasUnsavedValues)}
         actions={!isNew && <EditorActionsButton listing={listing} />}
