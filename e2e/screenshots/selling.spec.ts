@@ -122,7 +122,7 @@ test('a publication that waits for a failed upload', async ({ page }) => {
 });
 
 test('a refused edit', async ({ page }) => {
-  const stockNumber = `DUP${page.viewportSize()?.width}`;
+  const stockNumber = `K${randomUUID().slice(0, 6).toUpperCase()}`;
   await createDraft('dev-dealer', { stock_number: stockNumber });
   await openAsDealer(page, `/my-listings/${(await createDraft('dev-dealer')).id}`);
   await openStep(page, 'Details');
