@@ -7,6 +7,10 @@ import { openListing, openNewListing, renderEditor } from '../../testing/listing
 import { createValidationError, mockApi } from '../../testing/mockApi';
 import { getSentListingValues } from '../../testing/ownListingFixtures';
 
+// A picker's list renders its rows on a timer that would otherwise fire outside `act`.
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 const waitForSentValues = (expected: object) =>
   waitFor(() => expect(getSentListingValues().at(-1)).toMatchObject(expected));
 

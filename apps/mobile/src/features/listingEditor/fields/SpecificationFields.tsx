@@ -1,3 +1,5 @@
+import { useMemo } from 'react';
+
 import { FieldPair } from './FieldPair';
 import { NumberTextField } from './NumberTextField';
 import { RegistrationExpiryField } from './RegistrationExpiryField';
@@ -13,6 +15,8 @@ type SpecificationFieldsProps = { catalog: Catalog; category: Category };
 
 export function SpecificationFields({ catalog, category }: SpecificationFieldsProps) {
   const isShown = (name: FieldName) => isFieldApplicable(name, category);
+  // The dropdown sets its state whenever it gets a new array, which would be on every keystroke.
+  const axleOptions = useMemo(() => listAxleOptions(catalog), [catalog]);
 
   return (
     <>
@@ -30,7 +34,7 @@ export function SpecificationFields({ catalog, category }: SpecificationFieldsPr
             name="axle_configuration"
             label="Drive"
             clearLabel="Not stated"
-            options={listAxleOptions(catalog)}
+            options={axleOptions}
           />
           <NumberTextField name="power_hp" label="Power" unit="hp" />
         </FieldPair>
