@@ -92,8 +92,8 @@ def _get_or_build_listing_media(
     ensure_listing_is_open(listing)
     if media := find_existing_row(Media, media_id, listing_id=listing.id, type=media_type):
         return media
-    [last_order] = reserve_orders(listing, media_type)
-    order = last_order if order is None else order
+    [next_order] = reserve_orders(listing, media_type)
+    order = next_order if order is None else order
     return Media(id=media_id, listing=listing, type=media_type, order=order)
 
 
