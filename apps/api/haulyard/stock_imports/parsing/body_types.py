@@ -29,7 +29,8 @@ _MOTORISED_CATEGORIES = (Category.TRUCKS, Category.LIGHT_COMMERCIAL)
 _VEHICLE_CATEGORIES = (*_MOTORISED_CATEGORIES, Category.TRAILERS)
 # What follows is equipment: a "tray with crane" is a tray.
 _EQUIPMENT_SEPARATOR = re.compile(r" (?:with|w/|c/w) ?", re.IGNORECASE)
-_COMBINATION_SEPARATOR = re.compile(r"[&+]|\b(?:and|with|w/)", re.IGNORECASE)
+# What follows may be a second vehicle: a "tipper and dog trailer" is a truck.
+_COMBINATION_SEPARATOR = re.compile(r"[&+/,]|\b(?:and|plus|no)\b", re.IGNORECASE)
 # A higher rank is tried later: a "fridge pantech" is refrigerated, and a "pantech van" a pantech.
 _GENERIC_KEY_RANKS = {"pan": 1, "pantech": 1, "van": 2, "vantrailer": 2}
 
@@ -39,7 +40,8 @@ def read_body_type(row: Row) -> None:
     if row.listing and not texts:
         return
     body_texts = [text for text in texts if build_lookup_key(text) not in CATEGORIES]
-    stated_categories = _find_stated_categories(row, texts)
+    catalog_categories = _list_catalog_categories(row)
+    stated_categories = _find_stated_categories(row, texts, catalog_categories)
     if row.listing and not body_texts and row.listing.category in stated_categories:
         return
 
@@ -47,12 +49,13 @@ def read_body_type(row: Row) -> None:
     hints = [*reversed(body_texts), *_list_other_hints(row)]
     allowed_categories = stated_categories or _VEHICLE_CATEGORIES
     likely_categories = _narrow_categories(row, allowed_categories)
-    catalog_categories = _list_catalog_categories(row)
     for hint in hints:
         # A word of a title or heading counts only if it suits the make and model.
         categories = allowed_categories if hint in body_texts else likely_categories
-        # An Isuzu FRR "fridge van" is a truck, so a phrase that suits the catalog's entry wins.
-        preferred_categories = [item for item in categories if item in catalog_categories]
+        # An Isuzu FRR "fridge van" is a truck, so a phrase that suits the catalog's entry wins,
+        # unless the hint itself says which it is: a Toyota "box trailer".
+        is_explicit = _get_vehicle_noun(hint) in {"truck", "trailer"}
+        preferred_categories = [] if is_explicit else set(categories) & set(catalog_categories)
         if candidates := (
             _find_candidates(hint, preferred_categories) or _find_candidates(hint, categories)
         ):
@@ -66,18 +69,25 @@ def read_body_type(row: Row) -> None:
         row.values["subcategory"] = ""
 
 
-def _find_stated_categories(row: Row, texts: list[str]) -> list[str]:
+def _find_stated_categories(row: Row, texts: list[str], catalog_categories: list[str]) -> list[str]:
     for text in texts:
         if category := CATEGORIES.get(build_lookup_key(text)):
             return [category]
     if is_part_row(row) or (row.listing and row.listing.category == Category.PARTS):
         return [Category.PARTS]
-    return [Category.TRAILERS] if any(map(_names_trailer, texts)) else []
+    may_be_trailer = not catalog_categories or Category.TRAILERS in catalog_categories
+    names_trailer = any(_get_vehicle_noun(text) == "trailer" for text in texts)
+    return [Category.TRAILERS] if may_be_trailer and names_trailer else []
 
 
-def _names_trailer(text: str) -> bool:
-    """A "fridge van trailer" is a trailer, and a "tipper and dog trailer" is led by its truck."""
-    return text.lower().endswith("trailer") and not _COMBINATION_SEPARATOR.search(text)
+def _get_vehicle_noun(text: str) -> str:
+    """Return the last word of the body type, or "" if `text` may name two vehicles."""
+    body_text = _remove_equipment(text)
+    return "" if _COMBINATION_SEPARATOR.search(body_text) else body_text.lower().rpartition(" ")[2]
+
+
+def _remove_equipment(text: str) -> str:
+    return _EQUIPMENT_SEPARATOR.split(text)[0]
 
 
 def _list_catalog_categories(row: Row) -> list[str]:
@@ -105,7 +115,7 @@ def _find_candidates(text: str, categories: Collection[str]) -> list[Subcategory
 
 @lru_cache(maxsize=4096)
 def _list_phrase_matches(catalog: Catalog, text: str) -> list[list[Subcategory]]:
-    body_text = _EQUIPMENT_SEPARATOR.split(text)[0]
+    body_text = _remove_equipment(text)
     phrase_keys = dict.fromkeys([build_lookup_key(body_text), *list_phrase_keys(body_text)])
     keys = sorted(phrase_keys, key=lambda key: _GENERIC_KEY_RANKS.get(key, 0))
     # Sizes such as "6x4" name a box trailer only on their own.

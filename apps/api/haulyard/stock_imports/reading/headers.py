@@ -39,11 +39,12 @@ _PRICE_NAME = re.compile(
 _NOT_AN_AMOUNT_WORDS = frozenset(
     {"date", "changed", "updated", "was", "old", "previous", "original", "week", "weekly", "month"}
     | {"monthly", "hire", "rental", "rent", "sold", "notes", "comment", "level", "code", "000"}
-    | {"compare", "k", "thousands"}
+    | {"compare"}
 )
 _EX_GST = re.compile(
     r"(ex|exc|excl|excluding|exclusive(of)?|plus|before|pre|without|wo)(gst|tax)|gst(ex|notinc)"
-    r"|(ex|exc|excl|exclusive)$"
+    # "Price excl." leaves out GST, but "Price (on-roads excl.)" does not.
+    rf"|({'|'.join(sorted(_PRICE_WORDS))})(ex|exc|excl|exclusive)$"
 )
 _PHOTO_NAME = re.compile(
     r"(main|additional|other|primary)?(photo|image|img|pic|picture|gallery)s?"

@@ -1,5 +1,6 @@
 """Decides which field each column of a table fills."""
 
+import math
 import re
 from collections import defaultdict
 from dataclasses import dataclass
@@ -7,21 +8,25 @@ from itertools import combinations, islice, permutations
 
 from haulyard.catalog.selectors import find_make, find_subcategories, split_title
 from haulyard.core.text import build_lookup_key
+from haulyard.listings.prices import GST_RATES
 from haulyard.stock_imports.questions import Option, Question, Questionnaire
 from haulyard.stock_imports.reading.fields import MULTI_COLUMN_FIELDS, ImportField, get_base_field
 from haulyard.stock_imports.reading.headers import match_header
 from haulyard.stock_imports.reading.tables import Table
-from haulyard.stock_imports.reading.text import is_placeholder
+from haulyard.stock_imports.reading.text import is_placeholder, split_header_words
 from haulyard.stock_imports.reading.vocabulary import BOOLEANS, CONDITION_DETAILS, CONDITIONS
 
 SAMPLE_SIZE = 200
 MAX_EXAMPLE_LENGTH = 60
 MAX_NAME_LENGTH = 100
+MAX_PRICE_IN_THOUSANDS = 2_000
 
 _NAMING_FIELDS = {ImportField.TITLE, ImportField.MODEL, ImportField.PART_NAME}
 _CONDITION_KEYS = CONDITIONS.keys() | CONDITION_DETAILS.keys()
 # Either may mean that GST is extra, or that there is nothing to add.
-_UNCLEAR_GST_HEADER = re.compile(r"\bnett?\b|\bno gst", re.IGNORECASE)
+_UNCLEAR_GST_HEADER = re.compile(r"\bnett?\b(?!.*\binc)|\bno gst", re.IGNORECASE)
+_NOTES_HEADER = re.compile(r"note|comment|remark", re.IGNORECASE)
+_PLAIN_AMOUNT = re.compile(r"\$? ?(\d[\d,]*(?:\.\d+)?)")
 
 
 @dataclass
@@ -74,6 +79,8 @@ def _suggest_column(table: Table, index: int) -> Column:
     )
     match = match_header(header)
     field = _check_against_samples(match.field if match else ImportField.IGNORED, samples)
+    if get_base_field(field) == ImportField.PRICE and _is_in_thousands(header, samples):
+        field = ImportField.IGNORED
     is_primary = match is not None and not match.is_fallback
     return Column(
         index, header, field, samples, PRIMARY_PRIORITY if is_primary else FALLBACK_PRIORITY
@@ -104,6 +111,14 @@ def _check_against_samples(field: ImportField, samples: list[str]) -> ImportFiel
     return field
 
 
+def _is_in_thousands(header: str, samples: list[str]) -> bool:
+    """Return whether the column is like "Price $k" holding 185, which is not $185."""
+    if {"k", "thousands"}.isdisjoint(split_header_words(header)):
+        return False
+    amounts = filter(None, map(_parse_plain_amount, samples))
+    return any(amount < MAX_PRICE_IN_THOUSANDS for amount in amounts)
+
+
 def _is_quantity(samples: list[str]) -> bool:
     is_small_number = all(sample.isdigit() and len(sample) <= 2 for sample in samples)
     return is_small_number and len(set(samples)) < len(samples) * 0.8
@@ -115,16 +130,22 @@ def _use_description_as_name(columns: list[Column]) -> None:
     descriptions = [column for column in columns if column.field == ImportField.DESCRIPTION]
     if not descriptions or fields & _NAMING_FIELDS:
         return
-    column = min(descriptions, key=lambda candidate: "desc" not in candidate.header.lower())
+    column = min(
+        descriptions, key=lambda item: ("desc" not in item.header.lower(), _is_notes_column(item))
+    )
     # A file of stock numbers and long descriptions only updates the descriptions.
     if any(len(sample) > MAX_NAME_LENGTH for sample in column.samples):
         return
     # "Comments" and "Notes" name a vehicle only if their cells show it.
-    is_description = "desc" in column.header.lower()
+    is_description = not _is_notes_column(column)
     if is_description and ImportField.PART_NUMBER in fields:
         column.field = ImportField.PART_NAME
     elif (is_description and ImportField.MAKE in fields) or _mostly_name_makes(column.samples):
         column.field = ImportField.TITLE
+
+
+def _is_notes_column(column: Column) -> bool:
+    return bool(_NOTES_HEADER.search(column.header))
 
 
 def _mostly_name_makes(samples: list[str]) -> bool:
@@ -206,10 +227,13 @@ def _confirm_gst_of_prices(
     table: Table, columns: list[Column], questionnaire: Questionnaire
 ) -> None:
     """Ask whether to add GST where a note, a column of GST amounts or the header suggests it."""
-    may_exclude_gst = table.has_ex_gst_note or any(map(_holds_gst_amounts, columns))
+    gst_columns = [column for column in columns if _is_unread_gst_column(column)]
     for column in columns:
         if column.field != ImportField.PRICE or column.priority >= DEALER_PRIORITY:
             continue
+        may_exclude_gst = table.has_ex_gst_note or any(
+            _holds_extra_gst(table, gst_column, column) for gst_column in gst_columns
+        )
         is_unqualified = "gst" not in column.header.lower()
         if (may_exclude_gst and is_unqualified) or _UNCLEAR_GST_HEADER.search(column.header):
             question = Question(
@@ -224,7 +248,27 @@ def _confirm_gst_of_prices(
             column.field = ImportField(questionnaire.ask(question) or column.field)
 
 
-def _holds_gst_amounts(column: Column) -> bool:
-    """`_check_against_samples` ignores a "GST" column whose cells are numbers."""
+def _is_unread_gst_column(column: Column) -> bool:
+    """Return whether `column` is named for GST, and ignored other than by the dealer's choice."""
     match = match_header(column.header)
-    return column.field == ImportField.IGNORED and bool(match and match.field == ImportField.GST)
+    if match is None or match.field != ImportField.GST:
+        return False
+    return column.field == ImportField.IGNORED and column.priority < DEALER_PRIORITY
+
+
+def _holds_extra_gst(table: Table, gst_column: Column, price_column: Column) -> bool:
+    """Return whether most GST amounts are a GST rate of the price: 10%, not the included 1/11."""
+    amount_pairs = (
+        (_parse_plain_amount(gst_text), _parse_plain_amount(price_text))
+        for gst_text, price_text in _list_cell_pairs(table, gst_column, price_column)
+    )
+    ratios = [gst / price for gst, price in amount_pairs if gst and price]
+    extra_count = sum(
+        math.isclose(ratio, rate, rel_tol=0.01) for ratio in ratios for rate in GST_RATES.values()
+    )
+    return extra_count > len(ratios) / 2
+
+
+def _parse_plain_amount(text: str) -> float | None:
+    match = _PLAIN_AMOUNT.fullmatch(text)
+    return float(match[1].replace(",", "")) if match else None

@@ -115,6 +115,7 @@ def _append_sheet(table: Table, sheet: Sheet, header_row: HeaderRow) -> None:
         is_note = _is_note(filled_cells, column_count=len(column_indexes))
         if is_note:
             table.has_ex_gst_note |= any(_EX_GST_NOTE.search(cell) for cell in filled_cells)
+        if is_note and len(filled_cells) == 1:
             heading = _to_heading(filled_cells[0])
         if is_note or _is_total(filled_cells, names) or _is_repeated_header(filled_cells, names):
             table.omitted_row_count += 1

@@ -39,9 +39,11 @@ SALE_STATUSES = _index_words(
         " listed, advertised, in yard, on hand, unsold",
         SOLD: "sold, delivered, invoiced, settled",
         NOT_FOR_SALE: "not for sale, nfs, not available, unavailable, withdrawn, out of stock,"
-        " under offer, on hold, reserved, deposit taken, deposit paid, inactive, archived, deleted",
+        " under offer, on hold, reserved, deposit taken, deposit paid",
     }
 )
+# Some dealer systems give these to sold stock, and others to stock that is only hidden.
+INACTIVE_STATUSES = frozenset({"inactive", "archived", "deleted"})
 
 GST_INCLUDED, GST_EXTRA, GST_NONE = "included", "extra", "none"
 GST_TREATMENTS = _index_words(

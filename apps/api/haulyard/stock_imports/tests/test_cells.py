@@ -54,6 +54,9 @@ def test_price_is_the_total_that_a_buyer_pays(client, seller, text, expected_pri
         ("Price (GST not included)", 110_000),
         ("Price ex yard", 100_000),
         ("Price excl. on-roads", 100_000),
+        ("Price (on-roads excl.)", 100_000),
+        ("Price online exclusive", 100_000),
+        ("Net price inc GST", 100_000),
     ],
 )
 def test_price_header_says_whether_gst_is_extra(client, seller, header, expected_price):
@@ -215,6 +218,14 @@ def test_title_is_split(client, seller, title, expected_values):
         ("Isuzu", "FRR", "Pantech Van", "pantech"),
         ("Mack", "Trident", "Tipper & Quad Dog", "tipper"),
         ("Mack", "Trident", "Tipper and dog trailer", "tipper"),
+        ("Mack", "Trident", "Tipper c/w dog trailer", "tipper"),
+        ("Mack", "Trident", "Tipper/dog trailer", "tipper"),
+        ("Mack", "Trident", "Tipper plus trailer", "tipper"),
+        ("Kenworth", "T909", "Prime mover, no trailer", "prime_mover"),
+        ("Smithco", "SX", "Prime mover c/w trailer", "prime_mover"),
+        ("Smithco", "SX", "Prime mover no trailer", "prime_mover"),
+        ("Toyota", "Custom", "Box trailer", "box_trailer"),
+        ("MaxiTRANS", "Custom", "Tipper truck", "tipper"),
     ],
 )
 def test_trade_word_gives_its_body_type(client, seller, make, model, body, expected_subcategory):
@@ -228,6 +239,20 @@ def test_description_column_of_vehicle_names_is_the_title(client, seller, header
     import_file(client, build_csv({"Stock": "1", header: "2019 KENWORTH T909"}))
 
     assert list_values(seller, "make", "model", "description") == [("Kenworth", "T909", "")]
+
+
+@pytest.mark.parametrize(
+    ("content", "expected_model"),
+    [
+        ("Part number,Details,Price\nHX55,Turbocharger,900\n", "Turbocharger"),
+        ("Stock,Make,Details\n1,Kenworth,T909 prime mover\n", "T909"),
+        ("Stock,Make,Notes,Details\n1,Kenworth,New tyres,T909 prime mover\n", "T909"),
+    ],
+)
+def test_details_column_names_stock_that_has_no_model(client, seller, content, expected_model):
+    import_file(client, content)
+
+    assert list_values(seller, "model") == [(expected_model,)]
 
 
 def test_dealers_name_in_the_title_row_does_not_make_a_trailer_a_truck(client, seller):

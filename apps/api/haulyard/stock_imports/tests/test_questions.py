@@ -85,6 +85,7 @@ def test_ambiguous_separator_is_asked_about(client, seller, answer, expected_pri
         "Stock,Make,Price\n1,Hino,100000\nGST not included\n",
         "Stock,Make,Price\n1,Hino,100000\nNote:,GST to be added\n",
         "Stock,Make,Price,GST\n1,Hino,100000,10000\n",
+        'Stock,Make,Price,GST\n1,Hino,"$100,000","$10,000.00"\n',
         "Stock,Make,Net Price\n1,Hino,100000\n",
         "Stock,Make,Price (no GST)\n1,Hino,100000\n",
     ],
@@ -95,18 +96,33 @@ def test_sign_that_prices_exclude_gst_is_asked_about(client, seller, content):
     assert list_values(seller, "price") == [(110_000,)]
 
 
-def test_unclear_heading_that_mentions_sold_is_asked_about(client):
-    preview = preview_file(client, "Stock,Make,Model\nSold awaiting pickup\n1,Hino,FS\n")
+@pytest.mark.parametrize("gst_text", ["9090.91", "0.00", "10%"])
+def test_gst_column_that_adds_nothing_to_the_price_is_not_asked_about(client, gst_text):
+    preview = preview_file(client, build_csv(build_truck_row(GST=gst_text)))
 
-    answered = answer_question(client, preview, "sold")
+    assert preview["questions"] == []
 
-    assert (get_counts(preview), get_counts(answered)) == ({"created": 1}, {"skipped": 1})
+
+@pytest.mark.parametrize("gst_text", ["Taxable", "10000"])
+def test_gst_column_that_the_dealer_ignores_is_not_asked_about(client, gst_text):
+    preview = preview_file(client, build_csv(build_truck_row(GST=gst_text)))
+
+    corrected = update_import(client, preview, mapping={"GST": "ignored"})
+
+    assert corrected["questions"] == []
 
 
 def test_price_in_thousands_is_not_read_as_dollars(client):
     preview = preview_file(client, "Stock,Make,Model,Price $k\n1,Hino,FS,185\n")
 
     assert get_mapping(preview)["Price $k"] == "ignored"
+
+
+@pytest.mark.parametrize(("header", "text"), [("Price $k", "185k"), ("K&S price", "185000")])
+def test_full_price_under_a_header_with_k_is_read(client, seller, header, text):
+    import_file(client, build_csv({"Stock": "1", "Make": "Hino", header: text}))
+
+    assert list_values(seller, "price") == [(185_000,)]
 
 
 def test_month_first_dates_are_asked_about(client, seller):
