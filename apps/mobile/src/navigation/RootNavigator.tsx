@@ -1,7 +1,9 @@
 import { createDrawerNavigator } from '@react-navigation/drawer';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
+import { AccountScope } from './AccountScope';
 import { DrawerMenu } from './DrawerMenu';
 import { drawerScreens } from './drawerScreens';
 import { stackScreens } from './stackScreens';
@@ -12,6 +14,10 @@ const Drawer = createDrawerNavigator();
 const Stack = createNativeStackNavigator();
 
 const DRAWER_WIDTH_FRACTION = 0.86;
+
+function renderInAccountScope({ children }: { children: ReactElement }) {
+  return <AccountScope>{children}</AccountScope>;
+}
 
 function DrawerNavigator() {
   const { width } = useWindowDimensions();
@@ -31,7 +37,12 @@ function DrawerNavigator() {
       }}
     >
       {Object.entries(drawerScreens).map(([name, { component }]) => (
-        <Drawer.Screen key={name} name={name} component={component as never} />
+        <Drawer.Screen
+          key={name}
+          name={name}
+          component={component as never}
+          layout={renderInAccountScope}
+        />
       ))}
     </Drawer.Navigator>
   );
@@ -42,7 +53,13 @@ export function RootNavigator() {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Main" component={DrawerNavigator} />
       {Object.entries(stackScreens).map(([name, { component, options }]) => (
-        <Stack.Screen key={name} name={name} component={component as never} options={options} />
+        <Stack.Screen
+          key={name}
+          name={name}
+          component={component as never}
+          layout={renderInAccountScope}
+          options={options}
+        />
       ))}
     </Stack.Navigator>
   );

@@ -14,6 +14,8 @@ export type Session = { accountId: string | null; tokens: Tokens | null };
 export type PendingAction = { name: string; payload: unknown };
 
 type SessionState = Session & {
+  /** How many times an account's data has been cleared since launch. */
+  clearCount: number;
   isExchangingCode: boolean;
   /** The action that began the last sign-in, until its handler takes it. */
   pendingAction: PendingAction | null;
@@ -23,6 +25,7 @@ type SessionState = Session & {
 export const useSessionStore = create<SessionState>(() => ({
   accountId: null,
   tokens: null,
+  clearCount: 0,
   isExchangingCode: false,
   pendingAction: null,
 }));

@@ -52,7 +52,12 @@ export function createSessionController({
 
   /** Removes the account's tokens and data from the device. */
   async function clearSession(): Promise<void> {
-    useSessionStore.setState({ accountId: null, tokens: null, pendingAction: null });
+    useSessionStore.setState(({ clearCount }) => ({
+      accountId: null,
+      tokens: null,
+      pendingAction: null,
+      clearCount: clearCount + 1,
+    }));
     await Promise.all([
       clearCache(queryClient),
       ...accountStores.map((store) => store.clear(services.secureStorage)),
