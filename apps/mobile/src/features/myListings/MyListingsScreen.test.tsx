@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { focusManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createDealerProfile } from '../../testing/accounts';
@@ -24,7 +25,7 @@ const draft = createOwnListing({
 });
 
 async function renderMyListings({ isOnline = true } = {}) {
-  const { user, services } = await renderWithProviders(
+  const { user, services, queryClient } = await renderWithProviders(
     { name: 'MyListings' },
     {
       signedInAs: createDealerProfile(),
@@ -36,7 +37,7 @@ async function renderMyListings({ isOnline = true } = {}) {
     user.press(await screen.findByRole(role, { name }));
   const setOnline = (nextIsOnline: boolean) =>
     act(() => services.connectivity.setOnline(nextIsOnline));
-  return { user, press, setOnline };
+  return { user, queryClient, press, setOnline };
 }
 
 beforeEach(() =>
@@ -139,6 +140,23 @@ it('lists a draft that was started offline', async () => {
 
   expect(await screen.findByText('1984')).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: 'Draft, 2' })).toBeOnTheScreen();
+});
+
+it('does not list offline a draft that was deleted elsewhere before the app resumed', async () => {
+  const { queryClient, setOnline } = await renderMyListings();
+  mockOwnListings([]);
+  await act(async () => {
+    queryClient.setQueriesData({ queryKey: ['ownListings'] }, (data) => data, {
+      updatedAt: Date.now() - 60_000,
+    });
+    focusManager.setFocused(false);
+    focusManager.setFocused(true);
+  });
+  await screen.findByText('List your first truck');
+
+  setOnline(false);
+
+  expect(screen.queryByText(DRAFT_TITLE)).toBeNull();
 });
 
 it('opens a draft that was never opened before, offline and after a restart', async () => {

@@ -12,8 +12,6 @@ export type ListingFilter = { status: StatusFilter; searchText: string };
 export const OWN_LISTINGS_TOPIC = 'listings';
 /** The stored query cache is one AsyncStorage entry, which Android limits to 2 MB. */
 const MAX_STORED_DRAFT_COUNT = 100;
-/** This device's writes update the stored drafts at once, so a refetch adds only other devices'. */
-const STORED_DRAFTS_STALE_TIME_MS = 10 * 60_000;
 
 export const ownListingKeys = {
   lists: ['ownListings', 'list'],
@@ -84,7 +82,6 @@ export const storedDraftsOptions = queryOptions({
   queryKey: ['ownListings', 'storedDrafts'],
   queryFn: ({ signal }) =>
     fetchNewestListings({ status: 'draft', searchText: '' }, MAX_STORED_DRAFT_COUNT, signal),
-  staleTime: STORED_DRAFTS_STALE_TIME_MS,
   gcTime: Infinity,
   meta: { persist: true },
 });

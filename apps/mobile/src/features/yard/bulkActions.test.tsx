@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createDealerProfile } from '../../testing/accounts';
-import { createPage, mockApi } from '../../testing/mockApi';
+import { createPage, getSentBodies, mockApi } from '../../testing/mockApi';
 import { createOwnListing, mockOwnListings } from '../../testing/ownListingFixtures';
 import { renderWithProviders } from '../../testing/renderWithProviders';
 import { getUnsavedValues, storeUnsavedValues } from '../listingEditor/form/unsavedValues';
@@ -29,12 +29,6 @@ async function renderMyListings() {
     await screen.findByText(/^\d+ selected$/);
   };
   return { user, services, press, selectAll };
-}
-
-function getSentBodies(url: string) {
-  return mockApi.history.post
-    .filter((sent) => sent.url === url)
-    .map(({ data }) => JSON.parse(data));
 }
 
 beforeEach(() => mockOwnListings([active, draft]));
@@ -88,7 +82,7 @@ it('counts and sends only the selected listings that the action applies to', asy
   await press('Publish');
 
   await screen.findByText('1 listing published');
-  expect(getSentBodies('/me/listings/bulk')).toEqual([
+  expect(getSentBodies('post', '/me/listings/bulk')).toEqual([
     { action: 'publish', listing_ids: [draft.id] },
   ]);
 });
@@ -171,7 +165,7 @@ it('sends a reduction with the prices that the seller saw', async () => {
   await press('Reduce prices');
 
   await waitFor(() =>
-    expect(getSentBodies('/me/listings/reprice')).toEqual([
+    expect(getSentBodies('post', '/me/listings/reprice')).toEqual([
       { listings: [{ id: active.id, price: active.price }], amount: '-2500.00' },
     ]),
   );

@@ -35,6 +35,8 @@ async function renderScrolledList() {
   fetchPage.mockClear();
   return {
     scrollToPage,
+    reportEmptyViewport: () =>
+      act(async () => result.current.onViewableItemsChanged({ viewableItems: [] })),
     invalidateList: () => act(() => client.invalidateQueries()),
     getItems: () => flattenPages(result.current.query.data),
   };
@@ -64,6 +66,25 @@ it('refetches a skipped page when it scrolls into the viewport', async () => {
   await scrollToPage(4);
 
   await waitFor(() => expect(getItems()[3 * PAGE_SIZE]?.version).toBe(2));
+});
+
+it('fetches each skipped page once, however often it scrolls into the viewport', async () => {
+  const { invalidateList, scrollToPage } = await renderScrolledList();
+  await invalidateList();
+  fetchPage.mockClear();
+
+  for (const pageNumber of [7, 6, 7, 8]) await scrollToPage(pageNumber);
+
+  expect(getFetchedPageNumbers()).toEqual([7, 6]);
+});
+
+it('keeps its position when the list reports an empty viewport', async () => {
+  const { invalidateList, reportEmptyViewport } = await renderScrolledList();
+  await reportEmptyViewport();
+
+  await invalidateList();
+
+  expect(getFetchedPageNumbers()).toEqual([1, 8, 9]);
 });
 
 it('shows the new version of an item that moved from a skipped page', async () => {

@@ -2,13 +2,16 @@ import {
   type InfiniteData,
   keepPreviousData,
   type QueryKey,
+  skipToken,
   useInfiniteQuery,
+  useQuery,
 } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import type { Page } from '../../services/query/pagination';
 import type { QueryMeta } from '../../services/query/queryClient';
 
+/** Fixed by the API. A cached page's length can differ, because local writes add and remove items. */
 export const PAGE_SIZE = 20;
 
 /** `isStale` marks a page that the last refetch skipped. */
@@ -41,6 +44,34 @@ function getNextPageNumber(lastPage: Page<unknown>, pages: Page<unknown>[], page
   return lastPage.next && pageNumber * PAGE_SIZE < itemCount ? pageNumber + 1 : undefined;
 }
 
+/** Replaces one page of the list. As a query it retries, waits offline, and aborts on a new page. */
+function useStalePageFetch<Item>(pageNumber: number | undefined, options: LongListOptions<Item>) {
+  const { queryKey: listKey, fetchPage, subscribed } = options;
+  useQuery({
+    queryKey: ['stalePage', listKey, pageNumber],
+    queryFn:
+      pageNumber === undefined
+        ? skipToken
+        : async ({ client, signal }) => {
+            const page = await fetchPage(pageNumber, signal);
+            client.setQueryData<CachedPages<Item>>(
+              listKey,
+              (data) =>
+                data && {
+                  ...data,
+                  pages: data.pages.map((other, index) =>
+                    index === pageNumber - 1 ? page : other,
+                  ),
+                },
+              { updatedAt: client.getQueryState(listKey)?.dataUpdatedAt },
+            );
+            return null;
+          },
+    staleTime: 0,
+    subscribed,
+  });
+}
+
 /**
  * An infinite query for a list of thousands. A plain one refetches every loaded page in sequence;
  * this refetches the first page and those in the viewport, and the others when they scroll into it.
@@ -67,14 +98,16 @@ export function useLongListQuery<Item extends { id: string }>({
     placeholderData: keepPreviousData,
   });
 
-  const { data, isFetching, isError, refetch } = query;
-  const showsStalePage = data?.pages.some((page, index) => page.isStale && isInViewport(index + 1));
-  useEffect(() => {
-    if (showsStalePage && !isFetching && !isError) void refetch();
-  }, [showsStalePage, isFetching, isError, refetch]);
+  const isSettled = query.fetchStatus === 'idle' && !query.isPlaceholderData;
+  const stalePageNumber = [topPageNumber, topPageNumber + 1].find(
+    (pageNumber) => isSettled && query.data?.pages[pageNumber - 1]?.isStale,
+  );
+  useStalePageFetch(stalePageNumber, { fetchPage, ...options });
 
   function onViewableItemsChanged({ viewableItems }: ViewabilityChange) {
-    setTopPageNumber(Math.floor((viewableItems[0]?.index ?? 0) / PAGE_SIZE) + 1);
+    // The list reports no items during a fast scroll.
+    const topIndex = viewableItems[0]?.index ?? null;
+    if (topIndex !== null) setTopPageNumber(Math.floor(topIndex / PAGE_SIZE) + 1);
   }
 
   return { query, onViewableItemsChanged };

@@ -6,7 +6,7 @@ import {
   getUploadUrlRequests,
   mockUploadApi,
 } from '../../../testing/mediaFixtures';
-import { mockApi } from '../../../testing/mockApi';
+import { createClientError, mockApi } from '../../../testing/mockApi';
 import { advanceTime, queuePhotos, renderUploads, setOnline } from '../../../testing/uploadQueue';
 
 const ALL_RETRIES_MS = 10 * 60_000;
@@ -21,8 +21,8 @@ beforeEach(() => {
 
 afterEach(() => jest.useRealTimers());
 
-function refuseUploadUrl(status: number, code: string, detail = '') {
-  mockApi.onPost('/media/upload-url').reply(status, { errors: [{ code, detail, attr: null }] });
+function refuseUploadUrl(status: number, code: string, detail?: string) {
+  mockApi.onPost('/media/upload-url').reply(status, createClientError(code, detail));
 }
 
 it('asks for a fresh URL for the same item when one has expired', async () => {
