@@ -91,10 +91,12 @@ def _remove_equipment(text: str) -> str:
 
 
 def _list_catalog_categories(row: Row) -> list[str]:
-    """Return the categories of the row's model, else of its make, if the catalog has either."""
+    """Return the categories that suit the row's model, else its make, if either is known."""
     make_name = row.get_value("make")
     entry = find_model(make_name, row.get_value("model")) or find_make(make_name)
-    return entry.categories if entry else []
+    categories = entry.categories if entry else []
+    # A van's chassis can carry a truck's body: a Sprinter "tilt tray".
+    return [*categories, Category.TRUCKS] if Category.LIGHT_COMMERCIAL in categories else categories
 
 
 def _list_other_hints(row: Row) -> list[str]:

@@ -203,6 +203,7 @@ def test_title_is_split(client, seller, title, expected_values):
         ("Isuzu", "FRR", "Table Top", "tray"),
         ("Isuzu", "D-MAX", "Cab Chassis", "cab_chassis_ute"),
         ("Toyota", "HiLux", "Tray", "cab_chassis_ute"),
+        ("Mercedes-Benz", "Sprinter", "Tilt tray", "tilt_tray"),
         ("Vawdrey", "Tri-axle", "Tautliner", "curtainsider_trailer"),
         ("Hamelex White", "Quad dog", "Tipper", "tipper_trailer"),
         ("Domett", "5 axle", "Flat deck trailer", "flat_top_trailer"),
