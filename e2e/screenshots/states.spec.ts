@@ -18,6 +18,7 @@ const PUBLIC_SCREENS: DataScreen[] = [
   ['parts', '/parts', /./],
   ['listing', `/listings/${ID}`, ID_PATTERN],
   ['dealer', `/dealers/${ID}`, ID_PATTERN],
+  ['enquiry', `/enquire/${ID}`, ID_PATTERN],
   ['finance', `/finance/${ID}`, ID_PATTERN],
 ];
 
@@ -44,6 +45,8 @@ const ACCOUNT_DETAILS: DataScreen[] = [
   ['order', `/orders/${ID}`, ID_PATTERN],
   ['editor', `/my-listings/${ID}`, ID_PATTERN],
   ['enquiries-listing', `/enquiries/${ID}`, /enquiries$/],
+  ['stock-import-rows', `/stock-imports/${ID}/rows/created`, ID_PATTERN],
+  ['stock-import-columns', `/stock-imports/${ID}/columns`, ID_PATTERN],
   ['stock-import', `/stock-imports/${ID}`, ID_PATTERN],
 ];
 
