@@ -149,6 +149,16 @@ describe('a draft', () => {
     expect(screen.queryByRole('button', { name: 'Discard' })).toBeNull();
   });
 
+  it('shows no toast over the field that shows a refusal', async () => {
+    const { fill } = await openListing();
+    refuseStockNumber();
+
+    await fill('Stock number', 'K1');
+
+    await screen.findByText('Not saved');
+    expect(screen.queryByText(/^Not saved: /)).toBeNull();
+  });
+
   it('drops the values of a refused write that is discarded', async () => {
     const { fill, press, openStep } = await openListing({ stock_number: 'K0' });
     refuseStockNumber();
