@@ -85,9 +85,12 @@ function ignoreConsoleMessage(method: 'warn' | 'error', pattern: RegExp) {
   });
 }
 
-// react-native-drawer-layout imports InteractionManager, and FlashList lays out on timers.
+// react-native-drawer-layout imports InteractionManager, and both list libraries lay out on timers.
 ignoreConsoleMessage('warn', /^InteractionManager has been deprecated/);
-ignoreConsoleMessage('error', /not wrapped in act.*(FlashList\)|ViewHolderCollection)$/s);
+ignoreConsoleMessage(
+  'error',
+  /not wrapped in act.*(FlashList\)|ViewHolderCollection|VirtualizedList)$/s,
+);
 
 // React captures a stack for every element, and Jest raises this limit to 100 frames.
 Error.stackTraceLimit = 10;

@@ -104,3 +104,10 @@ def get_mapping(stock_import):
 def list_values(seller, *field_names):
     listings = seller.listings.order_by("stock_number", "part_number", "make", "model")
     return list(listings.values_list(*field_names))
+
+
+def import_cells(client, seller, cells, *field_names):
+    stock_import = import_file(client, build_csv(build_truck_row(**cells)))
+    assert stock_import["row_errors"] == []
+    [values] = list_values(seller, *field_names)
+    return values
